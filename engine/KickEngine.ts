@@ -1,0 +1,40 @@
+import type { FrameSource } from './FrameSource';
+import type { TimeRange } from '../domain/clipLimits';
+import type { KickAnalysis } from '../schemas/analysis';
+import type { Foot } from '../schemas/terms';
+
+export interface AnalyzeOptions {
+  /**
+   * Decides the kicking foot only when the clip does not plainly show it. So a result whose `foot`
+   * differs from this one means that the clip plainly shows the other foot.
+   */
+  expectedFoot?: Foot;
+  signal?: AbortSignal;
+  /** Called with the fraction of the work that is done; it never decreases. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface ScannedKick {
+  /** Approximate: the scan sees only a few frames a second. */
+  contactMs: number;
+  /** A valid trim that holds this kick. */
+  range: TimeRange;
+}
+
+export interface ScanOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+  /** Called in time order, as soon as each kick is found. */
+  onKickFound?: (kick: ScannedKick) => void;
+}
+
+/**
+ * Calls run one at a time, in order. They reject with `CancelledError` once their signal aborts.
+ * The caller closes the frame source.
+ */
+export interface KickEngine {
+  /** Tracks and measures a trimmed clip, or rejects with `ClipRefusedError`. */
+  analyzeClip(frameSource: FrameSource, options?: AnalyzeOptions): Promise<KickAnalysis>;
+  /** Finds each kick in an untrimmed recording. */
+  scanForKicks(frameSource: FrameSource, options?: ScanOptions): Promise<ScannedKick[]>;
+}

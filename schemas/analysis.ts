@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { ANGLE_KEYS, CHECK_KEYS, EVENT_KEYS, FEET, JOINT_NAMES, PHASES } from './terms';
+
+/** `x` and `y` are fractions of the upright frame; they leave [0, 1] when the joint is outside it. */
+const jointSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  confidence: z.number().min(0).max(1),
+});
+export type Joint = z.infer<typeof jointSchema>;
+
+export const poseFrameSchema = z.object({
+  /** Presentation time, from the first displayed frame of the trimmed clip. */
+  tMs: z.int().nonnegative(),
+  phase: z.enum(PHASES).nullable(),
+  joints: z.record(z.enum(JOINT_NAMES), jointSchema),
+  /** Degrees in the image plane. An angle is absent when one of its joints has low confidence. */
+  angles: z.partialRecord(z.enum(ANGLE_KEYS), z.number()),
+  /** True when the pose comes from neighbouring frames and not from the model. */
+  isInterpolated: z.boolean(),
+});
+export type PoseFrame = z.infer<typeof poseFrameSchema>;
+
+export const kickMeasurementsSchema = z.object({
+  foot: z.enum(FEET),
+  /** An event can fall between two frames. */
+  eventsMs: z.record(z.enum(EVENT_KEYS), z.number().nonnegative()),
+  /** Degrees or percent of leg length; docs/measurement.md defines each check. */
+  measured: z.record(z.enum(CHECK_KEYS), z.number()),
+  /** Unscored values; null when the clip does not show what the value needs. */
+  readouts: z.object({
+    plantWidthPercent: z.number().nullable(),
+    firstStepToContactMs: z.number().nullable(),
+  }),
+});
+export type KickMeasurements = z.infer<typeof kickMeasurementsSchema>;
+
+export const kickAnalysisSchema = kickMeasurementsSchema.extend({
+  frameSize: z.object({ width: z.int().positive(), height: z.int().positive() }),
+  /** One pose for each video frame, in time order. */
+  frames: z.array(poseFrameSchema).min(1),
+});
+export type KickAnalysis = z.infer<typeof kickAnalysisSchema>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { CHECK_KEYS } from './terms';
+
+const scoreSchema = z.int().min(0).max(100);
+
+export const checkResultSchema = z.object({
+  checkKey: z.enum(CHECK_KEYS),
+  score: scoreSchema,
+  measured: z.number(),
+  /** The target band, in the unit of `measured`. */
+  band: z.object({ min: z.number(), max: z.number() }),
+  /** The measurement error that scoring forgave, in the unit of `measured`. */
+  tolerance: z.number().nonnegative(),
+  isRoughEstimate: z.boolean(),
+  /** The target band in the kicker's words. */
+  target: z.string(),
+  cue: z.string(),
+  /** The drill that practises the cue. */
+  drillId: z.string(),
+});
+export type CheckResult = z.infer<typeof checkResultSchema>;
+
+export const kickResultSchema = z.object({
+  overallScore: scoreSchema,
+  /** All six checks, the one with the most useful cue first. */
+  checks: z.array(checkResultSchema).length(CHECK_KEYS.length),
+  hasProvisionalBands: z.boolean(),
+  coaching: z.object({
+    /** Who wrote the summary, the next focus and the cues. */
+    source: z.enum(['model', 'catalogue']),
+    summary: z.string(),
+    nextFocus: z.string(),
+  }),
+});
+export type KickResult = z.infer<typeof kickResultSchema>;

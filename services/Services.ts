@@ -1,0 +1,31 @@
+import type { AuthService } from './auth/AuthService';
+import type { BillingService } from './billing/BillingService';
+import type { Clock } from './clock/Clock';
+import type { Connectivity } from './connectivity/Connectivity';
+import type { CrashReporter } from './crashReports/CrashReporter';
+import type { MediaStore } from './media/MediaStore';
+import type { ReminderService } from './reminders/ReminderService';
+import type { ServerApi } from './server/ServerApi';
+import type { SharingService } from './sharing/SharingService';
+import type { FileStore } from './storage/FileStore';
+import type { KeyValueStore } from './storage/KeyValueStore';
+import type { VideoService } from './video/VideoService';
+import type { KickEngine } from '../engine/KickEngine';
+
+/** Every external dependency of the app. An entry point builds them and passes them to `App`. */
+export interface Services {
+  auth: AuthService;
+  billing: BillingService;
+  clock: Clock;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  createUuid: () => string;
+  engine: KickEngine;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+  mediaStore: MediaStore;
+  reminders: ReminderService;
+  server: ServerApi;
+  sharing: SharingService;
+  video: VideoService;
+}

@@ -1,0 +1,26 @@
+import type { TimeRange } from '../../domain/clipLimits';
+import type { FrameSource, Size } from '../../engine/FrameSource';
+
+export interface ClipInfo {
+  durationMs: number;
+  /** The upright frame, after the container's rotation. */
+  frameSize: Size;
+  /** Ascending and unrounded, 0 for the first displayed frame. */
+  timestampsMs: number[];
+}
+
+/** Each method rejects with `ClipRefusedError` when the file at `uri` is at fault. */
+export interface VideoService {
+  /** Reads the container without decoding, and refuses a clip outside the duration limits. */
+  readClipInfo(uri: string): Promise<ClipInfo>;
+  /**
+   * Writes exactly `range` to a temporary MP4 file without sound, location or other metadata, and
+   * resolves with its URI.
+   */
+  trimClip(uri: string, range: TimeRange): Promise<string>;
+  /** Writes the frame at each time to a temporary JPEG file, and resolves with their URIs. */
+  createThumbnails(uri: string, timesMs: number[], maxSidePx: number): Promise<string[]>;
+  openFrameSource(uri: string): Promise<FrameSource>;
+  /** Removes what `trimClip` and `createThumbnails` left behind. Call it only at launch. */
+  removeTemporaryFiles(): Promise<void>;
+}
