@@ -1,0 +1,29 @@
+/** Pixels of the upright frame: x to the right, y down. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Metres from the hip centre, on the camera's axes: x to the right, y down, z away. */
+export interface WorldPoint extends Point {
+  z: number;
+}
+
+export interface Landmark extends Point {
+  /** The probability that the joint is inside the frame and not hidden. */
+  visibility: number;
+  world: WorldPoint;
+}
+
+export const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;
+export const LEG_JOINTS = ['knee', 'ankle', 'heel', 'foot_index'] as const;
+export const SIDE_JOINTS = [...ARM_JOINTS, 'hip', ...LEG_JOINTS] as const;
+export type SideJoint = (typeof SIDE_JOINTS)[number];
+
+export type BodySide = Record<SideJoint, Landmark>;
+
+export interface Pose {
+  nose: Landmark;
+  left: BodySide;
+  right: BodySide;
+}
