@@ -1,0 +1,68 @@
+import { EncodedPacketSink } from 'mediabunny';
+import type { InputVideoTrack, Source } from 'mediabunny';
+
+import { readVideoTrack } from './readVideoTrack';
+import type { ClipInfo } from './VideoService';
+import { MAX_CLIP_DURATION_MS, MIN_TRIM_DURATION_MS } from '../../domain/clipLimits';
+import { ClipRefusedError } from '../../domain/clipRefusal';
+
+/** A camera stops slightly after its time limit, and a photo library shows 60.9 s as "1:00". */
+const MAX_DURATION_TOLERANCE_MS = 1_000;
+/** A trim holds whole frames, so it can be a frame or two shorter than its range. */
+const MIN_DURATION_TOLERANCE_MS = 100;
+/** Muxers disagree about the declared duration by a few frames. */
+const TRUNCATION_TOLERANCE_MS = 300;
+
+export interface ContainerInfo extends ClipInfo {
+  /** The first displayed frame's time on a player's clock; above 0 when the sound starts first. */
+  firstFrameMs: number;
+}
+
+/** Reads the container's index, without the frames' bytes, and closes `source`. */
+export function readClipInfo(source: Source): Promise<ContainerInfo> {
+  return readVideoTrack(source, async (track) => {
+    const endMs = await readEndMs(track);
+    // Checked before the frames are listed, so that a long file is refused at once.
+    checkDuration(endMs - Math.max(0, await track.getFirstTimestamp()) * 1000);
+    const frameTimesMs = await listFrameTimesMs(track);
+    const firstFrameMs = frameTimesMs[0];
+    return {
+      durationMs: endMs - firstFrameMs,
+      frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
+      timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
+      firstFrameMs,
+    };
+  });
+}
+
+/** `computeDuration` counts only frames whose bytes are in the file; the header counts all. */
+async function readEndMs(track: InputVideoTrack): Promise<number> {
+  const endMs = (await track.computeDuration()) * 1000;
+  const declaredEndMs = ((await track.getDurationFromMetadata()) ?? 0) * 1000;
+  if (declaredEndMs - endMs > TRUNCATION_TOLERANCE_MS) throw new ClipRefusedError('damaged_file');
+  return endMs;
+}
+
+function checkDuration(durationMs: number): void {
+  if (durationMs < MIN_TRIM_DURATION_MS - MIN_DURATION_TOLERANCE_MS) {
+    throw new ClipRefusedError('too_short');
+  }
+  if (durationMs > MAX_CLIP_DURATION_MS + MAX_DURATION_TOLERANCE_MS) {
+    throw new ClipRefusedError('too_long');
+  }
+}
+
+async function listFrameTimesMs(track: InputVideoTrack): Promise<number[]> {
+  const sink = new EncodedPacketSink(track);
+  const options = { metadataOnly: true };
+  const timesMs: number[] = [];
+  let packet = await sink.getFirstPacket(options);
+  while (packet) {
+    // An edit list gives the frames that it hides a negative time.
+    if (packet.timestamp >= 0) timesMs.push(packet.timestamp * 1000);
+    packet = await sink.getNextPacket(packet, options);
+  }
+  if (timesMs.length === 0) throw new ClipRefusedError('damaged_file');
+  // Packets come in decode order, which B-frames make differ from display order.
+  return timesMs.sort((a, b) => a - b);
+}
