@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ClipRefusalCode } from '../domain/clipRefusal';
+
+export type TabParamList = {
+  Home: undefined;
+  History: undefined;
+  Progress: undefined;
+  Drills: undefined;
+};
+
+/** Every route. The route guard in RootNavigator mounts only those that the user may open. */
+export type StackParamList = {
+  Welcome: undefined;
+  Questionnaire: undefined;
+  PlanPreview: undefined;
+  Paywall: undefined;
+  AccountChoice: undefined;
+
+  Settings: undefined;
+  EditAnswers: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Plan: undefined;
+  Capture: { refusalCode: ClipRefusalCode } | undefined;
+  Record: undefined;
+  Trim: { recordingId: string };
+  Analysing: { kickId: string };
+  Review: { kickId: string };
+  Compare: { kickId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackParamList {}
+  }
+}

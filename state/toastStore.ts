@@ -1,0 +1,20 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'info' | 'danger';
+}
+
+export interface ToastState {
+  toast: Toast | null;
+  showToast(message: string, tone?: Toast['tone']): void;
+  dismissToast(): void;
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (message, tone = 'success') => set({ toast: { message, tone } }),
+    dismissToast: () => set({ toast: null }),
+  }));
+}
