@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { kickMeasurementsSchema } from './analysis';
-import { kickResultSchema } from './result';
+import { kickResultSchema, type KickResult } from './result';
 
 export const KICK_STATUSES = [
   'draft',
@@ -12,6 +12,43 @@ export const KICK_STATUSES = [
   'failed',
 ] as const;
 export type KickStatus = (typeof KICK_STATUSES)[number];
+
+export const KICK_ERROR_CODES = [
+  'interrupted',
+  'tracking_failed',
+  'storage_full',
+  'video_missing',
+  'pose_data_missing',
+  'upload_failed',
+  'scoring_failed',
+  'unauthenticated',
+  'not_entitled',
+  'daily_limit_reached',
+  'too_many_attempts',
+  'too_large',
+  'invalid_request',
+  'unavailable',
+] as const;
+export type KickErrorCode = (typeof KICK_ERROR_CODES)[number];
+
+export const OUTCOME_RESULTS = ['good', 'wide_left', 'wide_right', 'short'] as const;
+export type OutcomeResult = (typeof OUTCOME_RESULTS)[number];
+
+/** As the kicker sees them, facing the goal posts. */
+export const HASHES = ['left', 'middle', 'right'] as const;
+export type Hash = (typeof HASHES)[number];
+
+export const KICK_DISTANCE_YD = { min: 10, max: 70 } as const;
+
+/** Where the ball was placed. */
+export const kickSpotSchema = z.object({
+  distanceYd: z.int().min(KICK_DISTANCE_YD.min).max(KICK_DISTANCE_YD.max),
+  hash: z.enum(HASHES),
+});
+export type KickSpot = z.infer<typeof kickSpotSchema>;
+
+export const outcomeSchema = kickSpotSchema.extend({ result: z.enum(OUTCOME_RESULTS) });
+export type Outcome = z.infer<typeof outcomeSchema>;
 
 /** An untrimmed video, recorded or picked. */
 export const recordingSchema = z.object({
@@ -26,8 +63,12 @@ export type Recording = z.infer<typeof recordingSchema>;
 export const kickSchema = z.object({
   id: z.uuid(),
   createdAt: z.iso.datetime(),
+  /** The local date at `createdAt`. It is stored so that travel moves no kick to another day. */
+  localDate: z.iso.date(),
   status: z.enum(KICK_STATUSES),
-  errorCode: z.string().nullable(),
+  errorCode: z.enum(KICK_ERROR_CODES).nullable(),
+  /** The recording that the trim refers to. It may have been removed. */
+  recordingId: z.uuid(),
   trimStartMs: z.int().nonnegative(),
   trimEndMs: z.int().positive(),
   /** The trimmed clip. Null before it is written, and after the user removes old videos. */
@@ -36,7 +77,19 @@ export const kickSchema = z.object({
   thumbnailPath: z.string().nullable(),
   /** Null until tracking succeeds. The pose frames are in a file of their own. */
   measurements: kickMeasurementsSchema.nullable(),
+  /** True while the clip shows another foot than the profile's and the user has not chosen. */
+  needsFootConfirmation: z.boolean(),
   remoteJobId: z.string().nullable(),
   result: kickResultSchema.nullable(),
+  /** The local date on which `result` arrived: the day whose limit the kick counts against. */
+  scoredDate: z.iso.date().nullable(),
+  /** Null unless the user recorded where the ball went. */
+  outcome: outcomeSchema.nullable(),
 });
 export type Kick = z.infer<typeof kickSchema>;
+
+export type DoneKick = Kick & { status: 'done'; result: KickResult; scoredDate: string };
+
+export function isDoneKick(kick: Kick | null | undefined): kick is DoneKick {
+  return kick?.status === 'done' && kick.result !== null && kick.scoredDate !== null;
+}

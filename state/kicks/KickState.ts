@@ -1,7 +1,9 @@
 import type { TimeRange } from '../../domain/clipLimits';
 import type { ClipRefusalCode } from '../../domain/clipRefusal';
+import type { LocalDate } from '../../domain/localDate';
 import type { KickAnalysis } from '../../schemas/analysis';
-import type { Kick, Recording } from '../../schemas/kick';
+import type { DoneKick, Kick, KickSpot, Outcome, Recording } from '../../schemas/kick';
+import type { KickSummary } from '../../schemas/kickIndex';
 import type { Foot } from '../../schemas/terms';
 
 /** What a kick is doing or waiting for: its status, refined by consent and connectivity. */
@@ -33,6 +35,13 @@ export interface TrackingOptions {
   onProgress: (rangeIndex: number, fraction: number) => void;
 }
 
+export interface StorageUse {
+  /** Trimmed clips and untrimmed recordings. */
+  videoByteCount: number;
+  /** Records, pose frames and thumbnails. */
+  dataByteCount: number;
+}
+
 export interface KickState {
   /** Newest first. */
   recordings: Recording[];
@@ -42,14 +51,26 @@ export interface KickState {
   unfinishedKicks: UnfinishedKick[];
   /** The fraction that is done of each tracking run or upload under way. */
   progressByKickId: Record<string, number | undefined>;
+  /** The last seven done kicks, newest first. */
+  recentDoneKicks: DoneKick[];
+  /** Aggregates over every done kick. Read them through `selectors.ts`. */
+  summary: KickSummary;
+  /**
+   * The done and damaged kicks that History has loaded, newest first. An id that `kicksById` lacks
+   * belongs to a damaged record.
+   */
+  historyKickIds: string[];
+  hasMoreHistory: boolean;
+  /** The distance and hash of the last outcome that the user recorded. */
+  lastSpot: KickSpot | null;
 
   /** Takes over the temporary file at `uri`, or rejects with `ClipRefusedError`. */
   importRecording(uri: string): Promise<Recording>;
   discardRecording(recordingId: string): Promise<void>;
   /**
    * Creates a kick for each range, and resolves with an outcome for each when tracking ends; the
-   * uploads follow by themselves. An unsent kick of this recording is reused when its range is the
-   * same, and replaced when it overlaps.
+   * uploads follow by themselves. A kick of this recording is reused when its range is the same.
+   * An unsent one is replaced when a new range holds its contact.
    */
   trackRanges(
     recordingId: string,
@@ -58,6 +79,10 @@ export interface KickState {
   ): Promise<TrackingOutcome[]>;
   /** Answers `needs_foot`. The measurements stand, since they are of the leg that swings. */
   confirmFoot(kickId: string, foot: Foot): Promise<void>;
+  /**
+   * Queues a failed kick again. One without pose data is tracked first, and the call then rejects
+   * with `ClipRefusedError` if the clip is refused, which removes the kick.
+   */
   retryKick(kickId: string): Promise<void>;
   deleteKick(kickId: string): Promise<void>;
   /** Adds the kick to `kicksById`. Null when there is none; rejects when its record is damaged. */
@@ -66,4 +91,15 @@ export interface KickState {
   loadAnalysis(kickId: string): Promise<KickAnalysis | null>;
   /** The done kick with the highest score, other than `excludedKickId`. */
   findBestKickId(excludedKickId: string): Promise<string | null>;
+  /** Extends `historyKickIds` to at least `kickCount` kicks, or to all of them. */
+  loadHistory(kickCount: number): Promise<void>;
+  /** Null clears the outcome. */
+  setOutcome(kickId: string, outcome: Outcome | null): Promise<void>;
+  measureStorage(): Promise<StorageUse>;
+  /** Removes the videos of the done kicks before `date`, and keeps the rest of each kick. */
+  removeVideosBefore(date: LocalDate): Promise<void>;
+  /** Reads every done kick's record, oldest first. */
+  readAllDoneKicks(): Promise<DoneKick[]>;
+  /** Deletes every kick and recording. The daily count stays. */
+  deleteAllKicks(): Promise<void>;
 }
