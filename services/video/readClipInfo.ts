@@ -1,7 +1,7 @@
 import { EncodedPacketSink } from 'mediabunny';
 import type { InputVideoTrack, Source } from 'mediabunny';
 
-import { readVideoTrack } from './readVideoTrack';
+import { readStartMs, readVideoTrack } from './readVideoTrack';
 import type { ClipInfo } from './VideoService';
 import { MAX_CLIP_DURATION_MS, MIN_TRIM_DURATION_MS } from '../../domain/clipLimits';
 import { ClipRefusedError } from '../../domain/clipRefusal';
@@ -16,6 +16,8 @@ const TRUNCATION_TOLERANCE_MS = 300;
 export interface ContainerInfo extends ClipInfo {
   /** The first displayed frame's time on a player's clock; above 0 when the sound starts first. */
   firstFrameMs: number;
+  /** The start of the earliest track, picture or sound, on the same clock. */
+  firstTrackStartMs: number;
 }
 
 /** Reads the container's index, without the frames' bytes, and closes `source`. */
@@ -23,7 +25,7 @@ export function readClipInfo(source: Source): Promise<ContainerInfo> {
   return readVideoTrack(source, async (track) => {
     const endMs = await readEndMs(track);
     // Checked before the frames are listed, so that a long file is refused at once.
-    checkDuration(endMs - Math.max(0, await track.getFirstTimestamp()) * 1000);
+    checkDuration(endMs - (await readStartMs(track)));
     const frameTimesMs = await listFrameTimesMs(track);
     const firstFrameMs = frameTimesMs[0];
     return {
@@ -31,6 +33,7 @@ export function readClipInfo(source: Source): Promise<ContainerInfo> {
       frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
       firstFrameMs,
+      firstTrackStartMs: await readStartMs(track.input),
     };
   });
 }

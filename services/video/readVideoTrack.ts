@@ -31,3 +31,8 @@ export async function readVideoTrack<Result>(
     input.dispose();
   }
 }
+
+/** The time on a player's clock at which playback of a track, or of the whole file, starts. */
+export async function readStartMs(media: Input | InputVideoTrack): Promise<number> {
+  return Math.max(0, await media.getFirstTimestamp()) * 1000;
+}

@@ -1,0 +1,60 @@
+import { BlobSource, Quality } from 'mediabunny';
+
+import { fetchBlob } from './fetchBlob';
+import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
+import { ClipRefusedError } from '../../domain/clipRefusal';
+import { getEncodedSize, TARGET_BITS_PER_SECOND } from '../../services/video/encoding';
+import { extractVideoTrack } from '../../services/video/extractVideoTrack';
+import { readClipInfo } from '../../services/video/readClipInfo';
+import { snapToFrames } from '../../services/video/snapToFrames';
+import type { VideoService } from '../../services/video/VideoService';
+
+/** Each decoded frame costs a run from the key frame before it. */
+const KEY_FRAME_INTERVAL_SECONDS = 0.25;
+
+function fetchClip(uri: string): Promise<Blob> {
+  return fetchBlob(uri).catch((cause: unknown) => {
+    throw new ClipRefusedError('damaged_file', { cause });
+  });
+}
+
+export const browserVideoService: VideoService = {
+  readClipInfo: async (uri) => readClipInfo(new BlobSource(await fetchClip(uri))),
+
+  async trimClip(uri, range) {
+    const blob = await fetchClip(uri);
+    const clip = await readClipInfo(new BlobSource(blob));
+    const { startMs, endMs } = snapToFrames(range, clip);
+    const bytes = await extractVideoTrack(new BlobSource(blob), {
+      trim: { start: startMs / 1000, end: endMs / 1000 },
+      video: {
+        ...getEncodedSize(clip.frameSize),
+        fit: 'fill',
+        quality: new Quality({ bitrate: TARGET_BITS_PER_SECOND }),
+        keyFrameInterval: KEY_FRAME_INTERVAL_SECONDS,
+      },
+    });
+    return URL.createObjectURL(new Blob([bytes], { type: 'video/mp4' }));
+  },
+
+  async createThumbnails(uri, timesMs, maxSidePx) {
+    const source = await openBrowserFrameSource(await fetchClip(uri));
+    const { width, height } = source.frameSize;
+    const scale = Math.min(1, maxSidePx / Math.max(width, height));
+    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+
+    async function createThumbnail(timeMs: number): Promise<string> {
+      const frameIndex = source.timestampsMs.findLastIndex((frameMs) => frameMs < timeMs + 1);
+      const frame = await source.decodeCanvas(frameIndex);
+      const { canvas } = drawRegion(frame, { x: 0, y: 0, width, height }, size);
+      return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
+    }
+
+    return Promise.all(timesMs.map(createThumbnail)).finally(source.close);
+  },
+
+  openFrameSource: async (uri) => openBrowserFrameSource(await fetchClip(uri)),
+
+  // Object URLs end with the page.
+  removeTemporaryFiles: async () => undefined,
+};

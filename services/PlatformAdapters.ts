@@ -1,0 +1,21 @@
+import type { CrashReporter } from './crashReports/CrashReporter';
+import type { PutFile } from './media/PutFile';
+import type { ReminderService } from './reminders/ReminderService';
+import type { SharingService } from './sharing/SharingService';
+import type { FileStore } from './storage/FileStore';
+import type { KeyValueStore } from './storage/KeyValueStore';
+import type { VideoService } from './video/VideoService';
+import type { InferenceRuntime } from '../engine/InferenceRuntime';
+
+/** The dependencies that are implemented by native libraries. */
+export interface PlatformAdapters {
+  crashReporter: CrashReporter;
+  fileStore: FileStore;
+  inferenceRuntime: InferenceRuntime;
+  putFile: PutFile;
+  reminders: ReminderService;
+  /** The keychain or keystore. A key holds only letters, digits, ".", "-" and "_". */
+  secureStore: KeyValueStore;
+  sharing: SharingService;
+  video: VideoService;
+}

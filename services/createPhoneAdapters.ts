@@ -1,0 +1,23 @@
+import { createCrashlyticsReporter } from './crashReports/createCrashlyticsReporter';
+import { createTfliteRuntime } from './inference/createTfliteRuntime';
+import { MODEL_ASSETS } from './inference/modelAssets';
+import { putDeviceFile } from './media/putDeviceFile';
+import type { PlatformAdapters } from './PlatformAdapters';
+import { deviceReminders } from './reminders/deviceReminders';
+import { deviceSharing } from './sharing/deviceSharing';
+import { deviceFileStore } from './storage/deviceFileStore';
+import { deviceSecureStore } from './storage/deviceSecureStore';
+import { deviceVideoService } from './video/deviceVideoService';
+
+export function createPhoneAdapters(): PlatformAdapters {
+  return {
+    crashReporter: createCrashlyticsReporter(),
+    fileStore: deviceFileStore,
+    inferenceRuntime: createTfliteRuntime(MODEL_ASSETS),
+    putFile: putDeviceFile,
+    reminders: deviceReminders,
+    secureStore: deviceSecureStore,
+    sharing: deviceSharing,
+    video: deviceVideoService,
+  };
+}

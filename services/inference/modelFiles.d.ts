@@ -1,0 +1,4 @@
+declare module '@mediapipe/pose/pose_*' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,36 @@
+import * as Notifications from 'expo-notifications';
+
+import type { ReminderService } from './ReminderService';
+
+const CHANNEL_ID = 'practice-reminders';
+
+/** The reminder is the app's only notification, so cancelling it cancels all. */
+export const deviceReminders: ReminderService = {
+  async scheduleReminder({ weekdays, hour, minute, title, body }) {
+    // Android 13 shows its permission prompt only once a channel exists. iOS ignores the call.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Practice reminders',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+    const { granted } = await Notifications.requestPermissionsAsync();
+    if (!granted) return 'permission_denied';
+
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const weekday of weekdays) {
+      await Notifications.scheduleNotificationAsync({
+        content: { title, body },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
+          channelId: CHANNEL_ID,
+          // The library counts from 1 for Sunday.
+          weekday: weekday + 1,
+          hour,
+          minute,
+        },
+      });
+    }
+    return 'scheduled';
+  },
+
+  cancelReminder: () => Notifications.cancelAllScheduledNotificationsAsync(),
+};

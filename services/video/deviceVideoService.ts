@@ -1,0 +1,65 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { cleanFiles } from 'react-native-video-trim';
+
+import { createFileSource } from './createFileSource';
+import { openFrameDecoder } from './openFrameDecoder';
+import { readClipInfo } from './readClipInfo';
+import { readImageRegion } from './readImageRegion';
+import { readStartMs, readVideoTrack } from './readVideoTrack';
+import { JPEG_DIRECTORY_NAME, saveJpeg } from './saveJpeg';
+import { trimClip } from './trimClip';
+import type { VideoService } from './VideoService';
+import { limitFrameSize } from '../../engine/FrameSource';
+import { deleteIfExists, deleteTemporaryDirectory } from '../storage/fileSystem';
+
+const THUMBNAIL_QUALITY = 0.8;
+
+/** Android's decoder and FFmpeg do not percent-decode a URI: give files plain ASCII names. */
+export const deviceVideoService: VideoService = {
+  readClipInfo: async (uri) => readClipInfo(createFileSource(new File(uri))),
+
+  trimClip,
+
+  async createThumbnails(uri, timesMs, maxSidePx) {
+    const startMs = await readVideoTrack(createFileSource(new File(uri)), readStartMs);
+    const maxSize = { width: maxSidePx, height: maxSidePx };
+    const decoder = await openFrameDecoder(uri);
+    const thumbnailUris: string[] = [];
+    try {
+      for (const timeMs of timesMs) {
+        const image = await decoder.decodeImage(startMs + timeMs, maxSize);
+        const saving = saveJpeg(ImageManipulator.manipulate(image), THUMBNAIL_QUALITY);
+        thumbnailUris.push(await saving.finally(() => image.release()));
+      }
+    } finally {
+      decoder.close();
+    }
+    return thumbnailUris;
+  },
+
+  async openFrameSource(uri) {
+    const clip = await readClipInfo(createFileSource(new File(uri)));
+    const frameSize = limitFrameSize(clip.frameSize);
+    const decoder = await openFrameDecoder(uri);
+    return {
+      frameSize,
+      timestampsMs: clip.timestampsMs,
+      async decodeFrame(frameIndex) {
+        const timeMs = clip.firstFrameMs + clip.timestampsMs[frameIndex];
+        const image = await decoder.decodeImage(timeMs, frameSize);
+        return {
+          readRegion: (region, outputSize) => readImageRegion(image, region, outputSize),
+          release: () => image.release(),
+        };
+      },
+      close: decoder.close,
+    };
+  },
+
+  async removeTemporaryFiles() {
+    deleteTemporaryDirectory();
+    deleteIfExists(new Directory(Paths.cache, JPEG_DIRECTORY_NAME));
+    await cleanFiles();
+  },
+};

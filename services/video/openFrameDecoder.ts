@@ -1,0 +1,90 @@
+import { createVideoPlayer } from 'expo-video';
+import type { VideoPlayer, VideoThumbnail } from 'expo-video';
+import { AppState } from 'react-native';
+
+import { ClipRefusedError } from '../../domain/clipRefusal';
+import type { Size } from '../../engine/FrameSource';
+import { deviceClock } from '../clock/deviceClock';
+
+const LOAD_TIMEOUT_MS = 20_000;
+/**
+ * iOS returns the frame that is displayed at a time, and Android the frame that starts nearest to
+ * it. Just after a frame's start they agree, also after rounding.
+ */
+const SEEK_OFFSET_MS = 1;
+
+export interface FrameDecoder {
+  /** `timeMs` is on the player's clock. The caller releases the upright native image. */
+  decodeImage(timeMs: number, maxSize: Size): Promise<VideoThumbnail>;
+  close(): void;
+}
+
+export async function openFrameDecoder(uri: string): Promise<FrameDecoder> {
+  const player = createVideoPlayer(uri);
+  try {
+    // The player never plays. By default Android would hold 20 s of the file in memory.
+    player.bufferOptions = { preferredForwardBufferDuration: 1, minBufferForPlayback: 0.1 };
+    await waitUntilLoaded(player);
+  } catch (error) {
+    player.release();
+    throw error;
+  }
+
+  return {
+    async decodeImage(timeMs, maxSize) {
+      try {
+        return await generateImage(player, timeMs, maxSize);
+      } catch {
+        // The system takes decoders from an app in the background, which is not the file's fault.
+        await waitUntilForeground();
+        return generateImage(player, timeMs, maxSize).catch((cause: unknown) => {
+          throw new ClipRefusedError('undecodable', { cause });
+        });
+      }
+    },
+    close: () => player.release(),
+  };
+}
+
+async function generateImage(
+  player: VideoPlayer,
+  timeMs: number,
+  { width, height }: Size,
+): Promise<VideoThumbnail> {
+  // For a time at or past the duration, iOS returns an earlier key frame.
+  const lastTimeMs = player.duration * 1000 - SEEK_OFFSET_MS;
+  const timeSeconds = Math.min(timeMs + SEEK_OFFSET_MS, lastTimeMs) / 1000;
+  const options = { maxWidth: width, maxHeight: height };
+  const [image] = await player.generateThumbnailsAsync([timeSeconds], options);
+  return image;
+}
+
+/** iOS generates no images until the player has loaded its item. */
+function waitUntilLoaded(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const subscription = player.addListener('statusChange', ({ error }) => checkStatus(error));
+    const timer = setTimeout(() => {
+      subscription.remove();
+      reject(new Error(`The video player did not load within ${LOAD_TIMEOUT_MS} ms.`));
+    }, LOAD_TIMEOUT_MS);
+
+    function checkStatus(cause?: unknown): void {
+      if (player.status === 'idle' || player.status === 'loading') return;
+      subscription.remove();
+      clearTimeout(timer);
+      if (player.status === 'error') reject(new ClipRefusedError('undecodable', { cause }));
+      else resolve();
+    }
+    checkStatus();
+  });
+}
+
+async function waitUntilForeground(): Promise<void> {
+  if (AppState.currentState === 'active') return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = deviceClock.subscribeToResume(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
