@@ -1,0 +1,42 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+
+import { findGoogleServicesFiles } from './config/crashReporting';
+import { createAppConfig } from './config/createAppConfig';
+import { parseReleaseEnvironment } from './config/releaseEnvironment';
+
+/** `staticConfig` is app.json, in which `eas init` stores the project's identifier. */
+export default function createReleaseConfig({ config: staticConfig }: ConfigContext): ExpoConfig {
+  const environment = parseReleaseEnvironment(process.env);
+  return addCrashlytics({
+    ...staticConfig,
+    ...createAppConfig({
+      name: 'Uprights',
+      applicationId: environment.APPLICATION_ID,
+      assetDirectory: 'assets',
+    }),
+    extra: { ...staticConfig.extra, environment },
+  });
+}
+
+function addCrashlytics(config: ExpoConfig): ExpoConfig {
+  const files = findGoogleServicesFiles();
+  if (!files) return config;
+  return {
+    ...config,
+    ios: { ...config.ios, googleServicesFile: files.ios },
+    android: { ...config.android, googleServicesFile: files.android },
+    plugins: [
+      ...(config.plugins ?? []),
+      // Firebase's Swift package needs dynamic frameworks, and TensorFlow Lite is a static one.
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+      '@react-native-firebase/crashlytics',
+      [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+      ],
+    ],
+  };
+}
