@@ -1,28 +1,8 @@
 import type { KickAnalysis } from '../../schemas/analysis';
+import type { JobState, UploadJob, UploadRequest } from '../../schemas/api';
 import type { Answers } from '../../schemas/profile';
-import type { KickResult } from '../../schemas/result';
 
-export interface UploadTarget {
-  url: string;
-  headers: Record<string, string>;
-}
-
-export interface UploadRequest {
-  kickId: string;
-  clipByteCount: number;
-  receipt: string;
-  /** Local time minus UTC: -300 in New York in winter. */
-  utcOffsetMinutes: number;
-}
-
-export interface UploadJob {
-  jobId: string;
-  /** Null when the server has already scored this kick: call `getResult`. */
-  target: UploadTarget | null;
-}
-
-export type JobState =
-  { status: 'awaiting_submission' | 'scoring' | 'failed' } | { status: 'done'; result: KickResult };
+export type { JobState, UploadJob, UploadRequest, UploadTarget } from '../../schemas/api';
 
 /** The Cloud Functions. Every call is safe to repeat, and rejects only with `ServerError`. */
 export interface ServerApi {

@@ -1,16 +1,7 @@
-export type ServerErrorCode =
-  /** No connection, or no response in time. */
-  | 'unreachable'
-  | 'unauthenticated'
-  | 'not_entitled'
-  | 'daily_limit_reached'
-  | 'too_many_attempts'
-  /** Unknown, expired or another caller's. Start again with `createUpload`. */
-  | 'job_not_found'
-  | 'clip_missing'
-  | 'too_large'
-  | 'invalid_request'
-  | 'unavailable';
+import type { ApiErrorCode } from '../../schemas/api';
+
+/** `unreachable` means no connection, or no response in time. */
+export type ServerErrorCode = ApiErrorCode | 'unreachable';
 
 export class ServerError extends Error {
   readonly code: ServerErrorCode;

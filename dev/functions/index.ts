@@ -1,0 +1,24 @@
+import { DirectoryClipStorage } from './DirectoryClipStorage';
+import { fakeCoachModel } from './fakeCoachModel';
+import { fakePurchaseVerifier } from './fakePurchaseVerifier';
+import { defineFunctions } from '../../functions/src/defineFunctions';
+
+// `startEmulators` sets CLIP_SERVER_SETTINGS.
+const clipServerSettings = process.env.CLIP_SERVER_SETTINGS ?? '';
+
+// There is no scheduler emulator, so `runCleanup` is not exported.
+export const {
+  createUpload,
+  submitKick,
+  getResult,
+  cancelUpload,
+  deleteAccount,
+  relayAppleSignIn,
+} = defineFunctions({
+  getAdapters: (request) => ({
+    // A phone on the LAN reaches the clip server at the host at which it reached the function.
+    clipStorage: new DirectoryClipStorage(JSON.parse(clipServerSettings), request?.hostname),
+    coachModel: fakeCoachModel,
+    purchaseVerifier: fakePurchaseVerifier,
+  }),
+});

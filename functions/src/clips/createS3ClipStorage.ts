@@ -1,0 +1,88 @@
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  HeadObjectCommand,
+  NotFound,
+  paginateListObjectsV2,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
+
+import { CLIP_CONTENT_TYPE, type ClipStorage } from './ClipStorage';
+import { DOWNLOAD_URL_LIFETIME_MS, SECOND_MS, UPLOAD_URL_LIFETIME_MS } from '../durations';
+
+interface S3Settings {
+  url: string;
+  region: string;
+  bucket: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+const KEY_PREFIX = 'clips/';
+const REQUEST_TIMEOUT_MS = 4 * SECOND_MS;
+
+export function createS3ClipStorage(settings: S3Settings): ClipStorage {
+  const { url, region, bucket, accessKeyId, secretAccessKey } = settings;
+  const client = new S3Client({
+    endpoint: url,
+    region,
+    credentials: { accessKeyId, secretAccessKey },
+    forcePathStyle: true,
+    // By default the SDK signs the checksum of an empty body into an upload URL.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+    maxAttempts: 2,
+    requestHandler: { requestTimeout: REQUEST_TIMEOUT_MS, throwOnRequestTimeout: true },
+  });
+
+  function locateClip(jobId: string): { Bucket: string; Key: string } {
+    return { Bucket: bucket, Key: KEY_PREFIX + jobId };
+  }
+
+  return {
+    async createUploadTarget(jobId, byteCount) {
+      const command = new PutObjectCommand({
+        ...locateClip(jobId),
+        ContentLength: byteCount,
+        ContentType: CLIP_CONTENT_TYPE,
+      });
+      const signedUrl = await getSignedUrl(client, command, {
+        expiresIn: UPLOAD_URL_LIFETIME_MS / SECOND_MS,
+        signableHeaders: new Set(['content-length', 'content-type']),
+      });
+      return { url: signedUrl, headers: { 'Content-Type': CLIP_CONTENT_TYPE } };
+    },
+
+    createDownloadUrl(jobId) {
+      return getSignedUrl(client, new GetObjectCommand(locateClip(jobId)), {
+        expiresIn: DOWNLOAD_URL_LIFETIME_MS / SECOND_MS,
+      });
+    },
+
+    async getByteCount(jobId) {
+      try {
+        const { ContentLength } = await client.send(new HeadObjectCommand(locateClip(jobId)));
+        return ContentLength ?? null;
+      } catch (error) {
+        if (error instanceof NotFound) return null;
+        throw error;
+      }
+    },
+
+    async deleteClip(jobId) {
+      await client.send(new DeleteObjectCommand(locateClip(jobId)));
+    },
+
+    async *listClips() {
+      const pages = paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: KEY_PREFIX });
+      for await (const { Contents = [] } of pages) {
+        for (const { Key, LastModified } of Contents) {
+          if (!Key || !LastModified) continue;
+          yield { jobId: Key.slice(KEY_PREFIX.length), uploadedAtMs: LastModified.getTime() };
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,7 @@
+/** The Firestore collections; docs/deployment.md says what each holds and for how long. */
+export const COLLECTIONS = {
+  accounts: 'accounts',
+  entitlements: 'entitlements',
+  jobs: 'jobs',
+  usage: 'usage',
+} as const;

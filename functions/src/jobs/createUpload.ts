@@ -1,0 +1,87 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { isSubmitted, type Job } from './job';
+import { getJobReference, getUsageReference, parseJob } from './jobStore';
+import { getCurrentUsage, reserveAnalysis, usageSchema } from './usage';
+import type { UploadJob, UploadRequest } from '../../../schemas/api';
+import { saveAccountRecords } from '../accounts/accountStore';
+import type { Caller } from '../accounts/Caller';
+import { ApiError } from '../ApiError';
+import type { Dependencies } from '../Dependencies';
+import { deriveId } from '../deriveId';
+import { JOB_RETENTION_MS, SCORING_LEASE_MS, SUBMISSION_TIMEOUT_MS } from '../durations';
+import type { Purchase } from '../purchases/PurchaseVerifier';
+
+interface JobParameters extends UploadRequest {
+  jobId: string;
+  caller: Caller;
+  purchase: Purchase;
+}
+
+async function verifyPurchase(dependencies: Dependencies, receipt: string): Promise<Purchase> {
+  const purchase = await dependencies.purchaseVerifier.verifyReceipt(receipt);
+  if (!purchase) throw new ApiError('not_entitled', 'The receipt was not accepted.');
+  if (Date.parse(purchase.expiresAt) > dependencies.getNowMs()) return purchase;
+  throw new ApiError('not_entitled', `The subscription expired at ${purchase.expiresAt}.`);
+}
+
+/** Resolves with the job if it is already submitted; otherwise starts it with a reservation. */
+async function openJob(
+  { firestore, getNowMs }: Dependencies,
+  transaction: Transaction,
+  { jobId, caller, purchase, clipByteCount, utcOffsetMinutes }: JobParameters,
+): Promise<Job> {
+  const usageIds = [caller.usageId, deriveId('purchase', purchase.purchaseId)];
+  const [jobSnapshot, callerSnapshot, purchaseSnapshot] = await transaction.getAll(
+    getJobReference(firestore, jobId),
+    ...usageIds.map((usageId) => getUsageReference(firestore, usageId)),
+  );
+  const nowMs = getNowMs();
+  const storedJob = parseJob(jobSnapshot, nowMs);
+  if (storedJob && isSubmitted(storedJob, nowMs)) return storedJob;
+
+  const deadlineMs = nowMs + SUBMISSION_TIMEOUT_MS;
+  const reservation = { jobId, endMs: deadlineMs + SCORING_LEASE_MS };
+  const [callerUsage, purchaseUsage] = [callerSnapshot, purchaseSnapshot].map((snapshot) => {
+    const stored = usageSchema.optional().parse(snapshot.data());
+    return reserveAnalysis(getCurrentUsage(stored, utcOffsetMinutes, nowMs), reservation, nowMs);
+  });
+
+  // The caller's usage document remembers what was recorded, so that most kicks skip these writes.
+  const entitlementVersion = `${purchase.productId} ${purchase.expiresAt}`;
+  if (caller.account && callerSnapshot.get('entitlementVersion') !== entitlementVersion) {
+    await saveAccountRecords(firestore, transaction, { account: caller.account, purchase, nowMs });
+  }
+
+  const job: Job = {
+    ownerIds: caller.ownerIds,
+    usageIds,
+    clipByteCount,
+    isAlreadyCounted: purchaseUsage.finishedJobIds.includes(jobId),
+    state: { status: 'awaiting_submission' },
+    deadlineMs,
+    expiresAtMs: nowMs + JOB_RETENTION_MS,
+  };
+  transaction.set(jobSnapshot.ref, job);
+  transaction.set(callerSnapshot.ref, { ...callerUsage, entitlementVersion });
+  transaction.set(purchaseSnapshot.ref, purchaseUsage);
+  return job;
+}
+
+export async function createUpload(
+  dependencies: Dependencies,
+  caller: Caller,
+  request: UploadRequest,
+): Promise<UploadJob> {
+  const { clipStorage, firestore } = dependencies;
+  const { kickId, clipByteCount, receipt } = request;
+  const purchase = await verifyPurchase(dependencies, receipt);
+  // The size is part of the id, so that a kick id reused for another clip gets its own result.
+  const jobId = deriveId('job', caller.installationId, kickId.toLowerCase(), clipByteCount);
+
+  const { state } = await firestore.runTransaction((transaction) =>
+    openJob(dependencies, transaction, { ...request, jobId, caller, purchase }),
+  );
+  if (state.status !== 'awaiting_submission') return { jobId, target: null };
+  return { jobId, target: await clipStorage.createUploadTarget(jobId, clipByteCount) };
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { DAILY_ANALYSIS_LIMIT } from '../../../domain/dailyLimit';
+import { ApiError } from '../ApiError';
+import { DAY_MS, MINUTE_MS, USAGE_RETENTION_MS } from '../durations';
+
+/** Bounds the clips that a caller can upload in a day without finishing them. */
+export const DAILY_ABANDONED_JOB_LIMIT = 60;
+
+/** One day's use by one account, guest installation or purchase. */
+export const usageSchema = z.object({
+  /** The local date, in days since 1970-01-01. */
+  dayIndex: z.int(),
+  utcOffsetMinutes: z.int(),
+  finishedJobIds: z.array(z.string()),
+  /** When each unfinished job's reservation ends, by job id. A past time means abandoned. */
+  reservations: z.record(z.string(), z.number()),
+  expiresAtMs: z.number(),
+});
+export type Usage = z.infer<typeof usageSchema>;
+
+function getDayEndMs(day: Pick<Usage, 'dayIndex' | 'utcOffsetMinutes'>): number {
+  return (day.dayIndex + 1) * DAY_MS - day.utcOffsetMinutes * MINUTE_MS;
+}
+
+function getActiveReservations({ reservations }: Usage, nowMs: number): Usage['reservations'] {
+  return Object.fromEntries(Object.entries(reservations).filter(([, endMs]) => endMs > nowMs));
+}
+
+/** Returns `stored` until its day ends; only a new day takes `utcOffsetMinutes`. */
+export function getCurrentUsage(
+  stored: Usage | undefined,
+  utcOffsetMinutes: number,
+  nowMs: number,
+): Usage {
+  if (stored && nowMs < getDayEndMs(stored)) return stored;
+
+  const localDayIndex = Math.floor((nowMs + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
+  // No date starts twice. Otherwise each step to a more western offset would reopen the last one.
+  const dayIndex = stored ? Math.max(localDayIndex, stored.dayIndex + 1) : localDayIndex;
+  return {
+    dayIndex,
+    utcOffsetMinutes,
+    finishedJobIds: [],
+    reservations: stored ? getActiveReservations(stored, nowMs) : {},
+    expiresAtMs: getDayEndMs({ dayIndex, utcOffsetMinutes }) + USAGE_RETENTION_MS,
+  };
+}
+
+/** Adds or renews the job's reservation, or throws the `ApiError` of the limit that forbids it. */
+export function reserveAnalysis(
+  usage: Usage,
+  { jobId, endMs }: { jobId: string; endMs: number },
+  nowMs: number,
+): Usage {
+  if (usage.finishedJobIds.includes(jobId)) return usage;
+
+  const activeJobIds = Object.keys(getActiveReservations(usage, nowMs));
+  const otherActiveCount = activeJobIds.filter((activeJobId) => activeJobId !== jobId).length;
+  if (usage.finishedJobIds.length + otherActiveCount >= DAILY_ANALYSIS_LIMIT) {
+    const message = `${DAILY_ANALYSIS_LIMIT} analyses are finished or reserved today.`;
+    throw new ApiError('daily_limit_reached', message);
+  }
+
+  const abandonedCount = Object.keys(usage.reservations).length - activeJobIds.length;
+  const isRetry = jobId in usage.reservations;
+  if (!isRetry && abandonedCount >= DAILY_ABANDONED_JOB_LIMIT) {
+    throw new ApiError('too_many_attempts', `${abandonedCount} jobs were left unfinished today.`);
+  }
+
+  return { ...usage, reservations: { ...usage.reservations, [jobId]: endMs } };
+}
