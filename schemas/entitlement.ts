@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+/** The store's last answer about the subscription. */
+export const entitlementSchema = z.object({
+  productId: z.string(),
+  active: z.boolean(),
+  expiresAt: z.iso.datetime({ offset: true }),
+  lastVerifiedAt: z.iso.datetime(),
+  receipt: z.string(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
