@@ -1,12 +1,9 @@
-export type SignInProvider = 'apple' | 'google';
+import type { Account, SignInProvider } from '../../schemas/account';
 
-export interface Account {
-  userId: string;
-  provider: SignInProvider;
-}
+export type SignInFailure =
+  { status: 'cancelled' } | { status: 'unreachable' } | { status: 'refused'; cause: unknown };
 
-export type SignInResult =
-  { status: 'success'; account: Account } | { status: 'cancelled' | 'refused' | 'unreachable' };
+export type SignInResult = { status: 'success'; account: Account } | SignInFailure;
 
 export interface AuthService {
   /** The account that is signed in, also after a restart; null for a guest. */
