@@ -1,0 +1,4 @@
+export interface LegalDocument {
+  summary: string;
+  sections: { heading: string; paragraphs: string[] }[];
+}

@@ -1,0 +1,51 @@
+import type { LegalDocument } from './LegalDocument';
+
+/** Must stay true of the app and the functions: change it with any change to what they keep. */
+export const PRIVACY_NOTICE: LegalDocument = {
+  summary:
+    'Your kicks live on your phone. A clip is sent for scoring only after you agree, and our server deletes it within 24 hours. There are no ads and no ad tracking.',
+  sections: [
+    {
+      heading: 'On your phone',
+      paragraphs: [
+        'Your answers, plan, videos, body tracking, scores, makes and misses are saved on this phone. Signing in does not copy them to another one. Your phone’s own backup may include them.',
+        'The camera is used only to record a kick, without sound. From your photo library, Uprights reads only the video that you pick.',
+      ],
+    },
+    {
+      heading: 'When a kick is scored',
+      paragraphs: [
+        'With your consent, the trimmed clip, the positions of your joints and your questionnaire answers go to our scoring service. The clip has no sound and no location.',
+        'The service passes the clip, its measurements and your answers to an AI model, which writes your coaching. The model may be run by another company.',
+        'Our copy of the clip is deleted when scoring ends or fails, and always within 24 hours. Its scores and coaching leave the server within 24 hours too. Joint positions are never stored on the server.',
+      ],
+    },
+    {
+      heading: 'What the server keeps',
+      paragraphs: [
+        'Each upload carries your store receipt and a random identifier that this app makes. To apply the daily limit, the server keeps the day’s count of analyses and your time zone’s offset for a few days, under that identifier, your account and your purchase.',
+        'If you sign in, it also keeps these until you delete your account: a user ID, the ID that Apple or Google gives us for you, when you signed in, and your subscription’s type and end date. We do not ask for your name or email, and never see your payment details.',
+        'Sign-in and the scoring service run on Google’s Firebase, which sees your IP address when the app connects.',
+      ],
+    },
+    {
+      heading: 'Crash reports',
+      paragraphs: [
+        'When something goes wrong, a report may go to Firebase Crashlytics. It holds the error, your phone’s model and system version, and a random installation ID. It holds no video or body tracking.',
+      ],
+    },
+    {
+      heading: 'Young kickers',
+      paragraphs: [
+        'For youth and high-school kickers, a parent or guardian must agree before any clip is sent. They can withdraw that consent at any time.',
+      ],
+    },
+    {
+      heading: 'Your choices',
+      paragraphs: [
+        'In Settings you can withdraw upload consent, export your history, delete all local analyses and delete your server account. None of these needs a subscription.',
+        'For questions, use the support contact on the Uprights page of your app store.',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,50 @@
+import * as Haptics from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { YardSlider } from './YardSlider';
+import { Card, IconButton, Text } from '../../components/ui';
+import { clamp } from '../../engine/math/statistics';
+import { MAKE_RANGE_YD } from '../../schemas/profile';
+
+interface DistanceInputProps {
+  distanceYd: number;
+  onChange: (distanceYd: number) => void;
+}
+
+export function DistanceInput({ distanceYd, onChange }: DistanceInputProps): ReactElement {
+  function setDistance(requestedYd: number): void {
+    const nextYd = clamp(Math.round(requestedYd), MAKE_RANGE_YD.min, MAKE_RANGE_YD.max);
+    if (nextYd === distanceYd) return;
+    void Haptics.selectionAsync();
+    onChange(nextYd);
+  }
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon="remove"
+          label="One yard shorter"
+          isDisabled={distanceYd === MAKE_RANGE_YD.min}
+          onPress={() => setDistance(distanceYd - 1)}
+        />
+        <View className="items-center">
+          <Text variant="hero" isTabular>
+            {distanceYd}
+          </Text>
+          <Text variant="label" color="secondary">
+            Yards
+          </Text>
+        </View>
+        <IconButton
+          icon="add"
+          label="One yard longer"
+          isDisabled={distanceYd === MAKE_RANGE_YD.max}
+          onPress={() => setDistance(distanceYd + 1)}
+        />
+      </View>
+      <YardSlider distanceYd={distanceYd} onChange={setDistance} />
+    </Card>
+  );
+}

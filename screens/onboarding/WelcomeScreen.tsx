@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TrackedKickDrawing } from './TrackedKickDrawing';
+import { FeatureList, type Feature } from '../../components/FeatureList';
+import { Introduction } from '../../components/Introduction';
+import { Button, Notice, Screen } from '../../components/ui';
+import { Wordmark } from '../../components/Wordmark';
+import { useAppStore } from '../../hooks/useAppContext';
+import type { ScreenProps } from '../../navigation/routes';
+import { PLAN_WEEK_COUNT } from '../../schemas/plan';
+import { SettingsButton } from '../settings/SettingsButton';
+
+const FEATURES: Feature[] = [
+  { icon: 'videocam', text: 'Film one kick from behind' },
+  { icon: 'body', text: 'Get a score and one thing to fix' },
+  { icon: 'calendar', text: `Follow a ${PLAN_WEEK_COUNT}-week plan made for you` },
+];
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const isProfileDamaged = useAppStore('profile', (state) => state.isDamaged);
+
+  return (
+    <Screen
+      footer={<Button label="Get started" onPress={() => navigation.navigate('Questionnaire')} />}
+    >
+      <View className="min-h-12 flex-row items-center justify-between">
+        <Wordmark />
+        <SettingsButton />
+      </View>
+      {isProfileDamaged && (
+        <Notice
+          tone="warning"
+          title="Your answers could not be read"
+          message="Answer the six questions again. Your kicks and your subscription are not affected."
+        />
+      )}
+      <View className="min-h-40 grow overflow-hidden rounded-card border border-divider bg-tint">
+        <TrackedKickDrawing />
+      </View>
+      <Introduction
+        title="See your kick the way a coach does"
+        message="For field goals and extra points. Punts and snaps are not analysed."
+      />
+      <FeatureList features={FEATURES} />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { QUESTIONS } from './questions';
+import { Text } from '../../components/ui';
+import { useTheme } from '../../hooks/useTheme';
+import { MAKE_RANGE_YD } from '../../schemas/profile';
+
+const HEIGHT = 136;
+const GROUND_Y = 116;
+const CROSSBAR_Y = 84;
+const THUMB_RADIUS = 16;
+const YARD_LINES = [10, 20, 30, 40, 50, 60, 70];
+
+interface YardSliderProps {
+  distanceYd: number;
+  /** `requestedYd` is neither rounded nor limited to the range. */
+  onChange: (requestedYd: number) => void;
+}
+
+/** A field seen from the sideline, with the posts at 0 yards and the ball as the thumb. */
+export function YardSlider({ distanceYd, onChange }: YardSliderProps): ReactElement {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const originPageX = useRef(0);
+  const pointsPerYard = (width - 2 * THUMB_RADIUS) / MAKE_RANGE_YD.max;
+  const toX = (yards: number): number => THUMB_RADIUS + yards * pointsPerYard;
+  const [postX, ballX] = [toX(0), toX(distanceYd)];
+
+  function handleMove({ nativeEvent }: GestureResponderEvent): void {
+    onChange((nativeEvent.pageX - originPageX.current - THUMB_RADIUS) / pointsPerYard);
+  }
+
+  function handleGrant(event: GestureResponderEvent): boolean {
+    // During a move, Android measures locationX from whichever view is under the finger.
+    originPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    handleMove(event);
+    // Keeps Android's scroll view from taking over the drag.
+    return true;
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={QUESTIONS.makeRangeYd.label}
+      aria-valuemin={MAKE_RANGE_YD.min}
+      aria-valuemax={MAKE_RANGE_YD.max}
+      aria-valuenow={distanceYd}
+      aria-valuetext={`${distanceYd} yards`}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onChange(distanceYd + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
+    >
+      <View aria-hidden className="pointer-events-none select-none pb-6">
+        <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <Path
+            d={`M${postX} ${GROUND_Y}H${toX(MAKE_RANGE_YD.max)}${YARD_LINES.map((yards) => `M${toX(yards)} ${GROUND_Y - 6}v12`).join('')}`}
+            stroke={colors.outline}
+            strokeWidth={2}
+          />
+          <Path d={`M${postX} ${GROUND_Y}H${ballX}`} stroke={colors.accent} strokeWidth={4} />
+          <Path
+            d={`M${ballX} ${GROUND_Y}Q${postX + (ballX - postX) * 0.45} -50 ${postX} 52`}
+            stroke={colors.link}
+            strokeWidth={2.5}
+            strokeDasharray="1 7"
+          />
+          <Path
+            d={`M${postX} ${GROUND_Y}V${CROSSBAR_Y}m-13 -52v56l26 -8v-56`}
+            stroke={colors.primary}
+            strokeWidth={3}
+          />
+          <Circle cx={ballX} cy={GROUND_Y} r={THUMB_RADIUS} fill={colors.accent} />
+          <Path
+            d={`M${ballX} ${GROUND_Y - 10}q12 10 0 20q-12 -10 0 -20`}
+            fill={colors['on-accent']}
+          />
+        </Svg>
+        {YARD_LINES.map((yards) => (
+          <Text
+            key={yards}
+            variant="footnote"
+            color="secondary"
+            maxFontSizeMultiplier={1.4}
+            className="absolute text-center"
+            style={{ top: HEIGHT, left: toX(yards) - THUMB_RADIUS, width: 2 * THUMB_RADIUS }}
+          >
+            {yards}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { FeatureList } from '../../components/FeatureList';
+import { Button, ConfirmSheet, Row, RowGroup, Sheet } from '../../components/ui';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { SignInButtons } from '../account/SignInButtons';
+import { PROVIDER_NAMES, SIGN_IN_FACTS } from '../account/signInWording';
+
+export function AccountSettings(): ReactElement {
+  const { account, signOut, deleteServerAccount, refreshAccount } = useAppStore(
+    'account',
+    (state) => state,
+  );
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const [openSheet, setOpenSheet] = useState<'sign_in' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  useEffect(() => void refreshAccount(), [refreshAccount]);
+
+  const signOutAction = useAsyncAction(async () => {
+    await signOut();
+    showToast('Signed out');
+  }, 'You could not be signed out. Try again.');
+
+  const deleteAction = useAsyncAction(async () => {
+    await deleteServerAccount();
+    closeSheet();
+    showToast('Server account deleted. You’re signed out.');
+  }, 'Your account could not be deleted. Check your connection and try again.');
+
+  return (
+    <>
+      <RowGroup title="Account">
+        {account ? (
+          <Row
+            icon={`logo-${account.provider}`}
+            title="Sign out"
+            subtitle={`Signed in with ${PROVIDER_NAMES[account.provider]}`}
+            onPress={signOutAction.run}
+          />
+        ) : (
+          <Row
+            icon="person-circle-outline"
+            title="Sign in"
+            subtitle="You’re using Uprights as a guest"
+            onPress={() => setOpenSheet('sign_in')}
+          />
+        )}
+        {account && (
+          <Row
+            isDestructive
+            icon="person-remove-outline"
+            title="Delete server account"
+            onPress={() => setOpenSheet('delete')}
+          />
+        )}
+      </RowGroup>
+      <Sheet
+        isVisible={openSheet === 'sign_in'}
+        title="Sign in"
+        onClose={closeSheet}
+        footer={
+          <>
+            <SignInButtons onSignedIn={closeSheet} />
+            <Button variant="text" label="Continue as guest" onPress={closeSheet} />
+          </>
+        }
+      >
+        <FeatureList features={SIGN_IN_FACTS} />
+      </Sheet>
+      <ConfirmSheet
+        isVisible={openSheet === 'delete'}
+        title="Delete server account?"
+        message="This removes your account from our server for good and signs you out. It does not touch the kicks or the plan on this phone, and it does not cancel your subscription."
+        confirmLabel="Delete account"
+        isBusy={deleteAction.isRunning}
+        onConfirm={deleteAction.run}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

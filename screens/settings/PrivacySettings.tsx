@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Row, RowGroup } from '../../components/ui';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+export function PrivacySettings(): ReactElement {
+  const navigation = useNavigation();
+  const hasConsent = useAppStore('profile', (state) => Boolean(state.profile?.uploadConsentAt));
+  const setUploadConsent = useAppStore('profile', (state) => state.setUploadConsent);
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+
+  const withdrawConsent = useAsyncAction(async () => {
+    await setUploadConsent(false);
+    showToast('Upload consent withdrawn');
+  }, 'Consent could not be withdrawn. Try again.');
+
+  return (
+    <RowGroup title="Privacy and terms">
+      <Row
+        icon="cloud-offline-outline"
+        title="Withdraw upload consent"
+        subtitle={
+          hasConsent
+            ? 'Stops all uploads, waiting kicks too'
+            : 'Nothing is sent until you agree to it'
+        }
+        trailing={false}
+        isDisabled={!hasConsent}
+        onPress={withdrawConsent.run}
+      />
+      <Row
+        icon="shield-checkmark-outline"
+        title="Privacy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <Row
+        icon="document-text-outline"
+        title="Terms"
+        onPress={() => navigation.navigate('Terms')}
+      />
+    </RowGroup>
+  );
+}
