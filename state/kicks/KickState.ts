@@ -1,6 +1,7 @@
 import type { TimeRange } from '../../domain/clipLimits';
 import type { ClipRefusalCode } from '../../domain/clipRefusal';
 import type { LocalDate } from '../../domain/localDate';
+import type { StorageUse } from '../../repositories/kicks/kickFiles';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { DoneKick, Kick, KickSpot, Outcome, Recording } from '../../schemas/kick';
 import type { KickSummary } from '../../schemas/kickIndex';
@@ -35,14 +36,7 @@ export interface TrackingOptions {
   onProgress: (rangeIndex: number, fraction: number) => void;
 }
 
-export interface StorageUse {
-  /** Trimmed clips and untrimmed recordings. */
-  videoByteCount: number;
-  /** Records, pose frames and thumbnails. */
-  dataByteCount: number;
-}
-
-export interface KickState {
+export interface KickData {
   /** Newest first. */
   recordings: Recording[];
   /** The kicks that have been loaded; each change to one shows here. */
@@ -63,7 +57,11 @@ export interface KickState {
   hasMoreHistory: boolean;
   /** The distance and hash of the last outcome that the user recorded. */
   lastSpot: KickSpot | null;
+  /** True from a call that got no response, though the phone is online, until one gets through. */
+  isServerUnreachable: boolean;
+}
 
+export interface KickState extends KickData {
   /** Takes over the temporary file at `uri`, or rejects with `ClipRefusedError`. */
   importRecording(uri: string): Promise<Recording>;
   discardRecording(recordingId: string): Promise<void>;

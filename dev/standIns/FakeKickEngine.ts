@@ -1,0 +1,34 @@
+import { waitForGate } from './waitForGate';
+import { throwIfCancelled } from '../../domain/cancellation';
+import type { FrameSource } from '../../engine/FrameSource';
+import type { AnalyzeOptions, KickEngine, ScannedKick, ScanOptions } from '../../engine/KickEngine';
+import type { KickAnalysis } from '../../schemas/analysis';
+import type { Foot } from '../../schemas/terms';
+import { createTestAnalysis } from '../testing/createTestAnalysis';
+
+/** For unit tests only: it reads no frame. */
+export class FakeKickEngine implements KickEngine {
+  analysis = createTestAnalysis();
+  scannedKicks: ScannedKick[] = [];
+  /** The foot that every clip plainly shows; null leaves it to `expectedFoot`. */
+  observedFoot: Foot | null = null;
+  /** While set, `analyzeClip` rejects with it. */
+  error: Error | null = null;
+  /** `analyzeClip` waits for this halfway through. */
+  gate: Promise<void> = Promise.resolve();
+
+  async analyzeClip(_: FrameSource, options: AnalyzeOptions = {}): Promise<KickAnalysis> {
+    options.onProgress?.(0.5);
+    await waitForGate(this.gate, options.signal);
+    if (this.error) throw this.error;
+    options.onProgress?.(1);
+    return { ...this.analysis, foot: this.observedFoot ?? options.expectedFoot ?? 'right' };
+  }
+
+  async scanForKicks(_: FrameSource, options: ScanOptions = {}): Promise<ScannedKick[]> {
+    throwIfCancelled(options.signal);
+    this.scannedKicks.forEach((kick) => options.onKickFound?.(kick));
+    options.onProgress?.(1);
+    return this.scannedKicks;
+  }
+}

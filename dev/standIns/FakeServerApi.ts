@@ -1,0 +1,55 @@
+import type { KickAnalysis } from '../../schemas/analysis';
+import type { JobState, UploadJob, UploadRequest } from '../../schemas/api';
+import type { Answers } from '../../schemas/profile';
+import type { ServerApi } from '../../services/server/ServerApi';
+import { ServerError, type ServerErrorCode } from '../../services/server/ServerError';
+import { createTestResult } from '../testing/createTestAnalysis';
+
+/** For unit tests only. Like the functions, it scores each kick once however often it is asked. */
+export class FakeServerApi implements ServerApi {
+  /** Clear it to expire every job. */
+  readonly jobsById = new Map<string, JobState>();
+  /** In the order of scoring. A job's id is its kick's id. */
+  readonly scoredKickIds: string[] = [];
+  /** While set, every call rejects with it. */
+  errorCode: ServerErrorCode | null = null;
+  isAccountDeleted = false;
+
+  async createUpload({ kickId }: UploadRequest): Promise<UploadJob> {
+    this.throwScriptedError();
+    if (this.jobsById.get(kickId)?.status === 'done') return { jobId: kickId, target: null };
+    this.jobsById.set(kickId, { status: 'awaiting_submission' });
+    return { jobId: kickId, target: { url: `memory:///clips/${kickId}`, headers: {} } };
+  }
+
+  async submitKick(jobId: string, analysis: KickAnalysis, answers: Answers): Promise<void> {
+    if (this.getJob(jobId).status === 'done') return;
+    const result = createTestResult(analysis.measured, answers);
+    this.jobsById.set(jobId, { status: 'done', result });
+    this.scoredKickIds.push(jobId);
+  }
+
+  async getResult(jobId: string): Promise<JobState> {
+    return this.getJob(jobId);
+  }
+
+  async cancelUpload(jobId: string): Promise<void> {
+    if (this.getJob(jobId).status !== 'done') this.jobsById.set(jobId, { status: 'failed' });
+  }
+
+  async deleteAccount(): Promise<void> {
+    this.throwScriptedError();
+    this.isAccountDeleted = true;
+  }
+
+  private throwScriptedError(): void {
+    if (this.errorCode) throw new ServerError(this.errorCode, `Scripted "${this.errorCode}".`);
+  }
+
+  private getJob(jobId: string): JobState {
+    this.throwScriptedError();
+    const job = this.jobsById.get(jobId);
+    if (!job) throw new ServerError('job_not_found', `Job ${jobId} does not exist.`);
+    return job;
+  }
+}

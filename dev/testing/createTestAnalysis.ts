@@ -1,0 +1,97 @@
+import { getBand } from '../../domain/bands';
+import { writeCatalogueCoaching } from '../../domain/cues';
+import { createKickResult } from '../../domain/kickResult';
+import { computeOverallScore, scoreChecks } from '../../domain/scoring';
+import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
+import type { Answers } from '../../schemas/profile';
+import type { KickResult } from '../../schemas/result';
+import { CHECK_KEYS, JOINT_NAMES, PHASES } from '../../schemas/terms';
+
+type Measured = KickAnalysis['measured'];
+type ScoringAnswers = Pick<Answers, 'level' | 'style' | 'mainIssue'>;
+
+const DEFAULT_ANSWERS: ScoringAnswers = {
+  level: 'high_school',
+  style: 'soccer',
+  mainIssue: 'accuracy',
+};
+const FRAME_INTERVAL_MS = 200;
+const BISECTION_STEP_COUNT = 14;
+
+/** Distance from the midline and from the top of the frame, for a standing figure. */
+const JOINT_OFFSETS: Record<string, [number, number]> = {
+  nose: [0, 0.25],
+  shoulder: [0.08, 0.32],
+  elbow: [0.13, 0.41],
+  wrist: [0.16, 0.49],
+  hip: [0.05, 0.5],
+  knee: [0.06, 0.63],
+  ankle: [0.06, 0.76],
+  heel: [0.06, 0.78],
+  foot_index: [0.08, 0.77],
+};
+
+/** The right lower leg rises from frame to frame. */
+function createFrame(phaseIndex: number): PoseFrame {
+  const joints = JOINT_NAMES.map((name) => {
+    const [offsetX, y] = JOINT_OFFSETS[name.replace(/^(left|right)_/, '')];
+    const isRight = name.startsWith('right');
+    const lift = isRight && y > 0.7 ? 0.03 * phaseIndex : 0;
+    return [name, { x: 0.5 + (isRight ? offsetX : -offsetX), y: y - lift, confidence: 0.9 }];
+  });
+  return {
+    tMs: phaseIndex * FRAME_INTERVAL_MS,
+    phase: PHASES[phaseIndex],
+    joints: Object.fromEntries(joints),
+    angles: {
+      plant_knee: 170,
+      kicking_hip: 165,
+      kicking_knee: 175 - 15 * phaseIndex,
+      trunk_lean: 8,
+    },
+    isInterpolated: false,
+  };
+}
+
+/**
+ * Measurements that score `overallScore` for a high-school, soccer-style kicker. `variant` chooses
+ * which checks lose the points.
+ */
+export function createMeasured(overallScore: number, variant = 0): Measured {
+  const offsetFromBands = (scale: number): Measured =>
+    Object.fromEntries(
+      CHECK_KEYS.map((checkKey, index) => {
+        const { min, max } = getBand(checkKey, DEFAULT_ANSWERS);
+        const direction = Math.sin(2.3 * index + 1) + 0.3 * Math.sin(variant * (index + 1.7));
+        return [checkKey, (min + max) / 2 + scale * direction * (max - min)];
+      }),
+    ) as Measured;
+
+  let [lowScale, highScale] = [0, 20];
+  for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
+    const scale = (lowScale + highScale) / 2;
+    const score = computeOverallScore(scoreChecks(offsetFromBands(scale), DEFAULT_ANSWERS));
+    if (score > overallScore) lowScale = scale;
+    else highScale = scale;
+  }
+  return offsetFromBands(highScale);
+}
+
+/** A right-footed kick that scores 80, with one frame for each phase, 200 ms apart. */
+export function createTestAnalysis(overrides: Partial<KickAnalysis> = {}): KickAnalysis {
+  return {
+    foot: 'right',
+    eventsMs: { drive_step: 400, backswing: 600, contact: 800 },
+    measured: overrides.measured ?? createMeasured(80),
+    readouts: { plantWidthPercent: 35, firstStepToContactMs: 600 },
+    frameSize: { width: 720, height: 1280 },
+    frames: PHASES.map((_, phaseIndex) => createFrame(phaseIndex)),
+    ...overrides,
+  };
+}
+
+/** What the server returns when it coaches from the catalogue. */
+export function createTestResult(measured: Measured, answers = DEFAULT_ANSWERS): KickResult {
+  const checks = scoreChecks(measured, answers);
+  return createKickResult(checks, answers, writeCatalogueCoaching(checks, answers));
+}

@@ -1,0 +1,30 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { KickData } from './KickState';
+import type { Services } from '../../services/Services';
+import type { DeviceStore } from '../deviceStore';
+import type { EntitlementStore } from '../entitlementStore';
+import type { ProfileStore } from '../profileStore';
+
+export type KickServices = Omit<
+  Services,
+  'auth' | 'billing' | 'connectivity' | 'reminders' | 'sharing'
+>;
+
+export interface OtherStores {
+  device: DeviceStore;
+  profile: ProfileStore;
+  entitlement: EntitlementStore;
+}
+
+/** What the parts of the kick store share. */
+export interface KickContext extends OtherStores {
+  services: KickServices;
+  stopSignal: AbortSignal;
+  data: Pick<StoreApi<KickData>, 'getState' | 'subscribe'>;
+  /** Applies `changes`, and derives `unfinishedKicks` in the same update. */
+  updateData(changes: Partial<KickData>): void;
+  /** Undefined removes the kick's entry from `progressByKickId`. */
+  setProgress(kickId: string, fraction: number | undefined): void;
+  hasConsent(): boolean;
+}
