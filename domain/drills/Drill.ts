@@ -1,3 +1,4 @@
+import type { Diagram } from './diagrams/Diagram';
 import type { KickStyle, Level, Phase } from '../../schemas/terms';
 
 export interface Drill {
@@ -15,6 +16,7 @@ export interface Drill {
   commonMistake: string;
   levels: readonly Level[];
   styles: readonly KickStyle[];
+  diagram: Diagram;
 }
 
 /** The levels of a drill that needs resistance, full effort or game speed. */

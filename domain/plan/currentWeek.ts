@@ -1,7 +1,7 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { Plan, PlanWeek } from '../../schemas/plan';
 import { addLocalDays, countDaysBetween, type LocalDate } from '../localDate';
-
-const DAYS_IN_WEEK = 7;
 
 export interface CurrentWeek {
   week: PlanWeek;
@@ -11,18 +11,20 @@ export interface CurrentWeek {
   dates: LocalDate[];
 }
 
+export function listWeekDates(firstDate: LocalDate): LocalDate[] {
+  return Array.from({ length: daysInWeek }, (_, dayIndex) => addLocalDays(firstDate, dayIndex));
+}
+
 export function getCurrentWeek(
-  { startDate, weeks }: Pick<Plan, 'startDate' | 'weeks'>,
+  { startDate, isStarted, weeks }: Pick<Plan, 'startDate' | 'isStarted' | 'weeks'>,
   today: LocalDate,
 ): CurrentWeek {
   // `today` can precede `startDate` after travel westward or a change to the phone's clock.
-  const firstDate = today < startDate ? today : startDate;
-  const elapsedWeekCount = Math.floor(countDaysBetween(firstDate, today) / DAYS_IN_WEEK);
+  const firstDate = isStarted && startDate < today ? startDate : today;
+  const elapsedWeekCount = Math.floor(countDaysBetween(firstDate, today) / daysInWeek);
   return {
     week: weeks[elapsedWeekCount % weeks.length],
     roundNo: Math.floor(elapsedWeekCount / weeks.length) + 1,
-    dates: Array.from({ length: DAYS_IN_WEEK }, (_, dayIndex) =>
-      addLocalDays(firstDate, elapsedWeekCount * DAYS_IN_WEEK + dayIndex),
-    ),
+    dates: listWeekDates(addLocalDays(firstDate, elapsedWeekCount * daysInWeek)),
   };
 }

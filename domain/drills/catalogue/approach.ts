@@ -1,4 +1,5 @@
 import { KICK_STYLES, LEVELS } from '../../../schemas/terms';
+import { APPROACH_DIAGRAMS } from '../diagrams/approach';
 import { LEVELS_ABOVE_YOUTH, type Drill } from '../Drill';
 
 export const APPROACH_DRILLS: readonly Drill[] = [
@@ -19,6 +20,7 @@ export const APPROACH_DRILLS: readonly Drill[] = [
     commonMistake: 'Curving out and back in, which drags the swing across the ball.',
     levels: LEVELS,
     styles: ['soccer'],
+    diagram: APPROACH_DIAGRAMS.approach_lane,
   },
   {
     id: 'square_hips_rails',
@@ -37,6 +39,7 @@ export const APPROACH_DRILLS: readonly Drill[] = [
     commonMistake: 'Letting the kicking hip open or swing round, so the foot crosses a rail.',
     levels: LEVELS,
     styles: ['straight_on'],
+    diagram: APPROACH_DIAGRAMS.square_hips_rails,
   },
   {
     id: 'short_jab_step',
@@ -55,6 +58,7 @@ export const APPROACH_DRILLS: readonly Drill[] = [
     commonMistake: 'Lunging on the first step, which leaves no room for the last one.',
     levels: LEVELS,
     styles: ['soccer'],
+    diagram: APPROACH_DIAGRAMS.short_jab_step,
   },
   {
     id: 'slow_to_quick',
@@ -73,6 +77,7 @@ export const APPROACH_DRILLS: readonly Drill[] = [
     commonMistake: 'Starting fast and braking before the plant.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: APPROACH_DIAGRAMS.slow_to_quick,
   },
   {
     id: 'go_on_the_catch',
@@ -91,5 +96,6 @@ export const APPROACH_DRILLS: readonly Drill[] = [
     commonMistake: 'Waiting until the ball is down, then sprinting to catch up.',
     levels: LEVELS_ABOVE_YOUTH,
     styles: KICK_STYLES,
+    diagram: APPROACH_DIAGRAMS.go_on_the_catch,
   },
 ];

@@ -1,4 +1,5 @@
 import { KICK_STYLES, LEVELS } from '../../../schemas/terms';
+import { BACKSWING_DIAGRAMS } from '../diagrams/backswing';
 import { LEVELS_ABOVE_YOUTH, type Drill } from '../Drill';
 
 export const BACKSWING_DRILLS: readonly Drill[] = [
@@ -19,6 +20,7 @@ export const BACKSWING_DRILLS: readonly Drill[] = [
     commonMistake: 'Rocking the chest back and forth to make the swing look bigger.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: BACKSWING_DIAGRAMS.pendulum_swings,
   },
   {
     id: 'heel_to_pocket',
@@ -37,6 +39,7 @@ export const BACKSWING_DRILLS: readonly Drill[] = [
     commonMistake: 'Swinging a straight leg from the hip, like a golf putter.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: BACKSWING_DIAGRAMS.heel_to_pocket,
   },
   {
     id: 'compact_backswing',
@@ -55,6 +58,7 @@ export const BACKSWING_DRILLS: readonly Drill[] = [
     commonMistake: 'Arching the lower back to wind up for more power.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: BACKSWING_DIAGRAMS.compact_backswing,
   },
   {
     id: 'open_and_close_hips',
@@ -73,6 +77,7 @@ export const BACKSWING_DRILLS: readonly Drill[] = [
     commonMistake: 'Turning the shoulders while the hips stay where they were.',
     levels: LEVELS,
     styles: ['soccer'],
+    diagram: BACKSWING_DIAGRAMS.open_and_close_hips,
   },
   {
     id: 'band_knee_drive',
@@ -91,5 +96,6 @@ export const BACKSWING_DRILLS: readonly Drill[] = [
     commonMistake: 'Using a band so heavy that you fold at the waist.',
     levels: LEVELS_ABOVE_YOUTH,
     styles: KICK_STYLES,
+    diagram: BACKSWING_DIAGRAMS.band_knee_drive,
   },
 ];

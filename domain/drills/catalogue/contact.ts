@@ -1,4 +1,5 @@
 import { KICK_STYLES, LEVELS } from '../../../schemas/terms';
+import { CONTACT_DIAGRAMS } from '../diagrams/contact';
 import type { Drill } from '../Drill';
 
 export const CONTACT_DRILLS: readonly Drill[] = [
@@ -20,6 +21,7 @@ export const CONTACT_DRILLS: readonly Drill[] = [
     commonMistake: 'Letting the ankle go loose, so the toes or the side of the foot arrive first.',
     levels: LEVELS,
     styles: ['soccer'],
+    diagram: CONTACT_DIAGRAMS.sweet_spot_taps,
   },
   {
     id: 'locked_toe_kicks',
@@ -38,6 +40,7 @@ export const CONTACT_DRILLS: readonly Drill[] = [
     commonMistake: 'Letting the toes drop, which gets under the ball and spins it too fast.',
     levels: LEVELS,
     styles: ['straight_on'],
+    diagram: CONTACT_DIAGRAMS.locked_toe_kicks,
   },
   {
     id: 'no_step_kicks',
@@ -56,6 +59,7 @@ export const CONTACT_DRILLS: readonly Drill[] = [
     commonMistake: 'Leaning back to lift the ball.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: CONTACT_DIAGRAMS.no_step_kicks,
   },
   {
     id: 'arm_out_lean',
@@ -74,6 +78,7 @@ export const CONTACT_DRILLS: readonly Drill[] = [
     commonMistake: 'Bending sideways at the waist instead of tilting from the ankle.',
     levels: LEVELS,
     styles: ['soccer'],
+    diagram: CONTACT_DIAGRAMS.arm_out_lean,
   },
   {
     id: 'tall_chest_kicks',
@@ -93,5 +98,6 @@ export const CONTACT_DRILLS: readonly Drill[] = [
       'Planting too close to the ball or too far from it, so the body tips to reach it.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: CONTACT_DIAGRAMS.tall_chest_kicks,
   },
 ];

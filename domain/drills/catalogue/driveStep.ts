@@ -1,4 +1,5 @@
 import { KICK_STYLES, LEVELS } from '../../../schemas/terms';
+import { DRIVE_STEP_DIAGRAMS } from '../diagrams/driveStep';
 import type { Drill } from '../Drill';
 
 export const DRIVE_STEP_DRILLS: readonly Drill[] = [
@@ -19,6 +20,7 @@ export const DRIVE_STEP_DRILLS: readonly Drill[] = [
     commonMistake: 'Reaching for the mark with the foot while the hips stay behind.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: DRIVE_STEP_DIAGRAMS.plant_spot_line,
   },
   {
     id: 'plant_stop_line',
@@ -37,6 +39,7 @@ export const DRIVE_STEP_DRILLS: readonly Drill[] = [
     commonMistake: 'Chopping the last step instead of moving the start back.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: DRIVE_STEP_DIAGRAMS.plant_stop_line,
   },
   {
     id: 'soft_landing',
@@ -55,6 +58,7 @@ export const DRIVE_STEP_DRILLS: readonly Drill[] = [
     commonMistake: 'Bending at the waist while the knee stays straight.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: DRIVE_STEP_DIAGRAMS.soft_landing,
   },
   {
     id: 'firm_plant_leg',
@@ -73,6 +77,7 @@ export const DRIVE_STEP_DRILLS: readonly Drill[] = [
     commonMistake: 'Overstriding into the plant, which makes you sit down on it.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: DRIVE_STEP_DIAGRAMS.firm_plant_leg,
   },
   {
     id: 'one_step_kicks',
@@ -91,5 +96,6 @@ export const DRIVE_STEP_DRILLS: readonly Drill[] = [
     commonMistake: 'Swinging harder to make up for the missing steps.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: DRIVE_STEP_DIAGRAMS.one_step_kicks,
   },
 ];

@@ -1,4 +1,5 @@
 import { KICK_STYLES, LEVELS } from '../../../schemas/terms';
+import { FOLLOW_THROUGH_DIAGRAMS } from '../diagrams/followThrough';
 import { LEVELS_ABOVE_YOUTH, type Drill } from '../Drill';
 
 export const FOLLOW_THROUGH_DRILLS: readonly Drill[] = [
@@ -19,6 +20,7 @@ export const FOLLOW_THROUGH_DRILLS: readonly Drill[] = [
     commonMistake: 'Dropping the chest to meet the leg, which cuts the swing short.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: FOLLOW_THROUGH_DIAGRAMS.bench_swings,
   },
   {
     id: 'hold_the_finish',
@@ -37,6 +39,7 @@ export const FOLLOW_THROUGH_DRILLS: readonly Drill[] = [
     commonMistake: 'Leaning back to force the leg higher, then stumbling away.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: FOLLOW_THROUGH_DIAGRAMS.hold_the_finish,
   },
   {
     id: 'yard_line_kicks',
@@ -55,6 +58,7 @@ export const FOLLOW_THROUGH_DRILLS: readonly Drill[] = [
     commonMistake: 'Spinning the hips past the target, which hooks the ball.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: FOLLOW_THROUGH_DIAGRAMS.yard_line_kicks,
   },
   {
     id: 'skip_through',
@@ -74,6 +78,7 @@ export const FOLLOW_THROUGH_DRILLS: readonly Drill[] = [
       'Jumping before contact. The skip comes from the swing, after the ball has gone.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: FOLLOW_THROUGH_DIAGRAMS.skip_through,
   },
   {
     id: 'one_upright_kicks',
@@ -92,5 +97,6 @@ export const FOLLOW_THROUGH_DRILLS: readonly Drill[] = [
     commonMistake: 'Steering the ball with a slow, careful swing.',
     levels: LEVELS_ABOVE_YOUTH,
     styles: KICK_STYLES,
+    diagram: FOLLOW_THROUGH_DIAGRAMS.one_upright_kicks,
   },
 ];

@@ -1,4 +1,5 @@
 import { KICK_STYLES, LEVELS } from '../../../schemas/terms';
+import { SETUP_DIAGRAMS } from '../diagrams/setup';
 import { LEVELS_ABOVE_YOUTH, type Drill } from '../Drill';
 
 export const SETUP_DRILLS: readonly Drill[] = [
@@ -19,6 +20,7 @@ export const SETUP_DRILLS: readonly Drill[] = [
     commonMistake: 'Drifting forward on the two side steps, which crowds the ball.',
     levels: LEVELS,
     styles: ['soccer'],
+    diagram: SETUP_DIAGRAMS.steps_back_and_over,
   },
   {
     id: 'straight_back_steps',
@@ -37,6 +39,7 @@ export const SETUP_DRILLS: readonly Drill[] = [
     commonMistake: 'Lining up your belt buckle with the ball instead of your kicking leg.',
     levels: LEVELS,
     styles: ['straight_on'],
+    diagram: SETUP_DIAGRAMS.straight_back_steps,
   },
   {
     id: 'small_target',
@@ -55,6 +58,7 @@ export const SETUP_DRILLS: readonly Drill[] = [
     commonMistake: 'Aiming at the whole gap between the uprights.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: SETUP_DIAGRAMS.small_target,
   },
   {
     id: 'hash_to_hash',
@@ -73,6 +77,7 @@ export const SETUP_DRILLS: readonly Drill[] = [
     commonMistake: 'Stepping back parallel to the sideline instead of along the line to the posts.',
     levels: LEVELS,
     styles: KICK_STYLES,
+    diagram: SETUP_DIAGRAMS.hash_to_hash,
   },
   {
     id: 'routine_on_the_clock',
@@ -91,5 +96,6 @@ export const SETUP_DRILLS: readonly Drill[] = [
     commonMistake: 'Rushing the steps to save time. Jog faster and measure at your usual pace.',
     levels: LEVELS_ABOVE_YOUTH,
     styles: KICK_STYLES,
+    diagram: SETUP_DIAGRAMS.routine_on_the_clock,
   },
 ];

@@ -1,0 +1,4 @@
+/** "1 day", "2 days". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

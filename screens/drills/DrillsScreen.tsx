@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, Keyboard, ScrollView, View } from 'react-native';
+
+import { DrillRow } from './DrillRow';
+import { DrillSheet } from './DrillSheet';
+import { SearchField } from './SearchField';
+import { useDrillSearch } from './useDrillSearch';
+import { Button, Card, Chip, EmptyState, Screen } from '../../components/ui';
+import { PHASE_LABELS } from '../../domain/checkWording';
+import type { Drill } from '../../domain/drills/Drill';
+import { describeReps, listRestrictions } from '../../domain/drills/drillWording';
+import { PHASES } from '../../schemas/terms';
+
+function describeDrill(drill: Drill): string {
+  const summary = `${PHASE_LABELS[drill.phase]} · ${describeReps(drill)}`;
+  return [summary, ...listRestrictions(drill)].join('\n');
+}
+
+export function DrillsScreen(): ReactElement {
+  const { text, setText, phase, setPhase, drills } = useDrillSearch();
+  const [openDrillId, setOpenDrillId] = useState<string | null>(null);
+
+  function openDrill(drillId: string): void {
+    Keyboard.dismiss();
+    setOpenDrillId(drillId);
+  }
+
+  function clearFilters(): void {
+    setText('');
+    setPhase(null);
+  }
+
+  return (
+    <Screen title="Drills" isScrollable={false}>
+      <SearchField text={text} onChangeText={setText} />
+      <View role="radiogroup" aria-label="Phase">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-2 px-5 py-3"
+        >
+          {[null, ...PHASES].map((option) => (
+            <Chip
+              key={option ?? 'all'}
+              label={option ? PHASE_LABELS[option] : 'All'}
+              isSelected={option === phase}
+              onPress={() => setPhase(option)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <FlatList
+        // Remounting returns the list to the top when the results change.
+        key={drills.map(({ id }) => id).join()}
+        data={drills}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerClassName="grow px-5 pb-4"
+        renderItem={({ item: drill }) => (
+          <Card isPadded={false} className="mb-2">
+            <DrillRow drill={drill} subtitle={describeDrill(drill)} onOpen={openDrill} />
+          </Card>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="No drills match"
+            message="Try another word or phase, such as “plant” or “hips”."
+          >
+            <Button variant="outlined" label="Show all drills" onPress={clearFilters} />
+          </EmptyState>
+        }
+      />
+      <DrillSheet drillId={openDrillId} onClose={() => setOpenDrillId(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import * as Haptics from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { DayStrip } from './DayStrip';
+import type { StripDay } from './homeViewModel';
+import { Card, Icon, Row, Text } from '../../components/ui';
+import { useAppStore } from '../../hooks/useAppContext';
+import { usePracticeDays } from '../plan/usePracticeDays';
+
+export function StreakCard({ streak, days }: { streak: number; days: StripDay[] }): ReactElement {
+  const today = useAppStore('device', (state) => state.today);
+  const { countLabel, isPracticed, togglePracticed } = usePracticeDays();
+  const isChecked = isPracticed(today);
+
+  function toggleToday(): void {
+    void Haptics.selectionAsync();
+    void togglePracticed(today);
+  }
+
+  return (
+    <Card isPadded={false}>
+      <View className="gap-3 px-2 py-4">
+        <View className="flex-row flex-wrap items-center gap-x-2 px-2">
+          <Icon name="flame" color={streak > 0 ? 'link' : 'outline'} />
+          <Text role="heading" variant="heading" className="shrink grow">
+            {streak > 0 ? `${streak}-day streak` : 'No streak yet'}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {streak > 0 ? 'Kicks by day' : 'One kick starts it'}
+          </Text>
+        </View>
+        <DayStrip days={days} />
+      </View>
+      <Pressable
+        role="checkbox"
+        aria-checked={isChecked}
+        onPress={toggleToday}
+        className="border-t border-divider active:bg-muted"
+      >
+        <Row
+          title="Practice done today"
+          subtitle={countLabel}
+          trailing={
+            <Icon
+              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+              size={30}
+              color={isChecked ? 'success' : 'outline'}
+            />
+          }
+        />
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet, Row, RowGroup } from '../../components/ui';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+export function PlanActions(): ReactElement {
+  const navigation = useNavigation();
+  const startPlan = useAppStore('plan', (state) => state.startPlan);
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const restart = useAsyncAction(async () => {
+    await startPlan();
+    setIsConfirming(false);
+    showToast('Week 1 starts today.');
+  }, 'Your plan couldn’t be restarted. Try again.');
+
+  return (
+    <>
+      <RowGroup title="Adjust">
+        <Row
+          icon="create-outline"
+          title="Update your answers"
+          subtitle="Keeps your week and ticked days"
+          onPress={() => navigation.navigate('EditAnswers')}
+        />
+        <Row
+          icon="refresh"
+          title="Restart from week 1"
+          subtitle="Ease back in after time off"
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowGroup>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Restart from week 1?"
+        message="Week 1 will start today. Your kicks and ticked practice days stay as they are."
+        confirmLabel="Restart plan"
+        isBusy={restart.isRunning}
+        onConfirm={restart.run}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+
+import { CurrentWeekCard } from './CurrentWeekCard';
+import { PlanActions } from './PlanActions';
+import { WeekRow } from './WeekRow';
+import { Notice, RowGroup, Screen } from '../../components/ui';
+import { getPlanStage } from '../../domain/plan/generateWeeks';
+import type { PlanStage } from '../../domain/plan/weekFocus';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useCurrentWeek } from '../../hooks/useCurrentWeek';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectPlan } from '../../state/planStore';
+import { DrillSheet } from '../drills/DrillSheet';
+
+const STAGE_SECTIONS: { stage: PlanStage; title: string }[] = [
+  { stage: 'learn', title: 'Weeks 1–6 · Learn each phase' },
+  { stage: 'refine', title: 'Weeks 7–12 · Sharpen it' },
+];
+
+export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
+  const { weeks } = useAppStore('plan', selectPlan);
+  const currentWeek = useCurrentWeek();
+  const [openDrillId, setOpenDrillId] = useState<string | null>(null);
+
+  return (
+    <Screen title="Your plan" onBack={navigation.goBack}>
+      <CurrentWeekCard />
+      {STAGE_SECTIONS.map(({ stage, title }) => (
+        <RowGroup key={stage} title={title}>
+          {weeks
+            .filter(({ weekNo }) => getPlanStage(weekNo) === stage)
+            .map((week) => (
+              <WeekRow
+                key={week.weekNo}
+                week={week}
+                isCurrent={week === currentWeek.week}
+                onOpenDrill={setOpenDrillId}
+              />
+            ))}
+        </RowGroup>
+      ))}
+      <Notice
+        icon="repeat"
+        title="After week 12"
+        message={`Round ${currentWeek.roundNo + 1} starts by itself at week 1. Update your answers then, and it is rebuilt around your new range and main problem.`}
+      />
+      <PlanActions />
+      <DrillSheet drillId={openDrillId} onClose={() => setOpenDrillId(null)} />
+    </Screen>
+  );
+}
