@@ -2,6 +2,7 @@ import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { getEmulatorPort, type DevAddress } from '../endpoints';
+import { getDevCoachSettings } from '../functions/devCoachSettings';
 import { startHttpServer } from '../functions/startHttpServer';
 
 async function checkCommand(command: string, remedy: string): Promise<void> {
@@ -20,10 +21,11 @@ async function checkPort(host: string, port: number): Promise<void> {
 
 /** Rejects with a message that names what is missing and what to do. */
 export async function checkPrerequisites({ host, metroPort }: DevAddress): Promise<void> {
+  getDevCoachSettings();
   const lastPort = getEmulatorPort('tasks', metroPort);
   for (let port = metroPort + 1; port <= lastPort; port += 1) await checkPort(host, port);
   await Promise.all([
-    checkCommand('java -version', 'The Firestore emulator needs Java 21 or later on PATH.'),
+    checkCommand('java -version', 'The Firestore emulator needs Java on PATH.'),
     checkCommand('firebase --version', 'Install the Firebase CLI: npm install -g firebase-tools'),
   ]);
 }

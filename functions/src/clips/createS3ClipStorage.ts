@@ -11,24 +11,20 @@ import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
 
 import { CLIP_CONTENT_TYPE, type ClipStorage } from './ClipStorage';
 import { DOWNLOAD_URL_LIFETIME_MS, SECOND_MS, UPLOAD_URL_LIFETIME_MS } from '../durations';
-
-interface S3Settings {
-  url: string;
-  region: string;
-  bucket: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
+import type { ClipStorageSettings } from '../settings';
 
 const KEY_PREFIX = 'clips/';
 const REQUEST_TIMEOUT_MS = 4 * SECOND_MS;
 
-export function createS3ClipStorage(settings: S3Settings): ClipStorage {
-  const { url, region, bucket, accessKeyId, secretAccessKey } = settings;
+export function createS3ClipStorage(settings: ClipStorageSettings): ClipStorage {
+  const bucket = settings.CLIP_STORAGE_BUCKET;
   const client = new S3Client({
-    endpoint: url,
-    region,
-    credentials: { accessKeyId, secretAccessKey },
+    endpoint: settings.CLIP_STORAGE_URL,
+    region: settings.CLIP_STORAGE_REGION,
+    credentials: {
+      accessKeyId: settings.CLIP_STORAGE_ACCESS_KEY_ID,
+      secretAccessKey: settings.CLIP_STORAGE_SECRET_ACCESS_KEY,
+    },
     forcePathStyle: true,
     // By default the SDK signs the checksum of an empty body into an upload URL.
     requestChecksumCalculation: 'WHEN_REQUIRED',

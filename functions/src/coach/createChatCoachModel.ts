@@ -1,0 +1,53 @@
+import OpenAI from 'openai';
+import { zodResponseFormat } from 'openai/helpers/zod';
+import type { ChatCompletionContentPart } from 'openai/resources';
+
+import { CoachResponseError, type CoachModel } from './CoachModel';
+import { describeKick, writeSystemPrompt } from './coachPrompt';
+import { coachResponseSchema, toModelCoaching } from './coachResponse';
+import type { CoachModelSettings } from '../settings';
+
+/** About twice the longest valid response. */
+const MAX_COMPLETION_TOKENS = 1_200;
+
+/** `video_url` is an extension of video-capable servers, which the client's types lack. */
+function createVideoPart(url: string): ChatCompletionContentPart {
+  return { type: 'video_url', video_url: { url } } as unknown as ChatCompletionContentPart;
+}
+
+export function createChatCoachModel(settings: CoachModelSettings): CoachModel {
+  const client = new OpenAI({
+    baseURL: settings.COACH_MODEL_URL,
+    apiKey: settings.COACH_MODEL_API_KEY,
+    // A retry could pay twice, and the client's wait for Retry-After ignores the abort signal.
+    maxRetries: 0,
+    // The client's own log can hold the request body, and so the signed URL.
+    logLevel: 'off',
+  });
+
+  return {
+    async writeCoaching(request, signal) {
+      const { choices } = await client.chat.completions.parse(
+        {
+          model: settings.COACH_MODEL_NAME,
+          max_completion_tokens: MAX_COMPLETION_TOKENS,
+          response_format: zodResponseFormat(coachResponseSchema, 'coaching'),
+          messages: [
+            { role: 'system', content: writeSystemPrompt(request.answers.level) },
+            {
+              role: 'user',
+              content: [
+                createVideoPart(request.clipUrl),
+                { type: 'text', text: describeKick(request) },
+              ],
+            },
+          ],
+        },
+        { signal },
+      );
+      const message = choices.at(0)?.message;
+      if (!message?.parsed) throw new CoachResponseError(message?.refusal ? 'refusal' : 'empty');
+      return toModelCoaching(message.parsed, request);
+    },
+  };
+}
