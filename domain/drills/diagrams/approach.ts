@@ -16,9 +16,9 @@ export const APPROACH_DIAGRAMS = {
     markers: [[190, 44]],
     plantFootprints: [
       [190, 44, 0],
-      [74, 160, 42],
+      [74, 154, 42],
     ],
-    kickingFootprints: [[80, 176, 42]],
+    kickingFootprints: [[84, 170, 42]],
     arrows: [{ from: [96, 146], to: [174, 62] }],
     labels: [
       ['Plant spot', 240, 48],

@@ -39,7 +39,7 @@ export const BACKSWING_DIAGRAMS = {
     arrows: [{ from: [120, 138], control: [136, 152], to: [172, 148] }],
     labels: [
       ['No higher', 90, 100],
-      ['Ribs down', 216, 98],
+      ['Ribs down', 234, 98],
     ],
   },
   open_and_close_hips: {
@@ -52,6 +52,8 @@ export const BACKSWING_DIAGRAMS = {
     kickingFootprints: [[160, 162, 30]],
     arrows: [{ from: [216, 146], control: [232, 126], to: [228, 102] }],
     labels: [
+      ['Stick on', 60, 90],
+      ['the hips', 60, 105],
       ['Target', 204, 24],
       ['Finish square', 250, 80],
       ['Start open', 248, 168],

@@ -19,11 +19,12 @@ export const CONTACT_DIAGRAMS = {
     description:
       'With the toes pulled up, the foot strikes just below the middle of the ball and sends it into a net.',
     figure: { pose: 'toeContact', x: 120 },
-    equipmentPath: 'M284 158V40h16v118M284 70h16M284 100h16M284 130h16',
+    equipmentPath: 'M280 158V44L306 158',
     balls: [[163, 146]],
     arrows: [{ from: [176, 134], to: [272, 72] }],
     labels: [
-      ['End over end', 204, 76],
+      ['Net', 280, 34],
+      ['End over end', 208, 72],
       ['Toes up, ankle locked', 140, 180],
     ],
   },
@@ -32,10 +33,11 @@ export const CONTACT_DIAGRAMS = {
     description:
       'The plant foot stays beside the ball while the kicking leg swings back and kicks into a net.',
     figure: { pose: 'compactBackswing', x: 150 },
-    equipmentPath: 'M284 158V40h16v118M284 70h16M284 100h16M284 130h16',
+    equipmentPath: 'M280 158V44L306 158',
     balls: [[174, 146]],
     arrows: [{ from: [188, 132], to: [272, 72] }],
     labels: [
+      ['Net', 280, 34],
       ['Plant foot stays put', 140, 180],
       ['10 yards', 244, 148],
     ],

@@ -6,11 +6,11 @@ export const FOLLOW_THROUGH_DIAGRAMS = {
     description:
       'The kicking foot brushes the grass, then rises over a low bench to above hip height.',
     figure: { pose: 'highFinish', x: 116 },
-    equipmentPath: 'M206 136h52M214 136v22M250 136v22',
-    arrows: [{ from: [138, 150], control: [192, 142], to: [200, 82] }],
+    equipmentPath: 'M186 138h52M194 138v20M230 138v20',
+    arrows: [{ from: [136, 150], control: [184, 134], to: [200, 82] }],
     labels: [
       ['Up and over', 248, 94],
-      ['Bench', 232, 180],
+      ['Bench', 212, 180],
     ],
   },
   hold_the_finish: {

@@ -10,9 +10,12 @@ export const SETUP_DIAGRAMS = {
     markers: [[92, 158]],
     plantFootprints: [
       [180, 42, 0],
-      [86, 132, 45],
+      [88, 132, 45],
     ],
-    kickingFootprints: [[210, 70, 0]],
+    kickingFootprints: [
+      [210, 70, 0],
+      [92, 158, 45],
+    ],
     arrows: [
       { from: [210, 90], to: [210, 154] },
       { from: [200, 160], to: [114, 160] },
@@ -53,7 +56,7 @@ export const SETUP_DIAGRAMS = {
     ],
     balls: [[160, 164]],
     labels: [
-      ['Small target', 238, 22],
+      ['Small target', 216, 22],
       ['Marker', 200, 126],
     ],
   },
