@@ -40,6 +40,10 @@ export function updateSums(summary: KickSummary, entry: IndexEntry, sign: Sign):
   };
 }
 
+export function countVideoBytes(items: readonly { videoByteCount: number }[]): number {
+  return items.reduce((sum, item) => sum + item.videoByteCount, 0);
+}
+
 /** `entries` holds every done kick of `date`. */
 export function replaceDay(
   summary: KickSummary,
@@ -53,7 +57,7 @@ export function replaceDay(
       date,
       doneCount: entries.length,
       bestScore: Math.max(...entries.map((entry) => entry.overallScore)),
-      videoByteCount: entries.reduce((sum, entry) => sum + entry.videoByteCount, 0),
+      videoByteCount: countVideoBytes(entries),
     });
   }
   return { ...summary, days };

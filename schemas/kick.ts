@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { kickMeasurementsSchema } from './analysis';
+import { MAKE_RANGE_YD } from './profile';
 import { kickResultSchema, type KickResult } from './result';
 
 export const KICK_STATUSES = [
@@ -31,18 +32,16 @@ export const KICK_ERROR_CODES = [
 ] as const;
 export type KickErrorCode = (typeof KICK_ERROR_CODES)[number];
 
-export const OUTCOME_RESULTS = ['good', 'wide_left', 'wide_right', 'short'] as const;
+export const OUTCOME_RESULTS = ['good', 'short', 'wide_left', 'wide_right'] as const;
 export type OutcomeResult = (typeof OUTCOME_RESULTS)[number];
 
 /** As the kicker sees them, facing the goal posts. */
 export const HASHES = ['left', 'middle', 'right'] as const;
 export type Hash = (typeof HASHES)[number];
 
-export const KICK_DISTANCE_YD = { min: 10, max: 70 } as const;
-
 /** Where the ball was placed. */
 export const kickSpotSchema = z.object({
-  distanceYd: z.int().min(KICK_DISTANCE_YD.min).max(KICK_DISTANCE_YD.max),
+  distanceYd: z.int().min(MAKE_RANGE_YD.min).max(MAKE_RANGE_YD.max),
   hash: z.enum(HASHES),
 });
 export type KickSpot = z.infer<typeof kickSpotSchema>;

@@ -1,4 +1,5 @@
 import { isKickId, KICKS_DIRECTORY, measureKickFiles, readKickRecord } from './kickFiles';
+import { getCheckResult } from '../../domain/getCheckResult';
 import { compareByCreation } from '../../domain/kickStates';
 import {
   EMPTY_KICK_SUMMARY,
@@ -19,9 +20,9 @@ export interface BuiltIndex {
 
 export async function createIndexEntry(fileStore: FileStore, kick: DoneKick): Promise<IndexEntry> {
   const { id, createdAt, localDate, outcome, result } = kick;
-  const measuredTenths = [...result.checks]
-    .sort((a, b) => CHECK_KEYS.indexOf(a.checkKey) - CHECK_KEYS.indexOf(b.checkKey))
-    .map((check) => Math.round(check.measured * 10));
+  const measuredTenths = CHECK_KEYS.map((checkKey) =>
+    Math.round(getCheckResult(result, checkKey).measured * 10),
+  );
   return {
     id,
     createdAt,

@@ -7,6 +7,7 @@ import type { KickState } from './KickState';
 import { createTrackingActions } from './trackingActions';
 import { startUploadQueue } from './uploadQueue';
 import { needsTracking } from '../../domain/kickStates';
+import { countVideoBytes } from '../../domain/kickSummary';
 import {
   measureKickFiles,
   readPoseFile,
@@ -21,7 +22,7 @@ import { kickSpotSchema } from '../../schemas/kick';
 async function measureStorage({ services, data }: KickContext): Promise<StorageUse> {
   const { summary, unfinishedKicks, recordings } = data.getState();
   let { dataByteCount } = summary;
-  let videoByteCount = summary.days.reduce((sum, day) => sum + day.videoByteCount, 0);
+  let videoByteCount = countVideoBytes(summary.days);
   for (const { kick } of unfinishedKicks) {
     const kickUse = await measureKickFiles(services.fileStore, kick.id);
     videoByteCount += kickUse.videoByteCount;

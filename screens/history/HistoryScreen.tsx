@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { KickList } from './KickList';
+import { NewKickButton } from '../../components/NewKickButton';
+import { EmptyState, Screen } from '../../components/ui';
+
+export function HistoryScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen title="History" isScrollable={false}>
+      <KickList
+        onSelect={(kickId) => navigation.navigate('Review', { kickId })}
+        emptyState={
+          <EmptyState
+            icon="videocam-outline"
+            title="No kicks yet — film your first kick."
+            message="Every kick you analyse is kept here, on this phone."
+          >
+            <NewKickButton />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

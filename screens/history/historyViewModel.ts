@@ -1,0 +1,82 @@
+import { CHECK_LABELS } from '../../domain/checkWording';
+import { formatCount } from '../../domain/formatCount';
+import { formatLocalDate } from '../../domain/formatLocalDate';
+import { addLocalDays, type LocalDate } from '../../domain/localDate';
+import { RESULT_LABELS } from '../../domain/outcomeWording';
+import { isDoneKick, type DoneKick, type Kick } from '../../schemas/kick';
+import { describeActivity } from '../../state/kicks/describeActivity';
+import type { KickData } from '../../state/kicks/KickState';
+import { selectDoneCount } from '../../state/kicks/selectors';
+
+/** More than fills the tallest phone. */
+export const HISTORY_PAGE_SIZE = 20;
+
+export type HistoryInputs = Pick<
+  KickData,
+  'historyKickIds' | 'kicksById' | 'summary' | 'unfinishedKicks'
+>;
+
+export interface HistoryItem {
+  id: string;
+  /** Null when the record is damaged. */
+  kick: Kick | null;
+  subtitle: string;
+}
+
+export interface HistorySection {
+  key: string;
+  title: string;
+  countLabel: string;
+  data: HistoryItem[];
+}
+
+function describeDay(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'Today';
+  if (date === addLocalDays(today, -1)) return 'Yesterday';
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatLocalDate(date, isThisYear ? 'EEEE, MMM d' : 'EEE, MMM d, yyyy');
+}
+
+function describeKick({ outcome, result }: DoneKick): string {
+  if (outcome) return `${RESULT_LABELS[outcome.result]} from ${outcome.distanceYd} yd`;
+  const [topCheck] = result.checks;
+  if (topCheck.score === 100) return 'Form on target';
+  return `Work on ${CHECK_LABELS[topCheck.checkKey].toLowerCase()}`;
+}
+
+function createSection(title: string, data: HistoryItem[]): HistorySection {
+  return { key: title, title, countLabel: formatCount(data.length, 'kick'), data };
+}
+
+/** The loaded done kicks by day, newest first. */
+export function buildDaySections(inputs: HistoryInputs, today: LocalDate): HistorySection[] {
+  const sectionsByDate = new Map<LocalDate, HistorySection>();
+  for (const kick of inputs.historyKickIds.map((id) => inputs.kicksById[id]).filter(isDoneKick)) {
+    const date = kick.localDate;
+    const section = sectionsByDate.get(date) ?? {
+      key: date,
+      title: describeDay(date, today),
+      countLabel: formatCount(selectDoneCount(inputs, date), 'kick'),
+      data: [],
+    };
+    section.data.push({ id: kick.id, kick, subtitle: describeKick(kick) });
+    sectionsByDate.set(date, section);
+  }
+  return [...sectionsByDate.values()];
+}
+
+export function buildHistorySections(inputs: HistoryInputs, today: LocalDate): HistorySection[] {
+  const unfinishedItems = inputs.unfinishedKicks.map((unfinished) => ({
+    id: unfinished.kick.id,
+    kick: unfinished.kick,
+    subtitle: describeActivity(unfinished),
+  }));
+  const damagedItems = inputs.historyKickIds
+    .filter((id) => !inputs.kicksById[id])
+    .map((id) => ({ id, kick: null, subtitle: 'Your other kicks are not affected.' }));
+  return [
+    createSection('Not scored yet', unfinishedItems.reverse()),
+    createSection('Damaged', damagedItems),
+    ...buildDaySections(inputs, today),
+  ].filter(({ data }) => data.length > 0);
+}

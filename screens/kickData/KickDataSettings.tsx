@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+
+import { formatByteCount } from './formatByteCount';
+import { RemoveVideosSheet } from './RemoveVideosSheet';
+import { useStorageUse } from './useStorageUse';
+import { ConfirmSheet, Row, RowGroup, Spinner, Text } from '../../components/ui';
+import { formatCount } from '../../domain/formatCount';
+import { formatKicksCsv } from '../../domain/kickCsv';
+import { computeTotals } from '../../domain/kickSummary';
+import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+function SpaceUsedRow(): ReactElement {
+  const storageUse = useStorageUse();
+  return (
+    <Row
+      icon="phone-portrait-outline"
+      title="Space used"
+      subtitle={
+        storageUse ? `Videos take ${formatByteCount(storageUse.videoByteCount)}` : 'Measuring…'
+      }
+      trailing={
+        storageUse && (
+          <Text variant="strong" isTabular>
+            {formatByteCount(storageUse.videoByteCount + storageUse.dataByteCount)}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+function ExportRow(): ReactElement {
+  const { sharing } = useServices();
+  const today = useAppStore('device', (state) => state.today);
+  const kickCount = useAppStore('kicks', (state) => computeTotals(state.summary).kickCount);
+  const readAllDoneKicks = useAppStore('kicks', (state) => state.readAllDoneKicks);
+  const csvExport = useAsyncAction(async () => {
+    await sharing.shareCsv(formatKicksCsv(await readAllDoneKicks()), `uprights-kicks-${today}.csv`);
+  }, 'Your history could not be exported. Try again.');
+
+  return (
+    <Row
+      icon="share-outline"
+      title="Export history as CSV"
+      subtitle={
+        kickCount === 0
+          ? 'No scored kicks yet'
+          : `${formatCount(kickCount, 'kick')}, for a spreadsheet`
+      }
+      trailing={csvExport.isRunning ? <Spinner label="Exporting" size="small" /> : undefined}
+      isDisabled={kickCount === 0}
+      onPress={csvExport.run}
+    />
+  );
+}
+
+export function KickDataSettings(): ReactElement {
+  const deleteAllKicks = useAppStore('kicks', (state) => state.deleteAllKicks);
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const [openSheet, setOpenSheet] = useState<'remove_videos' | 'delete_all' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const deletion = useAsyncAction(async () => {
+    await deleteAllKicks();
+    closeSheet();
+    showToast('All local analyses deleted');
+  }, 'Your analyses could not be deleted. Try again.');
+
+  return (
+    <>
+      <RowGroup title="Kicks on this phone">
+        <SpaceUsedRow />
+        <Row
+          icon="film-outline"
+          title="Remove old videos"
+          subtitle="Frees space and keeps the scores"
+          onPress={() => setOpenSheet('remove_videos')}
+        />
+        <ExportRow />
+        <Row
+          isDestructive
+          icon="trash-outline"
+          title="Delete all local analyses"
+          onPress={() => setOpenSheet('delete_all')}
+        />
+      </RowGroup>
+      <RemoveVideosSheet isVisible={openSheet === 'remove_videos'} onClose={closeSheet} />
+      <ConfirmSheet
+        isVisible={openSheet === 'delete_all'}
+        title="Delete all local analyses?"
+        message="This removes every kick and saved recording from this phone for good, with their videos and scores. Your plan, your account and your subscription stay."
+        confirmLabel="Delete all"
+        isBusy={deletion.isRunning}
+        onConfirm={deletion.run}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Trend } from './progressViewModel';
+import { TrendChart } from './TrendChart';
+import { ScoreBadge } from '../../components/ScoreBadge';
+import { Card, Text } from '../../components/ui';
+
+function LabelledValue({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Text variant="caption" color="secondary">
+      {label} <Text variant="captionStrong">{value}</Text>
+    </Text>
+  );
+}
+
+export function TrendCard({ trend }: { trend: Trend }): ReactElement {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="strong">
+            {trend.label}
+          </Text>
+          <Text variant="caption" color="secondary">
+            Last kick: {trend.latestLabel.toLowerCase()}
+            {trend.isRoughEstimate && ' · Rough estimate'}
+          </Text>
+        </View>
+        <ScoreBadge score={trend.latestScore} />
+      </View>
+      <TrendChart trend={trend} />
+      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-divider pt-3">
+        <LabelledValue label="Target" value={trend.targetLabel} />
+        <LabelledValue label="Consistency" value={trend.consistencyLabel} />
+      </View>
+    </Card>
+  );
+}

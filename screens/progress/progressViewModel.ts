@@ -1,0 +1,84 @@
+import type { Band } from '../../domain/bands';
+import { CHECK_LABELS, CHECK_UNITS, describeValue } from '../../domain/checkWording';
+import { getCheckResult } from '../../domain/getCheckResult';
+import { computeTotals } from '../../domain/kickSummary';
+import type { LocalDate } from '../../domain/localDate';
+import { computeMean } from '../../engine/math/statistics';
+import type { CheckResult } from '../../schemas/result';
+import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
+import type { KickData } from '../../state/kicks/KickState';
+import { selectStreak } from '../../state/kicks/selectors';
+
+const MIN_TREND_KICK_COUNT = 2;
+
+export interface Figure {
+  label: string;
+  /** Null without a done kick. */
+  value: number | null;
+}
+
+export interface Trend {
+  checkKey: CheckKey;
+  label: string;
+  /** Oldest first. */
+  values: number[];
+  /** The latest kick's band and tolerance. */
+  band: Band;
+  tolerance: number;
+  isRoughEstimate: boolean;
+  latestScore: number;
+  latestLabel: string;
+  targetLabel: string;
+  /** The sample standard deviation, such as "±4°". */
+  consistencyLabel: string;
+}
+
+export interface ProgressViewModel {
+  figures: Figure[];
+  /** Empty with fewer than two kicks. */
+  trends: Trend[];
+}
+
+function computeStandardDeviation(values: number[]): number {
+  const mean = computeMean(values);
+  const squareSum = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);
+  return Math.sqrt(squareSum / (values.length - 1));
+}
+
+/** `checks` are one check's results, newest first. */
+function buildTrend(checks: CheckResult[]): Trend {
+  const [{ checkKey, band, tolerance, isRoughEstimate, score, measured, target }] = checks;
+  const values = checks.map((check) => check.measured).reverse();
+  return {
+    checkKey,
+    label: CHECK_LABELS[checkKey],
+    values,
+    band,
+    tolerance,
+    isRoughEstimate,
+    latestScore: score,
+    latestLabel: describeValue(checkKey, measured),
+    targetLabel: target,
+    consistencyLabel: `±${Math.round(computeStandardDeviation(values))}${CHECK_UNITS[checkKey]}`,
+  };
+}
+
+export function buildProgressViewModel(
+  kicks: Pick<KickData, 'summary' | 'recentDoneKicks'>,
+  today: LocalDate,
+): ProgressViewModel {
+  const { kickCount, averageScore, bestScore } = computeTotals(kicks.summary);
+  const results = kicks.recentDoneKicks.map((kick) => kick.result);
+  return {
+    figures: [
+      { label: 'Day streak', value: selectStreak(kicks, today) },
+      { label: 'Total kicks', value: kickCount },
+      { label: 'Average score', value: averageScore },
+      { label: 'Best score', value: bestScore },
+    ],
+    trends:
+      results.length < MIN_TREND_KICK_COUNT
+        ? []
+        : CHECK_KEYS.map((key) => buildTrend(results.map((result) => getCheckResult(result, key)))),
+  };
+}
