@@ -27,3 +27,16 @@ export interface Pose {
   left: BodySide;
   right: BodySide;
 }
+
+export function createSide(getLandmark: (joint: SideJoint) => Landmark): BodySide {
+  return {
+    shoulder: getLandmark('shoulder'),
+    elbow: getLandmark('elbow'),
+    wrist: getLandmark('wrist'),
+    hip: getLandmark('hip'),
+    knee: getLandmark('knee'),
+    ankle: getLandmark('ankle'),
+    heel: getLandmark('heel'),
+    foot_index: getLandmark('foot_index'),
+  };
+}

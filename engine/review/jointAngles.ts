@@ -1,0 +1,37 @@
+import type { PoseFrame } from '../../schemas/analysis';
+import { ANGLE_KEYS, type AngleKey } from '../../schemas/terms';
+import type { TrackedFrame } from '../kick/TrackedKick';
+import { computeAngleDeg } from '../math/geometry';
+import { interpolateLandmark } from '../pose/interpolation';
+import type { Landmark } from '../pose/Pose';
+
+type Body = Pick<TrackedFrame, 'plant' | 'kicking'>;
+
+const MIN_VISIBILITY = 0.5;
+
+function getMidpoint(a: Landmark, b: Landmark): Landmark {
+  return { ...interpolateLandmark(a, b, 0.5), visibility: Math.min(a.visibility, b.visibility) };
+}
+
+/** Each angle is at the second point, between the first and the third: 180 is a straight line. */
+const ANGLE_POINTS: Record<AngleKey, (body: Body) => [Landmark, Landmark, Landmark]> = {
+  plant_knee: ({ plant }) => [plant.hip, plant.knee, plant.ankle],
+  kicking_hip: ({ kicking }) => [kicking.shoulder, kicking.hip, kicking.knee],
+  kicking_knee: ({ kicking }) => [kicking.hip, kicking.knee, kicking.ankle],
+  // From the image's vertical, so 0 is upright.
+  trunk_lean: ({ plant, kicking }) => {
+    const hips = getMidpoint(plant.hip, kicking.hip);
+    return [getMidpoint(plant.shoulder, kicking.shoulder), hips, { ...hips, y: hips.y - 1 }];
+  },
+};
+
+/** Angles in the image plane, without those that have a joint of low visibility. */
+export function computeJointAngles(body: Body): PoseFrame['angles'] {
+  const anglesDeg: PoseFrame['angles'] = {};
+  for (const angleKey of ANGLE_KEYS) {
+    const [a, b, c] = ANGLE_POINTS[angleKey](body);
+    if (Math.min(a.visibility, b.visibility, c.visibility) < MIN_VISIBILITY) continue;
+    anglesDeg[angleKey] = Math.round(computeAngleDeg(a, b, c));
+  }
+  return anglesDeg;
+}
