@@ -1,3 +1,4 @@
+import type { CameraRecorder } from './camera/CameraRecorder';
 import type { CrashReporter } from './crashReports/CrashReporter';
 import type { PutFile } from './media/PutFile';
 import type { ReminderService } from './reminders/ReminderService';
@@ -9,6 +10,7 @@ import type { InferenceRuntime } from '../engine/InferenceRuntime';
 
 /** The dependencies that are implemented by native libraries. */
 export interface PlatformAdapters {
+  cameraRecorder: CameraRecorder;
   crashReporter: CrashReporter;
   fileStore: FileStore;
   inferenceRuntime: InferenceRuntime;

@@ -1,3 +1,4 @@
+import { phoneCameraRecorder } from './camera/phoneCameraRecorder';
 import { createCrashlyticsReporter } from './crashReports/createCrashlyticsReporter';
 import { createTfliteRuntime } from './inference/createTfliteRuntime';
 import { MODEL_ASSETS } from './inference/modelAssets';
@@ -11,6 +12,7 @@ import { deviceVideoService } from './video/deviceVideoService';
 
 export function createPhoneAdapters(): PlatformAdapters {
   return {
+    cameraRecorder: phoneCameraRecorder,
     crashReporter: createCrashlyticsReporter(),
     fileStore: deviceFileStore,
     inferenceRuntime: createTfliteRuntime(MODEL_ASSETS),

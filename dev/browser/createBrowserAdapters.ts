@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { browserCameraRecorder } from './browserCameraRecorder';
 import { browserSharing } from './browserSharing';
 import { browserVideoService } from './browserVideoService';
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -11,6 +12,7 @@ import { createFetchPutFile } from '../standIns/createFetchPutFile';
 /** Stand-ins for the native libraries. Crash reports and reminders go to the console. */
 export async function createBrowserAdapters(): Promise<PlatformAdapters> {
   return {
+    cameraRecorder: browserCameraRecorder,
     crashReporter: {
       reportError: (error, context) => console.warn(`Crash report: ${context}`, error),
     },

@@ -8,6 +8,8 @@ import { createLiteRtRuntime } from '../inference/liteRtRuntime';
 
 /** The WebAssembly module loads with the first model, so that it does not delay the launch. */
 export function createBrowserInferenceRuntime(): InferenceRuntime {
+  // Emscripten sends LiteRT's routine log to console.error, which Expo shows over the app.
+  Object.assign(globalThis, { Module: { printErr: console.debug } });
   return createLiteRtRuntime(async (modelName) => {
     const [blob] = await Promise.all([
       fetchBlob(`${MODELS_URL_PATH}/${MODEL_FILE_NAMES[modelName]}`),

@@ -6,7 +6,8 @@ import { ClipRefusedError } from '../../domain/clipRefusal';
 import type { Size } from '../../engine/FrameSource';
 import { deviceClock } from '../clock/deviceClock';
 
-const LOAD_TIMEOUT_MS = 20_000;
+const LOAD_TIMEOUT_MS = 10_000;
+const POLL_INTERVAL_MS = 16;
 /**
  * iOS returns the frame that is displayed at a time, and Android the frame that starts nearest to
  * it. Just after a frame's start they agree, also after rounding.
@@ -59,24 +60,17 @@ async function generateImage(
   return image;
 }
 
-/** iOS generates no images until the player has loaded its item. */
-function waitUntilLoaded(player: VideoPlayer): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const subscription = player.addListener('statusChange', ({ error }) => checkStatus(error));
-    const timer = setTimeout(() => {
-      subscription.remove();
-      reject(new Error(`The video player did not load within ${LOAD_TIMEOUT_MS} ms.`));
-    }, LOAD_TIMEOUT_MS);
-
-    function checkStatus(cause?: unknown): void {
-      if (player.status === 'idle' || player.status === 'loading') return;
-      subscription.remove();
-      clearTimeout(timer);
-      if (player.status === 'error') reject(new ClipRefusedError('undecodable', { cause }));
-      else resolve();
-    }
-    checkStatus();
-  });
+/**
+ * iOS generates no images until the player has an item, and its `statusChange` event can report
+ * `readyToPlay` before that. A known duration proves that the item has loaded.
+ */
+async function waitUntilLoaded(player: VideoPlayer): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < LOAD_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
+    if (player.duration > 0) return;
+    if (player.status === 'error') throw new ClipRefusedError('undecodable');
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  throw new Error(`The video player did not load within ${LOAD_TIMEOUT_MS} ms.`);
 }
 
 async function waitUntilForeground(): Promise<void> {

@@ -1,0 +1,50 @@
+import { deviceReminders } from '../deviceReminders';
+
+const mockSystem = { channelIds: [], triggers: [], isAllowed: true };
+
+// As on Android 13, where the permission prompt does not appear until a channel exists.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
+  setNotificationChannelAsync: async (channelId) => mockSystem.channelIds.push(channelId),
+  requestPermissionsAsync: async () => ({
+    granted: mockSystem.isAllowed && mockSystem.channelIds.length > 0,
+  }),
+  cancelAllScheduledNotificationsAsync: async () => void (mockSystem.triggers = []),
+  scheduleNotificationAsync: async ({ trigger }) => mockSystem.triggers.push(trigger),
+}));
+
+const scheduleOn = (weekdays) =>
+  deviceReminders.scheduleReminder({ weekdays, hour: 16, minute: 30, title: 'Kick', body: 'Go' });
+
+describe('deviceReminders', () => {
+  beforeEach(() => {
+    Object.assign(mockSystem, { channelIds: [], triggers: [], isAllowed: true });
+  });
+
+  test("schedules Sunday and Saturday as the library's weekdays 1 and 7", async () => {
+    expect(await scheduleOn([0, 6])).toBe('scheduled');
+    const [channelId] = mockSystem.channelIds;
+    expect(mockSystem.triggers).toEqual(
+      [1, 7].map((weekday) => ({ type: 'weekly', channelId, weekday, hour: 16, minute: 30 })),
+    );
+  });
+
+  test('replaces the earlier reminder', async () => {
+    await scheduleOn([0, 6]);
+    await scheduleOn([2]);
+    expect(mockSystem.triggers).toMatchObject([{ weekday: 3 }]);
+  });
+
+  test('schedules nothing without permission', async () => {
+    mockSystem.isAllowed = false;
+    expect(await scheduleOn([1])).toBe('permission_denied');
+    expect(mockSystem.triggers).toEqual([]);
+  });
+
+  test('cancels every weekday', async () => {
+    await scheduleOn([1, 3]);
+    await deviceReminders.cancelReminder();
+    expect(mockSystem.triggers).toEqual([]);
+  });
+});
