@@ -14,13 +14,32 @@ export interface SeparatingCheck {
   missMean: number;
 }
 
-function describeGroup(
-  { kickCount, sums, squareSums }: CheckSums,
-  checkIndex: number,
-): { mean: number; varianceOfMean: number } {
-  const sum = sums[checkIndex] / 10;
-  const variance = (squareSums[checkIndex] / 100 - sum ** 2 / kickCount) / (kickCount - 1);
-  return { mean: sum / kickCount, varianceOfMean: Math.max(0, variance) / kickCount };
+interface GroupStatistics {
+  count: number;
+  mean: number;
+  variance: number;
+}
+
+function describeGroup(group: CheckSums, checkIndex: number): GroupStatistics {
+  const count = group.kickCount;
+  const sum = group.sums[checkIndex] / 10;
+  const variance = (group.squareSums[checkIndex] / 100 - sum ** 2 / count) / (count - 1);
+  return { count, mean: sum / count, variance: Math.max(0, variance) };
+}
+
+/**
+ * The larger of Welch's and the pooled estimate. Welch's alone is too small when a small group is
+ * tight by chance, and the pooled one alone when a small group is truly wide.
+ */
+function computeStandardError(a: GroupStatistics, b: GroupStatistics): number {
+  const pooledVariance =
+    ((a.count - 1) * a.variance + (b.count - 1) * b.variance) / (a.count + b.count - 2);
+  return Math.sqrt(
+    Math.max(
+      a.variance / a.count + b.variance / b.count,
+      pooledVariance / a.count + pooledVariance / b.count,
+    ),
+  );
 }
 
 /** The quantile of Student's t that matches `CRITICAL_Z`, by the Cornish-Fisher expansion. */
@@ -34,7 +53,7 @@ function computeCriticalT(degreesOfFreedom: number): number {
 }
 
 /**
- * The check with the greatest Welch's t between makes and misses, among those whose difference
+ * The check with the greatest t statistic between makes and misses, among those whose difference
  * exceeds both chance and the check's measurement error. A rough estimate is never named.
  */
 export function findSeparatingCheck({ makes, misses }: OutcomeSummary): SeparatingCheck | null {
@@ -49,7 +68,7 @@ export function findSeparatingCheck({ makes, misses }: OutcomeSummary): Separati
     const make = describeGroup(makes, checkIndex);
     const miss = describeGroup(misses, checkIndex);
     const difference = Math.abs(make.mean - miss.mean);
-    const t = difference / Math.sqrt(make.varianceOfMean + miss.varianceOfMean);
+    const t = difference / computeStandardError(make, miss);
     if (isRoughEstimate || difference <= tolerance || t <= thresholdT) continue;
     thresholdT = t;
     separatingCheck = { checkKey, makeMean: make.mean, missMean: miss.mean };

@@ -3,18 +3,12 @@ import { z } from 'zod';
 import { kickMeasurementsSchema } from './analysis';
 import { MAKE_RANGE_YD } from './profile';
 import { kickResultSchema, type KickResult } from './result';
+import { CHECK_KEYS } from './terms';
 
-export const KICK_STATUSES = [
-  'draft',
-  'tracking',
-  'uploading',
-  'scoring',
-  'done',
-  'failed',
-] as const;
+const KICK_STATUSES = ['draft', 'tracking', 'uploading', 'scoring', 'done', 'failed'] as const;
 export type KickStatus = (typeof KICK_STATUSES)[number];
 
-export const KICK_ERROR_CODES = [
+const KICK_ERROR_CODES = [
   'interrupted',
   'tracking_failed',
   'storage_full',
@@ -59,36 +53,44 @@ export const recordingSchema = z.object({
 });
 export type Recording = z.infer<typeof recordingSchema>;
 
-export const kickSchema = z.object({
-  id: z.uuid(),
-  createdAt: z.iso.datetime(),
-  /** The local date at `createdAt`. It is stored so that travel moves no kick to another day. */
-  localDate: z.iso.date(),
-  status: z.enum(KICK_STATUSES),
-  errorCode: z.enum(KICK_ERROR_CODES).nullable(),
-  /** The recording that the trim refers to. It may have been removed. */
-  recordingId: z.uuid(),
-  trimStartMs: z.int().nonnegative(),
-  trimEndMs: z.int().positive(),
-  /** The trimmed clip. Null before it is written, and after the user removes old videos. */
-  videoPath: z.string().nullable(),
-  /** The contact frame. */
-  thumbnailPath: z.string().nullable(),
-  /** Null until tracking succeeds. The pose frames are in a file of their own. */
-  measurements: kickMeasurementsSchema.nullable(),
-  /** True while the clip shows another foot than the profile's and the user has not chosen. */
-  needsFootConfirmation: z.boolean(),
-  remoteJobId: z.string().nullable(),
-  result: kickResultSchema.nullable(),
-  /** The local date on which `result` arrived: the day whose limit the kick counts against. */
-  scoredDate: z.iso.date().nullable(),
-  /** Null unless the user recorded where the ball went. */
-  outcome: outcomeSchema.nullable(),
-});
+export const kickSchema = z
+  .object({
+    id: z.uuid(),
+    createdAt: z.iso.datetime(),
+    /** The local date at `createdAt`. It is stored so that travel moves no kick to another day. */
+    localDate: z.iso.date(),
+    status: z.enum(KICK_STATUSES),
+    errorCode: z.enum(KICK_ERROR_CODES).nullable(),
+    /** The recording that the trim refers to. It may have been removed. */
+    recordingId: z.uuid(),
+    trimStartMs: z.int().nonnegative(),
+    trimEndMs: z.int().positive(),
+    /** The trimmed clip. Null before it is written, and after the user removes old videos. */
+    videoPath: z.string().nullable(),
+    /** The contact frame. */
+    thumbnailPath: z.string().nullable(),
+    /** Null until tracking succeeds. The pose frames are in a file of their own. */
+    measurements: kickMeasurementsSchema.nullable(),
+    /** True while the clip shows another foot than the profile's and the user has not chosen. */
+    needsFootConfirmation: z.boolean(),
+    remoteJobId: z.string().nullable(),
+    result: kickResultSchema.nullable(),
+    /** The local date on which `result` arrived: the day whose limit the kick counts against. */
+    scoredDate: z.iso.date().nullable(),
+    /** Null unless the user recorded where the ball went. */
+    outcome: outcomeSchema.nullable(),
+  })
+  .refine(
+    ({ status, result, scoredDate }) =>
+      status !== 'done' ||
+      (scoredDate !== null &&
+        new Set(result?.checks.map((check) => check.checkKey)).size === CHECK_KEYS.length),
+    'A done kick needs scoredDate and a result for every check.',
+  );
 export type Kick = z.infer<typeof kickSchema>;
 
 export type DoneKick = Kick & { status: 'done'; result: KickResult; scoredDate: string };
 
 export function isDoneKick(kick: Kick | null | undefined): kick is DoneKick {
-  return kick?.status === 'done' && kick.result !== null && kick.scoredDate !== null;
+  return kick?.status === 'done';
 }

@@ -26,16 +26,24 @@ export async function readAtomicFile(fileStore: FileStore, path: string): Promis
   return (await fileStore.readText(path)) ?? readStagedText(fileStore, path);
 }
 
+/** Completes or undoes an interrupted write, so that no staged copy is left. */
+export async function recoverAtomicFile(fileStore: FileStore, path: string): Promise<void> {
+  if ((await fileStore.getByteCount(getStagedPath(path))) === null) return;
+  const isOriginalMissing = (await fileStore.getByteCount(path)) === null;
+  if (isOriginalMissing && (await readStagedText(fileStore, path)) !== null) {
+    await renameStagedFile(fileStore, path);
+  } else {
+    await fileStore.removePath(getStagedPath(path));
+  }
+}
+
 /** Calls for one path must not overlap each other or a read. */
 export async function writeAtomicFile(
   fileStore: FileStore,
   path: string,
   json: string,
 ): Promise<void> {
-  const isOriginalMissing = (await fileStore.getByteCount(path)) === null;
-  if (isOriginalMissing && (await readStagedText(fileStore, path)) !== null) {
-    await renameStagedFile(fileStore, path);
-  }
+  await recoverAtomicFile(fileStore, path);
   await fileStore.writeText(getStagedPath(path), json);
   await fileStore.removePath(path);
   await renameStagedFile(fileStore, path);

@@ -32,7 +32,10 @@ export async function isStorageFull(fileStore: FileStore): Promise<boolean> {
 export async function readKickRecord(fileStore: FileStore, kickId: string): Promise<Kick | null> {
   const path = getKickPath(kickId, 'record');
   const text = await readAtomicFile(fileStore, path);
-  return text === null ? null : parseRecord(kickSchema, text, path);
+  if (text === null) return null;
+  const kick = parseRecord(kickSchema, text, path);
+  if (kick.id !== kickId) throw new DamagedRecordError(path);
+  return kick;
 }
 
 export function writeKickRecord(fileStore: FileStore, kick: Kick): Promise<void> {

@@ -1,3 +1,4 @@
+import { recoverAtomicFile } from './atomicFile';
 import {
   getKickPath,
   isStorageFull,
@@ -71,7 +72,9 @@ export async function openKickRepository(services: StorageServices): Promise<Kic
   }
 
   for (const kickId of Object.keys(index.root.pendingKicks)) {
-    await reconcileKick(kickId).catch((error) => crashReporter.reportError(error, 'recover kick'));
+    await recoverAtomicFile(fileStore, getKickPath(kickId, 'record'))
+      .then(() => reconcileKick(kickId))
+      .catch((error) => crashReporter.reportError(error, 'recover kick'));
   }
 
   return {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DistanceInput } from '../../components/DistanceInput';
 import { Button, Chip, Sheet } from '../../components/ui';
 import { HASH_LABELS } from '../../domain/outcomeWording';
 import { HASHES, type KickSpot } from '../../schemas/kick';
-import { DistanceInput } from '../onboarding/DistanceInput';
 
 interface SpotSheetProps {
   isVisible: boolean;
@@ -23,6 +23,7 @@ export function SpotSheet({ isVisible, spot, onChange, onClose }: SpotSheetProps
       footer={<Button label="Done" icon="checkmark" onPress={onClose} />}
     >
       <DistanceInput
+        label="Distance"
         distanceYd={spot.distanceYd}
         onChange={(distanceYd) => onChange({ ...spot, distanceYd })}
       />

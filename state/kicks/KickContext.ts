@@ -6,9 +6,17 @@ import type { DeviceStore } from '../deviceStore';
 import type { EntitlementStore } from '../entitlementStore';
 import type { ProfileStore } from '../profileStore';
 
-export type KickServices = Omit<
+export type KickServices = Pick<
   Services,
-  'auth' | 'billing' | 'connectivity' | 'reminders' | 'sharing'
+  | 'clock'
+  | 'crashReporter'
+  | 'createUuid'
+  | 'engine'
+  | 'fileStore'
+  | 'keyValueStore'
+  | 'mediaStore'
+  | 'server'
+  | 'video'
 >;
 
 export interface OtherStores {

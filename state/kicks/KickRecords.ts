@@ -27,10 +27,10 @@ export class KickRecords {
     this.repository = repository;
   }
 
-  /** Throws `CancelledError` when the kick has been deleted, which ends any work on it. */
+  /** Throws `CancelledError` once the kick is deleted or the store has stopped, to end its work. */
   getKick(kickId: string): Kick {
     const kick = this.context.data.getState().kicksById[kickId];
-    if (!kick) throw new CancelledError();
+    if (!kick || this.context.stopSignal.aborted) throw new CancelledError();
     return kick;
   }
 

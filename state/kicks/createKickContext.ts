@@ -41,20 +41,25 @@ export function createKickContext(
     return isUploaded ? 'scoring' : 'uploading';
   }
 
-  /** Keeps the identity of what has not changed, so that a progress update redraws no list. */
   function deriveUnfinishedKicks(state: KickData): UnfinishedKick[] {
     const previous = state.unfinishedKicks;
-    const next = Object.values(state.kicksById)
+    return Object.values(state.kicksById)
       .filter((kick): kick is Kick => kick !== undefined && kick.status !== 'done')
       .sort(compareByCreation)
       .map((kick) => ({ kick, activity: getActivity(kick, state) }))
       .map((item, index) => (shallow(item, previous[index]) ? previous[index] : item));
-    return shallow(next, previous) ? previous : next;
   }
 
   function updateData(changes: Partial<KickData>): void {
-    const state = { ...data.getState(), ...changes };
-    data.setState({ ...state, unfinishedKicks: deriveUnfinishedKicks(state) });
+    const previous = data.getState();
+    const state = { ...previous, ...changes };
+    const entries = Object.entries({ ...changes, unfinishedKicks: deriveUnfinishedKicks(state) });
+    // An equal value keeps its identity, so that the screens which select it do not render.
+    data.setState(
+      Object.fromEntries(
+        entries.filter(([key, value]) => !shallow(value, previous[key as keyof KickData])),
+      ),
+    );
   }
 
   function setProgress(kickId: string, fraction: number | undefined): void {

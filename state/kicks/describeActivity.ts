@@ -23,7 +23,7 @@ export const KICK_ERROR_MESSAGES: Record<KickErrorCode, string> = {
   not_entitled: 'Your subscription couldn’t be confirmed. Restore purchases in Settings.',
   daily_limit_reached: 'Daily limit reached.',
   too_many_attempts: 'Too many uploads were started today. Retry tomorrow.',
-  too_large: 'This clip is too large to send. Trim it shorter.',
+  too_large: 'This clip is too large to send. Delete it and use a shorter trim.',
   invalid_request: 'The scoring service couldn’t read this kick. Update the app, then retry.',
   unavailable: 'The scoring service is having trouble. Retry in a moment.',
 };

@@ -117,6 +117,8 @@ export async function trackKick(
     await runTracking(context, records, kickId, { signal: controller.signal, onProgress });
     return { status: 'tracked', kickId };
   } catch (error) {
+    // Another store may own the files by now. It finds the kick interrupted.
+    if (context.stopSignal.aborted) return { status: 'failed', kickId };
     if (error instanceof CancelledError || controller.signal.aborted) {
       await records.deleteKick(kickId);
       return { status: 'cancelled' };

@@ -54,7 +54,6 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
     const { code } = error;
     if (code === 'unreachable') return startBackoff();
     if (code === 'invalid_request') services.crashReporter.reportError(error, 'send kick');
-    context.updateData({ isServerUnreachable: false });
     const isUploadLost = code === 'clip_missing' || code === 'job_not_found';
     return records.failKick(kickId, isUploadLost ? 'upload_failed' : code);
   }
@@ -73,12 +72,17 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
   }
 
   function advanceQueue(): void {
-    const { kicksById, unfinishedKicks } = data.getState();
+    const { kicksById, unfinishedKicks, isServerUnreachable } = data.getState();
     if (activeSend) {
       if (!canSend(kicksById[activeSend.kickId])) activeSend.controller.abort();
-    } else if (backoffTimer === undefined && restartCount === 0) {
-      const next = unfinishedKicks.find(({ kick }) => canSend(kick));
-      if (next) void runSend(next.kick.id);
+      return;
+    }
+    const next = unfinishedKicks.find(({ kick }) => canSend(kick));
+    if (next && backoffTimer === undefined && restartCount === 0) {
+      void runSend(next.kick.id);
+    } else if (!next && isServerUnreachable) {
+      clearBackoff();
+      context.updateData({ isServerUnreachable: false });
     }
   }
 
