@@ -10,13 +10,12 @@ import { parseReleaseEnvironment } from './config/releaseEnvironment';
 /** `staticConfig` is app.json, in which `eas init` stores the project's identifier. */
 export default function createReleaseConfig({ config: staticConfig }: ConfigContext): ExpoConfig {
   const environment = parseReleaseEnvironment(process.env);
+  const config = createAppConfig({ name: 'Uprights', applicationId: environment.APPLICATION_ID });
   return addCrashlytics({
     ...staticConfig,
-    ...createAppConfig({
-      name: 'Uprights',
-      applicationId: environment.APPLICATION_ID,
-      assetDirectory: 'assets',
-    }),
+    ...config,
+    // Without this scheme, Metro's QR code opens only the development build.
+    plugins: [...(config.plugins ?? []), ['expo-dev-client', { addGeneratedScheme: false }]],
     extra: { ...staticConfig.extra, environment },
   });
 }

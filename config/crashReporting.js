@@ -15,7 +15,8 @@ const WITHOUT_CRASHLYTICS = {
 
 /** The paths of both Google services files, or null when crash reporting is not configured. */
 function findGoogleServicesFiles() {
-  const { GOOGLE_SERVICES_PLIST: plistPath, GOOGLE_SERVICES_JSON: jsonPath } = process.env;
+  const plistPath = process.env.GOOGLE_SERVICES_PLIST;
+  const jsonPath = process.env.GOOGLE_SERVICES_JSON;
   const ios = path.resolve(REPOSITORY_ROOT, plistPath || 'GoogleService-Info.plist');
   const android = path.resolve(REPOSITORY_ROOT, jsonPath || 'google-services.json');
   const missingPaths = [ios, android].filter((filePath) => !fs.existsSync(filePath));

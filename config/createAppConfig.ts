@@ -22,14 +22,10 @@ const UNUSED_ANDROID_PERMISSIONS = [
 interface AppVariant {
   name: string;
   applicationId: string;
-  /** Relative to the Expo project. */
-  assetDirectory: string;
 }
 
 /** The configuration that the release and the development build share. */
-export function createAppConfig({ name, applicationId, assetDirectory }: AppVariant): ExpoConfig {
-  const getAssetPath = (fileName: string): string => path.posix.join(assetDirectory, fileName);
-
+export function createAppConfig({ name, applicationId }: AppVariant): ExpoConfig {
   return withoutPushEntitlement({
     name,
     slug: 'uprights',
@@ -97,6 +93,11 @@ export function createAppConfig({ name, applicationId, assetDirectory }: AppVari
       ],
     ],
   });
+}
+
+/** Absolute, because Expo resolves an icon's path against the working directory. */
+function getAssetPath(fileName: string): string {
+  return path.join(__dirname, '../assets', fileName);
 }
 
 /** expo-notifications always adds the push entitlement; the app's notifications are local. */

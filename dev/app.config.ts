@@ -8,7 +8,6 @@ import { createAppConfig } from '../config/createAppConfig';
 const config = createAppConfig({
   name: 'Uprights Dev',
   applicationId: 'app.uprights.kicker.dev',
-  assetDirectory: '../assets',
 });
 
 // Metro and the emulators speak plain HTTP on the local network.
