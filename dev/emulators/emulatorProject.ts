@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { context, type BuildContext } from 'esbuild';
 
+import deployConfig from '../../firebase.json';
 import { getEmulatorPort, type DevAddress, type EmulatorName } from '../endpoints';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
@@ -16,7 +17,7 @@ function createFirebaseConfig({ host, metroPort }: DevAddress): object {
   const loopback = '127.0.0.1';
   return {
     firestore: { rules: 'firestore.rules' },
-    functions: { source: 'functions' },
+    functions: deployConfig.functions,
     emulators: {
       auth: listenOn(host, 'auth'),
       functions: listenOn(host, 'functions'),
