@@ -45,11 +45,10 @@ export function copyProject() {
 
 /** Runs a command of node_modules/.bin offline and returns its output. */
 export function runTool(directory, [command, ...commandArguments], environment = {}) {
-  const { PATH, HOME } = process.env;
   const offline = { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
   return execFileSync(path.join(REPOSITORY_ROOT, 'node_modules/.bin', command), commandArguments, {
     cwd: directory,
-    env: { PATH, HOME, ...offline, ...environment },
+    env: { PATH: process.env.PATH, HOME: process.env.HOME, ...offline, ...environment },
     encoding: 'utf8',
     stdio: 'pipe',
   });

@@ -6,7 +6,7 @@ const mockRecordError = jest.fn();
 
 // Like the library, this throws on load when it is not linked, and drops a value that is no Error.
 jest.mock('@react-native-firebase/crashlytics', () => {
-  if (!require('react-native').TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) {
+  if (!jest.requireActual('react-native').TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) {
     throw new Error('Native module is not registered.');
   }
   return {

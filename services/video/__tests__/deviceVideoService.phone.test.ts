@@ -6,10 +6,10 @@ import { storeClip } from './storeClip';
 import { createTestClip } from '../../../dev/testing/testClips';
 import { deviceVideoService as video } from '../deviceVideoService';
 
-jest.mock('expo-video', () => require('./fakeImageLibraries'));
-jest.mock('expo-image-manipulator', () => require('./fakeImageLibraries'));
-jest.mock('react-native-nitro-image', () => require('./fakeImageLibraries'));
-jest.mock('react-native-video-trim', () => require('./fakeVideoTrim'));
+jest.mock('expo-video', () => jest.requireActual('./fakeImageLibraries'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakeImageLibraries'));
+jest.mock('react-native-nitro-image', () => jest.requireActual('./fakeImageLibraries'));
+jest.mock('react-native-video-trim', () => jest.requireActual('./fakeVideoTrim'));
 
 const TOP_LEFT_PIXEL = { x: 0, y: 0, width: 1, height: 1 };
 

@@ -14,8 +14,8 @@ import { MAX_BITS_PER_SECOND } from '../encoding';
 import { readClipInfo } from '../readClipInfo';
 import { trimClip } from '../trimClip';
 
-jest.mock('react-native-video-trim', () => require('./fakeVideoTrim'));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('react-native-video-trim', () => jest.requireActual('./fakeVideoTrim'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const RANGE = { startMs: 510, endMs: 1520 };
 
