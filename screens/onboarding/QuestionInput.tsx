@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { DistanceInput } from './DistanceInput';
 import {
   CHOICES,
   describeDayCount,
@@ -10,6 +9,7 @@ import {
   type QuestionKey,
 } from './questions';
 import { ChoiceCard } from '../../components/ChoiceCard';
+import { DistanceInput } from '../../components/DistanceInput';
 import { DAYS_PER_WEEK, type Answers } from '../../schemas/profile';
 
 const DAY_COUNTS = Array.from({ length: DAYS_PER_WEEK.max }, (_, index) => index + 1);
@@ -24,9 +24,10 @@ interface QuestionInputProps {
 }
 
 export function QuestionInput({ questionKey, draft, onChange }: QuestionInputProps): ReactElement {
+  const { label } = QUESTIONS[questionKey];
   const setAnswer = (value: string | number): void => onChange({ ...draft, [questionKey]: value });
   if (questionKey === 'makeRangeYd') {
-    return <DistanceInput distanceYd={draft.makeRangeYd} onChange={setAnswer} />;
+    return <DistanceInput label={label} distanceYd={draft.makeRangeYd} onChange={setAnswer} />;
   }
 
   const options: [string | number, ChoiceWording][] =
@@ -35,7 +36,7 @@ export function QuestionInput({ questionKey, draft, onChange }: QuestionInputPro
       : Object.entries(CHOICES[questionKey]);
 
   return (
-    <View role="radiogroup" aria-label={QUESTIONS[questionKey].label} className="gap-2">
+    <View role="radiogroup" aria-label={label} className="gap-2">
       {options.map(([value, wording]) => (
         <ChoiceCard
           key={value}

@@ -1,7 +1,8 @@
+import { formatCount } from '../../domain/formatCount';
 import type { Answers } from '../../schemas/profile';
 
 export type QuestionKey = keyof Answers;
-export type ChoiceQuestionKey = Exclude<QuestionKey, 'makeRangeYd' | 'daysPerWeek'>;
+type ChoiceQuestionKey = Exclude<QuestionKey, 'makeRangeYd' | 'daysPerWeek'>;
 
 /** In the order in which they are asked. */
 export const QUESTION_KEYS = [
@@ -72,7 +73,7 @@ export const CHOICES: { [Key in ChoiceQuestionKey]: Record<Answers[Key], ChoiceW
 };
 
 export function describeDayCount(dayCount: number): string {
-  return `${dayCount} ${dayCount === 1 ? 'day' : 'days'} a week`;
+  return `${formatCount(dayCount, 'day')} a week`;
 }
 
 export function describeAnswers(answers: Answers): Record<QuestionKey, string> {

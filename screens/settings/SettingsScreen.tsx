@@ -10,7 +10,9 @@ import { Row, RowGroup, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { KickDataSettings } from '../kickData/KickDataSettings';
 import { describeAnswers } from '../onboarding/questions';
+import { ReminderSettings } from '../reminder/ReminderSettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const profile = useAppStore('profile', (state) => state.profile);
@@ -28,9 +30,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </RowGroup>
       )}
+      <ReminderSettings />
       <AppearanceSettings />
       <SubscriptionSettings />
       <AccountSettings />
+      <KickDataSettings />
       <PrivacySettings />
       <View className="items-center gap-2 pt-4">
         <Wordmark />

@@ -2,17 +2,19 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Card, IconButton, Text } from './ui';
 import { YardSlider } from './YardSlider';
-import { Card, IconButton, Text } from '../../components/ui';
-import { clamp } from '../../engine/math/statistics';
-import { MAKE_RANGE_YD } from '../../schemas/profile';
+import { clamp } from '../engine/math/statistics';
+import { MAKE_RANGE_YD } from '../schemas/profile';
 
 interface DistanceInputProps {
+  /** For a screen reader. */
+  label: string;
   distanceYd: number;
   onChange: (distanceYd: number) => void;
 }
 
-export function DistanceInput({ distanceYd, onChange }: DistanceInputProps): ReactElement {
+export function DistanceInput({ label, distanceYd, onChange }: DistanceInputProps): ReactElement {
   function setDistance(requestedYd: number): void {
     const nextYd = clamp(Math.round(requestedYd), MAKE_RANGE_YD.min, MAKE_RANGE_YD.max);
     if (nextYd === distanceYd) return;
@@ -44,7 +46,7 @@ export function DistanceInput({ distanceYd, onChange }: DistanceInputProps): Rea
           onPress={() => setDistance(distanceYd + 1)}
         />
       </View>
-      <YardSlider distanceYd={distanceYd} onChange={setDistance} />
+      <YardSlider label={label} distanceYd={distanceYd} onChange={setDistance} />
     </Card>
   );
 }

@@ -2,10 +2,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { QUESTIONS } from './questions';
-import { Text } from '../../components/ui';
-import { useTheme } from '../../hooks/useTheme';
-import { MAKE_RANGE_YD } from '../../schemas/profile';
+import { createSliderProps } from './sliderAccessibility';
+import { Text } from './ui';
+import { useTheme } from '../hooks/useTheme';
+import { MAKE_RANGE_YD } from '../schemas/profile';
 
 const HEIGHT = 136;
 const GROUND_Y = 116;
@@ -14,13 +14,15 @@ const THUMB_RADIUS = 16;
 const YARD_LINES = [10, 20, 30, 40, 50, 60, 70];
 
 interface YardSliderProps {
+  /** For a screen reader. */
+  label: string;
   distanceYd: number;
   /** `requestedYd` is neither rounded nor limited to the range. */
   onChange: (requestedYd: number) => void;
 }
 
 /** A field seen from the sideline, with the posts at 0 yards and the ball as the thumb. */
-export function YardSlider({ distanceYd, onChange }: YardSliderProps): ReactElement {
+export function YardSlider({ label, distanceYd, onChange }: YardSliderProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const originPageX = useRef(0);
@@ -42,17 +44,14 @@ export function YardSlider({ distanceYd, onChange }: YardSliderProps): ReactElem
 
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={QUESTIONS.makeRangeYd.label}
+      {...createSliderProps({
+        label,
+        value: distanceYd,
+        maxValue: MAKE_RANGE_YD.max,
+        valueText: `${distanceYd} yards`,
+        onStep: (direction) => onChange(distanceYd + direction),
+      })}
       aria-valuemin={MAKE_RANGE_YD.min}
-      aria-valuemax={MAKE_RANGE_YD.max}
-      aria-valuenow={distanceYd}
-      aria-valuetext={`${distanceYd} yards`}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        onChange(distanceYd + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
