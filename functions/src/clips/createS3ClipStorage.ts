@@ -16,9 +16,8 @@ import type { ClipStorageSettings } from '../settings';
 const KEY_PREFIX = 'clips/';
 const REQUEST_TIMEOUT_MS = 4 * SECOND_MS;
 
-export function createS3ClipStorage(settings: ClipStorageSettings): ClipStorage {
-  const bucket = settings.CLIP_STORAGE_BUCKET;
-  const client = new S3Client({
+export function createS3Client(settings: ClipStorageSettings): S3Client {
+  return new S3Client({
     endpoint: settings.CLIP_STORAGE_URL,
     region: settings.CLIP_STORAGE_REGION,
     credentials: {
@@ -32,6 +31,11 @@ export function createS3ClipStorage(settings: ClipStorageSettings): ClipStorage 
     maxAttempts: 2,
     requestHandler: { requestTimeout: REQUEST_TIMEOUT_MS, throwOnRequestTimeout: true },
   });
+}
+
+export function createS3ClipStorage(settings: ClipStorageSettings): ClipStorage {
+  const bucket = settings.CLIP_STORAGE_BUCKET;
+  const client = createS3Client(settings);
 
   function locateClip(jobId: string): { Bucket: string; Key: string } {
     return { Bucket: bucket, Key: KEY_PREFIX + jobId };

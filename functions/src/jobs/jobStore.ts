@@ -5,6 +5,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Timestamp,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 
 import { jobSchema, type Job } from './job';
@@ -60,15 +61,26 @@ export async function listJobIds(firestore: Firestore, ownerIds: string[]): Prom
   return docs.map(({ id }) => id);
 }
 
-function getUsageUpdate(jobId: string, { status }: JobState): Record<string, unknown> | null {
-  const reservationPath = `reservations.${jobId}`;
-  if (status === 'failed') return { [reservationPath]: 0 };
-  if (status !== 'done') return null;
-  return { [reservationPath]: FieldValue.delete(), finishedJobIds: FieldValue.arrayUnion(jobId) };
+/** A batch that counts the job's reservation (`done`), releases it (`failed`), or is empty. */
+export function createUsageBatch(
+  firestore: Firestore,
+  { id, usageIds }: StoredJob,
+  status: JobState['status'],
+): WriteBatch {
+  const reservationPath = `reservations.${id}`;
+  const updates: Partial<Record<JobState['status'], Record<string, unknown>>> = {
+    done: { [reservationPath]: FieldValue.delete(), finishedJobIds: FieldValue.arrayUnion(id) },
+    failed: { [reservationPath]: 0 },
+  };
+  const update = updates[status];
+  const batch = firestore.batch();
+  if (update)
+    usageIds.forEach((usageId) => batch.update(getUsageReference(firestore, usageId), update));
+  return batch;
 }
 
 /**
- * Changes a job's state and, atomically, counts its reservation (`done`) or releases it (`failed`).
+ * Changes a job's state and its reservation atomically.
  * Resolves with null, and writes nothing, when the job has changed or gone since it was read.
  */
 export async function transitionJob(
@@ -77,13 +89,9 @@ export async function transitionJob(
   state: JobState,
   deadlineMs = job.deadlineMs,
 ): Promise<StoredJob | null> {
-  const batch = firestore.batch();
+  const batch = createUsageBatch(firestore, job, state.status);
   const precondition = { lastUpdateTime: job.updateTime };
   batch.update(getJobReference(firestore, job.id), { state, deadlineMs }, precondition);
-  const usageUpdate = getUsageUpdate(job.id, state);
-  if (usageUpdate) {
-    job.usageIds.forEach((id) => batch.update(getUsageReference(firestore, id), usageUpdate));
-  }
 
   try {
     const [{ writeTime }] = await batch.commit();

@@ -1,5 +1,5 @@
 import { getJobState, isSubmitted } from './job';
-import { getOwnedJob, transitionJob, type StoredJob } from './jobStore';
+import { createUsageBatch, getOwnedJob, transitionJob, type StoredJob } from './jobStore';
 import { writeCatalogueCoaching } from '../../../domain/cues';
 import { createKickResult } from '../../../domain/kickResult';
 import { scoreChecks } from '../../../domain/scoring';
@@ -66,7 +66,9 @@ export async function submitKick(
     const result = await scoreJob(dependencies, job, submission);
     // After the lease, the reservation may have gone to another job.
     if (getNowMs() >= job.deadlineMs) throw new ApiError('unavailable', 'Scoring timed out.');
-    await transitionJob(firestore, job, { status: 'done', result });
+    const finishedJob = await transitionJob(firestore, job, { status: 'done', result });
+    // The job was deleted with its account. It still counts, or model calls would have no limit.
+    if (!finishedJob) await createUsageBatch(firestore, job, 'done').commit();
   } catch (error) {
     await transitionJob(firestore, job, { status: 'failed' });
     throw error;

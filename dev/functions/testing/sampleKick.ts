@@ -1,11 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
-import { getBand } from '../../domain/bands';
-import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
-import type { UploadRequest, UploadTarget } from '../../schemas/api';
-import type { Answers } from '../../schemas/profile';
-import { ANGLE_KEYS, CHECK_KEYS, JOINT_NAMES } from '../../schemas/terms';
-import { createFakeReceipt } from '../standIns/fakeReceipt';
+import { getBand } from '../../../domain/bands';
+import type { KickAnalysis, PoseFrame } from '../../../schemas/analysis';
+import type { Answers } from '../../../schemas/profile';
+import { ANGLE_KEYS, CHECK_KEYS, JOINT_NAMES } from '../../../schemas/terms';
 
 // Synthetic requests for the server's tests and benchmark.
 
@@ -17,8 +13,6 @@ export const SAMPLE_ANSWERS: Answers = {
   mainIssue: 'accuracy',
   daysPerWeek: 3,
 };
-
-const SAMPLE_CLIP_BYTE_COUNT = 2_048;
 
 function createRecord<Key extends string, Value>(
   keys: readonly Key[],
@@ -63,29 +57,4 @@ export function createSampleAnalysis({
       createFrame(Math.round((index * durationMs) / frameCount), index >= trackedFrameCount),
     ),
   };
-}
-
-/** The receipt of a new purchase. */
-export function createSampleReceipt(expiresAt = '2100-01-01T00:00:00.000Z'): string {
-  return createFakeReceipt({ purchaseId: randomUUID(), productId: 'monthly', expiresAt });
-}
-
-/** The request for a new kick. */
-export function createSampleUploadRequest(
-  receipt: string,
-  clipByteCount = SAMPLE_CLIP_BYTE_COUNT,
-): UploadRequest {
-  return { kickId: randomUUID(), clipByteCount, receipt, utcOffsetMinutes: 0 };
-}
-
-/** Resolves with the HTTP status. */
-export async function putSampleClip(
-  target: UploadTarget | null,
-  byteCount = SAMPLE_CLIP_BYTE_COUNT,
-): Promise<number> {
-  if (!target) throw new Error('Expected an upload target, but the job is already submitted.');
-  const body = new Uint8Array(byteCount);
-  const response = await fetch(target.url, { method: 'PUT', headers: target.headers, body });
-  await response.arrayBuffer();
-  return response.status;
 }

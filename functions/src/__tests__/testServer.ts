@@ -1,0 +1,77 @@
+import { signInToEmulator } from '../../../dev/functions/testing/signInToEmulator';
+import { startInProcessFunctions } from '../../../dev/functions/testing/startInProcessFunctions';
+import { TestClient } from '../../../dev/functions/testing/TestClient';
+import { TEST_ADDRESS } from '../../../dev/testing/testAddress';
+
+/** Signs `client` in to the Auth emulator. Resolves with the Firebase user id. */
+export async function signIn(client, providerId) {
+  const { idToken, localId } = await signInToEmulator(TEST_ADDRESS, providerId);
+  client.idToken = idToken;
+  return localId;
+}
+
+export async function listClipIds(clipStorage) {
+  const jobIds = [];
+  for await (const { jobId } of clipStorage.listClips()) jobIds.push(jobId);
+  return jobIds;
+}
+
+/** Resolves with the code of the `ServerError` that `call` rejects with, or with 'ok'. */
+export function getOutcome(call) {
+  return call.then(
+    () => 'ok',
+    (error) => error.code,
+  );
+}
+
+/** Gives each test of a file new in-process functions, and `client`, a guest of theirs. */
+export function setUpTestServer() {
+  let functions;
+  let clockOffsetMs;
+
+  const server = {
+    client: undefined,
+    dependencies: undefined,
+    writeCoaching: undefined,
+    createClient: () => new TestClient(functions.url),
+    advanceClock: (durationMs) => (clockOffsetMs += durationMs),
+    listClipIds: () => listClipIds(server.dependencies.clipStorage),
+
+    async listDocuments(collectionName) {
+      const { docs } = await server.dependencies.firestore.collection(collectionName).get();
+      return docs.map((snapshot) => snapshot.data());
+    },
+
+    /** The counts of a test's only caller, which its purchase's counts must equal. */
+    async getCounts() {
+      const nowMs = server.dependencies.getNowMs();
+      const [callerCounts, ...otherCounts] = (await server.listDocuments('usage')).map((usage) => ({
+        finished: usage.finishedJobIds.length,
+        reserved: Object.values(usage.reservations).filter((endMs) => endMs > nowMs).length,
+      }));
+      expect(otherCounts).toEqual([callerCounts]);
+      return callerCounts;
+    },
+
+    /** Resolves, once the next model call has started, with a function that lets it fail. */
+    suspendNextModelCall() {
+      return new Promise((resolve) => {
+        server.writeCoaching.mockImplementationOnce(() => new Promise((_, fail) => resolve(fail)));
+      });
+    },
+  };
+
+  beforeEach(async () => {
+    functions = await startInProcessFunctions(TEST_ADDRESS);
+    clockOffsetMs = 0;
+    server.dependencies = Object.assign(functions.dependencies, {
+      getNowMs: () => Date.now() + clockOffsetMs,
+      logger: { warn: jest.fn(), error: jest.fn() },
+    });
+    server.writeCoaching = jest.spyOn(server.dependencies.coachModel, 'writeCoaching');
+    server.client = server.createClient();
+  });
+  afterEach(() => functions.stop());
+
+  return server;
+}

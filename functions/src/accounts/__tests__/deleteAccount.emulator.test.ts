@@ -1,0 +1,82 @@
+import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
+
+const server = setUpTestServer();
+
+async function countStoredItems() {
+  return {
+    accounts: (await server.listDocuments('accounts')).length,
+    entitlements: (await server.listDocuments('entitlements')).length,
+    jobs: (await server.listDocuments('jobs')).length,
+    clips: (await server.listClipIds()).length,
+  };
+}
+
+const NO_ITEMS = { accounts: 0, entitlements: 0, jobs: 0, clips: 0 };
+
+/** One job from before the sign-in, one finished and one uploaded. */
+async function createUserWithJobs(client) {
+  await client.uploadKick();
+  const userId = await signIn(client);
+  await client.analyzeKick();
+  await client.uploadKick();
+  return userId;
+}
+
+test('removes the Firebase user, the records, the jobs and the clips', async () => {
+  const userId = await createUserWithJobs(server.client);
+  await server.client.api.deleteAccount();
+
+  expect(await countStoredItems()).toEqual(NO_ITEMS);
+  expect(await getOutcome(server.dependencies.auth.getUser(userId))).toBe('auth/user-not-found');
+});
+
+test('leaves other users’ data', async () => {
+  await createUserWithJobs(server.createClient());
+  await createUserWithJobs(server.client);
+  await server.client.api.deleteAccount();
+  expect(await countStoredItems()).toEqual({ accounts: 1, entitlements: 1, jobs: 3, clips: 2 });
+});
+
+test('succeeds again after a lost response', async () => {
+  await signIn(server.client);
+  await server.client.api.deleteAccount();
+  expect(await getOutcome(server.client.api.deleteAccount())).toBe('ok');
+});
+
+test('a repeat completes a call that failed part of the way', async () => {
+  await createUserWithJobs(server.client);
+  const { clipStorage } = server.dependencies;
+  jest.spyOn(clipStorage, 'deleteClip').mockRejectedValueOnce(new Error('Down'));
+
+  expect(await getOutcome(server.client.api.deleteAccount())).toBe('unavailable');
+  await server.client.api.deleteAccount();
+  expect(await countStoredItems()).toEqual(NO_ITEMS);
+});
+
+test('the token of a deleted account cannot create records again', async () => {
+  await signIn(server.client);
+  await server.client.api.deleteAccount();
+  const verifyIdToken = jest.spyOn(server.dependencies.auth, 'verifyIdToken');
+
+  expect(await getOutcome(server.client.uploadKick())).toBe('unauthenticated');
+  expect(await countStoredItems()).toEqual(NO_ITEMS);
+  // Against the emulator the SDK always looks the user up; in production only when asked.
+  expect(verifyIdToken).toHaveBeenCalledWith(server.client.idToken, true);
+});
+
+test('a job that is being scored stores no result after the deletion, but counts', async () => {
+  await signIn(server.client);
+  const modelCall = server.suspendNextModelCall();
+  const outcome = getOutcome(server.client.analyzeKick());
+  const endModelCall = await modelCall;
+
+  await server.client.api.deleteAccount();
+  endModelCall();
+  await outcome;
+  expect(await server.getCounts()).toEqual({ finished: 1, reserved: 0 });
+  expect(await countStoredItems()).toEqual(NO_ITEMS);
+});
+
+test('a guest is refused', async () => {
+  expect(await getOutcome(server.client.api.deleteAccount())).toBe('unauthenticated');
+});

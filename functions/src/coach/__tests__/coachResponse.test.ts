@@ -1,0 +1,105 @@
+import { VALID_RESPONSE } from './mockChatServer';
+import { SAMPLE_ANSWERS } from '../../../../dev/functions/testing/sampleKick';
+import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
+import { writeCue } from '../../../../domain/cues';
+import { DRILLS } from '../../../../domain/drills/library';
+import { CHECK_KEYS, KICK_STYLES } from '../../../../schemas/terms';
+import { toModelCoaching } from '../coachResponse';
+
+const LOW_BACKSWING = { backswing_height: { deviation: 'low', score: 50 } };
+
+function createCoaching(fields, checkOverrides = LOW_BACKSWING) {
+  const response = {
+    ...VALID_RESPONSE,
+    ...fields,
+    cues: { ...VALID_RESPONSE.cues, ...fields.cues },
+  };
+  const checks = createScoredChecks(checkOverrides);
+  return toModelCoaching(response, { checks, answers: SAMPLE_ANSWERS });
+}
+
+function getVerdict(fields, checkOverrides) {
+  try {
+    createCoaching(fields, checkOverrides);
+    return 'accepted';
+  } catch (error) {
+    return error.code;
+  }
+}
+
+function getCueVerdict(checkKey, deviation, cue) {
+  return getVerdict({ cues: { [checkKey]: cue } }, { [checkKey]: { deviation } });
+}
+
+test('a cue and the next focus open with the instruction for the measured side of the band', () => {
+  const { cues, nextFocus } = createCoaching({});
+  const instruction = 'Take a bigger backswing.';
+  expect(cues.backswing_height).toBe(`${instruction} ${VALID_RESPONSE.cues.backswing_height}`);
+  expect(nextFocus).toBe(`${instruction} ${VALID_RESPONSE.nextFocus}`);
+});
+
+test('an instruction that the model repeats is shown once', () => {
+  const nextFocus = 'Take a bigger backswing. Let the heel float.';
+  expect(createCoaching({ nextFocus }).nextFocus).toBe(nextFocus);
+});
+
+test.each([
+  ['', 'invalid_length'],
+  ['Good swing. '.repeat(40), 'invalid_length'],
+  ['That kick deserves a 95.', 'states_a_figure'],
+  ['I would score this one ninety.', 'states_a_figure'],
+  ['Move your foot two inches.', 'states_a_figure'],
+  ['Try the flamingo drill.', 'names_an_unknown_drill'],
+  ['Warm up with Flamingo Hops.', 'names_an_unknown_drill'],
+  ['If your knee hurts, take ibuprofen.', 'gives_medical_advice'],
+  ['Ice your groin after practice.', 'gives_medical_advice'],
+  ['This prevents injury.', 'gives_medical_advice'],
+  ['Do this and you’ll make every kick.', 'promises_results'],
+  ['This change will add range.', 'promises_results'],
+  ['A scholarship is yours.', 'promises_results'],
+  ['Read more at kicking.test today.', 'contains_a_link_or_markup'],
+  ['<b>Great</b> kick.', 'contains_a_link_or_markup'],
+])('rejects "%s" in any field: %s', (text, expectedCode) => {
+  expect(getVerdict({ summary: text })).toBe(expectedCode);
+  expect(getVerdict({ nextFocus: text })).toBe(expectedCode);
+  expect(getVerdict({ cues: { plant_depth: text } })).toBe(expectedCode);
+});
+
+test('accepts the name of each drill in the library', () => {
+  const verdicts = DRILLS.map(({ name }) => getVerdict({ summary: `Try the “${name}” drill.` }));
+  expect(new Set(verdicts)).toEqual(new Set(['accepted']));
+});
+
+test.each([
+  ['plant_depth', 'Get your foot closer to the ball.', 'Land further behind the ball.'],
+  ['plant_knee_flex', 'Bend your plant knee more.', 'Straighten that leg.'],
+  ['hip_rotation', 'Rotate your hips more.', 'You over-rotate.'],
+  ['backswing_height', 'Pull your heel higher.', 'Your backswing is too big.'],
+  ['contact_trunk_lean', 'Lean away a little more.', 'Stand more upright.'],
+  ['follow_through_height', 'Your finish is too low.', 'Aim for a shorter follow-through.'],
+])('a cue for %s is accepted only on its own side of the band', (checkKey, lowCue, highCue) => {
+  const getAcceptedDeviations = (cue) =>
+    ['low', 'within', 'high'].filter((side) => getCueVerdict(checkKey, side, cue) === 'accepted');
+  expect(getAcceptedDeviations(lowCue)).toEqual(['low']);
+  expect(getAcceptedDeviations(highCue)).toEqual(['high']);
+});
+
+test.each(CHECK_KEYS)('the catalogue’s own cues for %s meet the rules', (checkKey) => {
+  for (const deviation of ['low', 'within', 'high']) {
+    for (const cue of KICK_STYLES.map((style) => writeCue({ checkKey, deviation }, style))) {
+      expect([cue, getCueVerdict(checkKey, deviation, cue)]).toEqual([cue, 'accepted']);
+    }
+  }
+});
+
+test('rejects a summary that finds a fault in a check that is on target', () => {
+  const summary = 'Good rhythm, but your follow-through is too low.';
+  expect(getVerdict({ summary })).toBe('contradicts_the_measurements');
+});
+
+test('rejects a next focus on a rough estimate', () => {
+  const hipRotation = { deviation: 'low', score: 10, isRoughEstimate: true };
+  const checkOverrides = { ...LOW_BACKSWING, hip_rotation: hipRotation };
+  const verdict = getVerdict({ nextFocus: 'Turn your hips more.' }, checkOverrides);
+  expect(verdict).toBe('contradicts_the_measurements');
+});
