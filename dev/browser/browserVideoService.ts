@@ -26,7 +26,10 @@ export const browserVideoService: VideoService = {
     const clip = await readClipInfo(new BlobSource(blob));
     const { startMs, endMs } = snapToFrames(range, clip);
     const bytes = await extractVideoTrack(new BlobSource(blob), {
-      trim: { start: startMs / 1000, end: endMs / 1000 },
+      trim: {
+        start: (clip.firstFrameMs + startMs) / 1000,
+        end: (clip.firstFrameMs + endMs) / 1000,
+      },
       video: {
         ...getEncodedSize(clip.frameSize),
         fit: 'fill',

@@ -14,18 +14,19 @@ const MIN_DURATION_TOLERANCE_MS = 100;
 const TRUNCATION_TOLERANCE_MS = 300;
 
 export interface ContainerInfo extends ClipInfo {
-  /** The first displayed frame's time on a player's clock; above 0 when the sound starts first. */
+  /** The first displayed frame's time on a player's clock. An edit list can put it above 0. */
   firstFrameMs: number;
-  /** The start of the earliest track, picture or sound, on the same clock. */
-  firstTrackStartMs: number;
+  /** How long the sound plays before the picture starts. */
+  pictureDelayMs: number;
 }
 
 /** Reads the container's index, without the frames' bytes, and closes `source`. */
 export function readClipInfo(source: Source): Promise<ContainerInfo> {
   return readVideoTrack(source, async (track) => {
+    const startMs = await readStartMs(track);
     const endMs = await readEndMs(track);
     // Checked before the frames are listed, so that a long file is refused at once.
-    checkDuration(endMs - (await readStartMs(track)));
+    checkDuration(endMs - startMs);
     const frameTimesMs = await listFrameTimesMs(track);
     const firstFrameMs = frameTimesMs[0];
     return {
@@ -33,7 +34,7 @@ export function readClipInfo(source: Source): Promise<ContainerInfo> {
       frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
       firstFrameMs,
-      firstTrackStartMs: await readStartMs(track.input),
+      pictureDelayMs: startMs - (await readStartMs(track.input)),
     };
   });
 }

@@ -1,19 +1,19 @@
-import type { ContainerInfo } from './readClipInfo';
+import type { ClipInfo } from './VideoService';
 import type { TimeRange } from '../../domain/clipLimits';
 import { ClipRefusedError } from '../../domain/clipRefusal';
 
 /**
- * The time, on a player's clock, for which the frames that start inside `range` are displayed. A
- * cut between two frames would make an encoder repeat or shorten the first one.
+ * The time for which the frames that start inside `range` are displayed. A cut between two frames
+ * would make an encoder repeat or shorten the first one.
  */
-export function snapToFrames(range: TimeRange, clip: ContainerInfo): TimeRange {
+export function snapToFrames(range: TimeRange, clip: ClipInfo): TimeRange {
   const findNextFrameMs = (timeMs: number): number =>
     // Rounded, because callers hold frame times in whole milliseconds.
     clip.timestampsMs.find((frameMs) => Math.round(frameMs) >= Math.round(timeMs)) ??
     clip.durationMs;
 
-  const startMs = clip.firstFrameMs + findNextFrameMs(range.startMs);
-  const endMs = clip.firstFrameMs + findNextFrameMs(range.endMs);
+  const startMs = findNextFrameMs(range.startMs);
+  const endMs = findNextFrameMs(range.endMs);
   if (endMs <= startMs) throw new ClipRefusedError('too_short');
   return { startMs, endMs };
 }

@@ -38,9 +38,9 @@ function encodeRange(uri: string, range: TimeRange, clip: ContainerInfo): Promis
   const { startMs, endMs } = snapToFrames(range, clip);
   return waitForOutputFile(
     trim(uri, {
-      // FFmpeg counts from the start of the earliest track.
-      startTime: Math.floor(startMs - clip.firstTrackStartMs),
-      endTime: Math.round(endMs - clip.firstTrackStartMs) - END_MARGIN_MS,
+      // Unlike a player, FFmpeg counts from the first whole frame, or from earlier sound.
+      startTime: Math.floor(startMs + clip.pictureDelayMs),
+      endTime: Math.round(endMs + clip.pictureDelayMs) - END_MARGIN_MS,
       enablePreciseTrimming: true,
       removeAudio: true,
     }),

@@ -46,6 +46,7 @@ describe('trimClip', () => {
 
   test.each([
     ['has an edit list', '-ss 0.2 -i input.mp4 -c copy', 22],
+    ['has an edit list that cuts into a frame', '-ss 0.21 -i input.mp4 -c copy', 23],
     ['starts late', `${delayPicture} -c copy`, 16],
     ['starts after its sound', `${delayPicture} -f lavfi -i sine=duration=2 -c:v copy`, 16],
   ])('counts from the first displayed frame of a picture that %s', async (_, command, first) => {
