@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's asset identifier. */
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './ui';
+import { TONES, type Tone } from './ui/tones';
+
+const MIN_GOOD_SCORE = 80;
+const MIN_FAIR_SCORE = 55;
+
+export function getScoreTone(score: number): Extract<Tone, 'success' | 'warning' | 'danger'> {
+  if (score >= MIN_GOOD_SCORE) return 'success';
+  return score >= MIN_FAIR_SCORE ? 'warning' : 'danger';
+}
+
+export function ScoreBadge({ score }: { score: number }): ReactElement {
+  const { fillClassName, color } = TONES[getScoreTone(score)];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Score ${score}`}
+      className={`min-w-14 items-center rounded-xl px-2 py-1 ${fillClassName}`}
+    >
+      <Text variant="heading" color={color} isTabular>
+        {score}
+      </Text>
+    </View>
+  );
+}

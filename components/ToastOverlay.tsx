@@ -1,0 +1,32 @@
+import { useEffect, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Notice } from './ui/Notice';
+import { useAppStore } from '../hooks/useAppContext';
+
+const DISPLAY_MS = { success: 3_000, info: 4_000, danger: 7_000 };
+
+export function ToastOverlay(): ReactElement | null {
+  const { toast, dismissToast } = useAppStore('toasts', (state) => state);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismissToast, DISPLAY_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast, dismissToast]);
+
+  if (!toast) return null;
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Dismisses this message"
+      onPress={dismissToast}
+      className="absolute inset-x-5 mt-2 rounded-control border border-outline active:opacity-70"
+      style={{ top: insets.top }}
+    >
+      <Notice isAnnounced title={toast.message} tone={toast.tone} />
+    </Pressable>
+  );
+}
