@@ -3,6 +3,7 @@
 
 export const FEET = ['left', 'right'] as const;
 export type Foot = (typeof FEET)[number];
+export const OTHER_FOOT: Record<Foot, Foot> = { left: 'right', right: 'left' };
 
 export const LEVELS = ['youth', 'high_school', 'college', 'adult'] as const;
 export type Level = (typeof LEVELS)[number];

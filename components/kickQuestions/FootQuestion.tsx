@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { OTHER_FOOT, type Foot } from '../../schemas/terms';
+import { Button, Text } from '../ui';
+
+export function FootQuestion({ observedFoot }: { observedFoot: Foot }): ReactElement {
+  return (
+    <Text color="secondary">
+      This video shows a {observedFoot}-footed kick, but your answers say that you kick with your{' '}
+      {OTHER_FOOT[observedFoot]}. A selfie camera mirrors the picture. If you have switched feet for
+      good, edit your answers in Settings.
+    </Text>
+  );
+}
+
+interface FootAnswersProps {
+  observedFoot: Foot;
+  kickIds: string[];
+}
+
+export function FootAnswers({ observedFoot, kickIds }: FootAnswersProps): ReactElement {
+  const confirmFoot = useAppStore('kicks', (state) => state.confirmFoot);
+  const confirm = useAsyncAction(async (foot: Foot) => {
+    for (const kickId of kickIds) await confirmFoot(kickId, foot);
+  }, 'Your answer could not be saved. Try again.');
+  const profileFoot = OTHER_FOOT[observedFoot];
+
+  return (
+    <>
+      <Button label={`My ${observedFoot} foot`} onPress={() => confirm.run(observedFoot)} />
+      <Button
+        variant="outlined"
+        label={`My ${profileFoot} foot: the video is mirrored`}
+        onPress={() => confirm.run(profileFoot)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { ConsentAnswers, ConsentQuestion } from './ConsentQuestion';
+import { FootAnswers, FootQuestion } from './FootQuestion';
+import type { UnfinishedKick } from '../../state/kicks/KickState';
+import { Sheet } from '../ui';
+
+export function needsAnswer({ activity }: UnfinishedKick): boolean {
+  return activity === 'needs_foot' || activity === 'needs_consent';
+}
+
+interface KickQuestionSheetProps {
+  /** The kicks that need an answer; at least one. */
+  waitingKicks: UnfinishedKick[];
+  /** The kicks stay unsent. */
+  onDecline: () => void;
+}
+
+/** Asks what must be known before an upload: first the foot, then consent. */
+export function KickQuestionSheet({
+  waitingKicks,
+  onDecline,
+}: KickQuestionSheetProps): ReactElement {
+  const footKicks = waitingKicks.filter(({ activity }) => activity === 'needs_foot');
+  const observedFoot = footKicks[0]?.kick.measurements?.foot;
+
+  // Both branches are the same element, so that the modal stays up from one question to the next.
+  return observedFoot ? (
+    <Sheet
+      isVisible
+      title="Which foot kicked?"
+      onClose={onDecline}
+      footer={
+        <FootAnswers observedFoot={observedFoot} kickIds={footKicks.map(({ kick }) => kick.id)} />
+      }
+    >
+      <FootQuestion observedFoot={observedFoot} />
+    </Sheet>
+  ) : (
+    <Sheet
+      isVisible
+      title="Send your kick for scoring?"
+      onClose={onDecline}
+      footer={<ConsentAnswers onDecline={onDecline} />}
+    >
+      <ConsentQuestion />
+    </Sheet>
+  );
+}

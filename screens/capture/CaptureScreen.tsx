@@ -1,0 +1,89 @@
+import { Camera } from 'expo-camera';
+import { useState, type ReactElement } from 'react';
+
+import { FilmingGuide } from './FilmingGuide';
+import { pickVideo, requestLibraryAccess } from './videoLibrary';
+import { PermissionNotice, type Permission } from '../../components/PermissionNotice';
+import { Button, Notice, Screen, Text } from '../../components/ui';
+import { CLIP_REFUSAL_MESSAGES } from '../../domain/clipRefusal';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useImportRecording } from '../../hooks/useImportRecording';
+import { useQueueCapacity } from '../../hooks/useQueueCapacity';
+import type { ScreenProps } from '../../navigation/routes';
+import { KICK_ERROR_MESSAGES } from '../../state/kicks/describeActivity';
+
+export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactElement {
+  const refusalCode = route.params?.refusalCode;
+  const [deniedPermission, setDeniedPermission] = useState<Permission | null>(null);
+  const isAtLimit = useQueueCapacity() === 0;
+  const importRecording = useImportRecording();
+
+  function showPermissionResult(permission: Permission, isGranted: boolean): void {
+    navigation.setParams({ refusalCode: undefined });
+    setDeniedPermission(isGranted ? null : permission);
+  }
+
+  const record = useAsyncAction(async () => {
+    const { granted } = await Camera.requestCameraPermissionsAsync();
+    showPermissionResult('camera', granted);
+    if (granted) navigation.navigate('Record');
+  }, 'The camera could not be opened.');
+
+  const upload = useAsyncAction(async () => {
+    const isGranted = await requestLibraryAccess();
+    showPermissionResult('library', isGranted);
+    const uri = isGranted ? await pickVideo() : null;
+    if (uri === null) return;
+    const outcome = await importRecording(uri);
+    if ('recordingId' in outcome) navigation.navigate('Trim', outcome);
+    else navigation.setParams(outcome);
+  }, 'That video could not be opened. Check your connection and free space, then try again.');
+
+  return (
+    <Screen
+      // A new notice remounts the screen, which scrolls it to the top, where the notice is.
+      key={refusalCode ?? deniedPermission}
+      title="New kick"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <Button
+            label="Record"
+            icon="videocam"
+            isDisabled={isAtLimit || upload.isRunning}
+            onPress={record.run}
+          />
+          <Button
+            variant="outlined"
+            label="Upload"
+            icon="images-outline"
+            isDisabled={isAtLimit}
+            isBusy={upload.isRunning}
+            onPress={upload.run}
+          />
+        </>
+      }
+    >
+      {isAtLimit && (
+        <Notice
+          tone="warning"
+          title={KICK_ERROR_MESSAGES.daily_limit_reached}
+          message="Kicks that are waiting count too. You can analyse more after midnight."
+        />
+      )}
+      {refusalCode && (
+        <Notice
+          tone="danger"
+          title={CLIP_REFUSAL_MESSAGES[refusalCode]}
+          message="Nothing was sent, and no analysis was used."
+        />
+      )}
+      {deniedPermission && <PermissionNotice permission={deniedPermission} />}
+      <FilmingGuide />
+      <Text variant="caption" color="secondary">
+        Videos can be up to 60 seconds long. Field goals and extra points only: punts and snaps are
+        not analysed.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import endSound from '../../assets/countdown-end.wav';
+import tickSound from '../../assets/countdown-tick.wav';
+import { useServices } from '../../hooks/useAppContext';
+
+interface Countdown {
+  /** Null while no countdown runs. */
+  remainingSeconds: number | null;
+  startCountdown(seconds: number): void;
+  cancelCountdown(): void;
+}
+
+async function playSound(player: AudioPlayer): Promise<void> {
+  // The kicker stands yards away, and must hear this even with the ring switch off.
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  await player.seekTo(0);
+  player.play();
+}
+
+/** Beeps each second, and longer at zero, when it calls `onEnd`. */
+export function useCountdown(onEnd: () => void): Countdown {
+  const { crashReporter } = useServices();
+  const tickPlayer = useAudioPlayer(tickSound);
+  const endPlayer = useAudioPlayer(endSound);
+  const [remainingSeconds, setRemainingSeconds] = useState<number | null>(null);
+
+  function announceSeconds(seconds: number): void {
+    playSound(seconds > 0 ? tickPlayer : endPlayer).catch((error: unknown) =>
+      crashReporter.reportError(error, 'play the countdown sound'),
+    );
+    setRemainingSeconds(seconds > 0 ? seconds : null);
+    if (seconds === 0) onEnd();
+  }
+  const handleTick = useEffectEvent(announceSeconds);
+
+  useEffect(() => {
+    if (remainingSeconds === null) return;
+    const timer = setTimeout(() => handleTick(remainingSeconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [remainingSeconds]);
+
+  return {
+    remainingSeconds,
+    startCountdown: announceSeconds,
+    cancelCountdown: () => setRemainingSeconds(null),
+  };
+}

@@ -1,0 +1,104 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { HANDLE_TARGET_WIDTH, HANDLE_WIDTH, RangeHandle } from './RangeHandle';
+import type { TrimSelection } from './useTrimSelection';
+import { Icon } from '../../components/ui';
+import { containsTime, TRIM_HANDLES, type TrimHandle } from '../../domain/trimRange';
+
+/** Leaves room for a whole touch target at each end of the filmstrip. */
+const STRIP_INSET = (HANDLE_WIDTH + HANDLE_TARGET_WIDTH) / 2;
+const KICK_MARK_SIZE = 24;
+const DRAG_THRESHOLD = 2;
+
+interface RangeSelectorProps {
+  selection: TrimSelection;
+  durationMs: number;
+  playheadMs: number;
+  kickTimesMs: number[];
+  /** The filmstrip. */
+  children: ReactNode;
+}
+
+/** Two handles over a filmstrip. A drag that starts away from both moves the whole range. */
+export function RangeSelector({
+  selection,
+  durationMs,
+  playheadMs,
+  kickTimesMs,
+  children,
+}: RangeSelectorProps): ReactElement {
+  const { range } = selection;
+  const [width, setWidth] = useState(0);
+  const pointsPerMs = Math.max(1, width - 2 * STRIP_INSET) / durationMs;
+  const getX = (timeMs: number): number => STRIP_INSET + timeMs * pointsPerMs;
+  const [startX, endX] = [getX(range.startMs), getX(range.endMs)];
+  const handleXs = { startMs: startX - HANDLE_WIDTH / 2, endMs: endX + HANDLE_WIDTH / 2 };
+
+  function findHandle(x: number): TrimHandle | null {
+    const nearestHandle = x < (startX + endX) / 2 ? 'startMs' : 'endMs';
+    return Math.abs(x - handleXs[nearestHandle]) <= HANDLE_TARGET_WIDTH / 2 ? nearestHandle : null;
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(({ x }) => selection.beginDrag(findHandle(x), x / pointsPerMs))
+    .onUpdate(({ x }) => selection.updateDrag(x / pointsPerMs))
+    .onFinalize(selection.endDrag);
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View
+        className="-mx-3 h-16 justify-center"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <View className="flex-1 py-[3px]" style={{ marginHorizontal: STRIP_INSET }}>
+          {children}
+        </View>
+        <View
+          className="absolute inset-y-[3px] bg-scrim"
+          style={{ left: STRIP_INSET, width: startX - STRIP_INSET }}
+        />
+        <View
+          className="absolute inset-y-[3px] bg-scrim"
+          style={{ left: endX, right: STRIP_INSET }}
+        />
+        <View
+          className="absolute inset-y-0 border-y-[3px] border-accent"
+          style={{ left: startX, width: endX - startX }}
+        />
+        {containsTime(range, playheadMs) && (
+          <View
+            className="absolute inset-y-[3px] w-0.5 bg-on-accent"
+            style={{ left: getX(playheadMs) }}
+          />
+        )}
+        {kickTimesMs.map((timeMs) => (
+          <View
+            key={timeMs}
+            className="absolute items-center justify-center rounded-full bg-surface"
+            style={{
+              left: getX(timeMs) - KICK_MARK_SIZE / 2,
+              width: KICK_MARK_SIZE,
+              height: KICK_MARK_SIZE,
+            }}
+          >
+            <Icon name="american-football" size={16} color="link" />
+          </View>
+        ))}
+        {TRIM_HANDLES.map((handle) => (
+          <RangeHandle
+            key={handle}
+            handle={handle}
+            timeMs={range[handle]}
+            durationMs={durationMs}
+            centerX={handleXs[handle]}
+            onMove={(timeMs) => selection.setHandle(handle, timeMs)}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
