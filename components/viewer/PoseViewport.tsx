@@ -1,0 +1,59 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { Skeleton } from './Skeleton';
+import { computeVideoLayout, findKickerBox, WHOLE_FRAME } from './videoLayout';
+import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
+
+export interface PoseViewportProps {
+  analysis: KickAnalysis;
+  frame: PoseFrame;
+  /** Another kick's pose, in this frame's coordinates. */
+  referenceJoints?: PoseFrame['joints'] | null;
+  label: string;
+  height: number;
+  /** False shows the whole frame instead of the kicker. */
+  isZoomed?: boolean;
+  /** The video or image of the frame. It fills a box of the frame's aspect ratio. */
+  children: ReactNode;
+}
+
+/** Places the picture and the skeleton by one layout, so that they agree at any aspect ratio. */
+export function PoseViewport({
+  analysis,
+  frame,
+  referenceJoints,
+  label,
+  height,
+  isZoomed = true,
+  children,
+}: PoseViewportProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const kickerBox = useMemo(() => findKickerBox(analysis), [analysis]);
+  const layout = computeVideoLayout(analysis.frameSize, isZoomed ? kickerBox : WHOLE_FRAME, {
+    width,
+    height,
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="overflow-hidden rounded-card bg-letterbox"
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View className="absolute" style={layout}>
+        {children}
+      </View>
+      <View className="absolute inset-0">
+        <Svg width={width} height={height}>
+          {referenceJoints && <Skeleton joints={referenceJoints} layout={layout} />}
+          <Skeleton joints={frame.joints} layout={layout} kickingFoot={analysis.foot} />
+        </Svg>
+      </View>
+    </View>
+  );
+}

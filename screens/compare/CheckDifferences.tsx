@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { describeDifference } from './checkDifference';
+import { Row, RowGroup, Text } from '../../components/ui';
+import { CHECK_ACCURACY } from '../../domain/checkAccuracy';
+import { CHECK_LABELS } from '../../domain/checkWording';
+import type { KickAnalysis } from '../../schemas/analysis';
+import { CHECK_KEYS } from '../../schemas/terms';
+
+interface CheckDifferencesProps {
+  analysis: KickAnalysis;
+  reference: KickAnalysis;
+}
+
+export function CheckDifferences({ analysis, reference }: CheckDifferencesProps): ReactElement {
+  return (
+    <RowGroup title="How this kick differs" footnote="Percentages are of your leg’s length.">
+      {CHECK_KEYS.map((checkKey) => {
+        const { amount, direction } = describeDifference(
+          checkKey,
+          analysis.measured[checkKey],
+          reference.measured[checkKey],
+        );
+        const caveat = CHECK_ACCURACY[checkKey].isRoughEstimate ? ' (rough estimate)' : '';
+        return (
+          <Row
+            key={checkKey}
+            title={CHECK_LABELS[checkKey]}
+            subtitle={direction ? `This kick: ${direction}${caveat}` : 'Too close to tell apart'}
+            trailing={
+              <Text variant="heading" color={direction ? 'primary' : 'secondary'} isTabular>
+                {amount}
+              </Text>
+            }
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

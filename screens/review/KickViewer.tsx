@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AngleReadouts } from './AngleReadouts';
+import { IconButton } from '../../components/ui';
+import { KickPlayer } from '../../components/viewer/KickPlayer';
+import { PlaybackControls } from '../../components/viewer/PlaybackControls';
+import { useTimeline } from '../../components/viewer/useTimeline';
+import { useViewportHeight } from '../../components/viewer/useViewportHeight';
+import { VideoCaption } from '../../components/viewer/VideoCaption';
+import { formatSeconds } from '../../domain/formatTime';
+import type { KickAnalysis } from '../../schemas/analysis';
+
+/** The header, the controls, the angles, and enough of the score to invite a scroll. */
+const RESERVED_HEIGHT = 450;
+
+interface KickViewerProps {
+  analysis: KickAnalysis;
+  videoUri: string | null;
+}
+
+export function KickViewer({ analysis, videoUri }: KickViewerProps): ReactElement {
+  const timeline = useTimeline(analysis);
+  const [isZoomed, setIsZoomed] = useState(true);
+  const height = useViewportHeight(RESERVED_HEIGHT);
+
+  return (
+    <View className="gap-3">
+      <View>
+        <View>
+          <KickPlayer
+            label="Your kick, with its skeleton"
+            analysis={analysis}
+            videoUri={videoUri}
+            timeline={timeline}
+            height={height}
+            isZoomed={isZoomed}
+          />
+          <View className="absolute inset-x-2 top-2 flex-row items-start justify-between gap-2">
+            <VideoCaption
+              text={
+                videoUri === null
+                  ? 'The video is no longer on this phone'
+                  : formatSeconds(timeline.frame.tMs, 2)
+              }
+            />
+            <IconButton
+              icon={isZoomed ? 'contract' : 'expand'}
+              label={isZoomed ? 'Show the whole picture' : 'Zoom to the kicker'}
+              onPress={() => setIsZoomed(!isZoomed)}
+            />
+          </View>
+        </View>
+        <PlaybackControls analysis={analysis} timeline={timeline} hasVideo={videoUri !== null} />
+      </View>
+      <AngleReadouts angles={timeline.frame.angles} />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { CheckList } from './CheckList';
+import { DeleteKickButton } from './DeleteKickButton';
+import { KickStatusNotice } from './KickStatusNotice';
+import { KickViewer } from './KickViewer';
+import { ScoreCard } from './ScoreCard';
+import { ScoreBadge } from '../../components/ScoreBadge';
+import { EmptyState, Notice, Row, RowGroup, Screen, Spinner } from '../../components/ui';
+import { formatDateTime } from '../../domain/formatTime';
+import { useKickDetails } from '../../hooks/useKickDetails';
+import { useUnfinishedKick } from '../../hooks/useUnfinishedKick';
+import type { ScreenProps } from '../../navigation/routes';
+import { OutcomeCard } from '../outcomes/OutcomeCard';
+import { KickReadouts } from '../readouts/KickReadouts';
+import { ShareButton } from '../share/ShareButton';
+
+export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactElement {
+  const { kickId } = route.params;
+  const details = useKickDetails(kickId);
+  const unfinishedKick = useUnfinishedKick(kickId);
+
+  if (typeof details === 'string') {
+    return (
+      <Screen title="Analysis" onBack={navigation.goBack}>
+        {details === 'loading' ? (
+          <Spinner label="Opening the kick" />
+        ) : (
+          <EmptyState
+            icon="alert-circle-outline"
+            title="This kick can’t be opened"
+            message="It was deleted, or its record is damaged. Your other kicks are not affected."
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const { kick, analysis, videoUri } = details;
+  return (
+    <Screen
+      title="Analysis"
+      subtitle={formatDateTime(kick.createdAt)}
+      onBack={navigation.goBack}
+      headerActions={
+        <>
+          <ShareButton details={details} />
+          {kick.result && <ScoreBadge score={kick.result.overallScore} />}
+        </>
+      }
+    >
+      {unfinishedKick && <KickStatusNotice unfinishedKick={unfinishedKick} />}
+      {analysis && <KickViewer analysis={analysis} videoUri={videoUri} />}
+      {!analysis && kick.result && (
+        <Notice
+          tone="warning"
+          title="This kick’s movement data can’t be read"
+          message="Its scores are intact."
+        />
+      )}
+      {kick.result && <ScoreCard result={kick.result} />}
+      <OutcomeCard kickId={kickId} />
+      {analysis && (
+        <RowGroup>
+          <Row
+            icon="git-compare-outline"
+            title="Compare"
+            subtitle="With your best kick, or any other"
+            onPress={() => navigation.navigate('Compare', { kickId })}
+          />
+        </RowGroup>
+      )}
+      {kick.result && <CheckList result={kick.result} />}
+      {kick.measurements && <KickReadouts readouts={kick.measurements.readouts} />}
+      <DeleteKickButton kickId={kickId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import { useRef, useState, type ReactElement } from 'react';
+import type { View } from 'react-native';
+
+import { ReportCard } from './ReportCard';
+import { Button, IconButton, Sheet, Text } from '../../components/ui';
+import { useServices } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { KickDetails } from '../../hooks/useKickDetails';
+import { isDoneKick } from '../../schemas/kick';
+
+/** Opens a sheet that previews the report card, and shares it or the clip. */
+export function ShareButton({ details }: { details: KickDetails }): ReactElement | null {
+  const { kick, analysis, videoUri } = details;
+  const { sharing } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const cardRef = useRef<View>(null);
+  const baseName = `uprights-kick-${format(kick.createdAt, 'yyyy-MM-dd-HHmm')}`;
+  const shareCard = useAsyncAction(
+    () => sharing.shareViewImage(cardRef, `${baseName}.png`),
+    'The report card could not be shared.',
+  );
+  const shareClip = useAsyncAction(
+    (uri: string) => sharing.shareVideo(uri, `${baseName}.mp4`),
+    'The clip could not be shared.',
+  );
+  const hasCard = isDoneKick(kick) && analysis !== null;
+
+  if (!hasCard && videoUri === null) return null;
+  return (
+    <>
+      <IconButton icon="share-outline" label="Share" onPress={() => setIsOpen(true)} />
+      <Sheet
+        isVisible={isOpen}
+        title="Share this kick"
+        onClose={() => setIsOpen(false)}
+        footer={
+          <>
+            {hasCard && (
+              <Button
+                label="Share report card"
+                icon="image-outline"
+                isBusy={shareCard.isRunning}
+                onPress={shareCard.run}
+              />
+            )}
+            {videoUri !== null && (
+              <Button
+                variant="outlined"
+                label="Share clip"
+                icon="videocam-outline"
+                isBusy={shareClip.isRunning}
+                onPress={() => shareClip.run(videoUri)}
+              />
+            )}
+          </>
+        }
+      >
+        {hasCard ? (
+          <ReportCard ref={cardRef} kick={kick} analysis={analysis} />
+        ) : (
+          <Text color="secondary">This kick has no report card yet. You can share its clip.</Text>
+        )}
+      </Sheet>
+    </>
+  );
+}
