@@ -10,6 +10,7 @@ const SOURCE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'nativewind',
+  'mediabunny',
 ];
 
 function createNodeProject(displayName, options) {

@@ -6,3 +6,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('./global.css', () => ({}));
+jest.mock('expo-video', () => require('./dev/testing/fakeExpoVideo'));
+jest.mock('expo-audio', () => {
+  const player = { play: jest.fn(), seekTo: async () => {} };
+  return { useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
+});
+// The icon font counts as loaded, so that icons do not render a second time after a test ends.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });

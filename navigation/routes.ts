@@ -25,7 +25,7 @@ export type StackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Plan: undefined;
-  Capture: { refusalCode: ClipRefusalCode } | undefined;
+  Capture: { refusalCode?: ClipRefusalCode } | undefined;
   Record: undefined;
   Trim: { recordingId: string };
   Analysing: { kickId: string };

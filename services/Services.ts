@@ -1,5 +1,6 @@
 import type { AuthService } from './auth/AuthService';
 import type { BillingService } from './billing/BillingService';
+import type { CameraRecorder } from './camera/CameraRecorder';
 import type { Clock } from './clock/Clock';
 import type { Connectivity } from './connectivity/Connectivity';
 import type { CrashReporter } from './crashReports/CrashReporter';
@@ -16,6 +17,7 @@ import type { KickEngine } from '../engine/KickEngine';
 export interface Services {
   auth: AuthService;
   billing: BillingService;
+  cameraRecorder: CameraRecorder;
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

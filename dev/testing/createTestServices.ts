@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Services } from '../../services/Services';
+import { FakeAuthService } from '../standIns/FakeAuthService';
+import { FakeBillingService } from '../standIns/FakeBillingService';
+import { FakeClock } from '../standIns/FakeClock';
+import { FakeConnectivity } from '../standIns/FakeConnectivity';
+import { FakeKickEngine } from '../standIns/FakeKickEngine';
+import { FakeReminderService } from '../standIns/FakeReminderService';
+import { FakeServerApi } from '../standIns/FakeServerApi';
+import { FakeVideoService } from '../standIns/FakeVideoService';
+import { InMemoryCrashReporter } from '../standIns/InMemoryCrashReporter';
+import { InMemoryFileStore } from '../standIns/InMemoryFileStore';
+import { InMemoryKeyValueStore } from '../standIns/InMemoryKeyValueStore';
+import { InMemoryMediaStore } from '../standIns/InMemoryMediaStore';
+import { InMemorySharingService } from '../standIns/InMemorySharingService';
+
+export interface TestServices extends Services {
+  auth: FakeAuthService;
+  billing: FakeBillingService;
+  clock: FakeClock;
+  connectivity: FakeConnectivity;
+  crashReporter: InMemoryCrashReporter;
+  engine: FakeKickEngine;
+  fileStore: InMemoryFileStore;
+  keyValueStore: InMemoryKeyValueStore;
+  mediaStore: InMemoryMediaStore;
+  reminders: FakeReminderService;
+  server: FakeServerApi;
+  sharing: InMemorySharingService;
+  video: FakeVideoService;
+}
+
+/** A new installation on in-memory stand-ins, for unit and component tests. */
+export function createTestServices(): TestServices {
+  const fileStore = new InMemoryFileStore();
+  const device = {
+    clock: new FakeClock(),
+    connectivity: new FakeConnectivity(),
+    createUuid: (): string => randomUUID(),
+    keyValueStore: new InMemoryKeyValueStore(),
+  };
+  return {
+    ...device,
+    auth: new FakeAuthService(),
+    billing: new FakeBillingService(device),
+    cameraRecorder: {
+      recordVideo: (_camera, stopSignal) =>
+        new Promise((resolve) =>
+          stopSignal.addEventListener('abort', () => resolve(fileStore.createTemporaryFile())),
+        ),
+    },
+    crashReporter: new InMemoryCrashReporter(),
+    engine: new FakeKickEngine(),
+    fileStore,
+    mediaStore: new InMemoryMediaStore(),
+    reminders: new FakeReminderService(),
+    server: new FakeServerApi(),
+    sharing: new InMemorySharingService(),
+    video: new FakeVideoService(fileStore),
+  };
+}
