@@ -7,7 +7,7 @@ import { findGoogleServicesFiles } from './config/crashReporting';
 import { createAppConfig } from './config/createAppConfig';
 import { parseReleaseEnvironment } from './config/releaseEnvironment';
 
-/** `staticConfig` is app.json, in which `eas init` stores the project's identifier. */
+/** `staticConfig` is app.json, which holds the EAS project ID once there is one. */
 export default function createReleaseConfig({ config: staticConfig }: ConfigContext): ExpoConfig {
   const environment = parseReleaseEnvironment(process.env);
   const config = createAppConfig({ name: 'Uprights', applicationId: environment.APPLICATION_ID });
