@@ -12,14 +12,18 @@ function toDayNumber(date: LocalDate): number {
  * Days after `today`, which travel to the west can produce, are ignored.
  */
 export function computeStreak(days: readonly { date: LocalDate }[], today: LocalDate): number {
-  let streak = 0;
-  let previousDayNumber = toDayNumber(today);
-  for (const { date } of days) {
-    if (date > today) continue;
-    const dayNumber = toDayNumber(date);
-    if (previousDayNumber - dayNumber > 1) break;
-    streak += 1;
-    previousDayNumber = dayNumber;
+  const newestIndex = days.findIndex(({ date }) => date <= today);
+  if (newestIndex === -1) return 0;
+  const newestDayNumber = toDayNumber(days[newestIndex].date);
+  if (toDayNumber(today) - newestDayNumber > 1) return 0;
+
+  // Binary search: a run has no gap exactly when its dates span as many days as it has entries.
+  let [minStreak, maxStreak] = [1, days.length - newestIndex];
+  while (minStreak < maxStreak) {
+    const length = Math.ceil((minStreak + maxStreak) / 2);
+    const spanDays = newestDayNumber - toDayNumber(days[newestIndex + length - 1].date) + 1;
+    if (spanDays === length) minStreak = length;
+    else maxStreak = length - 1;
   }
-  return streak;
+  return minStreak;
 }

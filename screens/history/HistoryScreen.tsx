@@ -15,7 +15,7 @@ export function HistoryScreen(): ReactElement {
           <EmptyState
             icon="videocam-outline"
             title="No kicks yet — film your first kick."
-            message="Every kick you analyse is kept here, on this phone."
+            message="Your analyses are kept on this phone."
           >
             <NewKickButton />
           </EmptyState>

@@ -51,6 +51,8 @@ export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps
           )}
         </View>
       )}
+      windowSize={7}
+      onEndReachedThreshold={1}
       onEndReached={loadNextPage}
       ListEmptyComponent={<View className="grow px-5">{emptyState}</View>}
       ListFooterComponent={

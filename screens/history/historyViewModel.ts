@@ -38,7 +38,7 @@ function describeDay(date: LocalDate, today: LocalDate): string {
 }
 
 function describeKick({ outcome, result }: DoneKick): string {
-  if (outcome) return `${RESULT_LABELS[outcome.result]} from ${outcome.distanceYd} yd`;
+  if (outcome) return `${RESULT_LABELS[outcome.result]} from ${outcome.distanceYd}\u00A0yd`;
   const [topCheck] = result.checks;
   if (topCheck.score === 100) return 'Form on target';
   return `Work on ${CHECK_LABELS[topCheck.checkKey].toLowerCase()}`;

@@ -43,7 +43,9 @@ export function useKickSections(excludedKickId: string | undefined): KickSection
   }, [inputs, today, excludedKickId]);
 
   function loadNextPage(): void {
-    if (hasMore) setRequestedCount(inputs.historyKickIds.length + HISTORY_PAGE_SIZE);
+    const loadedCount = inputs.historyKickIds.length;
+    if (hasMore && loadedCount >= requestedCount)
+      setRequestedCount(loadedCount + HISTORY_PAGE_SIZE);
   }
 
   return { sections, hasMore, loadNextPage };

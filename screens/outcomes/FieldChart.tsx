@@ -11,6 +11,11 @@ import { useTheme } from '../../hooks/useTheme';
 const MAX_FONT_SCALE = 1.2;
 /** The centres of the left and right thirds of the field. */
 const HASH_POSITIONS = ['16.67%', '83.33%'];
+const MARKER_STYLES = {
+  success: { fillClassName: 'border-success bg-success', color: 'surface' },
+  warning: { fillClassName: 'border-outline bg-surface', color: 'primary' },
+  danger: { fillClassName: 'border-danger bg-danger', color: 'surface' },
+} as const;
 
 function AxisLabel({ text, className }: { text: string; className: string }): ReactElement {
   return (
@@ -27,19 +32,18 @@ function AxisLabel({ text, className }: { text: string; className: string }): Re
 }
 
 function ZoneMarker({ row, zone }: { row: DistanceRow; zone: MakeRate }): ReactElement {
-  const { colors } = useTheme();
   const { label, makeCount, attemptCount, percent } = zone;
+  const { fillClassName, color } = MARKER_STYLES[getScoreTone(percent)];
   return (
     <View
       accessible
       role="img"
       aria-label={`${label}, ${row.label} yards: ${makeCount} of ${attemptCount} made`}
-      className="rounded-full px-2 py-1"
-      style={{ backgroundColor: colors[getScoreTone(percent)] }}
+      className={`rounded-full border px-2 py-1 ${fillClassName}`}
     >
       <Text
         variant="footnote"
-        color="surface"
+        color={color}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="font-extrabold"
       >

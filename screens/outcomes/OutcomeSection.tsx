@@ -5,6 +5,7 @@ import { FieldChart } from './FieldChart';
 import { MakeRateBar } from './MakeRateBar';
 import { buildOutcomesViewModel } from './outcomesViewModel';
 import { Card, Notice, Section, Text } from '../../components/ui';
+import { formatCount } from '../../domain/formatCount';
 import type { OutcomeSummary } from '../../schemas/kickIndex';
 
 const TITLE = 'Makes and misses';
@@ -33,7 +34,7 @@ export function OutcomeSection({ outcomes }: { outcomes: OutcomeSummary }): Reac
               {total.percent}% made
             </Text>
             <Text variant="caption" color="secondary">
-              {total.makeCount} of {total.attemptCount} marked
+              {total.makeCount} of {formatCount(total.attemptCount, 'attempt')}
             </Text>
           </View>
           <FieldChart rows={distanceRows} />

@@ -40,7 +40,7 @@ function describeComparison(outcomes: OutcomeSummary): OutcomesViewModel['compar
     const describeMean = (mean: number): string => describeValue(checkKey, mean).toLowerCase();
     return {
       title: `${CHECK_LABELS[checkKey]} separates your makes from your misses`,
-      message: `Average make: ${describeMean(makeMean)}.\nAverage miss: ${describeMean(missMean)}.`,
+      message: `Average make: ${describeMean(makeMean)}\nAverage miss: ${describeMean(missMean)}`,
       isConclusive: true,
     };
   }

@@ -75,7 +75,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
             className={`flex-1 text-center ${isLatest(index) ? 'font-extrabold' : ''}`}
           >
             {formatValue(value)}
-            {CHECK_UNITS[checkKey] === '°' && '°'}
+            {CHECK_UNITS[checkKey]}
           </Text>
         ))}
       </View>

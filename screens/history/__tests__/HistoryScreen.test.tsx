@@ -1,0 +1,53 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/pressControl';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { seedKicks } from '../../../dev/testing/seedKicks';
+
+async function openHistory(kicks, services?) {
+  await renderApp({ user: 'subscriber', now: '2027-01-07T18:00', kicks }, services);
+  await userEvent.press(await screen.findByLabelText('History'));
+}
+
+test('says what to do without a kick', async () => {
+  await openHistory([]);
+  expect(screen.getByText('No kicks yet — film your first kick.')).toBeVisible();
+});
+
+test('lists kicks newest first, under their days', async () => {
+  await openHistory([
+    { createdAt: '2027-01-06T09:00', overallScore: 61 },
+    { createdAt: '2027-01-07T09:00', overallScore: 72 },
+    { createdAt: '2026-12-30T09:00', overallScore: 83 },
+  ]);
+
+  const scoreLabels = screen.getAllByLabelText(/^Score/).map(({ props }) => props['aria-label']);
+  expect(scoreLabels).toEqual(['Score 72', 'Score 61', 'Score 83']);
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'History',
+    'Today',
+    'Yesterday',
+    'Wed, Dec 30, 2026',
+  ]);
+});
+
+test('loads the rest at the end of the first page', async () => {
+  await openHistory(Array(30).fill({ createdAt: '2027-01-06T09:00' }));
+  expect(screen.getByLabelText('Loading more kicks')).toBeOnTheScreen();
+
+  await act(async () => fireEvent(screen.getByTestId('kick-list'), 'endReached'));
+  expect(screen.queryByLabelText('Loading more kicks')).toBeNull();
+});
+
+test('shows a damaged record, and deletes it once confirmed', async () => {
+  const services = createTestServices();
+  const [kick] = await seedKicks(services, [{ createdAt: '2027-01-06T09:00' }]);
+  await services.fileStore.writeText(`kicks/${kick.id}/kick.json`, '');
+  await openHistory([], services);
+  expect(screen.getByText('This kick can’t be opened')).toBeVisible();
+
+  await pressButton('Delete damaged kick');
+  await pressButton('Delete kick');
+  expect(await screen.findByText('No kicks yet — film your first kick.')).toBeVisible();
+});
