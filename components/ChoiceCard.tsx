@@ -12,6 +12,8 @@ interface ChoiceCardProps {
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
+  /** Layout only. */
+  className?: string;
 }
 
 /** One large option of a radio group. */
@@ -22,6 +24,7 @@ export function ChoiceCard({
   isSelected,
   isDisabled = false,
   onPress,
+  className = '',
 }: ChoiceCardProps): ReactElement {
   function handlePress(): void {
     void Haptics.selectionAsync();
@@ -35,7 +38,7 @@ export function ChoiceCard({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={handlePress}
-      className={`min-h-16 flex-row items-center gap-3 rounded-control border px-4 py-3 active:opacity-70 ${isSelected ? 'border-link bg-tint' : 'border-outline bg-surface'}`}
+      className={`min-h-16 flex-row items-center gap-3 rounded-control border px-4 py-3 active:opacity-70 ${isSelected ? 'border-link bg-tint' : 'border-outline bg-surface'} ${className}`}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Card, IconButton, Text } from './ui';
 import { YardSlider } from './YardSlider';
-import { clamp } from '../engine/math/statistics';
+import { clamp } from '../domain/clamp';
 import { MAKE_RANGE_YD } from '../schemas/profile';
 
 interface DistanceInputProps {

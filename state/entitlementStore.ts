@@ -25,6 +25,8 @@ export interface EntitlementState {
   isEntitled: boolean;
   purchaseProduct(productId: string): Promise<PurchaseResult['status']>;
   restorePurchases(): Promise<RestoreOutcome>;
+  /** Asks the billing service without prompting the user. Never rejects. */
+  recheckEntitlement(): Promise<void>;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -47,6 +49,7 @@ export async function loadEntitlementStore(
     entitlement: record,
     status: 'none',
     isEntitled: false,
+    recheckEntitlement,
 
     async purchaseProduct(productId) {
       const result = await billing.purchase(productId);

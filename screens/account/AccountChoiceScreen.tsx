@@ -18,17 +18,14 @@ export function AccountChoiceScreen(): ReactElement {
   return (
     <Screen
       footer={
-        <>
-          <SignInButtons />
-          <Button
-            label="Continue as guest"
-            isBusy={continueAsGuest.isRunning}
-            onPress={continueAsGuest.run}
-          />
-        </>
+        <Button
+          label="Continue as guest"
+          isBusy={continueAsGuest.isRunning}
+          onPress={continueAsGuest.run}
+        />
       }
     >
-      <View className="grow justify-center gap-6 pt-4">
+      <View className="grow justify-center gap-4">
         <View className="h-16 w-16 items-center justify-center rounded-full bg-success-tint">
           <Icon name="checkmark" size={36} color="success" />
         </View>
@@ -38,6 +35,7 @@ export function AccountChoiceScreen(): ReactElement {
         />
         <FeatureList features={SIGN_IN_FACTS} />
       </View>
+      <SignInButtons />
     </Screen>
   );
 }

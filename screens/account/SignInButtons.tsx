@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { FAILURE_NOTICES, PROVIDER_NAMES } from './signInWording';
 import { Button, Notice } from '../../components/ui';
@@ -24,7 +25,7 @@ export function SignInButtons({ onSignedIn }: { onSignedIn?: () => void }): Reac
   }, 'Sign-in failed. Try again.');
 
   return (
-    <>
+    <View className="gap-2">
       {failure && <Notice isAnnounced {...FAILURE_NOTICES[failure]} />}
       {SIGN_IN_PROVIDERS.map((provider) => (
         <Button
@@ -37,6 +38,6 @@ export function SignInButtons({ onSignedIn }: { onSignedIn?: () => void }): Reac
           onPress={() => attempt.run(provider)}
         />
       ))}
-    </>
+    </View>
   );
 }

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import {
-  CHOICES,
-  describeDayCount,
-  QUESTIONS,
-  type ChoiceWording,
-  type QuestionKey,
-} from './questions';
+import { CHOICES, QUESTIONS, type ChoiceWording, type QuestionKey } from './questions';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { DistanceInput } from '../../components/DistanceInput';
+import { formatCount } from '../../domain/formatCount';
 import { DAYS_PER_WEEK, type Answers } from '../../schemas/profile';
 
+/** Above this text size, half of a 320-point screen is too narrow for the word "days". */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 const DAY_COUNTS = Array.from({ length: DAYS_PER_WEEK.max }, (_, index) => index + 1);
 
 /** The slider always holds a distance; every other answer starts empty. */
@@ -24,23 +21,30 @@ interface QuestionInputProps {
 }
 
 export function QuestionInput({ questionKey, draft, onChange }: QuestionInputProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { label } = QUESTIONS[questionKey];
   const setAnswer = (value: string | number): void => onChange({ ...draft, [questionKey]: value });
   if (questionKey === 'makeRangeYd') {
     return <DistanceInput label={label} distanceYd={draft.makeRangeYd} onChange={setAnswer} />;
   }
 
-  const options: [string | number, ChoiceWording][] =
-    questionKey === 'daysPerWeek'
-      ? DAY_COUNTS.map((dayCount) => [dayCount, { label: describeDayCount(dayCount) }])
-      : Object.entries(CHOICES[questionKey]);
+  const isDayQuestion = questionKey === 'daysPerWeek';
+  const hasTwoColumns = isDayQuestion && fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const options: [string | number, ChoiceWording][] = isDayQuestion
+    ? DAY_COUNTS.map((dayCount) => [dayCount, { label: formatCount(dayCount, 'day') }])
+    : Object.entries(CHOICES[questionKey]);
 
   return (
-    <View role="radiogroup" aria-label={label} className="gap-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap justify-between gap-y-2"
+    >
       {options.map(([value, wording]) => (
         <ChoiceCard
           key={value}
           {...wording}
+          className={hasTwoColumns ? 'w-[48.75%]' : 'w-full'}
           isSelected={draft[questionKey] === value}
           onPress={() => setAnswer(value)}
         />

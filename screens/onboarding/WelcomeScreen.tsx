@@ -14,7 +14,7 @@ import { SettingsButton } from '../settings/SettingsButton';
 const FEATURES: Feature[] = [
   { icon: 'videocam', text: 'Film one kick from behind' },
   { icon: 'body', text: 'Get a score and one thing to fix' },
-  { icon: 'calendar', text: `Follow a ${PLAN_WEEK_COUNT}-week plan made for you` },
+  { icon: 'calendar', text: `Follow your ${PLAN_WEEK_COUNT}-week plan` },
 ];
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           message="Answer the six questions again. Your kicks and your subscription are not affected."
         />
       )}
-      <View className="min-h-40 grow overflow-hidden rounded-card border border-divider bg-tint">
+      <View className="min-h-36 grow overflow-hidden rounded-card border border-divider">
         <TrackedKickDrawing />
       </View>
       <Introduction

@@ -17,12 +17,12 @@ export const QUESTION_KEYS = [
 export const QUESTIONS: Record<QuestionKey, { label: string; prompt: string; hint: string }> = {
   foot: {
     label: 'Kicking foot',
-    prompt: 'Which foot do you kick with?',
+    prompt: 'Which foot do you kick the ball with?',
     hint: 'The other one is your plant foot.',
   },
   level: {
     label: 'Level',
-    prompt: 'What level do you play at?',
+    prompt: 'What’s your level?',
     hint: 'This sets your targets, and how many kicks a week are safe.',
   },
   style: {
@@ -72,10 +72,6 @@ export const CHOICES: { [Key in ChoiceQuestionKey]: Record<Answers[Key], ChoiceW
   },
 };
 
-export function describeDayCount(dayCount: number): string {
-  return `${formatCount(dayCount, 'day')} a week`;
-}
-
 export function describeAnswers(answers: Answers): Record<QuestionKey, string> {
   return {
     foot: CHOICES.foot[answers.foot].label,
@@ -83,6 +79,6 @@ export function describeAnswers(answers: Answers): Record<QuestionKey, string> {
     style: CHOICES.style[answers.style].label,
     makeRangeYd: `${answers.makeRangeYd} yards`,
     mainIssue: CHOICES.mainIssue[answers.mainIssue].label,
-    daysPerWeek: describeDayCount(answers.daysPerWeek),
+    daysPerWeek: `${formatCount(answers.daysPerWeek, 'day')} a week`,
   };
 }

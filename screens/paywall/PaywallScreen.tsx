@@ -23,11 +23,17 @@ import { SettingsButton } from '../settings/SettingsButton';
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const goBack = useBackAction();
   const lapseNotice = useAppStore('entitlement', (state) => LAPSE_NOTICES[state.status]);
+  const recheckEntitlement = useAppStore('entitlement', (state) => state.recheckEntitlement);
   const { products, reloadProducts } = useProducts();
   const [period, setPeriod] = useState<Product['period']>('monthly');
   const selectedProduct = products?.find((product) => product.period === period) ?? products?.[0];
   const purchase = usePurchase();
   const restore = useRestorePurchases();
+
+  function retryStore(): void {
+    reloadProducts();
+    void recheckEntitlement();
+  }
 
   const footer = selectedProduct && (
     <>
@@ -51,7 +57,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       headerActions={<SettingsButton />}
       footer={footer}
     >
-      {lapseNotice && <Notice tone="accent" {...lapseNotice} />}
+      {lapseNotice && <Notice {...lapseNotice} />}
       <FeatureList features={SUBSCRIPTION_FEATURES} />
       {products === null && (
         <View className="py-20">
@@ -64,7 +70,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           title="The store is unavailable"
           message="Prices could not be loaded. Check your connection, or try again later."
         >
-          <Button variant="outlined" label="Retry" onPress={reloadProducts} />
+          <Button variant="outlined" label="Retry" onPress={retryStore} />
         </Notice>
       )}
       {selectedProduct && (

@@ -34,9 +34,10 @@ export function AccountSettings(): ReactElement {
       <RowGroup title="Account">
         {account ? (
           <Row
-            icon={`logo-${account.provider}`}
+            icon="log-out-outline"
             title="Sign out"
             subtitle={`Signed in with ${PROVIDER_NAMES[account.provider]}`}
+            trailing={false}
             onPress={signOutAction.run}
           />
         ) : (
@@ -60,14 +61,10 @@ export function AccountSettings(): ReactElement {
         isVisible={openSheet === 'sign_in'}
         title="Sign in"
         onClose={closeSheet}
-        footer={
-          <>
-            <SignInButtons onSignedIn={closeSheet} />
-            <Button variant="text" label="Continue as guest" onPress={closeSheet} />
-          </>
-        }
+        footer={<Button variant="text" label="Continue as guest" onPress={closeSheet} />}
       >
         <FeatureList features={SIGN_IN_FACTS} />
+        <SignInButtons onSignedIn={closeSheet} />
       </Sheet>
       <ConfirmSheet
         isVisible={openSheet === 'delete'}

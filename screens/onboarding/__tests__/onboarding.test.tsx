@@ -21,7 +21,7 @@ async function answerAllQuestions() {
   await pressButton('Next');
   await selectOption(/^Contact/);
   await pressButton('Next');
-  await selectOption('2 days a week');
+  await selectOption('2 days');
 }
 
 test('Next is disabled until the question is answered', async () => {

@@ -66,6 +66,16 @@ test('prices load by themselves when the connection returns', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
 
+test('Retry after a store outage finds a renewal, with no second purchase', async () => {
+  const { billing, clock } = await renderApp({ user: 'subscriber', now: '2027-05-01T12:00' });
+  await screen.findByText('New kick');
+  jest.spyOn(billing, 'getEntitlement').mockRejectedValueOnce(new Error('Timed out.'));
+  jest.spyOn(billing, 'getProducts').mockRejectedValueOnce(new Error('Timed out.'));
+  await act(async () => clock.setNow(new Date('2027-06-10T12:00')));
+  await pressButton('Retry');
+  expect(await screen.findByText('New kick')).toBeOnTheScreen();
+});
+
 test('Unlock returns from the Plan preview to the Paywall', async () => {
   await renderApp({ user: 'prospect' });
   await pressButton('Preview my plan');

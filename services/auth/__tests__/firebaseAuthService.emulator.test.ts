@@ -30,6 +30,8 @@ async function launchAuth() {
 }
 
 function disconnectNetwork() {
+  // Firebase leaves its 30 s request timer running when fetch rejects.
+  jest.useFakeTimers();
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
 }
 
@@ -39,6 +41,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   jest.restoreAllMocks();
+  jest.useRealTimers();
   await stopApp();
 });
 
