@@ -10,18 +10,11 @@ const HASH_MARKS_PATH = 'M133 77h6M181 77h6M123 88h8M189 88h8M110 102h11M199 102
 const GOAL_POSTS_PATH = 'M140 8V48H180V8M160 48V66';
 const FLIGHT_PATH = 'M116 102Q128 26 154 24';
 
-interface FieldDrawingProps {
-  /** Layout only. The drawing keeps its proportions inside the given size. */
-  className?: string;
-}
-
 /** Decorative: a kick on its way through the uprights. */
-export function FieldDrawing({
-  className = 'aspect-[8/3] w-full',
-}: FieldDrawingProps): ReactElement {
+export function FieldDrawing(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden className={className}>
+    <View aria-hidden className="aspect-[8/3] w-full">
       <Svg width="100%" height="100%" viewBox="0 0 320 120">
         <Path d={TURF_PATH} fill={colors['success-tint']} fillOpacity={0.7} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">

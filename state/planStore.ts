@@ -15,7 +15,7 @@ import type { Services } from '../services/Services';
 export interface PlanState {
   /** Null only while there is no profile. */
   plan: Plan | null;
-  /** The days ticked as practised, in ascending order. They outlive any change to the plan. */
+  /** The days ticked as practiced, in ascending order. They outlive any change to the plan. */
   practiceDates: LocalDate[];
   /** Makes today the first day of week 1. */
   startPlan(): Promise<void>;

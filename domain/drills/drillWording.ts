@@ -7,7 +7,7 @@ const STYLE_RESTRICTIONS: Record<KickStyle, string> = {
 };
 
 export function describeReps({ reps, repUnit }: Drill): string {
-  return `${reps} ${repUnit}`;
+  return `${reps}\u00a0${repUnit}`;
 }
 
 /** Empty for a drill that suits every kicker. */

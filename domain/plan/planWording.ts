@@ -20,13 +20,10 @@ export function describePracticeCount(
     : `${doneCount} of ${formatCount(plannedCount, 'day')} this week`;
 }
 
-export function describeVolume(volume: WeekVolume): string {
-  const { practiceDayCount, kickingDayCount, kicksPerDay, maxDistanceYd, drillRepsPerWeek } =
-    volume;
-  const summary =
-    `Up to ${kicksPerDay} kicks a day on ${formatCount(kickingDayCount, 'day')}, from ${maxDistanceYd} yards or closer. ` +
-    `The drill is part of that: ${drillRepsPerWeek} reps over the week.`;
-  const noBallDayCount = practiceDayCount - kickingDayCount;
+export function describeDrillVolume(volume: WeekVolume): string {
+  const summary = `Start each practice with the drill: ${volume.drillRepsPerWeek} reps over the week.`;
+  const noBallDayCount = volume.practiceDayCount - volume.kickingDayCount;
   if (noBallDayCount === 0) return summary;
-  return `${summary} Rest your leg on ${formatCount(noBallDayCount, 'more day')} by walking through the drill without a ball.`;
+  const otherDays = noBallDayCount === 1 ? 'day' : `${noBallDayCount} days`;
+  return `${summary} On your other ${otherDays}, walk through it without a ball to rest your leg.`;
 }

@@ -66,7 +66,7 @@ export function DrillsScreen(): ReactElement {
           <EmptyState
             icon="search"
             title="No drills match"
-            message="Try another word or phase, such as “plant” or “hips”."
+            message="Try another phase, or search for a word such as “plant”, “hips” or “target”."
           >
             <Button variant="outlined" label="Show all drills" onPress={clearFilters} />
           </EmptyState>

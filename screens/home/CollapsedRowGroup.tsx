@@ -9,7 +9,7 @@ interface CollapsedRowGroupProps {
   children: ReactElement[];
 }
 
-/** Keeps Home short after a whole practice offline. Renders nothing without rows. */
+/** Shows the first rows until expanded, since an offline queue can hold 60. Renders nothing without rows. */
 export function CollapsedRowGroup({
   title,
   children: rows,

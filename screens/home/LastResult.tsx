@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ScoreBadge } from '../../components/ScoreBadge';
-import { Row, RowGroup } from '../../components/ui';
-import { formatDateTime } from '../../domain/formatTime';
+import { RowGroup, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
+import { KickRow } from '../history/KickRow';
 
 export function LastResult(): ReactElement | null {
   const navigation = useNavigation();
@@ -13,12 +12,14 @@ export function LastResult(): ReactElement | null {
 
   return (
     <RowGroup title="Last result">
-      <Row
-        title={formatDateTime(kick.createdAt)}
-        subtitle={kick.result.coaching.nextFocus}
-        leading={<ScoreBadge score={kick.result.overallScore} />}
-        onPress={() => navigation.navigate('Review', { kickId: kick.id })}
+      <KickRow
+        kick={kick}
+        subtitle="Open the review"
+        onSelect={(kickId) => navigation.navigate('Review', { kickId })}
       />
+      <Text variant="caption" className="px-4 py-3">
+        {kick.result.coaching.nextFocus}
+      </Text>
     </RowGroup>
   );
 }

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePracticeDays } from './usePracticeDays';
+import { VolumeFigures } from './VolumeFigures';
 import { Card, Chip, ProgressBar, Text } from '../../components/ui';
 import { formatLocalDate } from '../../domain/formatLocalDate';
-import { describeVolume, describeWeekNo } from '../../domain/plan/planWording';
+import { describeDrillVolume, describeWeekNo } from '../../domain/plan/planWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import { PLAN_WEEK_COUNT } from '../../schemas/plan';
@@ -26,7 +27,10 @@ export function CurrentWeekCard(): ReactElement {
         </Text>
       </View>
       <ProgressBar label="Plan progress" fraction={week.weekNo / PLAN_WEEK_COUNT} />
-      <Text color="secondary">{describeVolume(week.volume)}</Text>
+      <VolumeFigures volume={week.volume} />
+      <Text variant="caption" color="secondary">
+        {describeDrillVolume(week.volume)}
+      </Text>
       <View className="border-t border-divider pt-3">
         <Text variant="strong">Tick off your practice days</Text>
         <Text variant="caption" color="secondary">
@@ -44,6 +48,7 @@ export function CurrentWeekCard(): ReactElement {
               accessibilityLabel={date === today ? 'Today' : formatLocalDate(date, 'EEEE')}
               isSelected={isPracticed(date)}
               onPress={() => togglePracticed(date)}
+              className="min-w-[22%]"
             />
           ))}
       </View>

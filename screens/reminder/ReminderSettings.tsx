@@ -1,11 +1,10 @@
-import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
 
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { useReminder } from './useReminder';
-import { Button, Chip, Notice, Row, RowGroup } from '../../components/ui';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { PermissionNotice } from '../../components/PermissionNotice';
+import { Chip, Row, RowGroup } from '../../components/ui';
 import { useTheme } from '../../hooks/useTheme';
 
 /** Indexed as in `Date.getDay`. */
@@ -22,10 +21,6 @@ const WEEKDAY_NAMES = [
 export function ReminderSettings(): ReactElement {
   const { colors } = useTheme();
   const { reminder, isPermissionDenied, updateReminder, toggleWeekday } = useReminder();
-  const openPhoneSettings = useAsyncAction(
-    openSettings,
-    'Your phone’s settings couldn’t be opened.',
-  );
 
   return (
     <>
@@ -33,13 +28,13 @@ export function ReminderSettings(): ReactElement {
         <Row
           icon="notifications-outline"
           title="Practice reminder"
-          subtitle="A nudge on your practice days"
+          subtitle="On days you choose"
           trailing={
             <Switch
               aria-label="Practice reminder"
               value={reminder.isEnabled}
               onValueChange={(isEnabled) => updateReminder({ isEnabled })}
-              trackColor={{ false: colors.outline, true: colors.accent }}
+              trackColor={{ false: colors.outline, true: colors.success }}
               thumbColor={colors['on-accent']}
               hitSlop={12}
             />
@@ -55,22 +50,14 @@ export function ReminderSettings(): ReactElement {
                 accessibilityLabel={name}
                 isSelected={reminder.weekdays.includes(weekday)}
                 onPress={() => toggleWeekday(weekday)}
+                className="min-w-[22%]"
               />
             ))}
           </View>
         )}
         {reminder.isEnabled && <ReminderTimeRow time={reminder} onChange={updateReminder} />}
       </RowGroup>
-      {isPermissionDenied && (
-        <Notice
-          isAnnounced
-          tone="warning"
-          title="Notifications are off for Uprights"
-          message="Allow them in your phone’s settings, then set the reminder again."
-        >
-          <Button variant="outlined" label="Open Settings" onPress={openPhoneSettings.run} />
-        </Notice>
-      )}
+      {isPermissionDenied && <PermissionNotice permission="notifications" />}
     </>
   );
 }

@@ -1,9 +1,12 @@
-import { ANSWERS, createPlanServices, runSession } from './planFixture';
+import { runSession } from './planFixture';
+import { createTestServices } from '../../dev/testing/createTestServices';
+import { TEST_ANSWERS } from '../../dev/testing/scenario';
 
 let services;
 
 beforeEach(() => {
-  services = createPlanServices(new Date(2027, 2, 1, 12));
+  services = createTestServices();
+  services.clock.setNow(new Date(2027, 2, 1, 12));
 });
 
 function readPlanState() {
@@ -12,7 +15,7 @@ function readPlanState() {
 
 function saveAnswers(changes = {}) {
   return runSession(services, ({ profile }) =>
-    profile.getState().saveAnswers({ ...ANSWERS, ...changes }),
+    profile.getState().saveAnswers({ ...TEST_ANSWERS, ...changes }),
   );
 }
 
@@ -28,7 +31,7 @@ test('a later subscriber to the profile already finds the plan', () =>
   runSession(services, async ({ profile, plan }) => {
     const weekCounts = [];
     profile.subscribe(() => weekCounts.push(plan.getState().plan?.weeks.length));
-    await profile.getState().saveAnswers(ANSWERS);
+    await profile.getState().saveAnswers(TEST_ANSWERS);
     expect(weekCounts).toEqual([12]);
   }));
 
@@ -53,7 +56,7 @@ test('edited answers rebuild the weeks and keep the start date and ticked days',
 
 test('a consent change leaves the state untouched', () =>
   runSession(services, async ({ profile, plan }) => {
-    await profile.getState().saveAnswers(ANSWERS);
+    await profile.getState().saveAnswers(TEST_ANSWERS);
     const expectedState = plan.getState();
     await profile.getState().setUploadConsent(true);
     expect(plan.getState()).toBe(expectedState);

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { ANSWERS, createPlanServices, runSession } from './planFixture';
+import { runSession } from './planFixture';
+import { createTestServices } from '../../dev/testing/createTestServices';
+import { TEST_ANSWERS } from '../../dev/testing/scenario';
 import { restoreTimeZone, setTimeZone, TIME_ZONES } from '../../dev/testing/timeZone';
 import { getCurrentWeek } from '../../domain/plan/currentWeek';
 
@@ -25,9 +27,10 @@ function assertForScenarios(assertion) {
     setTimeZone(scenario.timeZone);
     const getInstant = (dayCount, hour) =>
       new Date(2027, 0, scenario.startDayOfYear + dayCount, hour);
-    const services = createPlanServices(getInstant(0, scenario.startHour));
+    const services = createTestServices();
+    services.clock.setNow(getInstant(0, scenario.startHour));
     return runSession(services, async ({ device, profile, plan }) => {
-      await profile.getState().saveAnswers(ANSWERS);
+      await profile.getState().saveAnswers(TEST_ANSWERS);
       await plan.getState().startPlan();
       const readToday = () => device.getState().today;
       const readWeek = () => getCurrentWeek(plan.getState().plan, readToday());

@@ -43,7 +43,7 @@ export const DiagramDrawing = memo(function DiagramDrawing({
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <G stroke={colors.outline}>
+        <G stroke={colors.secondary} strokeOpacity={0.8}>
           {diagram.view !== 'above' && <Path d={`M0 ${groundY}H${width}`} strokeWidth={1} />}
           {diagram.guidePath && (
             <Path d={diagram.guidePath} strokeWidth={1.5} strokeDasharray="4 5" />

@@ -1,0 +1,60 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/pressControl';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { storeRecording } from '../../../repositories/kicks/recordingFiles';
+
+/** One kick for each status, a minute apart. */
+function renderWithKicks(statuses, isOnline) {
+  const services = createTestServices();
+  const kicks = statuses.map((status, index) => ({
+    createdAt: `2027-03-10T16:0${index}`,
+    status,
+    videoUri: services.fileStore.createTemporaryFile(),
+  }));
+  return renderApp(
+    { user: 'subscriber', now: '2027-03-10T18:00', hasConsent: true, isOnline, kicks },
+    services,
+  );
+}
+
+test('a waiting kick becomes the last result on reconnecting', async () => {
+  const { connectivity } = await renderWithKicks(['uploading'], false);
+  expect(screen.getByText('Waiting for connection')).toBeVisible();
+  await act(async () => connectivity.setOnline(true));
+  expect(await screen.findByText('Last result')).toBeVisible();
+  expect(screen.queryByText('Not scored yet')).toBeNull();
+});
+
+test('a waiting kick opens its review', async () => {
+  await renderWithKicks(['uploading'], false);
+  await pressButton(/Waiting for connection/);
+  expect(await screen.findByRole('heading', { name: 'Analysis' })).toBeVisible();
+});
+
+test('Retry finishes a failed kick', async () => {
+  await renderWithKicks(['failed'], true);
+  await pressButton('Retry');
+  expect(await screen.findByText('59 of 60 left')).toBeVisible();
+});
+
+test('a failed kick is not hidden behind older waiting kicks', async () => {
+  await renderWithKicks([...Array(4).fill('uploading'), 'failed'], false);
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test('a long queue expands to every kick', async () => {
+  await renderWithKicks(Array(5).fill('uploading'), false);
+  expect(screen.getAllByText('Waiting for connection')).toHaveLength(3);
+  await pressButton('Show all 5');
+  expect(screen.getAllByText('Waiting for connection')).toHaveLength(5);
+});
+
+test('a saved recording opens Trim', async () => {
+  const services = createTestServices();
+  await storeRecording(services, services.fileStore.createTemporaryFile());
+  await renderApp({ user: 'subscriber' }, services);
+  await pressButton(/12 seconds/);
+  expect(await screen.findByRole('heading', { name: 'Trim' })).toBeVisible();
+});
