@@ -2,7 +2,7 @@ import type { TimeRange } from './clipLimits';
 import { toLocalDate } from './localDate';
 import type { Kick, KickStatus } from '../schemas/kick';
 
-export type KickEvent =
+type KickEvent =
   | 'confirm_trim'
   | 'clear_for_upload'
   | 'accept_upload'

@@ -13,7 +13,7 @@ export const EMPTY_KICK_SUMMARY: KickSummary = {
   usageDays: [],
 };
 
-export interface KickTotals {
+interface KickTotals {
   kickCount: number;
   /** Rounded. Null without a done kick, as is `bestScore`. */
   averageScore: number | null;

@@ -8,7 +8,7 @@ export const MIN_GROUP_SIZE = 8;
 /** Two-sided p = 0.005 for each check. Six checks then stay under 5%, with room for skewed data. */
 const CRITICAL_Z = 2.807;
 
-export interface SeparatingCheck {
+interface SeparatingCheck {
   checkKey: CheckKey;
   makeMean: number;
   missMean: number;

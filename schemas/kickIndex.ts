@@ -26,7 +26,6 @@ const kickDaySchema = z.object({
   bestScore: z.number(),
   videoByteCount: z.number(),
 });
-export type KickDay = z.infer<typeof kickDaySchema>;
 
 const fieldZoneSchema = z.object({
   minDistanceYd: z.int(),
@@ -52,7 +51,6 @@ const outcomeSummarySchema = z.object({
 export type OutcomeSummary = z.infer<typeof outcomeSummarySchema>;
 
 const usageDaySchema = z.object({ date: z.iso.date(), analysesCount: z.int().nonnegative() });
-export type UsageDay = z.infer<typeof usageDaySchema>;
 
 const kickSummarySchema = z.object({
   /** The days with a done kick, newest first. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readAtomicFile, writeAtomicFile } from './atomicFile';
 import { buildIndex, createIndexEntry, insertEntry } from './buildIndex';
 import { KICKS_DIRECTORY } from './kickFiles';
+import { RECORDINGS_DIRECTORY } from './recordingFiles';
 import {
   EMPTY_KICK_SUMMARY,
   incrementAnalysesCount,
@@ -110,16 +111,17 @@ export class KickIndex {
     await this.replaceRoot({ ...this.root, summary, pendingKicks });
   }
 
-  /** A launch repeats this until it ends. */
+  /** Removes the recordings too. A launch repeats this until it ends. */
   async deleteAllKicks(): Promise<void> {
     const summary = { ...EMPTY_KICK_SUMMARY, usageDays: this.root.summary.usageDays };
     this.pages.clear();
     this.unwrittenDates.clear();
     await this.replaceRoot({ ...EMPTY_ROOT, summary, isDeletingAll: true });
-    // Cleared in memory at once: a later write with the flag set would condemn newer kicks.
+    // Cleared in memory at once: a later write with the flag set would delete newer kicks.
     this.root = { ...EMPTY_ROOT, summary };
-    await this.services.fileStore.removePath(PAGES_DIRECTORY);
-    await this.services.fileStore.removePath(KICKS_DIRECTORY);
+    for (const directory of [PAGES_DIRECTORY, KICKS_DIRECTORY, RECORDINGS_DIRECTORY]) {
+      await this.services.fileStore.removePath(directory);
+    }
     await this.replaceRoot(this.root);
   }
 

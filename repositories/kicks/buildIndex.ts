@@ -13,7 +13,7 @@ import type { IndexEntry, IndexRoot } from '../../schemas/kickIndex';
 import { CHECK_KEYS } from '../../schemas/terms';
 import type { FileStore } from '../../services/storage/FileStore';
 
-export interface BuiltIndex {
+interface BuiltIndex {
   root: IndexRoot;
   pages: Map<LocalDate, IndexEntry[]>;
 }

@@ -11,12 +11,9 @@ import { selectDoneCount } from '../../state/kicks/selectors';
 /** More than fills the tallest phone. */
 export const HISTORY_PAGE_SIZE = 20;
 
-export type HistoryInputs = Pick<
-  KickData,
-  'historyKickIds' | 'kicksById' | 'summary' | 'unfinishedKicks'
->;
+type HistoryInputs = Pick<KickData, 'historyKickIds' | 'kicksById' | 'summary' | 'unfinishedKicks'>;
 
-export interface HistoryItem {
+interface HistoryItem {
   id: string;
   /** Null when the record is damaged. */
   kick: Kick | null;

@@ -18,7 +18,7 @@ export interface DistanceRow extends MakeRate {
   hashes: MakeRate[];
 }
 
-export interface OutcomesViewModel {
+interface OutcomesViewModel {
   total: MakeRate;
   /** Nearest to the goal posts first. */
   distanceRows: DistanceRow[];

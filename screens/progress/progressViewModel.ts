@@ -33,7 +33,7 @@ export interface Trend {
   consistencyLabel: string;
 }
 
-export interface ProgressViewModel {
+interface ProgressViewModel {
   figures: Figure[];
   /** Empty with fewer than two kicks. */
   trends: Trend[];

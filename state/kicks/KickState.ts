@@ -27,7 +27,7 @@ export type TrackingOutcome =
   | { status: 'refused'; code: ClipRefusalCode }
   | { status: 'cancelled' | 'daily_limit_reached' };
 
-export interface TrackingOptions {
+interface TrackingOptions {
   /** Otherwise the recording is removed once every range is tracked and cleared to upload. */
   keepsRecording: boolean;
   /** Discards the ranges that are not yet tracked, and keeps the recording. */

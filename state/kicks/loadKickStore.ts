@@ -14,7 +14,7 @@ import {
   type StorageUse,
 } from '../../repositories/kicks/kickFiles';
 import { openKickRepository } from '../../repositories/kicks/kickRepository';
-import { listRecordings, RECORDINGS_DIRECTORY } from '../../repositories/kicks/recordingFiles';
+import { listRecordings } from '../../repositories/kicks/recordingFiles';
 import { createRecordRepository } from '../../repositories/recordRepository';
 import { kickSpotSchema } from '../../schemas/kick';
 
@@ -88,9 +88,8 @@ export async function loadKickStore(
     },
 
     async deleteAllKicks() {
-      await fileStore.removePath(RECORDINGS_DIRECTORY);
-      context.updateData({ recordings: [] });
       await records.deleteAllKicks();
+      context.updateData({ recordings: [] });
     },
   }));
   context.data.subscribe(() => store.setState(context.data.getState()));

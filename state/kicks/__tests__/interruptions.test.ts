@@ -84,6 +84,14 @@ describe.each(['analyse', 'set_outcome', 'delete', 'remove_videos', 'delete_all'
   });
 });
 
+test('a crash while deleting everything leaves no kick without its recording', async () => {
+  const faultCount = await runAndVerify([
+    { type: 'analyse', fault: { type: 'crash_before', stepIndex: 5 } },
+    { type: 'delete_all', fault: { type: 'crash_before', stepIndex: 1 } },
+  ]);
+  expect(faultCount).toBe(2);
+});
+
 test('random sequences of actions, double taps and faults lose nothing', async () => {
   const fault = fc.record({
     type: fc.constantFrom(...FAULT_TYPES),
