@@ -1,5 +1,5 @@
+import { clamp } from '../../domain/clamp';
 import type { PixelImage, PixelRect, Size } from '../../engine/FrameSource';
-import { clamp } from '../../engine/math/statistics';
 
 /** For each output sample, `tapCount` source indices and weights that sum to 1. */
 interface Filter {

@@ -1,57 +1,82 @@
+import { isFullBody, MIN_FULL_BODY_FRACTION } from './bodyVisibility';
+import { findCandidates, type KickCandidate } from './findCandidates';
+import {
+  getFrameBudget,
+  listFramesAround,
+  listSparseFrames,
+  MEASURED_OFFSETS_MS,
+  SWING_OFFSETS_MS,
+} from './framePlan';
+import { interpretCandidate, type Interpretation } from './interpretCandidate';
 import type { TrackedKick } from './TrackedKick';
 import { ClipRefusedError } from '../../domain/clipRefusal';
-import { computeDistance } from '../math/geometry';
-import { findMaxBy } from '../math/statistics';
-import { findNearestIndex, listTimesMs } from '../math/timeSeries';
+import type { Foot } from '../../schemas/terms';
 import type { ClipReader } from '../tracking/ClipReader';
 import { createPeopleTracker } from '../tracking/createPeopleTracker';
 import { refineTrack } from '../tracking/refineTrack';
-import type { PoseSample } from '../tracking/Track';
+import { getLastSample, type Track } from '../tracking/Track';
 
-/** How far the ankles are to the right of the shoulders; it peaks at contact. */
-function computeSlant({ pose: { left, right }, region }: PoseSample): number {
-  return (left.ankle.x + right.ankle.x - left.shoulder.x - right.shoulder.x) / region.sidePx;
+async function trackPeople(clip: ClipReader): Promise<Track[]> {
+  const frameIndices = listSparseFrames(clip.timestampsMs);
+  const tracker = createPeopleTracker(clip.frameSize);
+  let missCount = 0;
+  await clip.readFrames(frameIndices, async (frame) => {
+    await tracker.trackFrame(frame);
+    const samples = tracker.tracks.map(getLastSample).filter(({ tMs }) => tMs === frame.tMs);
+    if (!samples.some((sample) => isFullBody(sample, clip.frameSize))) missCount += 1;
+    if (1 - missCount / frameIndices.length < MIN_FULL_BODY_FRACTION) {
+      throw new ClipRefusedError('body_not_visible');
+    }
+  });
+  return tracker.tracks;
 }
 
-export async function trackKick(clip: ClipReader): Promise<TrackedKick> {
-  const { frameSize, timestampsMs } = clip;
-  const listFrames = (startMs: number, endMs: number, stepMs: number): number[] => [
-    ...new Set(listTimesMs(startMs, endMs, stepMs).map((t) => findNearestIndex(timestampsMs, t))),
-  ];
-  const tracker = createPeopleTracker(frameSize);
-  const sparseFrames = listFrames(0, timestampsMs[timestampsMs.length - 1], 167);
-  await clip.readFrames(sparseFrames, tracker.trackFrame);
-  const samples = tracker.tracks.flat().filter(({ pose }) => pose.left.ankle.y < frameSize.height);
-  if (samples.length < 0.7 * sparseFrames.length) throw new ClipRefusedError('body_not_visible');
+async function examineCandidate(
+  clip: ClipReader,
+  candidate: KickCandidate,
+  expectedFoot?: Foot,
+): Promise<Interpretation> {
+  const inferredFrames = new Set<number>();
+  async function refine(
+    { track, match }: KickCandidate,
+    contactMs: number,
+    offsetsMs: number[],
+  ): Promise<Interpretation> {
+    const frameIndices = listFramesAround(
+      clip.timestampsMs,
+      { ...match, contactMs },
+      offsetsMs,
+    ).filter(
+      (index) =>
+        !inferredFrames.has(index) &&
+        ![...inferredFrames].some(
+          (other) => Math.abs(clip.timestampsMs[other] - clip.timestampsMs[index]) < 20,
+        ),
+    );
+    frameIndices.forEach((index) => inferredFrames.add(index));
+    const refinedTrack = await refineTrack(clip, track, {
+      frameIndices,
+      modelName: 'landmarksFull',
+      isMirrored: match.foot === 'left',
+    });
+    return interpretCandidate({ track: refinedTrack, match }, expectedFoot);
+  }
+  const swing = await refine(candidate, candidate.match.contactMs, SWING_OFFSETS_MS);
+  if (!swing.isKick) return swing;
+  return refine(swing, swing.eventsMs.contact, MEASURED_OFFSETS_MS);
+}
 
-  const peak = findMaxBy(samples, (sample) => Math.abs(computeSlant(sample)));
-  if (Math.abs(computeSlant(peak)) < 0.2) throw new ClipRefusedError('no_kick');
-  const sparseTrack = tracker.tracks.find((track) => track.includes(peak)) ?? [];
-  const track = await refineTrack(
-    clip,
-    sparseTrack,
-    listFrames(peak.tMs - 300, peak.tMs + 350, 33),
-  );
-  const foot = computeSlant(peak) > 0 ? 'right' : 'left';
-  const contact = findMaxBy(
-    track.filter(({ tMs }) => Math.abs(tMs - peak.tMs) < 200),
-    ({ pose: { left, right } }) =>
-      computeDistance(left.ankle, right.ankle) - 1.5 * Math.abs(left.ankle.y - right.ankle.y),
-  ).tMs;
-  return {
-    foot,
-    eventsMs: {
-      drive_step: Math.max(0, contact - 115),
-      backswing: Math.max(0, contact - 72),
-      contact,
-    },
-    frameSize,
-    frames: track.map(({ frameIndex, tMs, pose }) => ({
-      frameIndex,
-      tMs,
-      nose: pose.nose,
-      plant: pose[foot === 'left' ? 'right' : 'left'],
-      kicking: pose[foot],
-    })),
-  };
+export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
+  for (const candidate of findCandidates(await trackPeople(clip), 2)) {
+    if (getFrameBudget(clip.timestampsMs) - clip.getReadCount() < MEASURED_OFFSETS_MS.length) break;
+    const { isKick, match, foot, eventsMs, frames } = await examineCandidate(
+      clip,
+      candidate,
+      expectedFoot,
+    );
+    if (!isKick) continue;
+    if (match.timeScale > 1) throw new ClipRefusedError('slow_motion');
+    return { foot, eventsMs, frames, frameSize: clip.frameSize };
+  }
+  throw new ClipRefusedError('no_kick');
 }

@@ -1,7 +1,3 @@
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 export function interpolate(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
@@ -29,4 +25,13 @@ export function computeSigmoid(logit: number): number {
 export function roundTo(value: number, digitCount: number): number {
   const scale = 10 ** digitCount;
   return Math.round(value * scale) / scale;
+}
+
+export function computeWeightedMean(values: readonly number[], weights: readonly number[]): number {
+  return computeMean(values.map((value, index) => value * weights[index])) / computeMean(weights);
+}
+
+/** A bell curve that is 1 at `distance` 0. */
+export function computeGaussianWeight(distance: number, standardDeviation: number): number {
+  return Math.exp(-0.5 * (distance / standardDeviation) ** 2);
 }

@@ -1,4 +1,5 @@
-import { clamp } from './statistics';
+import { interpolate } from './statistics';
+import { clamp } from '../../domain/clamp';
 
 /** Two neighbouring indices of a time series, and how far from the first to the second a time is. */
 export interface Bracket {
@@ -30,4 +31,16 @@ export function findNearestIndex(timesMs: readonly number[], tMs: number): numbe
 export function listTimesMs(startMs: number, endMs: number, stepMs: number): number[] {
   const length = Math.floor((endMs - startMs) / stepMs + 1e-6) + 1;
   return Array.from({ length }, (_, index) => startMs + index * stepMs);
+}
+
+export function interpolateAt(values: readonly number[], bracket: Bracket): number {
+  return interpolate(values[bracket.fromIndex], values[bracket.toIndex], bracket.fraction);
+}
+
+export function selectBetween<Item extends { tMs: number }>(
+  items: readonly Item[],
+  startMs: number,
+  endMs: number,
+): Item[] {
+  return items.filter(({ tMs }) => tMs >= startMs && tMs <= endMs);
 }

@@ -12,6 +12,8 @@ export interface WorldPoint extends Point {
 export interface Landmark extends Point {
   /** The probability that the joint is inside the frame and not hidden. */
   visibility: number;
+  /** The heatmap's peak at this position, from 0 to 1: low when the position is a guess. */
+  heatmapPeak: number;
   world: WorldPoint;
 }
 

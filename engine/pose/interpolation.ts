@@ -11,6 +11,7 @@ export function interpolateLandmark(from: Landmark, to: Landmark, fraction: numb
     x: interpolate(from.x, to.x, fraction),
     y: interpolate(from.y, to.y, fraction),
     visibility: interpolate(from.visibility, to.visibility, fraction),
+    heatmapPeak: interpolate(from.heatmapPeak, to.heatmapPeak, fraction),
     world: {
       x: interpolate(from.world.x, to.world.x, fraction),
       y: interpolate(from.world.y, to.world.y, fraction),

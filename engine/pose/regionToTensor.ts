@@ -1,6 +1,7 @@
 import { orientVector, projectToFrame, type Region } from './Region';
+import { clamp } from '../../domain/clamp';
 import type { DecodedFrame, PixelImage, PixelRect, Size } from '../FrameSource';
-import { clamp, interpolate } from '../math/statistics';
+import { interpolate } from '../math/statistics';
 
 /** A model's square RGB input. It is allocated once and overwritten for each call. */
 export interface InputTensor {

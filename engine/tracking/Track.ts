@@ -1,11 +1,28 @@
-import type { PoseEstimate } from '../pose/tensorsToPose';
+import type { Pose } from '../pose/Pose';
+import type { Region } from '../pose/Region';
 
-export interface PoseSample extends PoseEstimate {
+export interface PoseSample {
   frameIndex: number;
   tMs: number;
+  pose: Pose;
+  /** The region that fits the pose. */
+  region: Region;
+  /** The mean heatmap peak of the trunk and legs. Poses that the model imagines stay under 0.4. */
+  quality: number;
 }
 
 /** One person's inferred frames, in time order. */
 export type Track = PoseSample[];
 
-export const MIN_PRESENCE = 0.5;
+export function getLastSample(track: Track): PoseSample {
+  return track[track.length - 1];
+}
+
+/** Approximate, but unlike the legs in the image it does not shrink as they bend. */
+export function getLegLengthPx({ region }: PoseSample): number {
+  return region.sidePx / 3;
+}
+
+export function listNearestSamples(track: Track, tMs: number, count: number): PoseSample[] {
+  return [...track].sort((a, b) => Math.abs(a.tMs - tMs) - Math.abs(b.tMs - tMs)).slice(0, count);
+}

@@ -1,13 +1,17 @@
 import type { ClipFrame } from './ClipReader';
-import { MIN_PRESENCE, type PoseSample } from './Track';
+import type { PoseSample } from './Track';
 import { computeDistance } from '../math/geometry';
+import { computeMean } from '../math/statistics';
 import type { LandmarkModelName } from '../pose/createPoseEstimator';
+import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 
 /** The landmark model loses accuracy once its region is this far off, as a fraction of its side. */
 const MAX_CENTER_ERROR = 0.12;
-const MAX_SIDE_LOG_RATIO = 0.3;
+const MAX_SIDE_LOG_RATIO = 0.25;
 const MAX_ATTEMPT_COUNT = 3;
+const MIN_PRESENCE = 0.3;
+const MIN_QUALITY = 0.3;
 
 function isRegionFitting(region: Region, fittedRegion: Region): boolean {
   return (
@@ -16,19 +20,26 @@ function isRegionFitting(region: Region, fittedRegion: Region): boolean {
   );
 }
 
+function computeQuality({ left, right }: Pose): number {
+  const joints = [left, right].flatMap((side) => [side.shoulder, side.hip, side.knee, side.ankle]);
+  return computeMean(joints.map((joint) => joint.heatmapPeak));
+}
+
 /** Infers the person in `expectedRegion`, again in a corrected region if that one was far off. */
 export async function followPerson(
   frame: ClipFrame,
   expectedRegion: Region,
   modelName: LandmarkModelName,
 ): Promise<PoseSample | null> {
-  let region = expectedRegion;
+  let inputRegion = expectedRegion;
   for (let attemptCount = 1; ; attemptCount++) {
-    const estimate = await frame.estimatePose(region, modelName);
-    if (estimate.presence < MIN_PRESENCE) return null;
-    if (attemptCount === MAX_ATTEMPT_COUNT || isRegionFitting(region, estimate.region)) {
-      return { ...estimate, frameIndex: frame.frameIndex, tMs: frame.tMs };
+    const { pose, presence, region } = await frame.estimatePose(inputRegion, modelName);
+    if (presence < MIN_PRESENCE) return null;
+    if (attemptCount === MAX_ATTEMPT_COUNT || isRegionFitting(inputRegion, region)) {
+      const quality = computeQuality(pose);
+      const { frameIndex, tMs } = frame;
+      return quality < MIN_QUALITY ? null : { frameIndex, tMs, pose, region, quality };
     }
-    region = { ...region, ...estimate.region };
+    inputRegion = { ...region, isMirrored: expectedRegion.isMirrored };
   }
 }

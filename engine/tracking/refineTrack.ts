@@ -2,8 +2,15 @@ import type { ClipReader } from './ClipReader';
 import { followPerson } from './followPerson';
 import type { Track } from './Track';
 import { findBracket } from '../math/timeSeries';
+import type { LandmarkModelName } from '../pose/createPoseEstimator';
 import { interpolateRegion } from '../pose/interpolation';
 import type { Region } from '../pose/Region';
+
+interface Refinement {
+  frameIndices: number[];
+  modelName: LandmarkModelName;
+  isMirrored: boolean;
+}
 
 function getRegionAt(track: Track, tMs: number): Region {
   const timesMs = track.map((sample) => sample.tMs);
@@ -15,12 +22,15 @@ function getRegionAt(track: Track, tMs: number): Region {
 export async function refineTrack(
   clip: ClipReader,
   track: Track,
-  frameIndices: number[],
+  { frameIndices, modelName, isMirrored }: Refinement,
 ): Promise<Track> {
-  const samples = new Map(track.map((sample) => [sample.frameIndex, sample]));
+  let samples = track;
   await clip.readFrames(frameIndices, async (frame) => {
-    const sample = await followPerson(frame, getRegionAt(track, frame.tMs), 'landmarksFull');
-    if (sample) samples.set(sample.frameIndex, sample);
+    const region = { ...getRegionAt(samples, frame.tMs), isMirrored };
+    const sample = await followPerson(frame, region, modelName);
+    if (!sample) return;
+    const otherSamples = samples.filter(({ frameIndex }) => frameIndex !== frame.frameIndex);
+    samples = [...otherSamples, sample].sort((a, b) => a.tMs - b.tMs);
   });
-  return [...samples.values()].sort((a, b) => a.tMs - b.tMs);
+  return samples;
 }

@@ -1,0 +1,17 @@
+import type { Size } from '../FrameSource';
+import { getLegLengthPx, type PoseSample } from '../tracking/Track';
+
+export const MIN_FULL_BODY_FRACTION = 0.7;
+
+/** In leg lengths: the model's error, so that a joint at the frame's edge counts as inside. */
+const EDGE_TOLERANCE = 0.05;
+
+/** A joint that the body hides still counts: only the frame's edges crop a body. */
+export function isFullBody(sample: PoseSample, { width, height }: Size): boolean {
+  const { nose, left, right } = sample.pose;
+  const marginPx = EDGE_TOLERANCE * getLegLengthPx(sample);
+  const joints = [left, right].flatMap((side) => [side.shoulder, side.hip, side.knee, side.ankle]);
+  return [nose, ...joints].every(
+    ({ x, y }) => x >= -marginPx && x <= width + marginPx && y >= -marginPx && y <= height,
+  );
+}

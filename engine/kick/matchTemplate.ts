@@ -1,0 +1,100 @@
+import { KICK_TEMPLATE, TEMPLATE_TIMES_MS } from './kickTemplate';
+import { computePoseFeatures, POSE_FEATURES } from './poseFeatures';
+import { FEET, type Foot } from '../../schemas/terms';
+import { findBracket, interpolateAt, listTimesMs } from '../math/timeSeries';
+import type { Track } from '../tracking/Track';
+
+export interface KickTiming {
+  contactMs: number;
+  /** How many times slower than the template the kick plays. */
+  timeScale: number;
+}
+
+export interface KickMatch extends KickTiming {
+  foot: Foot;
+  /** The log of how much likelier the poses are in this kick than at any other time. */
+  score: number;
+}
+
+export interface MatchSearch {
+  /** The range of contact times. */
+  startMs: number;
+  endMs: number;
+  stepMs: number;
+  timeScales: number[];
+}
+
+interface Observation {
+  tMs: number;
+  /** The time that the sample stands for: half the way to each neighbour. */
+  durationMs: number;
+  values: number[];
+  backgroundLogDensity: number;
+}
+
+/** Poses closer together than this repeat each other's evidence, and share one weight. */
+const INDEPENDENT_INTERVAL_MS = 170;
+const FEATURE_TEMPLATES = POSE_FEATURES.map((feature) => KICK_TEMPLATE[feature]);
+const TEMPLATE_START_MS = TEMPLATE_TIMES_MS[0];
+export const TEMPLATE_END_MS = TEMPLATE_TIMES_MS[TEMPLATE_TIMES_MS.length - 1];
+
+/** Student's t with 4 degrees of freedom: one misplaced joint cannot outweigh the rest. */
+function computeLogDensity(value: number, mean: number, spread: number): number {
+  const deviation = (value - mean) / spread;
+  return -Math.log(spread) - 2.5 * Math.log(1 + (deviation * deviation) / 4);
+}
+
+function listObservations(track: Track, foot: Foot): Observation[] {
+  return track.map((sample, index) => {
+    const features = computePoseFeatures(sample, foot);
+    const values = POSE_FEATURES.map((feature) => features[feature]);
+    const [previous, next] = [track[index - 1], track[index + 1]];
+    const gapBeforeMs = previous ? sample.tMs - previous.tMs : Infinity;
+    const gapAfterMs = next ? next.tMs - sample.tMs : Infinity;
+    return {
+      tMs: sample.tMs,
+      durationMs:
+        Math.min(gapBeforeMs, INDEPENDENT_INTERVAL_MS) / 2 +
+        Math.min(gapAfterMs, INDEPENDENT_INTERVAL_MS) / 2,
+      values,
+      backgroundLogDensity: FEATURE_TEMPLATES.reduce(
+        (sum, { backgroundMean, backgroundSpread }, featureIndex) =>
+          sum + computeLogDensity(values[featureIndex], backgroundMean, backgroundSpread),
+        0,
+      ),
+    };
+  });
+}
+
+function computeScore(observations: Observation[], { contactMs, timeScale }: KickTiming): number {
+  let score = 0;
+  for (const { tMs, durationMs, values, backgroundLogDensity } of observations) {
+    const offsetMs = (tMs - contactMs) / timeScale;
+    if (offsetMs < TEMPLATE_START_MS) continue;
+    if (offsetMs > TEMPLATE_END_MS) break;
+    const bracket = findBracket(TEMPLATE_TIMES_MS, offsetMs);
+    let logRatio = -backgroundLogDensity;
+    for (let index = 0; index < values.length; index++) {
+      const { means, spreads } = FEATURE_TEMPLATES[index];
+      const mean = interpolateAt(means, bracket);
+      logRatio += computeLogDensity(values[index], mean, interpolateAt(spreads, bracket));
+    }
+    score += (logRatio * durationMs) / timeScale / INDEPENDENT_INTERVAL_MS;
+  }
+  return score;
+}
+
+/** Scores each foot, contact time and time scale of `search` against the poses of `track`. */
+export function matchTemplate(track: Track, search: MatchSearch): KickMatch[] {
+  return FEET.flatMap((foot) => {
+    const observations = listObservations(track, foot);
+    return search.timeScales.flatMap((timeScale) =>
+      listTimesMs(search.startMs, search.endMs, search.stepMs * timeScale).map((contactMs) => ({
+        foot,
+        contactMs,
+        timeScale,
+        score: computeScore(observations, { contactMs, timeScale }),
+      })),
+    );
+  });
+}
