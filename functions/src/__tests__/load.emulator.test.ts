@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 
+import { setUpTestServer } from './testServer';
 import { getClipDirectory } from '../../../dev/emulators/startEmulators';
 import { getFunctionsUrl } from '../../../dev/endpoints';
 import { putClip, TestClient } from '../../../dev/functions/testing/TestClient';
@@ -7,6 +8,8 @@ import { TEST_ADDRESS } from '../../../dev/testing/testAddress';
 
 const LOAD_TEST_TIMEOUT_MS = 300_000;
 const RETRYABLE_CODES = ['unreachable', 'unavailable'];
+
+const server = setUpTestServer();
 
 function createClient() {
   return new TestClient(getFunctionsUrl(TEST_ADDRESS));
@@ -39,10 +42,14 @@ async function listRemainingClips(kicks) {
   return kicks.filter(({ jobId }) => clipIds.includes(jobId));
 }
 
-test(
-  '100 concurrent kicks from one caller end with exactly 60 done',
-  async () => {
-    const client = createClient();
+test.each([
+  // The Functions emulator runs four requests at a time, each in a process of its own.
+  ['several instances', createClient],
+  ['one instance', () => server.client],
+])(
+  '100 concurrent kicks from one caller to %s end with exactly 60 done',
+  async (_, getClient) => {
+    const client = getClient();
     const kicks = await Promise.all(Array.from({ length: 100 }, () => finishKick(client)));
     expect(countOutcomes(kicks)).toEqual({ done: 60, daily_limit_reached: 40 });
   },

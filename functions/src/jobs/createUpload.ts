@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { isSubmitted, type Job } from './job';
@@ -17,6 +18,12 @@ interface JobParameters extends UploadRequest {
   caller: Caller;
   purchase: Purchase;
 }
+
+/**
+ * Queues this instance's transactions for each purchase. The limit does not depend on it, but
+ * dozens of simultaneous transactions on one document abort each other until none commits.
+ */
+const purchaseLock = new AsyncLock();
 
 async function verifyPurchase(dependencies: Dependencies, receipt: string): Promise<Purchase> {
   const purchase = await dependencies.purchaseVerifier.verifyReceipt(receipt);
@@ -79,8 +86,10 @@ export async function createUpload(
   // The size is part of the id, so that a kick id reused for another clip gets its own result.
   const jobId = deriveId('job', caller.installationId, kickId.toLowerCase(), clipByteCount);
 
-  const { state } = await firestore.runTransaction((transaction) =>
-    openJob(dependencies, transaction, { ...request, jobId, caller, purchase }),
+  const { state } = await purchaseLock.acquire(purchase.purchaseId, () =>
+    firestore.runTransaction((transaction) =>
+      openJob(dependencies, transaction, { ...request, jobId, caller, purchase }),
+    ),
   );
   if (state.status !== 'awaiting_submission') return { jobId, target: null };
   return { jobId, target: await clipStorage.createUploadTarget(jobId, clipByteCount) };
