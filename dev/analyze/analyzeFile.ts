@@ -1,8 +1,8 @@
-import type {
-  RefusalReport,
+import {
   createRefusalReport,
   createScoredReport,
   type KickReport,
+  type RefusalReport,
 } from './kickReport';
 import { sliceFrameSource } from './sliceFrameSource';
 import type { TimeRange } from '../../domain/clipLimits';
