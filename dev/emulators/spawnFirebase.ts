@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 
+import treeKill from 'tree-kill';
+
 import { DEV_PROJECT_ID } from '../endpoints';
 
 interface FirebaseOptions {
@@ -12,13 +14,15 @@ interface FirebaseOptions {
 
 export interface FirebaseProcess {
   hasExited(): boolean;
+  /** Shuts down in order, which cannot begin until start-up has finished. */
   stop(): Promise<void>;
+  /** Ends the CLI and all its descendants at once. */
+  kill(): void;
 }
 
 /**
  * The emulators run for as long as this script, which ends with its standard input. So they shut
- * down in order even when this process is killed. A signal is no substitute: the CLI detaches the
- * Firestore emulator's JVM, and can leave it behind when it is interrupted during start-up.
+ * down in order even when this process is killed.
  */
 const KEEP_ALIVE_SCRIPT = 'node -e "process.stdin.resume()"';
 
@@ -47,12 +51,19 @@ export function spawnFirebase(options: FirebaseOptions): FirebaseProcess {
   });
   closeSync(logDescriptor);
   const exit = once(child, 'exit');
+  const hasExited = (): boolean => child.exitCode !== null || child.signalCode !== null;
 
   return {
-    hasExited: () => child.exitCode !== null || child.signalCode !== null,
+    hasExited,
     async stop() {
       child.stdin?.destroy();
       await exit;
+    },
+    kill() {
+      if (child.pid === undefined || hasExited()) return;
+      // The CLI detaches Firestore's JVM. Suspended, it cannot start one while the tree is listed.
+      child.kill('SIGSTOP');
+      treeKill(child.pid, 'SIGKILL');
     },
   };
 }

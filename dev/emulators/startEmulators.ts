@@ -94,6 +94,7 @@ export async function startEmulators(address: DevAddress): Promise<Emulators> {
     const environment = { CLIP_SERVER_SETTINGS: JSON.stringify(clipServer.settings) };
     const firebase = spawnFirebase({ projectDirectory, logPath, environment });
     disposers.push(firebase.stop);
+    startup.signal.addEventListener('abort', firebase.kill);
     await waitForFunctions(address, firebase, logPath, startup.signal);
     return { stop };
   } catch (error) {
