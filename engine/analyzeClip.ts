@@ -1,5 +1,6 @@
 import { measureChecks } from './checks/measureChecks';
 import type { FrameSource } from './FrameSource';
+import { getFrameBudget, listSparseFrames } from './kick/framePlan';
 import { trackKick } from './kick/trackKick';
 import type { AnalyzeOptions } from './KickEngine';
 import type { PoseEstimator } from './pose/createPoseEstimator';
@@ -8,16 +9,20 @@ import { createClipReader } from './tracking/ClipReader';
 import { throwIfCancelled } from '../domain/cancellation';
 import type { KickAnalysis } from '../schemas/analysis';
 
+/** The frames that follow the sparse pass when the first candidate is the kick. */
+const USUAL_REFINED_FRAME_COUNT = 20;
+
 export async function analyzeClip(
   poseEstimator: PoseEstimator,
   frameSource: FrameSource,
   { signal, onProgress }: AnalyzeOptions = {},
 ): Promise<KickAnalysis> {
   const { frameSize, timestampsMs } = frameSource;
-  const plannedCount = timestampsMs[timestampsMs.length - 1] / 167 + 24;
+  const plannedCount = listSparseFrames(timestampsMs).length + USUAL_REFINED_FRAME_COUNT;
   const clip = createClipReader(frameSource, poseEstimator, {
+    frameBudget: getFrameBudget(timestampsMs),
     signal,
-    onFrameRead: (readCount) => onProgress?.(readCount / plannedCount),
+    onFrameRead: (readCount) => onProgress?.(readCount / Math.max(plannedCount, readCount + 2)),
   });
   const kick = await trackKick(clip);
   const checks = await measureChecks(kick, frameSource);

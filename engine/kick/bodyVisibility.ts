@@ -1,10 +1,12 @@
 import type { Size } from '../FrameSource';
-import { getLegLengthPx, type PoseSample } from '../tracking/Track';
+import { getLegLengthPx, listNearestSamples, type PoseSample, type Track } from '../tracking/Track';
 
 export const MIN_FULL_BODY_FRACTION = 0.7;
 
 /** In leg lengths: the model's error, so that a joint at the frame's edge counts as inside. */
 const EDGE_TOLERANCE = 0.05;
+/** From about the plant to the start of the follow-through. */
+const SWING_SAMPLE_COUNT = 10;
 
 /** A joint that the body hides still counts: only the frame's edges crop a body. */
 export function isFullBody(sample: PoseSample, { width, height }: Size): boolean {
@@ -14,4 +16,11 @@ export function isFullBody(sample: PoseSample, { width, height }: Size): boolean
   return [nose, ...joints].every(
     ({ x, y }) => x >= -marginPx && x <= width + marginPx && y >= -marginPx && y <= height,
   );
+}
+
+/** Someone else in full view must not stand in for a kicker whom the frame crops. */
+export function isSwingVisible(track: Track, contactMs: number, frameSize: Size): boolean {
+  const samples = listNearestSamples(track, contactMs, SWING_SAMPLE_COUNT);
+  const fullBodyCount = samples.filter((sample) => isFullBody(sample, frameSize)).length;
+  return fullBodyCount / SWING_SAMPLE_COUNT >= MIN_FULL_BODY_FRACTION;
 }

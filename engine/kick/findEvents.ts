@@ -40,7 +40,8 @@ const MIN_EVENT_GAP_MS = 15;
 function findContactMs({ timesMs, lift, separation, certainty }: Swing): number {
   const heights = lift.map(
     (value, index) =>
-      Math.min(value, MAX_COUNTED_LIFT) - SEPARATION_WEIGHT * Math.max(0, separation[index]),
+      Math.min(Math.abs(value), MAX_COUNTED_LIFT) -
+      SEPARATION_WEIGHT * Math.max(0, separation[index]),
   );
   return findMaxBy(listTimesMs(-CONTACT_SEARCH_MS, CONTACT_SEARCH_MS, 2), (contactMs) => {
     const weights = timesMs.map(

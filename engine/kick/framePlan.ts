@@ -1,21 +1,33 @@
 import type { KickTiming } from './matchTemplate';
 import { interpolate } from '../math/statistics';
 import { findNearestIndex, listTimesMs } from '../math/timeSeries';
+import type { Track } from '../tracking/Track';
+import { computeAnkleTravel } from '../tracking/trackMotion';
 
-const SPARSE_INTERVAL_MS = 200;
-const DENSE_INTERVAL_MS = 1000 / 30;
+/** Frames at a fixed interval, between two times from contact. */
+export interface FrameWindow {
+  startMs: number;
+  endMs: number;
+  intervalMs: number;
+}
+
+// Each interval is a multiple of the next, so that a denser pass reuses the frames before it.
+export const SPARSE_INTERVAL_MS = 200;
+const MEDIUM_INTERVAL_MS = SPARSE_INTERVAL_MS / 3;
+const DENSE_INTERVAL_MS = SPARSE_INTERVAL_MS / 6;
+
+/** Enough to tell most strides from a kick. */
+export const SCREENING_WINDOWS = [{ startMs: -150, endMs: 150, intervalMs: MEDIUM_INTERVAL_MS }];
+/** What the events and checks are measured on, the most important first. */
+export const MEASURING_WINDOWS = [
+  { startMs: -235, endMs: 170, intervalMs: DENSE_INTERVAL_MS },
+  { startMs: 170, endMs: 470, intervalMs: MEDIUM_INTERVAL_MS },
+];
+
 /** `measureChecks` decodes these to find the ball. */
 const RESERVED_FRAME_COUNT = 4;
-
-// Times from contact.
-
-/** Enough to tell a kick from a stride. */
-export const SWING_OFFSETS_MS = listTimesMs(-5 * DENSE_INTERVAL_MS, 100, DENSE_INTERVAL_MS);
-/** What the events and checks are measured on. */
-export const MEASURED_OFFSETS_MS = [
-  ...listTimesMs(-7 * DENSE_INTERVAL_MS, 170, DENSE_INTERVAL_MS),
-  ...listTimesMs(7 * DENSE_INTERVAL_MS, 450, 2 * DENSE_INTERVAL_MS),
-];
+/** In region sides: over a longer step, an interpolated leg visibly leaves the body. */
+const MAX_INTERPOLATED_TRAVEL = 0.08;
 
 /** 50 frames in all for a clip of up to 3 s, rising to 100 for 10 s. */
 export function getFrameBudget(timestampsMs: readonly number[]): number {
@@ -23,24 +35,41 @@ export function getFrameBudget(timestampsMs: readonly number[]): number {
   return Math.floor(interpolate(50, 100, fraction)) - RESERVED_FRAME_COUNT;
 }
 
-export function listFramesAt(timestampsMs: readonly number[], timesMs: number[]): number[] {
+function listFramesAt(timestampsMs: readonly number[], timesMs: number[]): number[] {
   return [...new Set(timesMs.map((tMs) => findNearestIndex(timestampsMs, tMs)))];
 }
 
+/** Evenly spaced frames, and the last one. */
 export function listSparseFrames(timestampsMs: readonly number[]): number[] {
-  const endMs = timestampsMs[timestampsMs.length - 1];
-  const intervalMs = endMs / Math.ceil(endMs / SPARSE_INTERVAL_MS);
-  return listFramesAt(timestampsMs, listTimesMs(0, endMs, intervalMs));
+  const endMs = timestampsMs[timestampsMs.length - 1] + 0.75 * SPARSE_INTERVAL_MS;
+  return listFramesAt(timestampsMs, listTimesMs(0, endMs, SPARSE_INTERVAL_MS));
 }
 
-export function listFramesAround(
+export function listWindowFrames(
   timestampsMs: readonly number[],
   { contactMs, timeScale }: KickTiming,
-  offsetsMs: number[],
+  windows: FrameWindow[],
 ): number[] {
-  const anchorMs = timestampsMs[findNearestIndex(timestampsMs, contactMs)];
-  return listFramesAt(
-    timestampsMs,
-    offsetsMs.map((offsetMs) => anchorMs + offsetMs * timeScale),
-  );
+  const timesMs = windows.flatMap(({ startMs, endMs, intervalMs }) => {
+    const stepMs = intervalMs * timeScale;
+    const firstMs = Math.ceil((contactMs + startMs * timeScale) / stepMs) * stepMs;
+    return listTimesMs(firstMs, contactMs + endMs * timeScale, stepMs);
+  });
+  return listFramesAt(timestampsMs, timesMs);
+}
+
+/** The middle of each sparse interval in which the legs move fast, nearest to contact first. */
+export function listGapFrames(
+  timestampsMs: readonly number[],
+  track: Track,
+  contactMs: number,
+): number[] {
+  const timesMs = track.slice(1).flatMap((to, index) => {
+    const from = track[index];
+    const isSparse = to.tMs - from.tMs > 0.75 * SPARSE_INTERVAL_MS;
+    const isFast = computeAnkleTravel(from, to) > MAX_INTERPOLATED_TRAVEL;
+    return isSparse && isFast ? [(from.tMs + to.tMs) / 2] : [];
+  });
+  timesMs.sort((a, b) => Math.abs(a - contactMs) - Math.abs(b - contactMs));
+  return listFramesAt(timestampsMs, timesMs);
 }

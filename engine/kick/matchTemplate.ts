@@ -1,6 +1,7 @@
-import { KICK_TEMPLATE, TEMPLATE_TIMES_MS } from './kickTemplate';
+import { TEMPLATE_TIMES_MS } from './kickTemplate';
 import { computePoseFeatures, POSE_FEATURES } from './poseFeatures';
-import { FEET, type Foot } from '../../schemas/terms';
+import { STYLE_TEMPLATES } from './styleTemplates';
+import { FEET, KICK_STYLES, type Foot, type KickStyle } from '../../schemas/terms';
 import { findBracket, interpolateAt, listTimesMs } from '../math/timeSeries';
 import type { Track } from '../tracking/Track';
 
@@ -12,6 +13,7 @@ export interface KickTiming {
 
 export interface KickMatch extends KickTiming {
   foot: Foot;
+  style: KickStyle;
   /** The log of how much likelier the poses are in this kick than at any other time. */
   score: number;
 }
@@ -34,7 +36,8 @@ interface Observation {
 
 /** Poses closer together than this repeat each other's evidence, and share one weight. */
 const INDEPENDENT_INTERVAL_MS = 170;
-const FEATURE_TEMPLATES = POSE_FEATURES.map((feature) => KICK_TEMPLATE[feature]);
+/** The straight-on template is the vaguer one, so it must fit clearly better to be chosen. */
+const STYLE_LOG_PRIORS: Record<KickStyle, number> = { soccer: 0, straight_on: -4 };
 const TEMPLATE_START_MS = TEMPLATE_TIMES_MS[0];
 export const TEMPLATE_END_MS = TEMPLATE_TIMES_MS[TEMPLATE_TIMES_MS.length - 1];
 
@@ -57,7 +60,7 @@ function listObservations(track: Track, foot: Foot): Observation[] {
         Math.min(gapBeforeMs, INDEPENDENT_INTERVAL_MS) / 2 +
         Math.min(gapAfterMs, INDEPENDENT_INTERVAL_MS) / 2,
       values,
-      backgroundLogDensity: FEATURE_TEMPLATES.reduce(
+      backgroundLogDensity: STYLE_TEMPLATES.soccer.reduce(
         (sum, { backgroundMean, backgroundSpread }, featureIndex) =>
           sum + computeLogDensity(values[featureIndex], backgroundMean, backgroundSpread),
         0,
@@ -66,8 +69,12 @@ function listObservations(track: Track, foot: Foot): Observation[] {
   });
 }
 
-function computeScore(observations: Observation[], { contactMs, timeScale }: KickTiming): number {
-  let score = 0;
+function computeScore(
+  observations: Observation[],
+  style: KickStyle,
+  { contactMs, timeScale }: KickTiming,
+): number {
+  let score = STYLE_LOG_PRIORS[style];
   for (const { tMs, durationMs, values, backgroundLogDensity } of observations) {
     const offsetMs = (tMs - contactMs) / timeScale;
     if (offsetMs < TEMPLATE_START_MS) continue;
@@ -75,7 +82,7 @@ function computeScore(observations: Observation[], { contactMs, timeScale }: Kic
     const bracket = findBracket(TEMPLATE_TIMES_MS, offsetMs);
     let logRatio = -backgroundLogDensity;
     for (let index = 0; index < values.length; index++) {
-      const { means, spreads } = FEATURE_TEMPLATES[index];
+      const { means, spreads } = STYLE_TEMPLATES[style][index];
       const mean = interpolateAt(means, bracket);
       logRatio += computeLogDensity(values[index], mean, interpolateAt(spreads, bracket));
     }
@@ -84,17 +91,17 @@ function computeScore(observations: Observation[], { contactMs, timeScale }: Kic
   return score;
 }
 
-/** Scores each foot, contact time and time scale of `search` against the poses of `track`. */
+/** Scores each foot, style, contact time and time scale of `search` against the poses of `track`. */
 export function matchTemplate(track: Track, search: MatchSearch): KickMatch[] {
   return FEET.flatMap((foot) => {
     const observations = listObservations(track, foot);
     return search.timeScales.flatMap((timeScale) =>
-      listTimesMs(search.startMs, search.endMs, search.stepMs * timeScale).map((contactMs) => ({
-        foot,
-        contactMs,
-        timeScale,
-        score: computeScore(observations, { contactMs, timeScale }),
-      })),
+      listTimesMs(search.startMs, search.endMs, search.stepMs * timeScale).flatMap((contactMs) =>
+        KICK_STYLES.map((style) => {
+          const score = computeScore(observations, style, { contactMs, timeScale });
+          return { foot, style, contactMs, timeScale, score };
+        }),
+      ),
     );
   });
 }

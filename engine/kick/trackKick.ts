@@ -1,82 +1,68 @@
-import { isFullBody, MIN_FULL_BODY_FRACTION } from './bodyVisibility';
+import { assignSides } from './assignSides';
+import { isFullBody, isSwingVisible, MIN_FULL_BODY_FRACTION } from './bodyVisibility';
+import { examineCandidate, type Examination } from './examineCandidate';
 import { findCandidates, type KickCandidate } from './findCandidates';
-import {
-  getFrameBudget,
-  listFramesAround,
-  listSparseFrames,
-  MEASURED_OFFSETS_MS,
-  SWING_OFFSETS_MS,
-} from './framePlan';
-import { interpretCandidate, type Interpretation } from './interpretCandidate';
+import { listGapFrames, listSparseFrames, MEASURING_WINDOWS, SCREENING_WINDOWS } from './framePlan';
+import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import type { TrackedKick } from './TrackedKick';
 import { ClipRefusedError } from '../../domain/clipRefusal';
 import type { Foot } from '../../schemas/terms';
 import type { ClipReader } from '../tracking/ClipReader';
 import { createPeopleTracker } from '../tracking/createPeopleTracker';
 import { refineTrack } from '../tracking/refineTrack';
-import { getLastSample, type Track } from '../tracking/Track';
+import type { Track } from '../tracking/Track';
 
+/** Normal speed, and the slow motion that phones and broadcasts bake into a file. */
+const TIME_SCALES = [1, 2, 4, 8];
+const MAX_CANDIDATE_COUNT = 3;
+/** Lower than `MIN_KICK_EVIDENCE`: the screening frames can miss the bottom of the arc. */
+const MIN_SCREENING_EVIDENCE = 0;
+/** With fewer frames left in the budget, the swing could not be measured. */
+const MIN_EXAMINATION_FRAME_COUNT = 14;
+const MAX_GAP_FRAME_COUNT = 8;
+
+/** The sparse pass. It stops as soon as too many frames lack a full body. */
 async function trackPeople(clip: ClipReader): Promise<Track[]> {
   const frameIndices = listSparseFrames(clip.timestampsMs);
   const tracker = createPeopleTracker(clip.frameSize);
-  let missCount = 0;
+  let possibleCount = frameIndices.length;
   await clip.readFrames(frameIndices, async (frame) => {
-    await tracker.trackFrame(frame);
-    const samples = tracker.tracks.map(getLastSample).filter(({ tMs }) => tMs === frame.tMs);
-    if (!samples.some((sample) => isFullBody(sample, clip.frameSize))) missCount += 1;
-    if (1 - missCount / frameIndices.length < MIN_FULL_BODY_FRACTION) {
+    const samples = await tracker.trackFrame(frame);
+    if (!samples.some((sample) => isFullBody(sample, clip.frameSize))) possibleCount -= 1;
+    if (possibleCount / frameIndices.length < MIN_FULL_BODY_FRACTION) {
       throw new ClipRefusedError('body_not_visible');
     }
   });
   return tracker.tracks;
 }
 
-async function examineCandidate(
+async function confirmKick(
   clip: ClipReader,
   candidate: KickCandidate,
   expectedFoot?: Foot,
-): Promise<Interpretation> {
-  const inferredFrames = new Set<number>();
-  async function refine(
-    { track, match }: KickCandidate,
-    contactMs: number,
-    offsetsMs: number[],
-  ): Promise<Interpretation> {
-    const frameIndices = listFramesAround(
-      clip.timestampsMs,
-      { ...match, contactMs },
-      offsetsMs,
-    ).filter(
-      (index) =>
-        !inferredFrames.has(index) &&
-        ![...inferredFrames].some(
-          (other) => Math.abs(clip.timestampsMs[other] - clip.timestampsMs[index]) < 20,
-        ),
-    );
-    frameIndices.forEach((index) => inferredFrames.add(index));
-    const refinedTrack = await refineTrack(clip, track, {
-      frameIndices,
-      modelName: 'landmarksFull',
-      isMirrored: match.foot === 'left',
-    });
-    return interpretCandidate({ track: refinedTrack, match }, expectedFoot);
-  }
-  const swing = await refine(candidate, candidate.match.contactMs, SWING_OFFSETS_MS);
-  if (!swing.isKick) return swing;
-  return refine(swing, swing.eventsMs.contact, MEASURED_OFFSETS_MS);
+): Promise<Examination | null> {
+  const screened = await examineCandidate(clip, candidate, SCREENING_WINDOWS, expectedFoot);
+  if (Math.max(screened.evidence, screened.match.score) < MIN_SCREENING_EVIDENCE) return null;
+  const measured = await examineCandidate(clip, screened, MEASURING_WINDOWS, expectedFoot);
+  return measured.evidence >= MIN_KICK_EVIDENCE ? measured : null;
 }
 
+/** Finds the kick in a trimmed clip, or rejects with `ClipRefusedError`. */
 export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
-  for (const candidate of findCandidates(await trackPeople(clip), 2)) {
-    if (getFrameBudget(clip.timestampsMs) - clip.getReadCount() < MEASURED_OFFSETS_MS.length) break;
-    const { isKick, match, foot, eventsMs, frames } = await examineCandidate(
-      clip,
-      candidate,
-      expectedFoot,
-    );
-    if (!isKick) continue;
+  const { frameSize, timestampsMs } = clip;
+  const candidates = findCandidates(await trackPeople(clip), TIME_SCALES);
+  for (const candidate of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
+    if (clip.getRemainingCount() < MIN_EXAMINATION_FRAME_COUNT) break;
+    const kick = await confirmKick(clip, candidate, expectedFoot);
+    if (!kick) continue;
+    const { track, match, eventsMs } = kick;
     if (match.timeScale > 1) throw new ClipRefusedError('slow_motion');
-    return { foot, eventsMs, frames, frameSize: clip.frameSize };
+    if (!isSwingVisible(track, eventsMs.contact, frameSize))
+      throw new ClipRefusedError('body_not_visible');
+
+    const gapFrames = listGapFrames(timestampsMs, track, eventsMs.contact);
+    await refineTrack(clip, track, gapFrames.slice(0, MAX_GAP_FRAME_COUNT), match.foot === 'left');
+    return { foot: match.foot, eventsMs, frameSize, frames: assignSides(track, match) };
   }
   throw new ClipRefusedError('no_kick');
 }

@@ -7,14 +7,12 @@ import {
 } from './tensorsToDetections';
 import { convertTensorsToPose, LANDMARK_INPUT_SIDE, type PoseEstimate } from './tensorsToPose';
 import type { DecodedFrame, Size } from '../FrameSource';
-import type { InferenceRuntime, ModelName } from '../InferenceRuntime';
-
-export type LandmarkModelName = Exclude<ModelName, 'detector'>;
+import type { InferenceRuntime } from '../InferenceRuntime';
 
 /** BlazePose on one decoded frame. Calls must not overlap: they share the input tensors. */
 export interface FramePoseEstimator {
   detectPeople(searchRegion: Region): Promise<Detection[]>;
-  estimatePose(region: Region, modelName: LandmarkModelName): Promise<PoseEstimate>;
+  estimatePose(region: Region): Promise<PoseEstimate>;
 }
 
 export type PoseEstimator = (frame: DecodedFrame, frameSize: Size) => FramePoseEstimator;
@@ -29,9 +27,12 @@ export function createPoseEstimator(runtime: InferenceRuntime): PoseEstimator {
       const tensors = await runtime.runModel('detector', detectorInput.values);
       return convertTensorsToDetections(tensors, searchRegion);
     },
-    async estimatePose(region, modelName) {
+    async estimatePose(region) {
       await convertRegionToTensor(frame, frameSize, region, landmarkInput);
-      return convertTensorsToPose(await runtime.runModel(modelName, landmarkInput.values), region);
+      return convertTensorsToPose(
+        await runtime.runModel('landmarksFull', landmarkInput.values),
+        region,
+      );
     },
   });
 }

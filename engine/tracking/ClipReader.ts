@@ -13,10 +13,12 @@ export interface ClipReader extends Pick<FrameSource, 'frameSize' | 'timestampsM
     frameIndices: number[],
     visitFrame: (frame: ClipFrame) => Promise<void>,
   ): Promise<void>;
-  getReadCount(): number;
+  /** What is left of the frame budget. */
+  getRemainingCount(): number;
 }
 
 interface ClipReaderOptions {
+  frameBudget: number;
   signal?: AbortSignal;
   onFrameRead?: (readCount: number) => void;
 }
@@ -28,7 +30,7 @@ function yieldToEventLoop(): Promise<void> {
 export function createClipReader(
   frameSource: FrameSource,
   poseEstimator: PoseEstimator,
-  { signal, onFrameRead }: ClipReaderOptions,
+  { frameBudget, signal, onFrameRead }: ClipReaderOptions,
 ): ClipReader {
   const { frameSize, timestampsMs } = frameSource;
   let readCount = 0;
@@ -54,5 +56,10 @@ export function createClipReader(
     }
   };
 
-  return { frameSize, timestampsMs, readFrames, getReadCount: () => readCount };
+  return {
+    frameSize,
+    timestampsMs,
+    readFrames,
+    getRemainingCount: () => Math.max(0, frameBudget - readCount),
+  };
 }

@@ -9,6 +9,8 @@ export interface PoseSample {
   region: Region;
   /** The mean heatmap peak of the trunk and legs. Poses that the model imagines stay under 0.4. */
   quality: number;
+  /** True when the model saw the frame flipped left to right. */
+  isMirrored: boolean;
 }
 
 /** One person's inferred frames, in time order. */

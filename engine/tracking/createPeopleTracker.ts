@@ -3,128 +3,114 @@ import { findPeople, isSamePerson } from './findPeople';
 import { followPerson } from './followPerson';
 import { listSearchRegions } from './searchRegions';
 import { getLastSample, type PoseSample, type Track } from './Track';
+import { canContinue, isMoving, predictRegion } from './trackMotion';
 import type { Size } from '../FrameSource';
-import { computeDistance } from '../math/geometry';
-import { interpolatePoint } from '../pose/interpolation';
 import type { Region } from '../pose/Region';
 
-export interface PeopleTracker {
+interface PeopleTracker {
   readonly tracks: Track[];
-  /** Extends the tracks by one frame, which is later than the frames before it. */
-  trackFrame(frame: ClipFrame): Promise<void>;
+  /** Extends the tracks by a frame that is later than the last, and resolves with who is in it. */
+  trackFrame(frame: ClipFrame): Promise<PoseSample[]>;
 }
 
 const MAX_PERSON_COUNT = 4;
-const MAX_DETECTIONS_TRIED = 3;
+const MAX_DETECTIONS_TRIED = 4;
 /** A region's side, as a fraction of the frame's height: a person about a ninth of it. */
 const MIN_REGION_SIDE = 0.15;
 /** A track starts on a sample of this quality, and ends `TRACK_TIMEOUT_MS` after its last one. */
 const CONFIRMED_QUALITY = 0.42;
 const TRACK_TIMEOUT_MS = 700;
-/** The detector searches on every frame while no one moves, and otherwise this often. */
-const SEARCH_INTERVAL_MS = 600;
-/** In region sides a second. */
-const MIN_MOVING_SPEED = 0.15;
-const MAX_RUNNING_SPEED = 2.5;
+/** How often the detector looks for newcomers while the main person moves, and stands still. */
+const MOVING_SEARCH_INTERVAL_MS = 950;
+const STILL_SEARCH_INTERVAL_MS = 350;
+/** After this many frames with no one in them, each frame gets one search instead of all. */
+const FULL_SEARCH_FRAME_COUNT = 2;
 
 function isConfirmed(sample: PoseSample): boolean {
   return sample.quality >= CONFIRMED_QUALITY;
 }
 
-function isActive(track: Track, tMs: number): boolean {
+function isActive(track: Track, { tMs }: ClipFrame): boolean {
   return track
-    .slice(-6)
+    .slice(-4)
     .some((sample) => isConfirmed(sample) && tMs - sample.tMs < TRACK_TIMEOUT_MS);
 }
 
-function isMoving(track: Track): boolean {
-  const [from, to] = track.slice(-2);
-  if (!to) return true;
-  const distancePx = Math.max(
-    computeDistance(from.pose.left.ankle, to.pose.left.ankle),
-    computeDistance(from.pose.right.ankle, to.pose.right.ankle),
-  );
-  return distancePx / to.region.sidePx > (MIN_MOVING_SPEED * (to.tMs - from.tMs)) / 1000;
+/** Filmed from behind, the kicker is near the camera and moves. */
+function computePriority(track: Track): number {
+  const { region, quality } = getLastSample(track);
+  return region.sidePx * quality * (isMoving(track) ? 3 : 1);
 }
 
-function predictRegion(track: Track, tMs: number): Region {
-  const [from, to] = track.slice(-2);
-  if (!to) return from.region;
-  const fraction = (tMs - from.tMs) / (to.tMs - from.tMs);
-  // Only x has momentum: the hips bob up and down with each stride.
-  const { x } = interpolatePoint(from.region.center, to.region.center, fraction);
-  return { ...to.region, center: { x, y: to.region.center.y } };
-}
-
-function canContinue(track: Track, { region, tMs }: PoseSample): boolean {
-  const last = getLastSample(track);
-  const reachPx = (MAX_RUNNING_SPEED * region.sidePx * Math.min(tMs - last.tMs, 250)) / 1000;
-  return (
-    computeDistance(last.region.center, region.center) < reachPx &&
-    Math.abs(Math.log(last.region.sidePx / region.sidePx)) < 0.4
-  );
-}
-
-/** Follows everyone who could be the kicker through sparse frames, with the fastest model. */
+/** Follows everyone who could be the kicker through sparse frames. */
 export function createPeopleTracker(frameSize: Size): PeopleTracker {
   const searches = listSearchRegions(frameSize);
   const tracks: Track[] = [];
+  /** The tracks that have a sample of the current frame. */
+  let seenTracks: Track[] = [];
   let searchCount = 0;
   let lastSearchMs = -Infinity;
+  let emptyFrameCount = 0;
 
-  function listSeenTracks({ tMs }: ClipFrame): Track[] {
-    return tracks.filter((track) => getLastSample(track).tMs === tMs);
+  function findSeenTrack(region: Region): Track | undefined {
+    return seenTracks.find((track) => isSamePerson(getLastSample(track).region, region));
   }
 
-  function findSeenTrack(frame: ClipFrame, region: Region): Track | undefined {
-    return listSeenTracks(frame).find((track) => isSamePerson(getLastSample(track).region, region));
-  }
-
-  function addDetectedSample(frame: ClipFrame, sample: PoseSample): void {
-    const seenTrack = findSeenTrack(frame, sample.region);
+  function addSample(sample: PoseSample, possibleTracks: Track[]): void {
+    const seenTrack = findSeenTrack(sample.region);
     if (seenTrack) {
       if (sample.quality > getLastSample(seenTrack).quality) seenTrack.splice(-1, 1, sample);
       return;
     }
-    const lostTrack = tracks.find(
-      (track) => isActive(track, frame.tMs) && canContinue(track, sample),
-    );
-    if (lostTrack) lostTrack.push(sample);
-    else tracks.push([sample]);
+    const track =
+      possibleTracks.find((other) => !seenTracks.includes(other) && canContinue(other, sample)) ??
+      [];
+    if (track.length === 0) {
+      if (!isConfirmed(sample)) return;
+      tracks.push(track);
+    }
+    track.push(sample);
+    seenTracks.push(track);
   }
 
-  async function searchFrame(frame: ClipFrame): Promise<void> {
+  function isFollowed(track: Track | undefined): boolean {
+    return track !== undefined && seenTracks.includes(track) && isConfirmed(getLastSample(track));
+  }
+
+  async function searchFrame(frame: ClipFrame, activeTracks: Track[]): Promise<void> {
     lastSearchMs = frame.tMs;
     const people = await findPeople(frame, searches[searchCount++ % searches.length]);
-    const newPeople = people.filter((region) => {
-      const seenTrack = findSeenTrack(frame, region);
-      const isTracked = seenTrack && isConfirmed(getLastSample(seenTrack));
-      return !isTracked && region.sidePx >= MIN_REGION_SIDE * frameSize.height;
-    });
-    for (const region of newPeople.slice(0, MAX_DETECTIONS_TRIED)) {
-      const sample = await followPerson(frame, region, 'landmarksLite');
-      if (sample && isConfirmed(sample)) addDetectedSample(frame, sample);
+    const isNew = (region: Region): boolean =>
+      region.sidePx >= MIN_REGION_SIDE * frameSize.height && !isFollowed(findSeenTrack(region));
+    for (const region of people.filter(isNew).slice(0, MAX_DETECTIONS_TRIED)) {
+      const sample = isNew(region) && (await followPerson(frame, region));
+      if (sample && isConfirmed(sample)) addSample(sample, activeTracks);
     }
   }
 
-  async function trackFrame(frame: ClipFrame): Promise<void> {
-    const getPriority = (track: Track): number =>
-      getLastSample(track).region.sidePx * getLastSample(track).quality * (isMoving(track) ? 2 : 1);
+  function isSearchDue({ tMs }: ClipFrame, mainTrack: Track): boolean {
+    if (!isFollowed(mainTrack)) return true;
+    const intervalMs = isMoving(mainTrack) ? MOVING_SEARCH_INTERVAL_MS : STILL_SEARCH_INTERVAL_MS;
+    return tMs - lastSearchMs >= intervalMs;
+  }
+
+  async function trackFrame(frame: ClipFrame): Promise<PoseSample[]> {
+    seenTracks = [];
     const activeTracks = tracks
-      .filter((track) => isActive(track, frame.tMs))
-      .sort((a, b) => getPriority(b) - getPriority(a))
-      .slice(0, MAX_PERSON_COUNT);
-    for (const track of activeTracks) {
-      const sample = await followPerson(frame, predictRegion(track, frame.tMs), 'landmarksLite');
-      if (sample && !findSeenTrack(frame, sample.region)) track.push(sample);
+      .filter((track) => isActive(track, frame))
+      .sort((a, b) => computePriority(b) - computePriority(a));
+    for (const track of activeTracks.slice(0, MAX_PERSON_COUNT)) {
+      const sample = await followPerson(frame, predictRegion(track, frame.tMs));
+      if (sample) addSample(sample, [track]);
     }
 
-    const [mainTrack] = activeTracks;
-    const isFollowing =
-      listSeenTracks(frame).includes(mainTrack) &&
-      isConfirmed(getLastSample(mainTrack)) &&
-      isMoving(mainTrack);
-    if (!isFollowing || frame.tMs - lastSearchMs >= SEARCH_INTERVAL_MS) await searchFrame(frame);
+    if (isSearchDue(frame, activeTracks[0])) await searchFrame(frame, activeTracks);
+    const maxSearchCount = emptyFrameCount < FULL_SEARCH_FRAME_COUNT ? searches.length : 1;
+    for (let count = 1; count < maxSearchCount && seenTracks.length === 0; count++) {
+      await searchFrame(frame, activeTracks);
+    }
+    emptyFrameCount = seenTracks.length === 0 ? emptyFrameCount + 1 : 0;
+    return seenTracks.map(getLastSample);
   }
 
   return { tracks, trackFrame };

@@ -2,7 +2,6 @@ import type { ClipFrame } from './ClipReader';
 import type { PoseSample } from './Track';
 import { computeDistance } from '../math/geometry';
 import { computeMean } from '../math/statistics';
-import type { LandmarkModelName } from '../pose/createPoseEstimator';
 import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 
@@ -29,17 +28,17 @@ function computeQuality({ left, right }: Pose): number {
 export async function followPerson(
   frame: ClipFrame,
   expectedRegion: Region,
-  modelName: LandmarkModelName,
 ): Promise<PoseSample | null> {
+  const { frameIndex, tMs } = frame;
+  const isMirrored = expectedRegion.isMirrored ?? false;
   let inputRegion = expectedRegion;
   for (let attemptCount = 1; ; attemptCount++) {
-    const { pose, presence, region } = await frame.estimatePose(inputRegion, modelName);
+    const { pose, presence, region } = await frame.estimatePose(inputRegion);
     if (presence < MIN_PRESENCE) return null;
     if (attemptCount === MAX_ATTEMPT_COUNT || isRegionFitting(inputRegion, region)) {
       const quality = computeQuality(pose);
-      const { frameIndex, tMs } = frame;
-      return quality < MIN_QUALITY ? null : { frameIndex, tMs, pose, region, quality };
+      return quality < MIN_QUALITY ? null : { frameIndex, tMs, pose, region, quality, isMirrored };
     }
-    inputRegion = { ...region, isMirrored: expectedRegion.isMirrored };
+    inputRegion = { ...region, isMirrored };
   }
 }

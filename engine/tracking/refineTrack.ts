@@ -1,16 +1,9 @@
 import type { ClipReader } from './ClipReader';
 import { followPerson } from './followPerson';
-import type { Track } from './Track';
+import type { PoseSample, Track } from './Track';
 import { findBracket } from '../math/timeSeries';
-import type { LandmarkModelName } from '../pose/createPoseEstimator';
 import { interpolateRegion } from '../pose/interpolation';
 import type { Region } from '../pose/Region';
-
-interface Refinement {
-  frameIndices: number[];
-  modelName: LandmarkModelName;
-  isMirrored: boolean;
-}
 
 function getRegionAt(track: Track, tMs: number): Region {
   const timesMs = track.map((sample) => sample.tMs);
@@ -18,19 +11,24 @@ function getRegionAt(track: Track, tMs: number): Region {
   return interpolateRegion(track[fromIndex].region, track[toIndex].region, fraction);
 }
 
-/** A copy of `track` with a new sample for each of `frameIndices` that shows the person. */
+function putSample(track: Track, sample: PoseSample): void {
+  const index = track.filter(({ frameIndex }) => frameIndex < sample.frameIndex).length;
+  track.splice(index, track[index]?.frameIndex === sample.frameIndex ? 1 : 0, sample);
+}
+
+/** Adds to `track` the frames of `frameIndices` that it lacks, as far as the frame budget goes. */
 export async function refineTrack(
   clip: ClipReader,
   track: Track,
-  { frameIndices, modelName, isMirrored }: Refinement,
-): Promise<Track> {
-  let samples = track;
-  await clip.readFrames(frameIndices, async (frame) => {
-    const region = { ...getRegionAt(samples, frame.tMs), isMirrored };
-    const sample = await followPerson(frame, region, modelName);
-    if (!sample) return;
-    const otherSamples = samples.filter(({ frameIndex }) => frameIndex !== frame.frameIndex);
-    samples = [...otherSamples, sample].sort((a, b) => a.tMs - b.tMs);
+  frameIndices: number[],
+  isMirrored: boolean,
+): Promise<void> {
+  const missingFrames = frameIndices.filter(
+    (index) =>
+      !track.some((sample) => sample.frameIndex === index && sample.isMirrored === isMirrored),
+  );
+  await clip.readFrames(missingFrames.slice(0, clip.getRemainingCount()), async (frame) => {
+    const sample = await followPerson(frame, { ...getRegionAt(track, frame.tMs), isMirrored });
+    if (sample) putSample(track, sample);
   });
-  return samples;
 }

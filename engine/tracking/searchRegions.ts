@@ -13,13 +13,13 @@ function listTileCenters(lengthPx: number, sidePx: number): number[] {
   return Array.from({ length: stepCount + 1 }, (_, index) => sidePx / 2 + index * stepPx);
 }
 
-/** What the detector searches in turn: the whole frame and one row of overlapping tiles. */
+/** What the detector searches in turn: rows of overlapping tiles, the first with the whole frame. */
 export function listSearchRegions({ width, height }: Size): Region[][] {
   const middle = { x: width / 2, y: height / 2 };
   const wholeFrame = { center: middle, sidePx: Math.max(width, height), rotationRad: 0 };
   const sidePx = TILE_SIDE_PER_FRAME_HEIGHT * height;
-  return [middle.y, height - sidePx / 2, middle.y, sidePx / 2].map((y) => [
-    wholeFrame,
-    ...listTileCenters(width, sidePx).map((x) => ({ center: { x, y }, sidePx, rotationRad: 0 })),
-  ]);
+  const [middleRow, ...outerRows] = [middle.y, height - sidePx / 2, sidePx / 2].map((y) =>
+    listTileCenters(width, sidePx).map((x) => ({ center: { x, y }, sidePx, rotationRad: 0 })),
+  );
+  return [[wholeFrame, ...middleRow], ...outerRows];
 }

@@ -1,3 +1,4 @@
+import type { KickMatch } from './matchTemplate';
 import { computePlantFootTravel, sampleSwing, type Swing } from './swing';
 import { clamp } from '../../domain/clamp';
 import { listTimesMs } from '../math/timeSeries';
@@ -21,9 +22,9 @@ const STILL_FOOT_TRAVEL = 0.12;
 
 /** In units of the template's score. */
 const FULL_ARC_EVIDENCE = 13;
-const MIN_EVIDENCE = 9;
+export const MIN_KICK_EVIDENCE = 9;
 
-export function measureArc(swing: Swing, contactMs: number): Arc {
+function measureArc(swing: Swing, contactMs: number): Arc {
   const listLifts = (fromMs: number, toMs: number): number[] =>
     listTimesMs(fromMs, toMs, 10).map((tMs) => sampleSwing(swing, 'lift', contactMs + tMs));
   const contactLift = Math.min(...listLifts(-30, 30));
@@ -36,12 +37,14 @@ export function measureArc(swing: Swing, contactMs: number): Arc {
 }
 
 /** The whole body's match with the template and the arc of the foot make up for each other. */
-export function isKick(swing: Swing, contactMs: number, templateScore: number): boolean {
+export function computeKickEvidence(swing: Swing, contactMs: number, match: KickMatch): number {
   const { contactLift, downswing, upswing, plantFootTravel } = measureArc(swing, contactMs);
-  if (contactLift > MAX_CONTACT_LIFT || Math.max(downswing, upswing) < MIN_SWING) return false;
+  if (contactLift > MAX_CONTACT_LIFT || Math.max(downswing, upswing) < MIN_SWING) return -Infinity;
   const arcFraction =
     clamp(downswing / FULL_DOWNSWING, 0, 1) *
     clamp(upswing / FULL_UPSWING, 0, 1) *
     clamp(2 - plantFootTravel / STILL_FOOT_TRAVEL, 0, 1);
-  return templateScore + FULL_ARC_EVIDENCE * arcFraction >= MIN_EVIDENCE;
+  // Any raised foot fits the straight-on template, so its score counts only with the arc.
+  const templateEvidence = match.style === 'soccer' ? match.score : match.score * arcFraction;
+  return templateEvidence + FULL_ARC_EVIDENCE * arcFraction;
 }
