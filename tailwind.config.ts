@@ -7,6 +7,7 @@ const colorVariables = Object.keys(COLORS.light).map((token) => [token, `var(--c
 export default {
   content: [`${__dirname}/{components,navigation,screens}/**/*.{ts,tsx}`],
   darkMode: 'class',
+  corePlugins: { preflight: false },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no typed export
   presets: [require('nativewind/preset')],
   theme: {

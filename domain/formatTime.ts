@@ -7,5 +7,5 @@ export function formatSeconds(durationMs: number, digitCount = 1): string {
 
 /** An ISO 8601 timestamp in the phone's time zone, such as "Jan 7, 4:05 PM". */
 export function formatDateTime(timestamp: string): string {
-  return format(timestamp, 'MMM d, h:mm a');
+  return format(timestamp, 'MMM d, h:mm\u00a0a');
 }

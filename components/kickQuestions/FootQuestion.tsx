@@ -7,11 +7,17 @@ import { Button, Text } from '../ui';
 
 export function FootQuestion({ observedFoot }: { observedFoot: Foot }): ReactElement {
   return (
-    <Text color="secondary">
-      This video shows a {observedFoot}-footed kick, but your answers say that you kick with your{' '}
-      {OTHER_FOOT[observedFoot]}. A selfie camera mirrors the picture. If you have switched feet for
-      good, edit your answers in Settings.
-    </Text>
+    <>
+      <Text>
+        This video shows a {observedFoot}-footed kick, but your answers say that you kick with your{' '}
+        {OTHER_FOOT[observedFoot]}.
+      </Text>
+      <Text variant="caption" color="secondary">
+        A selfie camera mirrors the picture. If neither answer fits, the wrong leg was tracked:
+        close this and refilm from straight behind. To switch feet for good, edit your answers in
+        Settings.
+      </Text>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Waits for an enabled button, presses it, and lets the updates that follow settle. */

@@ -1,4 +1,4 @@
-import { render, waitFor, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { applyScenario, type Scenario } from './scenario';
@@ -11,8 +11,7 @@ export async function renderApp(
 ): Promise<TestServices> {
   await applyScenario(services, scenario);
   render(<App services={services} />);
-  await waitFor(() => {
-    if (screen.toJSON() === null) throw new Error('App has not finished loading its stores.');
-  });
+  await act(async () => {});
+  await screen.findAllByRole('heading');
   return services;
 }

@@ -49,7 +49,8 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactElemen
           <CameraView
             ref={cameraRef}
             style={{ flex: 1 }}
-            mode="video"
+            // iOS opens the microphone if it applies video mode before `mute`, so video comes second.
+            mode={cameraStatus === 'ready' ? 'video' : 'picture'}
             mute
             videoQuality="1080p"
             responsiveOrientationWhenOrientationLocked

@@ -1,0 +1,74 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+
+import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
+import { expectAfterTracking, getSampleClipPath, uploadClip } from './support/kickFlow';
+import { runFfmpeg } from '../dev/testing/testClips';
+
+const TWO_KICKS = [
+  { createdAt: '2027-01-05T09:00', overallScore: 92 },
+  { createdAt: '2027-01-06T16:05', overallScore: 70 },
+];
+
+async function openNewestKick(page) {
+  await launchApp(page, { user: 'subscriber', kicks: TWO_KICKS });
+  await pressButton(page, /4:05 PM/);
+}
+
+test('Analyse all scores each kick of one recording', async ({ page }, testInfo) => {
+  const clipPath = testInfo.outputPath('two_kicks.mp4');
+  const filters =
+    'fps=30,tpad=start_duration=2:stop_duration=2:start_mode=clone:stop_mode=clone,split,concat';
+  writeFileSync(
+    clipPath,
+    runFfmpeg(
+      `-i input.mp4 -filter_complex ${filters} -preset superfast`,
+      readFileSync(getSampleClipPath('right_foot_kick')),
+    ),
+  );
+  await launchApp(page, { user: 'subscriber', hasConsent: true });
+  await uploadClip(page, clipPath);
+  await expectAfterTracking(getVisibleText(page, /^2 kicks found$/)).toBeVisible();
+
+  await pressButton(page, 'Analyse all 2');
+
+  await expectAfterTracking(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(getVisibleText(page, '58 of 60 left')).toBeVisible();
+});
+
+test('a countdown starts a recording that opens in Trim', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await launchApp(page, { user: 'subscriber' });
+  await pressButton(page, 'New kick');
+  await pressButton(page, 'Record');
+  await page.getByRole('radio', { name: '5-second countdown' }).click();
+
+  await pressButton(page, 'Start recording');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expect(page.getByText(/Recording ([4-9]|\d\d) of 60 s/)).toBeVisible();
+  await pressButton(page, 'Stop recording');
+
+  await expect(page.getByRole('slider', { name: 'Trim end' })).toBeVisible();
+});
+
+test('Compare overlays the personal best on this kick', async ({ page }) => {
+  await openNewestKick(page);
+  await pressButton(page, /^Compare/);
+
+  await page.getByRole('radio', { name: 'Overlay' }).click();
+
+  await expect(page.getByRole('button', { name: /Score 92 Personal best/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'This kick, with both skeletons' })).toBeVisible();
+});
+
+test('the report card is shared as a PNG image', async ({ page }) => {
+  await openNewestKick(page);
+  await pressButton(page, 'Share');
+
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share report card');
+
+  expect(readFileSync(await (await download).path()).toString('latin1', 1, 4)).toBe('PNG');
+});

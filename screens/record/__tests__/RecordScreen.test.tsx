@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useAudioPlayer as getAudioPlayer } from 'expo-audio';
+import { Camera, CameraView } from 'expo-camera';
+
+import { pressButton, selectOption } from '../../../dev/testing/pressControl';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+async function advanceSeconds(secondCount) {
+  for (let second = 0; second < secondCount; second += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+}
+
+beforeEach(async () => {
+  jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue({ granted: true });
+  await renderApp({ user: 'subscriber' });
+  await pressButton('New kick');
+  await pressButton('Record');
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+});
+
+test('the camera shows the framing reminder', () => {
+  expect(screen.getByText('Film from behind, with the full body in view')).toBeVisible();
+});
+
+test.each(['Stop recording', 'Back'])('%s saves the recording and opens Trim', async (name) => {
+  await pressButton('Start recording');
+  await pressButton(name);
+  expect(await screen.findByRole('heading', { name: 'Trim' })).toBeVisible();
+});
+
+describe('a 5-second countdown', () => {
+  beforeEach(async () => {
+    getAudioPlayer().play.mockClear();
+    await selectOption('5-second countdown');
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+    await pressButton('Start recording');
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('starts the recording at zero', async () => {
+    await advanceSeconds(4);
+    expect(screen.queryByRole('button', { name: 'Stop recording' })).toBeNull();
+    await advanceSeconds(1);
+    expect(screen.getByRole('button', { name: 'Stop recording' })).toBeVisible();
+  });
+
+  test('sounds each second and at zero', async () => {
+    await advanceSeconds(5);
+    expect(getAudioPlayer().play).toHaveBeenCalledTimes(6);
+  });
+
+  test('can be cancelled', async () => {
+    await pressButton('Cancel countdown');
+    await advanceSeconds(6);
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeVisible();
+  });
+});
