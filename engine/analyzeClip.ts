@@ -15,7 +15,7 @@ const USUAL_REFINED_FRAME_COUNT = 20;
 export async function analyzeClip(
   poseEstimator: PoseEstimator,
   frameSource: FrameSource,
-  { signal, onProgress }: AnalyzeOptions = {},
+  { expectedFoot, signal, onProgress }: AnalyzeOptions = {},
 ): Promise<KickAnalysis> {
   const { frameSize, timestampsMs } = frameSource;
   const plannedCount = listSparseFrames(timestampsMs).length + USUAL_REFINED_FRAME_COUNT;
@@ -24,7 +24,7 @@ export async function analyzeClip(
     signal,
     onFrameRead: (readCount) => onProgress?.(readCount / Math.max(plannedCount, readCount + 2)),
   });
-  const kick = await trackKick(clip);
+  const kick = await trackKick(clip, expectedFoot);
   const checks = await measureChecks(kick, frameSource);
   throwIfCancelled(signal);
   const frames = buildPoseFrames(kick, timestampsMs);

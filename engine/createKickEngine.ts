@@ -4,6 +4,7 @@ import { analyzeClip } from './analyzeClip';
 import type { InferenceRuntime } from './InferenceRuntime';
 import type { KickEngine } from './KickEngine';
 import { createPoseEstimator } from './pose/createPoseEstimator';
+import { scanForKicks } from './scan/scanForKicks';
 
 export function createKickEngine(runtime: InferenceRuntime): KickEngine {
   const poseEstimator = createPoseEstimator(runtime);
@@ -11,6 +12,7 @@ export function createKickEngine(runtime: InferenceRuntime): KickEngine {
   return {
     analyzeClip: (frameSource, options) =>
       mutex.runExclusive(() => analyzeClip(poseEstimator, frameSource, options)),
-    scanForKicks: async () => [],
+    scanForKicks: (frameSource, options) =>
+      mutex.runExclusive(() => scanForKicks(poseEstimator, frameSource, options)),
   };
 }

@@ -1,12 +1,13 @@
 import type { Size } from '../FrameSource';
-import { getLegLengthPx, listNearestSamples, type PoseSample, type Track } from '../tracking/Track';
+import { selectBetween } from '../math/timeSeries';
+import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
 
 export const MIN_FULL_BODY_FRACTION = 0.7;
 
 /** In leg lengths: the model's error, so that a joint at the frame's edge counts as inside. */
 const EDGE_TOLERANCE = 0.05;
-/** From about the plant to the start of the follow-through. */
-const SWING_SAMPLE_COUNT = 10;
+/** Each way from contact: from the plant into the follow-through. */
+const SWING_RADIUS_MS = 170;
 
 /** A joint that the body hides still counts: only the frame's edges crop a body. */
 export function isFullBody(sample: PoseSample, { width, height }: Size): boolean {
@@ -20,7 +21,7 @@ export function isFullBody(sample: PoseSample, { width, height }: Size): boolean
 
 /** Someone else in full view must not stand in for a kicker whom the frame crops. */
 export function isSwingVisible(track: Track, contactMs: number, frameSize: Size): boolean {
-  const samples = listNearestSamples(track, contactMs, SWING_SAMPLE_COUNT);
+  const samples = selectBetween(track, contactMs - SWING_RADIUS_MS, contactMs + SWING_RADIUS_MS);
   const fullBodyCount = samples.filter((sample) => isFullBody(sample, frameSize)).length;
-  return fullBodyCount / SWING_SAMPLE_COUNT >= MIN_FULL_BODY_FRACTION;
+  return fullBodyCount / samples.length >= MIN_FULL_BODY_FRACTION;
 }

@@ -17,6 +17,8 @@ const CONTACT_SMOOTHING_MS = 20;
 const CONTACT_PRIOR_MS = 200;
 const SEPARATION_WEIGHT = 0.4;
 const MAX_COUNTED_LIFT = 0.6;
+/** Where no frame shows the ankle, it counts as high. */
+const UNSEEN_WEIGHT = 0.02;
 
 const BACKSWING_SEARCH_MS = 260;
 /** The heel counts as high above this fraction of its rise. */
@@ -46,10 +48,10 @@ function findContactMs({ timesMs, lift, separation, certainty }: Swing): number 
   return findMaxBy(listTimesMs(-CONTACT_SEARCH_MS, CONTACT_SEARCH_MS, 2), (contactMs) => {
     const weights = timesMs.map(
       (tMs, index) =>
-        computeGaussianWeight(tMs - contactMs, CONTACT_SMOOTHING_MS) * certainty[index] ** 2 +
-        Number.EPSILON,
+        computeGaussianWeight(tMs - contactMs, CONTACT_SMOOTHING_MS) * certainty[index] ** 2,
     );
-    return -computeWeightedMean(heights, weights) - (contactMs / CONTACT_PRIOR_MS) ** 2;
+    const height = computeWeightedMean([MAX_COUNTED_LIFT, ...heights], [UNSEEN_WEIGHT, ...weights]);
+    return -height - (contactMs / CONTACT_PRIOR_MS) ** 2;
   });
 }
 

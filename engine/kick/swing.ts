@@ -1,5 +1,6 @@
 import type { KickMatch } from './matchTemplate';
 import type { TrackedFrame } from './TrackedKick';
+import { computeDistance } from '../math/geometry';
 import { findBracket, interpolateAt } from '../math/timeSeries';
 
 /** The legs over time, one value for each frame. Distances are in leg lengths. */
@@ -12,10 +13,18 @@ export interface Swing {
   separation: number[];
   /** The kicking ankle above its own knee: from behind, the best sign of knee flexion. */
   shankLift: number[];
-  /** The heatmap peak of the kicking ankle. */
+  /** From 0 to 1: how surely the model has located the kicking ankle. */
   certainty: number[];
   plantFootX: number[];
   plantFootY: number[];
+}
+
+/** In leg lengths. The model often draws a hidden leg on top of the one that it sees. */
+const DISTINCT_ANKLE_DISTANCE = 0.2;
+
+function computeCertainty({ plant, kicking }: TrackedFrame, legLengthPx: number): number {
+  const distance = computeDistance(plant.ankle, kicking.ankle) / legLengthPx;
+  return kicking.ankle.heatmapPeak * Math.min(1, distance / DISTINCT_ANKLE_DISTANCE);
 }
 
 export function createSwing(frames: TrackedFrame[], match: KickMatch, legLengthPx: number): Swing {
@@ -33,7 +42,7 @@ export function createSwing(frames: TrackedFrame[], match: KickMatch, legLengthP
       ({ plant, kicking }) => direction * (kicking.ankle.x - plant.ankle.x),
     ),
     shankLift: listDistances(({ kicking }) => kicking.knee.y - kicking.ankle.y),
-    certainty: frames.map(({ kicking }) => kicking.ankle.heatmapPeak),
+    certainty: frames.map((frame) => computeCertainty(frame, legLengthPx)),
     plantFootX: listPlantFoot('x'),
     plantFootY: listPlantFoot('y'),
   };

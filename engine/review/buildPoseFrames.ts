@@ -1,4 +1,5 @@
-import { computeJointAngles } from './jointAngles';
+import { fillHiddenJoints } from './fillHiddenJoints';
+import { computeJointAngles, getConfidence } from './jointAngles';
 import { listPhases } from './phases';
 import type { Joint, PoseFrame } from '../../schemas/analysis';
 import type { Size } from '../FrameSource';
@@ -8,11 +9,14 @@ import { findBracket } from '../math/timeSeries';
 import { interpolateLandmark, interpolateSide } from '../pose/interpolation';
 import { SIDE_JOINTS, type Landmark, type Pose } from '../pose/Pose';
 
-function convertPoseToJoints(pose: Pose, frameSize: Size): PoseFrame['joints'] {
-  const convertLandmark = ({ x, y, visibility }: Landmark): Joint => ({
-    x: roundTo(x / frameSize.width, 4),
-    y: roundTo(y / frameSize.height, 4),
-    confidence: roundTo(visibility, 2),
+/** Farther than this from every inferred frame, the kicker was not found. */
+const MAX_INTERPOLATION_MS = 210;
+
+function convertPoseToJoints(pose: Pose, frameSize: Size, isFound: boolean): PoseFrame['joints'] {
+  const convertLandmark = (landmark: Landmark): Joint => ({
+    x: roundTo(landmark.x / frameSize.width, 4),
+    y: roundTo(landmark.y / frameSize.height, 4),
+    confidence: isFound ? getConfidence(landmark) : 0,
   });
   const joints = { nose: convertLandmark(pose.nose) } as PoseFrame['joints'];
   for (const joint of SIDE_JOINTS) {
@@ -25,21 +29,24 @@ function convertPoseToJoints(pose: Pose, frameSize: Size): PoseFrame['joints'] {
 /** One pose for each video frame, interpolated between the frames that the model inferred. */
 export function buildPoseFrames(kick: TrackedKick, timestampsMs: readonly number[]): PoseFrame[] {
   const phases = listPhases(kick, timestampsMs);
-  const inferredTimesMs = kick.frames.map((frame) => frame.tMs);
+  const inferredFrames = fillHiddenJoints(kick.frames);
+  const inferredTimesMs = inferredFrames.map((frame) => frame.tMs);
 
   return timestampsMs.map((tMs, frameIndex) => {
     const { fromIndex, toIndex, fraction } = findBracket(inferredTimesMs, tMs);
-    const from = kick.frames[fromIndex];
-    const to = kick.frames[toIndex];
+    const from = inferredFrames[fromIndex];
+    const to = inferredFrames[toIndex];
     const nose = interpolateLandmark(from.nose, to.nose, fraction);
     const plant = interpolateSide(from.plant, to.plant, fraction);
     const kicking = interpolateSide(from.kicking, to.kicking, fraction);
     const [left, right] = kick.foot === 'left' ? [kicking, plant] : [plant, kicking];
+    const isFound =
+      Math.min(Math.abs(tMs - from.tMs), Math.abs(tMs - to.tMs)) <= MAX_INTERPOLATION_MS;
     return {
       tMs: Math.round(tMs),
       phase: phases[frameIndex],
-      joints: convertPoseToJoints({ nose, left, right }, kick.frameSize),
-      angles: computeJointAngles({ plant, kicking }),
+      joints: convertPoseToJoints({ nose, left, right }, kick.frameSize, isFound),
+      angles: isFound ? computeJointAngles({ plant, kicking }) : {},
       isInterpolated: frameIndex !== from.frameIndex && frameIndex !== to.frameIndex,
     };
   });

@@ -1,16 +1,23 @@
+import { MIN_SEEN_PEAK } from './fillHiddenJoints';
 import type { PoseFrame } from '../../schemas/analysis';
 import { ANGLE_KEYS, type AngleKey } from '../../schemas/terms';
 import type { TrackedFrame } from '../kick/TrackedKick';
-import { computeAngleDeg } from '../math/geometry';
-import { interpolateLandmark } from '../pose/interpolation';
+import { computeAngleDeg, computeMidpoint } from '../math/geometry';
+import { roundTo } from '../math/statistics';
 import type { Landmark } from '../pose/Pose';
 
 type Body = Pick<TrackedFrame, 'plant' | 'kicking'>;
 
-const MIN_VISIBILITY = 0.5;
+const MIN_CONFIDENCE = 0.5;
 
+/** The model's visibility, lowered for a joint that it calls visible but cannot locate. */
+export function getConfidence({ visibility, heatmapPeak }: Landmark): number {
+  return roundTo(Math.min(visibility, (MIN_CONFIDENCE * heatmapPeak) / MIN_SEEN_PEAK), 2);
+}
+
+/** It is as confident as the less confident of `a` and `b`. */
 function getMidpoint(a: Landmark, b: Landmark): Landmark {
-  return { ...interpolateLandmark(a, b, 0.5), visibility: Math.min(a.visibility, b.visibility) };
+  return { ...(getConfidence(a) < getConfidence(b) ? a : b), ...computeMidpoint(a, b) };
 }
 
 /** Each angle is at the second point, between the first and the third: 180 is a straight line. */
@@ -25,12 +32,12 @@ const ANGLE_POINTS: Record<AngleKey, (body: Body) => [Landmark, Landmark, Landma
   },
 };
 
-/** Angles in the image plane, without those that have a joint of low visibility. */
+/** Angles in the image plane, without those that have a joint of low confidence. */
 export function computeJointAngles(body: Body): PoseFrame['angles'] {
   const anglesDeg: PoseFrame['angles'] = {};
   for (const angleKey of ANGLE_KEYS) {
     const [a, b, c] = ANGLE_POINTS[angleKey](body);
-    if (Math.min(a.visibility, b.visibility, c.visibility) < MIN_VISIBILITY) continue;
+    if ([a, b, c].some((point) => getConfidence(point) < MIN_CONFIDENCE)) continue;
     anglesDeg[angleKey] = Math.round(computeAngleDeg(a, b, c));
   }
   return anglesDeg;

@@ -1,5 +1,5 @@
 import type { ClipFrame } from './ClipReader';
-import { findPeople, isSamePerson } from './findPeople';
+import { findPeople, isPartOf, isSamePerson } from './findPeople';
 import { followPerson } from './followPerson';
 import { listSearchRegions } from './searchRegions';
 import { getLastSample, type PoseSample, type Track } from './Track';
@@ -77,13 +77,21 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     return track !== undefined && seenTracks.includes(track) && isConfirmed(getLastSample(track));
   }
 
+  function isNewcomer(region: Region): boolean {
+    const samples = seenTracks.map(getLastSample).filter(isConfirmed);
+    return (
+      region.sidePx >= MIN_REGION_SIDE * frameSize.height &&
+      !samples.some(
+        (sample) => isSamePerson(sample.region, region) || isPartOf(region, sample.pose),
+      )
+    );
+  }
+
   async function searchFrame(frame: ClipFrame, activeTracks: Track[]): Promise<void> {
     lastSearchMs = frame.tMs;
     const people = await findPeople(frame, searches[searchCount++ % searches.length]);
-    const isNew = (region: Region): boolean =>
-      region.sidePx >= MIN_REGION_SIDE * frameSize.height && !isFollowed(findSeenTrack(region));
-    for (const region of people.filter(isNew).slice(0, MAX_DETECTIONS_TRIED)) {
-      const sample = isNew(region) && (await followPerson(frame, region));
+    for (const region of people.filter(isNewcomer).slice(0, MAX_DETECTIONS_TRIED)) {
+      const sample = isNewcomer(region) && (await followPerson(frame, region));
       if (sample && isConfirmed(sample)) addSample(sample, activeTracks);
     }
   }

@@ -1,5 +1,6 @@
 import type { ClipFrame } from './ClipReader';
 import { computeDistance } from '../math/geometry';
+import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 import type { Detection } from '../pose/tensorsToDetections';
 
@@ -10,6 +11,15 @@ const MAX_ROTATION_RAD = 1;
 
 export function isSamePerson(a: Region, b: Region): boolean {
   return computeDistance(a.center, b.center) < SAME_PERSON_DISTANCE * Math.max(a.sidePx, b.sidePx);
+}
+
+/** The detector also fires on parts of a body, where the landmark model then imagines a person. */
+export function isPartOf({ center }: Region, { nose, left, right }: Pose): boolean {
+  const joints = [nose, left.shoulder, right.shoulder, left.ankle, right.ankle];
+  const isWithin = (axis: 'x' | 'y'): boolean =>
+    joints.some((joint) => joint[axis] <= center[axis]) &&
+    joints.some((joint) => joint[axis] >= center[axis]);
+  return isWithin('x') && isWithin('y');
 }
 
 /** One region for each person that the detector sees, the most certain first. */
