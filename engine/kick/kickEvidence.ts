@@ -1,6 +1,7 @@
 import type { KickMatch } from './matchTemplate';
 import { computePlantFootTravel, sampleSwing, type Swing } from './swing';
 import { clamp } from '../../domain/clamp';
+import { computeMedian } from '../math/statistics';
 import { listTimesMs } from '../math/timeSeries';
 
 /** The kicking ankle's path down to the ball and up again, in leg lengths. */
