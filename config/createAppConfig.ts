@@ -19,6 +19,12 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+/**
+ * Android 10. Below it, `MediaMetadataRetriever` lacks the `close` that expo-video calls after each
+ * decoded frame; below Android 8, LiteRT does not load and the app ends at launch.
+ */
+const MIN_ANDROID_SDK_VERSION = 29;
+
 interface AppVariant {
   name: string;
   applicationId: string;
@@ -60,6 +66,7 @@ export function createAppConfig({ name, applicationId }: AppVariant): ExpoConfig
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
+      ['expo-build-properties', { android: { minSdkVersion: MIN_ANDROID_SDK_VERSION } }],
       [
         'expo-camera',
         {

@@ -56,6 +56,16 @@ describe.each(['ios', 'android'])('the production bundle for %s', (platform) => 
     expect(Object.keys(devDependencies).filter(isBundled)).toEqual([]);
   });
 
+  // With two copies, or one copy in two module formats, Auth registers with the wrong registry.
+  test('holds one build of one copy of each Firebase package', () => {
+    const buildDirectories = new Set(modulePaths.map((modulePath) => path.dirname(modulePath)));
+    const names = [...buildDirectories].flatMap(
+      (directory) => /.*\/(@firebase\/[^/]+)\//.exec(directory)?.[1] ?? [],
+    );
+    expect(names).toEqual(expect.arrayContaining(['@firebase/app', '@firebase/auth']));
+    expect(names).toEqual([...new Set(names)]);
+  });
+
   test('has exactly the pose models that the engine runs as assets', () => {
     const bundledHashes = metadata.assets
       .filter(({ ext }) => ['tflite', 'data'].includes(ext))

@@ -16,6 +16,7 @@ import { dependencies } from '../../package.json';
 
 const APPLICATION_ID = 'app.uprights.kicker';
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const MIN_SDK_PROPERTY = 'android.minSdkVersion=29';
 
 const readPlist = (directory, filePath) => plist.parse(readText(directory, filePath));
 const readManifest = (directory) =>
@@ -109,6 +110,10 @@ describe('the release project', () => {
     );
   });
 
+  test('requires Android 10', () => {
+    expect(readText(directory, 'android/gradle.properties')).toContain(MIN_SDK_PROPERTY);
+  });
+
   test('allows no cleartext traffic', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });
     expect(manifest.manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
@@ -149,6 +154,10 @@ describe('the development project, built with no settings', () => {
     const { manifest } = await readManifest(directory);
     expect(NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
     expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
+  });
+
+  test('requires Android 10', () => {
+    expect(readText(directory, 'android/gradle.properties')).toContain(MIN_SDK_PROPERTY);
   });
 
   test('leaves its package.json unchanged', () => {
