@@ -6,7 +6,7 @@ import type { InferenceRuntime, ModelName } from '../../engine/InferenceRuntime'
 
 interface LoadedModel {
   model: TfliteModel;
-  inputLength: number;
+  inputByteCount: number;
 }
 
 /** Runs the bundled models on the CPU, off the JavaScript thread. */
@@ -14,16 +14,15 @@ export function createTfliteRuntime(modelAssets: Record<ModelName, number>): Inf
   const loadedModels: Partial<Record<ModelName, LoadedModel>> = {};
 
   return {
-    async runModel(modelName, input) {
+    async runModel(modelName, { buffer }) {
       loadedModels[modelName] ??= await loadModel(modelAssets[modelName]);
-      const { model, inputLength } = loadedModels[modelName];
+      const { model, inputByteCount } = loadedModels[modelName];
       // The library ignores an input of the wrong size and runs on the previous one.
-      if (input.length !== inputLength) {
-        throw new Error(`Model ${modelName} takes ${inputLength} values, got ${input.length}.`);
+      if (buffer.byteLength !== inputByteCount) {
+        throw new Error(`${modelName} takes ${inputByteCount} bytes, got ${buffer.byteLength}.`);
       }
-      const isWholeBuffer = input.byteLength === input.buffer.byteLength;
-      const outputs = await model.run([isWholeBuffer ? input.buffer : input.slice().buffer]);
-      return outputs.map((buffer) => new Float32Array(buffer));
+      const outputs = await model.run([buffer]);
+      return outputs.map((output) => new Float32Array(output));
     },
   };
 }
@@ -33,5 +32,6 @@ async function loadModel(assetId: number): Promise<LoadedModel> {
   const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
   if (!localUri) throw new Error(`Model asset ${name} has no local file.`);
   const model = await loadTensorflowModel({ url: localUri }, []);
-  return { model, inputLength: model.inputs[0].shape.reduce((count, size) => count * size) };
+  const valueCount = model.inputs[0].shape.reduce((count, size) => count * size);
+  return { model, inputByteCount: valueCount * Float32Array.BYTES_PER_ELEMENT };
 }
