@@ -23,6 +23,8 @@ const MAX_RECEIPT_LENGTH = 100_000;
 export const API_ERROR_STATUSES = {
   invalid_request: 400,
   unauthenticated: 401,
+  /** The account is deleted or disabled, or its tokens are revoked. A new token cannot help. */
+  session_ended: 401,
   not_entitled: 403,
   /** Unknown, expired or another caller's. Start again with `createUpload`. */
   job_not_found: 404,

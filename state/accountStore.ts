@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { accountChoiceSchema, type Account, type SignInProvider } from '../schemas/account';
 import type { SignInResult } from '../services/auth/AuthService';
+import { isServerError } from '../services/server/ServerError';
 import type { Services } from '../services/Services';
 
 export interface AccountState {
@@ -15,15 +16,17 @@ export interface AccountState {
   /** Offers a guest the choice again once a purchase or restore unlocks the app. */
   reopenAccountChoice(): void;
   signOut(): Promise<void>;
-  /** Signs out afterwards. Rejects with `ServerError`, still signed in, when the call fails. */
+  /** Signs out afterwards. After a `ServerError`, it signs out only if the session has ended. */
   deleteServerAccount(): Promise<void>;
   /** Picks up a sign-in that ended elsewhere, as when another phone deleted the account. */
   refreshAccount(): Promise<void>;
 }
 
+export type AccountStore = StoreApi<AccountState>;
+
 export async function loadAccountStore(
   services: RecordServices & Pick<Services, 'auth' | 'server'>,
-): Promise<StoreApi<AccountState>> {
+): Promise<AccountStore> {
   const { auth, crashReporter, server } = services;
   const repository = createRecordRepository(services, 'account', accountChoiceSchema);
   const { record } = await repository.readRecord();
@@ -58,7 +61,10 @@ export async function loadAccountStore(
       },
 
       async deleteServerAccount() {
-        await server.deleteAccount();
+        await server.deleteAccount().catch(async (error) => {
+          if (isServerError(error, 'session_ended')) await signOut();
+          throw error;
+        });
         await signOut();
       },
 

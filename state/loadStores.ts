@@ -29,6 +29,7 @@ export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> 
 /** Reads stored state without waiting for the network. Background work ends with `stopSignal`. */
 export async function loadStores(services: Services, stopSignal: AbortSignal): Promise<Stores> {
   const device = createDeviceStore(services, stopSignal);
+  const toasts = createToastStore();
   const [account, entitlement, preferences, profile, reminder] = await Promise.all([
     loadAccountStore(services),
     loadEntitlementStore(services, { device }, stopSignal),
@@ -37,9 +38,8 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
     loadReminderStore(services),
   ]);
   const [kicks, plan] = await Promise.all([
-    loadKickStore(services, { device, profile, entitlement }, stopSignal),
+    loadKickStore(services, { account, device, entitlement, profile, toasts }, stopSignal),
     loadPlanStore(services, { device, profile }, stopSignal),
   ]);
-  const toasts = createToastStore();
   return { account, device, entitlement, kicks, plan, preferences, profile, reminder, toasts };
 }

@@ -11,7 +11,9 @@ export interface ToastState {
   dismissToast(): void;
 }
 
-export function createToastStore(): StoreApi<ToastState> {
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
   return createStore<ToastState>((set) => ({
     toast: null,
     showToast: (message, tone = 'success') => set({ toast: { message, tone } }),

@@ -1,11 +1,16 @@
 import type { KickAnalysis } from '../../schemas/analysis';
-import type { JobState, UploadJob, UploadRequest } from '../../schemas/api';
+import {
+  submissionSchema,
+  type JobState,
+  type UploadJob,
+  type UploadRequest,
+} from '../../schemas/api';
 import type { Answers } from '../../schemas/profile';
 import type { ServerApi } from '../../services/server/ServerApi';
 import { ServerError, type ServerErrorCode } from '../../services/server/ServerError';
 import { createTestResult } from '../testing/createTestAnalysis';
 
-/** For unit tests only. Like the functions, it scores each kick once however often it is asked. */
+/** For unit tests only. Its jobs behave as the functions' do; it checks no receipt, clip or limit. */
 export class FakeServerApi implements ServerApi {
   /** Clear it to expire every job. */
   readonly jobsById = new Map<string, JobState>();
@@ -23,7 +28,11 @@ export class FakeServerApi implements ServerApi {
   }
 
   async submitKick(jobId: string, analysis: KickAnalysis, answers: Answers): Promise<void> {
-    if (this.getJob(jobId).status === 'done') return;
+    const { error } = submissionSchema.safeParse({ jobId, analysis, answers });
+    if (error) throw new ServerError('invalid_request', error.message);
+    const { status } = this.getJob(jobId);
+    if (status === 'done') return;
+    if (status === 'failed') throw new ServerError('job_not_found', `Job ${jobId} has ended.`);
     const result = createTestResult(analysis.measured, answers);
     this.jobsById.set(jobId, { status: 'done', result });
     this.scoredKickIds.push(jobId);

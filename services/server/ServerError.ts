@@ -12,3 +12,7 @@ export class ServerError extends Error {
     this.code = code;
   }
 }
+
+export function isServerError(error: unknown, code: ServerErrorCode): boolean {
+  return error instanceof ServerError && error.code === code;
+}

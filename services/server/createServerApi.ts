@@ -12,6 +12,7 @@ import {
   type Submission,
 } from '../../schemas/api';
 import type { AuthService } from '../auth/AuthService';
+import { hasErrorCode } from '../auth/hasErrorCode';
 
 interface ServerApiOptions {
   /** The URL under which each function answers at its own name. */
@@ -40,6 +41,13 @@ const PLATFORM_ERROR_CODES: Partial<Record<number, ServerErrorCode>> = {
   413: 'too_large',
   504: 'unreachable',
 };
+
+/** How Firebase Auth rejects the token refresh of an account that is deleted, disabled or revoked. */
+const ENDED_SESSION_CODES = [
+  'auth/invalid-refresh-token',
+  'auth/user-disabled',
+  'auth/user-token-expired',
+];
 
 async function getHeaders(auth: ServerApiOptions['auth']): Promise<Record<string, string>> {
   const [idToken, deviceId] = await Promise.all([auth.getIdToken(), auth.getDeviceId()]);
@@ -90,6 +98,9 @@ export function createServerApi({ functionsUrl, auth }: ServerApiOptions): Serve
       });
       return { status: response.status, text: await response.text() };
     } catch (cause) {
+      if (ENDED_SESSION_CODES.some((code) => hasErrorCode(cause, code))) {
+        throw new ServerError('session_ended', `${name} got no ID token.`, { cause });
+      }
       throw new ServerError('unreachable', `${name} got no response.`, { cause });
     } finally {
       clearTimeout(timer);

@@ -2,9 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { KickData } from './KickState';
 import type { Services } from '../../services/Services';
+import type { AccountStore } from '../accountStore';
 import type { DeviceStore } from '../deviceStore';
 import type { EntitlementStore } from '../entitlementStore';
 import type { ProfileStore } from '../profileStore';
+import type { ToastStore } from '../toastStore';
 
 export type KickServices = Pick<
   Services,
@@ -20,9 +22,11 @@ export type KickServices = Pick<
 >;
 
 export interface OtherStores {
+  account: AccountStore;
   device: DeviceStore;
-  profile: ProfileStore;
   entitlement: EntitlementStore;
+  profile: ProfileStore;
+  toasts: ToastStore;
 }
 
 /** What the parts of the kick store share. */

@@ -1,6 +1,7 @@
 import type { KickServices } from './KickContext';
 import { isStorageFull } from '../../repositories/kicks/kickFiles';
 import type { KickErrorCode } from '../../schemas/kick';
+import { ServerError, type ServerErrorCode } from '../../services/server/ServerError';
 
 /** A step of the pipeline failed for a known cause. */
 export class KickFailedError extends Error {
@@ -10,6 +11,19 @@ export class KickFailedError extends Error {
     super(`The kick failed with code "${code}".`, options);
     this.name = 'KickFailedError';
     this.code = code;
+  }
+}
+
+function toKickErrorCode(code: ServerErrorCode): KickErrorCode {
+  switch (code) {
+    case 'clip_missing':
+    case 'job_not_found':
+    case 'unreachable':
+      return 'upload_failed';
+    case 'session_ended':
+      return 'unauthenticated';
+    default:
+      return code;
   }
 }
 
@@ -23,6 +37,10 @@ export async function diagnoseError(
   defaultCode: KickErrorCode,
 ): Promise<KickErrorCode> {
   if (error instanceof KickFailedError) return error.code;
+  if (error instanceof ServerError) {
+    if (error.code === 'invalid_request') crashReporter.reportError(error, 'send kick');
+    return toKickErrorCode(error.code);
+  }
   if (await isStorageFull(fileStore)) return 'storage_full';
   crashReporter.reportError(error, defaultCode);
   return defaultCode;

@@ -1,4 +1,4 @@
-import type { KickContext } from './KickContext';
+import type { KickContext, KickServices } from './KickContext';
 import { KickFailedError } from './kickFailure';
 import type { KickRecords } from './KickRecords';
 import { throwIfCancelled } from '../../domain/cancellation';
@@ -6,11 +6,16 @@ import { isReadyForUpload, transitionKick } from '../../domain/kickStates';
 import { toLocalDate } from '../../domain/localDate';
 import { readPoseFile } from '../../repositories/kicks/kickFiles';
 import type { KickResult } from '../../schemas/result';
-import { ServerError } from '../../services/server/ServerError';
+import { isServerError, ServerError } from '../../services/server/ServerError';
 
 const POLL_INTERVAL_MS = 2_000;
 const MAX_POLL_COUNT = 45;
 const MAX_JOB_COUNT = 3;
+
+/** Removes the job's clip and frees its analysis. If the call fails, the server does both later. */
+export function cancelJob({ mediaStore }: KickServices, jobId: string): Promise<void> {
+  return mediaStore.remove(jobId).catch(() => undefined);
+}
 
 /** Uploads the clip and submits the pose data, unless the server already has both. */
 async function uploadKick(
@@ -21,8 +26,8 @@ async function uploadKick(
 ): Promise<void> {
   const { clock, crashReporter, fileStore, mediaStore, server } = services;
   const answers = profile.getState().profile;
-  const receipt = entitlement.getState().entitlement?.receipt;
-  if (!answers || !receipt) throw new KickFailedError('not_entitled');
+  const { isEntitled, entitlement: purchase } = entitlement.getState();
+  if (!answers || !purchase || !isEntitled) throw new KickFailedError('not_entitled');
   const { videoPath } = records.getKick(kickId);
   const clipByteCount = videoPath && (await fileStore.getByteCount(videoPath));
   if (!videoPath || !clipByteCount) throw new KickFailedError('video_missing');
@@ -33,7 +38,7 @@ async function uploadKick(
 
   throwIfCancelled(signal);
   const utcOffsetMinutes = 0 - clock.getNow().getTimezoneOffset();
-  const request = { kickId, clipByteCount, receipt, utcOffsetMinutes };
+  const request = { kickId, clipByteCount, receipt: purchase.receipt, utcOffsetMinutes };
   const { jobId, target } = await server.createUpload(request);
   updateData({ isServerUnreachable: false });
   try {
@@ -49,8 +54,7 @@ async function uploadKick(
       await server.submitKick(jobId, analysis, answers);
     }
   } catch (error) {
-    // The server's cleanup job removes the clip if this call does not get through.
-    if (signal.aborted) await mediaStore.remove(jobId).catch(() => undefined);
+    if (signal.aborted || !(error instanceof ServerError)) await cancelJob(services, jobId);
     throw error;
   }
   await records.updateKick(kickId, (kick) => transitionKick(kick, 'accept_upload'));
@@ -88,7 +92,7 @@ async function runJob(
     const { remoteJobId } = records.getKick(kickId);
     return remoteJobId === null ? null : await pollResult(context, remoteJobId, signal);
   } catch (error) {
-    if (error instanceof ServerError && error.code === 'job_not_found') return null;
+    if (isServerError(error, 'job_not_found')) return null;
     throw error;
   } finally {
     context.setProgress(kickId, undefined);

@@ -1,13 +1,15 @@
 import type { KickContext } from './KickContext';
 import { diagnoseError } from './kickFailure';
 import type { KickRecords } from './KickRecords';
-import { sendKick } from './sendKick';
+import type { KickData } from './KickState';
+import { cancelJob, sendKick } from './sendKick';
 import { isReadyForUpload, retryFailedKick } from '../../domain/kickStates';
 import type { Kick, KickErrorCode } from '../../schemas/kick';
-import { ServerError } from '../../services/server/ServerError';
+import { isServerError } from '../../services/server/ServerError';
 
 const FIRST_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 60_000;
+const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Your kicks and subscription are still here.';
 
 /** Failures that a new connection, day or receipt can end, so that they need no tap. */
 const TRANSIENT_ERROR_CODES: (KickErrorCode | null)[] = [
@@ -15,22 +17,24 @@ const TRANSIENT_ERROR_CODES: (KickErrorCode | null)[] = [
   'daily_limit_reached',
   'too_many_attempts',
   'not_entitled',
+  'unauthenticated',
 ];
 
 /** Sends kicks one at a time, oldest first, whenever they can be sent, until `stopSignal` aborts. */
 export function startUploadQueue(context: KickContext, records: KickRecords): void {
-  const { services, data, device, entitlement, stopSignal } = context;
+  const { services, data, account, device, entitlement, toasts, stopSignal } = context;
   let activeSend: { kickId: string; controller: AbortController } | undefined;
   let backoffTimer: ReturnType<typeof setTimeout> | undefined;
   let backoffMs = FIRST_BACKOFF_MS;
-  let restartCount = 0;
+  let runningRestartCount = 0;
+  let hasRestartedDuringSend = false;
 
   function canSend(kick: Kick | undefined): boolean {
     if (!kick || stopSignal.aborted || !device.getState().isOnline) return false;
     // Fetching a result sends nothing about the kick, so it needs no consent.
     if (kick.status === 'scoring') return true;
     const isQueued = kick.status === 'uploading' || isReadyForUpload(kick);
-    return isQueued && context.hasConsent() && entitlement.getState().isEntitled;
+    return isQueued && context.hasConsent();
   }
 
   function clearBackoff(): void {
@@ -48,27 +52,36 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
   }
 
   async function handleError(kickId: string, error: unknown): Promise<void> {
-    if (!(error instanceof ServerError)) {
-      return records.failKick(kickId, await diagnoseError(services, error, 'upload_failed'));
+    if (isServerError(error, 'unreachable')) return startBackoff();
+    return records.failKick(kickId, await diagnoseError(services, error, 'upload_failed'));
+  }
+
+  /** A subscription needs no account, so a kick goes on as a guest's when the session has ended. */
+  async function sendAsUserOrGuest(kickId: string, signal: AbortSignal): Promise<void> {
+    try {
+      await sendKick(context, records, kickId, signal);
+    } catch (error) {
+      if (!isServerError(error, 'session_ended')) throw error;
+      await account.getState().signOut();
+      toasts.getState().showToast(SIGNED_OUT_MESSAGE, 'info');
+      await sendKick(context, records, kickId, signal);
     }
-    const { code } = error;
-    if (code === 'unreachable') return startBackoff();
-    if (code === 'invalid_request') services.crashReporter.reportError(error, 'send kick');
-    const isUploadLost = code === 'clip_missing' || code === 'job_not_found';
-    return records.failKick(kickId, isUploadLost ? 'upload_failed' : code);
   }
 
   async function runSend(kickId: string): Promise<void> {
     const controller = new AbortController();
     activeSend = { kickId, controller };
+    hasRestartedDuringSend = false;
     try {
-      await sendKick(context, records, kickId, controller.signal);
+      await sendAsUserOrGuest(kickId, controller.signal);
       backoffMs = FIRST_BACKOFF_MS;
     } catch (error) {
       if (!controller.signal.aborted) await handleError(kickId, error);
     }
     activeSend = undefined;
-    advanceQueue();
+    // The send may have failed for an old receipt, day or socket, after that restart had passed it.
+    if (hasRestartedDuringSend) await restartQueue();
+    else advanceQueue();
   }
 
   function advanceQueue(): void {
@@ -78,7 +91,7 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
       return;
     }
     const next = unfinishedKicks.find(({ kick }) => canSend(kick));
-    if (next && backoffTimer === undefined && restartCount === 0) {
+    if (next && backoffTimer === undefined && runningRestartCount === 0) {
       void runSend(next.kick.id);
     } else if (!next && isServerUnreachable) {
       clearBackoff();
@@ -88,7 +101,8 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
 
   /** Nothing starts until the failed kicks are queued again, so that they keep their turn. */
   async function restartQueue(): Promise<void> {
-    restartCount += 1;
+    runningRestartCount += 1;
+    hasRestartedDuringSend = true;
     clearBackoff();
     backoffMs = FIRST_BACKOFF_MS;
     for (const { kick } of data.getState().unfinishedKicks) {
@@ -96,8 +110,18 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
       // When this write rejects, the kick stays failed and keeps its Retry button.
       await records.updateKick(kick.id, retryFailedKick).catch(() => undefined);
     }
-    restartCount -= 1;
+    runningRestartCount -= 1;
     advanceQueue();
+  }
+
+  /** For a kick that is deleted or loses consent while it waits. A send cancels its own job. */
+  function cancelWithdrawnJobs(state: KickData, previousState: KickData): void {
+    for (const { kick, activity } of previousState.unfinishedKicks) {
+      if (!kick.remoteJobId || kick.id === activeSend?.kickId) continue;
+      const current = state.unfinishedKicks.find((other) => other.kick.id === kick.id);
+      const hasLostConsent = current?.activity === 'needs_consent' && activity !== 'needs_consent';
+      if (hasLostConsent || !state.kicksById[kick.id]) void cancelJob(services, kick.remoteJobId);
+    }
   }
 
   let previousConditions = '';
@@ -111,6 +135,7 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
   }
 
   const subscriptions = [
+    data.subscribe(cancelWithdrawnJobs),
     // `data` also notifies when the connection, the date or consent changes.
     data.subscribe(handleChange),
     entitlement.subscribe(handleChange),

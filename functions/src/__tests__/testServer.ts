@@ -2,6 +2,7 @@ import { signInToEmulator } from '../../../dev/functions/testing/signInToEmulato
 import { startInProcessFunctions } from '../../../dev/functions/testing/startInProcessFunctions';
 import { TestClient } from '../../../dev/functions/testing/TestClient';
 import { TEST_ADDRESS } from '../../../dev/testing/testAddress';
+import { DAILY_ANALYSIS_LIMIT } from '../../../domain/dailyLimit';
 
 /** Signs `client` in to the Auth emulator. Resolves with the Firebase user id. */
 export async function signIn(client, providerId) {
@@ -30,6 +31,7 @@ export function setUpTestServer() {
   let clockOffsetMs;
 
   const server = {
+    url: undefined,
     client: undefined,
     dependencies: undefined,
     writeCoaching: undefined,
@@ -53,6 +55,14 @@ export function setUpTestServer() {
       return callerCounts;
     },
 
+    /** Edits the usage documents that an earlier kick wrote. */
+    async setRemainingCount(remainingCount) {
+      const length = DAILY_ANALYSIS_LIMIT - remainingCount;
+      const finishedJobIds = Array.from({ length }, (_, index) => `job-${index}`);
+      const references = await server.dependencies.firestore.collection('usage').listDocuments();
+      await Promise.all(references.map((reference) => reference.update({ finishedJobIds })));
+    },
+
     /** Resolves, once the next model call has started, with a function that lets it fail. */
     suspendNextModelCall() {
       return new Promise((resolve) => {
@@ -64,6 +74,7 @@ export function setUpTestServer() {
   beforeEach(async () => {
     functions = await startInProcessFunctions(TEST_ADDRESS);
     clockOffsetMs = 0;
+    server.url = functions.url;
     server.dependencies = Object.assign(functions.dependencies, {
       getNowMs: () => Date.now() + clockOffsetMs,
       logger: { warn: jest.fn(), error: jest.fn() },

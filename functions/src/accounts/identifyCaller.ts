@@ -2,7 +2,7 @@ import { FirebaseAuthError, type DecodedIdToken } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 import { createCaller, type Caller, type VerifiedAccount } from './Caller';
-import { DEVICE_ID_HEADER } from '../../../schemas/api';
+import { DEVICE_ID_HEADER, type ApiErrorCode } from '../../../schemas/api';
 import { ApiError } from '../ApiError';
 import type { Dependencies } from '../Dependencies';
 
@@ -14,18 +14,18 @@ const PROVIDERS: Partial<Record<string, VerifiedAccount['provider']>> = {
 };
 
 /** Any other error is a fault of the Auth service, not of the token. */
-const INVALID_TOKEN_CODES = [
-  'auth/argument-error',
-  'auth/id-token-expired',
-  'auth/id-token-revoked',
-  'auth/invalid-id-token',
-  'auth/user-disabled',
-];
+const TOKEN_ERROR_CODES: Partial<Record<string, ApiErrorCode>> = {
+  'auth/argument-error': 'unauthenticated',
+  'auth/id-token-expired': 'unauthenticated',
+  'auth/invalid-id-token': 'unauthenticated',
+  'auth/id-token-revoked': 'session_ended',
+  'auth/user-disabled': 'session_ended',
+};
 
 /** The token is genuine, but its Firebase user no longer exists. */
 export class DeletedAccountError extends ApiError {
   constructor() {
-    super('unauthenticated', 'The account of this ID token has been deleted.');
+    super('session_ended', 'The account of this ID token has been deleted.');
   }
 }
 
@@ -40,9 +40,8 @@ async function verifyToken(auth: Auth, idToken: string): Promise<DecodedIdToken>
     return await auth.verifyIdToken(idToken, checkRevoked);
   } catch (error) {
     if (isUserNotFound(error)) throw new DeletedAccountError();
-    if (error instanceof FirebaseAuthError && INVALID_TOKEN_CODES.includes(error.code)) {
-      throw new ApiError('unauthenticated', `The ID token was refused: ${error.code}.`);
-    }
+    const code = error instanceof FirebaseAuthError && TOKEN_ERROR_CODES[error.code];
+    if (code) throw new ApiError(code, `The ID token was refused: ${error.code}.`);
     throw error;
   }
 }

@@ -1,10 +1,7 @@
 import { createGate, installApp, RANGES, waitUntilIdle } from './support/testApp';
 import { ServerError } from '../../../services/server/ServerError';
-import { describeActivity } from '../describeActivity';
 
 afterEach(() => jest.useRealTimers());
-
-const describeKicks = (app) => app.getKicks().unfinishedKicks.map(describeActivity);
 
 async function queueKicksOffline() {
   const app = await installApp({ isOnline: false });
@@ -22,7 +19,7 @@ async function startUpload() {
 
 test('kicks that wait offline are sent on reconnect, in order and once each', async () => {
   const { app, kickIds } = await queueKicksOffline();
-  expect(describeKicks(app)).toEqual(RANGES.map(() => 'Waiting for connection'));
+  expect(app.describeKicks()).toEqual(RANGES.map(() => 'Waiting for connection'));
 
   const put = jest.spyOn(app.services.mediaStore, 'put');
   app.services.connectivity.setOnline(true);
@@ -81,7 +78,7 @@ test('an unreachable server is tried again with growing delays while online', as
   await app.analyseKick();
   await jest.advanceTimersByTimeAsync(2_000 + 4_000 + 8_000);
   expect(createUpload).toHaveBeenCalledTimes(4);
-  expect(describeKicks(app)).toEqual(['Waiting for connection']);
+  expect(app.describeKicks()).toEqual(['Waiting for connection']);
 
   app.services.server.errorCode = null;
   await jest.advanceTimersByTimeAsync(16_000);
@@ -128,12 +125,48 @@ test('a kick that the server refused for the limit says so, and is sent the next
   const app = await installApp();
   app.services.server.errorCode = 'daily_limit_reached';
   await app.analyseKick();
-  expect(describeKicks(app)).toEqual(['Daily limit reached.']);
+  expect(app.describeKicks()).toEqual(['Daily limit reached.']);
 
   app.services.server.errorCode = null;
   app.services.clock.setNow(new Date('2027-01-08T00:01'));
   await waitUntilIdle();
   expect(app.getKicks().recentDoneKicks).toHaveLength(1);
+});
+
+test('an upload that fails after a return from the background is sent again without a tap', async () => {
+  const app = await installApp();
+  const { clock, mediaStore } = app.services;
+  jest.spyOn(mediaStore, 'put').mockImplementationOnce(async () => {
+    clock.setNow(clock.getNow());
+    throw new Error('The system closed the socket.');
+  });
+  await app.analyseKick();
+
+  expect(app.getKicks().recentDoneKicks).toHaveLength(1);
+});
+
+describe('kicks that wait when the subscription lapses', () => {
+  async function queueKicksUntilLapse() {
+    const { app, kickIds } = await queueKicksOffline();
+    await app.services.billing.cancelRenewal();
+    app.services.clock.setNow(new Date('2027-03-01T12:00'));
+    app.services.connectivity.setOnline(true);
+    await waitUntilIdle();
+    return { app, kickIds };
+  }
+
+  test('say that they need one', async () => {
+    const { app } = await queueKicksUntilLapse();
+    expect(app.describeKicks()).toEqual(RANGES.map(() => expect.stringContaining('subscription')));
+  });
+
+  test('are sent in order after a new purchase', async () => {
+    const { app, kickIds } = await queueKicksUntilLapse();
+    expect(app.services.server.jobsById.size).toBe(0);
+    await app.stores.entitlement.getState().purchaseProduct('uprights.weekly');
+    await waitUntilIdle();
+    expect(app.services.server.scoredKickIds).toEqual(kickIds);
+  });
 });
 
 test('a missing video fails that kick only', async () => {

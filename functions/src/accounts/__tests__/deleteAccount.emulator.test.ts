@@ -58,7 +58,7 @@ test('the token of a deleted account cannot create records again', async () => {
   await server.client.api.deleteAccount();
   const verifyIdToken = jest.spyOn(server.dependencies.auth, 'verifyIdToken');
 
-  expect(await getOutcome(server.client.uploadKick())).toBe('unauthenticated');
+  expect(await getOutcome(server.client.uploadKick())).toBe('session_ended');
   expect(await countStoredItems()).toEqual(NO_ITEMS);
   // Against the emulator the SDK always looks the user up; in production only when asked.
   expect(verifyIdToken).toHaveBeenCalledWith(server.client.idToken, true);

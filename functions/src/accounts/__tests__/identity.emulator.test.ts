@@ -27,7 +27,7 @@ test.each([
 test('a disabled user is refused', async () => {
   const userId = await signIn(server.client);
   await server.dependencies.auth.updateUser(userId, { disabled: true });
-  expect(await getOutcome(server.client.uploadKick())).toBe('unauthenticated');
+  expect(await getOutcome(server.client.uploadKick())).toBe('session_ended');
 });
 
 test('an outage of Firebase Auth is retryable, and does not blame the token', async () => {

@@ -1,19 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { createReceipt } from '../../../../dev/functions/testing/TestClient';
-import { DAILY_ANALYSIS_LIMIT } from '../../../../domain/dailyLimit';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
 import { DAY_MS, SCORING_LEASE_MS, SUBMISSION_TIMEOUT_MS } from '../../durations';
 
 const server = setUpTestServer();
 
-/** Finishes one real kick, then edits the usage documents that it wrote. */
 async function setRemainingCount(remainingCount) {
   await server.client.analyzeKick();
-  const length = DAILY_ANALYSIS_LIMIT - remainingCount;
-  const finishedJobIds = Array.from({ length }, (_, index) => `job-${index}`);
-  const references = await server.dependencies.firestore.collection('usage').listDocuments();
-  await Promise.all(references.map((reference) => reference.update({ finishedJobIds })));
+  await server.setRemainingCount(remainingCount);
 }
 
 test('of concurrent calls for the last analysis, exactly one succeeds', async () => {

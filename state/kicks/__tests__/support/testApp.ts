@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { applyScenario, type Scenario } from '../../../../dev/testing/scenario';
 import { loadStores } from '../../../loadStores';
+import { describeActivity } from '../../describeActivity';
 
 export const RANGES = [
   { startMs: 0, endMs: 2000 },
@@ -39,6 +40,7 @@ export async function launchApp(services) {
     getKicks,
     stop: () => controller.abort(),
     getActivities: () => getKicks().unfinishedKicks.map(({ activity }) => activity),
+    describeKicks: () => getKicks().unfinishedKicks.map(describeActivity),
     getErrorCodes: () => getKicks().unfinishedKicks.map(({ kick }) => kick.errorCode),
     importRecording: () => getKicks().importRecording(services.fileStore.createTemporaryFile()),
 
