@@ -1,11 +1,12 @@
-import { BlobSource, Quality } from 'mediabunny';
+import { BlobSource, BufferTarget, Quality } from 'mediabunny';
 
 import { fetchBlob } from './fetchBlob';
 import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
 import { ClipRefusedError } from '../../domain/clipRefusal';
-import { getEncodedSize, TARGET_BITS_PER_SECOND } from '../../services/video/encoding';
-import { extractVideoTrack } from '../../services/video/extractVideoTrack';
+import { ENCODED_BITS_PER_SECOND, getEncodedSize } from '../../services/video/encoding';
+import { extractRange } from '../../services/video/extractRange';
 import { readClipInfo } from '../../services/video/readClipInfo';
+import { readVideoTrack } from '../../services/video/readVideoTrack';
 import { snapToFrames } from '../../services/video/snapToFrames';
 import type { VideoService } from '../../services/video/VideoService';
 
@@ -24,20 +25,16 @@ export const browserVideoService: VideoService = {
   async trimClip(uri, range) {
     const blob = await fetchClip(uri);
     const clip = await readClipInfo(new BlobSource(blob));
-    const { startMs, endMs } = snapToFrames(range, clip);
-    const bytes = await extractVideoTrack(new BlobSource(blob), {
-      trim: {
-        start: (clip.firstFrameMs + startMs) / 1000,
-        end: (clip.firstFrameMs + endMs) / 1000,
-      },
-      video: {
+    const target = new BufferTarget();
+    await readVideoTrack(new BlobSource(blob), ({ input }) =>
+      extractRange(input, target, snapToFrames(range, clip), {
         ...getEncodedSize(clip.frameSize),
         fit: 'fill',
-        quality: new Quality({ bitrate: TARGET_BITS_PER_SECOND }),
+        quality: new Quality({ bitrate: ENCODED_BITS_PER_SECOND }),
         keyFrameInterval: KEY_FRAME_INTERVAL_SECONDS,
-      },
-    });
-    return URL.createObjectURL(new Blob([bytes], { type: 'video/mp4' }));
+      }),
+    );
+    return URL.createObjectURL(new Blob([target.buffer!], { type: 'video/mp4' }));
   },
 
   async createThumbnails(uri, timesMs, maxSidePx) {

@@ -21,8 +21,3 @@ export function prepareTemporaryFile(fileName: string): File {
 export function deleteTemporaryDirectory(): void {
   deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME));
 }
-
-/** Some libraries return a `file://` URI on one platform and a plain path on the other. */
-export function toFile(pathOrUri: string): File {
-  return pathOrUri.startsWith('file:') ? new File(pathOrUri) : new File('file:///', pathOrUri);
-}

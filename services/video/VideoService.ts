@@ -21,6 +21,6 @@ export interface VideoService {
   /** Writes the frame at each time to a temporary JPEG file, and resolves with their URIs. */
   createThumbnails(uri: string, timesMs: number[], maxSidePx: number): Promise<string[]>;
   openFrameSource(uri: string): Promise<FrameSource>;
-  /** Removes what `trimClip` and `createThumbnails` left behind. Call it only at launch. */
+  /** Removes the trims, thumbnails and picked videos that were not stored. Call it only at launch. */
   removeTemporaryFiles(): Promise<void>;
 }

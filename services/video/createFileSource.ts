@@ -1,12 +1,12 @@
-import { FileMode } from 'expo-file-system';
-import type { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { CustomSource } from 'mediabunny';
 import type { Source } from 'mediabunny';
 
 import { ClipRefusedError } from '../../domain/clipRefusal';
 
 /** Reads byte ranges on demand. A `BlobSource` would not do: `File.slice` reads the whole file. */
-export function createFileSource(file: File): Source {
+export function createFileSource(uri: string): Source {
+  const file = new File(uri);
   if (!file.exists) throw new ClipRefusedError('damaged_file');
   const handle = file.open(FileMode.ReadOnly);
   return new CustomSource({

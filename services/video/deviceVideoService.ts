@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { cleanFiles } from 'react-native-video-trim';
 
@@ -7,22 +7,24 @@ import { openFrameDecoder } from './openFrameDecoder';
 import { readClipInfo } from './readClipInfo';
 import { readImageRegion } from './readImageRegion';
 import { readStartMs, readVideoTrack } from './readVideoTrack';
-import { JPEG_DIRECTORY_NAME, saveJpeg } from './saveJpeg';
+import { saveJpeg } from './saveJpeg';
 import { trimClip } from './trimClip';
 import type { VideoService } from './VideoService';
 import { limitFrameSize } from '../../engine/FrameSource';
 import { deleteIfExists, deleteTemporaryDirectory } from '../storage/fileSystem';
 
 const THUMBNAIL_QUALITY = 0.8;
+/** Where Expo's libraries write in the cache. A refused video stays there, at any size. */
+const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'ImagePicker'];
 
 /** Android's decoder and FFmpeg do not percent-decode a URI: give files plain ASCII names. */
 export const deviceVideoService: VideoService = {
-  readClipInfo: async (uri) => readClipInfo(createFileSource(new File(uri))),
+  readClipInfo: async (uri) => readClipInfo(createFileSource(uri)),
 
   trimClip,
 
   async createThumbnails(uri, timesMs, maxSidePx) {
-    const startMs = await readVideoTrack(createFileSource(new File(uri)), readStartMs);
+    const startMs = await readVideoTrack(createFileSource(uri), readStartMs);
     const maxSize = { width: maxSidePx, height: maxSidePx };
     const decoder = await openFrameDecoder(uri);
     const thumbnailUris: string[] = [];
@@ -39,7 +41,7 @@ export const deviceVideoService: VideoService = {
   },
 
   async openFrameSource(uri) {
-    const clip = await readClipInfo(createFileSource(new File(uri)));
+    const clip = await readClipInfo(createFileSource(uri));
     const frameSize = limitFrameSize(clip.frameSize);
     const decoder = await openFrameDecoder(uri);
     return {
@@ -59,7 +61,7 @@ export const deviceVideoService: VideoService = {
 
   async removeTemporaryFiles() {
     deleteTemporaryDirectory();
-    deleteIfExists(new Directory(Paths.cache, JPEG_DIRECTORY_NAME));
+    LIBRARY_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
     await cleanFiles();
   },
 };

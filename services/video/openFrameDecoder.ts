@@ -1,6 +1,6 @@
 import { createVideoPlayer } from 'expo-video';
 import type { VideoPlayer, VideoThumbnail } from 'expo-video';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { ClipRefusedError } from '../../domain/clipRefusal';
 import type { Size } from '../../engine/FrameSource';
@@ -25,7 +25,8 @@ export async function openFrameDecoder(uri: string): Promise<FrameDecoder> {
   try {
     // The player never plays. By default Android would hold 20 s of the file in memory.
     player.bufferOptions = { preferredForwardBufferDuration: 1, minBufferForPlayback: 0.1 };
-    await waitUntilLoaded(player);
+    // Android decodes images without the player, which fails when others hold every decoder.
+    if (Platform.OS === 'ios') await waitUntilLoaded(player);
   } catch (error) {
     player.release();
     throw error;
@@ -53,7 +54,7 @@ async function generateImage(
   { width, height }: Size,
 ): Promise<VideoThumbnail> {
   // For a time at or past the duration, iOS returns an earlier key frame.
-  const lastTimeMs = player.duration * 1000 - SEEK_OFFSET_MS;
+  const lastTimeMs = Platform.OS === 'ios' ? player.duration * 1000 - SEEK_OFFSET_MS : Infinity;
   const timeSeconds = Math.min(timeMs + SEEK_OFFSET_MS, lastTimeMs) / 1000;
   const options = { maxWidth: width, maxHeight: height };
   const [image] = await player.generateThumbnailsAsync([timeSeconds], options);

@@ -16,17 +16,14 @@ const TRUNCATION_TOLERANCE_MS = 300;
 export interface ContainerInfo extends ClipInfo {
   /** The first displayed frame's time on a player's clock. An edit list can put it above 0. */
   firstFrameMs: number;
-  /** How long the sound plays before the picture starts. */
-  pictureDelayMs: number;
 }
 
 /** Reads the container's index, without the frames' bytes, and closes `source`. */
 export function readClipInfo(source: Source): Promise<ContainerInfo> {
   return readVideoTrack(source, async (track) => {
-    const startMs = await readStartMs(track);
     const endMs = await readEndMs(track);
     // Checked before the frames are listed, so that a long file is refused at once.
-    checkDuration(endMs - startMs);
+    checkDuration(endMs - (await readStartMs(track)));
     const frameTimesMs = await listFrameTimesMs(track);
     const firstFrameMs = frameTimesMs[0];
     return {
@@ -34,7 +31,6 @@ export function readClipInfo(source: Source): Promise<ContainerInfo> {
       frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
       firstFrameMs,
-      pictureDelayMs: startMs - (await readStartMs(track.input)),
     };
   });
 }

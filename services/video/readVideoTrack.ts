@@ -32,7 +32,7 @@ export async function readVideoTrack<Result>(
   }
 }
 
-/** The time on a player's clock at which playback of a track, or of the whole file, starts. */
-export async function readStartMs(media: Input | InputVideoTrack): Promise<number> {
-  return Math.max(0, await media.getFirstTimestamp()) * 1000;
+/** The time on a player's clock at which the track starts. */
+export async function readStartMs(track: InputVideoTrack): Promise<number> {
+  return Math.max(0, await track.getFirstTimestamp()) * 1000;
 }

@@ -1,9 +1,6 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import type { ImageManipulatorContext } from 'expo-image-manipulator';
 
-/** The directory in the cache to which expo-image-manipulator saves. */
-export const JPEG_DIRECTORY_NAME = 'ImageManipulator';
-
 /** Resolves with the file's URI, and releases `context`. `quality` is from 0 to 1. */
 export async function saveJpeg(context: ImageManipulatorContext, quality: number): Promise<string> {
   const image = await context.renderAsync().finally(() => context.release());

@@ -1,72 +1,67 @@
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { cleanFiles, compress, trim } from 'react-native-video-trim';
 
 import { createFileSource } from './createFileSource';
-import { getEncodedSize, MAX_BITS_PER_SECOND, TARGET_BITS_PER_SECOND } from './encoding';
-import { extractVideoTrack } from './extractVideoTrack';
+import { createFileTarget } from './createFileTarget';
+import { ENCODED_BITS_PER_SECOND, getEncodedSize } from './encoding';
+import { extractRange } from './extractRange';
 import { readClipInfo } from './readClipInfo';
-import type { ContainerInfo } from './readClipInfo';
+import { createInput } from './readVideoTrack';
 import { snapToFrames } from './snapToFrames';
 import type { TimeRange } from '../../domain/clipLimits';
-import { MAX_FRAME_SIDE_PX } from '../../engine/FrameSource';
-import { prepareTemporaryFile, toFile } from '../storage/fileSystem';
+import { deleteIfExists, prepareTemporaryFile } from '../storage/fileSystem';
 
-/** Keeps the frame after the range out despite rounding; under half a frame at 240 fps. */
-const END_MARGIN_MS = 2;
+/** A cut lies this far before a frame, so that rounding cannot move it past one, even at 240 fps. */
+const CUT_MARGIN_MS = 1;
 
 // The library names its output after the current second, so two calls at once would share a file.
 const trimMutex = new Mutex();
 
+/**
+ * Copies the range, encodes the copy, and cuts the frames that follow the range. The library's
+ * precise trim would take one call, but it encodes at the source's size and bit rate: 4K exceeds
+ * many encoders, and a messaging app's bit rate blurs the kicking foot.
+ */
 export function trimClip(uri: string, range: TimeRange): Promise<string> {
   return trimMutex.runExclusive(async () => {
-    const clip = await readClipInfo(createFileSource(new File(uri)));
+    const clip = await readClipInfo(createFileSource(uri));
+    const { startMs, endMs } = snapToFrames(range, clip);
+    const copiedFile = prepareTemporaryFile('range.mp4');
     try {
-      const encodedFile = await compressIfLarge(await encodeRange(uri, range, clip));
+      await copyRange(uri, copiedFile, {
+        startMs: Math.max(0, startMs - CUT_MARGIN_MS),
+        endMs: endMs - CUT_MARGIN_MS,
+      });
+      const encoding = { ...getEncodedSize(clip.frameSize), bitrate: ENCODED_BITS_PER_SECOND };
+      const encodedFile = await waitForOutputFile(compress(copiedFile.uri, encoding));
+      const endTime = Math.floor(endMs - startMs - CUT_MARGIN_MS);
+      const trimmedFile = await waitForOutputFile(trim(encodedFile.uri, { startTime: 0, endTime }));
       const outputFile = prepareTemporaryFile(`${randomUUID()}.mp4`);
-      // FFmpeg copies the location tag to its output.
-      outputFile.write(await extractVideoTrack(createFileSource(encodedFile)));
+      await trimmedFile.move(outputFile);
       return outputFile.uri;
     } finally {
+      deleteIfExists(copiedFile);
       await cleanFiles();
     }
   });
 }
 
-function encodeRange(uri: string, range: TimeRange, clip: ContainerInfo): Promise<File> {
-  const { startMs, endMs } = snapToFrames(range, clip);
-  return waitForOutputFile(
-    trim(uri, {
-      // Unlike a player, FFmpeg counts from the first whole frame, or from earlier sound.
-      startTime: Math.floor(startMs + clip.pictureDelayMs),
-      endTime: Math.round(endMs + clip.pictureDelayMs) - END_MARGIN_MS,
-      enablePreciseTrimming: true,
-      removeAudio: true,
-    }),
-  );
-}
-
-/** `trim` keeps the source's resolution and bit rate. */
-async function compressIfLarge(file: File): Promise<File> {
-  const { frameSize, durationMs } = await readClipInfo(createFileSource(file));
-  const bitsPerSecond = (file.size * 8) / (durationMs / 1000);
-  const longSidePx = Math.max(frameSize.width, frameSize.height);
-  if (longSidePx <= MAX_FRAME_SIDE_PX && bitsPerSecond <= MAX_BITS_PER_SECOND) return file;
-  return waitForOutputFile(
-    compress(file.uri, {
-      ...getEncodedSize(frameSize),
-      bitrate: TARGET_BITS_PER_SECOND,
-      removeAudio: true,
-    }),
-  );
+async function copyRange(uri: string, destination: File, range: TimeRange): Promise<void> {
+  destination.create();
+  const input = createInput(createFileSource(uri));
+  const handle = destination.open(FileMode.ReadWrite);
+  try {
+    await extractRange(input, createFileTarget(handle), range);
+  } finally {
+    handle.close();
+    input.dispose();
+  }
 }
 
 async function waitForOutputFile(operation: Promise<{ outputPath: string }>): Promise<File> {
-  try {
-    return toFile((await operation).outputPath);
-  } catch (error) {
-    // The later lines are FFmpeg's log. It lists the clip's location, so it must not be reported.
-    throw new Error(`FFmpeg could not encode the clip. ${String(error).split('\n')[0]}`);
-  }
+  const { outputPath } = await operation;
+  // iOS returns a URI, and Android a path.
+  return new File(outputPath.startsWith('file:') ? outputPath : `file://${outputPath}`);
 }

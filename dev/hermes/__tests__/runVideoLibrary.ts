@@ -1,7 +1,9 @@
 import { CustomSource } from 'mediabunny';
 
-import { extractVideoTrack } from '../../../services/video/extractVideoTrack';
+import { createFileTarget } from '../../../services/video/createFileTarget';
+import { extractRange } from '../../../services/video/extractRange';
 import { readClipInfo } from '../../../services/video/readClipInfo';
+import { createInput } from '../../../services/video/readVideoTrack';
 
 export default async function runVideoLibrary(clips: number[][]) {
   return Promise.all(clips.map((clip) => processClip(Uint8Array.from(clip))));
@@ -14,8 +16,13 @@ async function processClip(bytes) {
       read: (start, end) => bytes.slice(start, end),
       prefetchProfile: 'fileSystem',
     });
-  return {
-    info: await readClipInfo(createSource()),
-    videoTrack: Array.from(await extractVideoTrack(createSource())),
+  const videoTrack = [];
+  const handle = {
+    offset: 0,
+    writeBytes: (data) => data.forEach((byte) => (videoTrack[handle.offset++] = byte)),
   };
+  const info = await readClipInfo(createSource());
+  const range = { startMs: 0, endMs: info.durationMs };
+  await extractRange(createInput(createSource()), createFileTarget(handle), range);
+  return { info, videoTrack };
 }

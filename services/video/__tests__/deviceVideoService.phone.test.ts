@@ -92,10 +92,9 @@ describe('the frame source', () => {
     await expect(source.decodeFrame(0)).rejects.toMatchObject({ code: 'undecodable' });
   });
 
-  test('refuses a clip that the player cannot load, and releases the player', async () => {
-    const opening = video.openFrameSource(storeVideo({ fault: 'load' }));
-    await expect(opening).rejects.toMatchObject({ code: 'undecodable' });
-    expect(nativeState.liveObjects.size).toBe(0);
+  test('decodes when no hardware decoder is left for its player', async () => {
+    const source = await video.openFrameSource(storeVideo({ fault: 'decoder_limit' }));
+    expect(readColor(await readRegion(source, 5, TOP_LEFT_PIXEL), 0).frameIndex).toBe(5);
   });
 });
 
@@ -108,6 +107,12 @@ describe('thumbnails', () => {
   test('fit the requested side', async () => {
     const [uri] = await video.createThumbnails(storeVideo(), [0], 32);
     expect(getSavedImage(uri)).toMatchObject({ width: 32, height: 24 });
+  });
+
+  test('are refused for a clip that cannot be loaded, and its player is released', async () => {
+    const creating = video.createThumbnails(storeVideo({ fault: 'load' }), [0], 32);
+    await expect(creating).rejects.toMatchObject({ code: 'undecodable' });
+    expect(nativeState.liveObjects.size).toBe(0);
   });
 
   test('leave no native object behind', async () => {
@@ -138,4 +143,11 @@ test('removeTemporaryFiles removes trims and thumbnails, and keeps the recording
   await video.removeTemporaryFiles();
   const remainingUris = [uri, trimUri, thumbnailUri].filter((fileUri) => new File(fileUri).exists);
   expect(remainingUris).toEqual([uri]);
+});
+
+test('removeTemporaryFiles removes the copy of a picked video that was refused', async () => {
+  const copy = new File(Paths.cache, 'ImagePicker', 'too-long.mov');
+  copy.create({ intermediates: true });
+  await video.removeTemporaryFiles();
+  expect(copy.exists).toBe(false);
 });

@@ -24,7 +24,8 @@ function trackObject(object) {
 
 function generateThumbnail(timeSeconds, { maxWidth, maxHeight }) {
   const { frameRate, durationSeconds, width, height, fault } = nativeState.video;
-  if (fault === 'decode' || AppState.currentState !== 'active') throw new Error('Cannot decode');
+  if (fault === 'load' || fault === 'decode' || AppState.currentState !== 'active')
+    throw new Error('Cannot decode');
   // iOS: the frame displayed at that time, or a key frame past the end. Android: the nearest frame.
   const displayedIndex = timeSeconds < durationSeconds ? timeSeconds * frameRate - 1e-9 : 0;
   const nearestIndex = Math.min(timeSeconds * frameRate + 0.5, durationSeconds * frameRate - 1);
@@ -47,8 +48,11 @@ export function createVideoPlayer() {
     },
   });
   const { fault, durationSeconds } = nativeState.video;
-  const loadedState =
-    fault === 'load' ? { status: 'error' } : { status: 'readyToPlay', duration: durationSeconds };
+  // Android's player takes a hardware decoder of its own, also when it never plays.
+  const isFailing = fault === 'load' || (fault === 'decoder_limit' && !isIos);
+  const loadedState = isFailing
+    ? { status: 'error' }
+    : { status: 'readyToPlay', duration: durationSeconds };
   setTimeout(() => Object.assign(player, loadedState), LOAD_DELAY_MS);
   return player;
 }
