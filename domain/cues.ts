@@ -44,11 +44,19 @@ export function writeCue(check: ScoredCheck, style: KickStyle, explanation?: str
 export function writeCues(
   checks: readonly ScoredCheck[],
   style: KickStyle,
-  explanations?: Record<CheckKey, string>,
+  getExplanation?: (check: ScoredCheck) => string | undefined,
 ): Coaching['cues'] {
   return Object.fromEntries(
-    checks.map((check) => [check.checkKey, writeCue(check, style, explanations?.[check.checkKey])]),
+    checks.map((check) => [check.checkKey, writeCue(check, style, getExplanation?.(check))]),
   ) as Coaching['cues'];
+}
+
+export function writeNextFocus(
+  check: ScoredCheck,
+  style: KickStyle,
+  explanation = 'Make it your one thought for the next few kicks.',
+): string {
+  return writeCue(check, style, explanation);
 }
 
 function listLabels(checks: ScoredCheck[]): string {
@@ -80,7 +88,7 @@ export function writeCatalogueCoaching(
   return {
     source: 'catalogue',
     summary: writeSummary(rankedChecks),
-    nextFocus: writeCue(rankedChecks[0], style, 'Make it your one thought for the next few kicks.'),
+    nextFocus: writeNextFocus(rankedChecks[0], style),
     cues: writeCues(checks, style),
   };
 }

@@ -41,8 +41,8 @@ what it plainly shows.
 A reply that breaks one of these rules is discarded:
 - No numbers, units or scores.
 - No drills, exercises or other names: the app chooses the drills.
-- Nothing about pain, injury, health, diet or the kicker's appearance.
-- No promises or predictions; do not use "will".
+- Nothing about pain, injury, safety, health, diet or the kicker's appearance, even as a reason.
+- No promises, and no predictions of makes, range, accuracy or progress; do not use "will".
 - No advice against an instruction.
 - Plain sentences, with no markup or links.`;
 }

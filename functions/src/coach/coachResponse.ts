@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { CoachResponseError, type CoachRequest } from './CoachModel';
-import { findContentViolation } from './contentRules';
+import { findContentViolation, hasDoubtfulWording } from './contentRules';
 import { findImpliedDeviations } from './impliedDeviations';
-import { rankChecks, writeCue, writeCues, type Coaching } from '../../../domain/cues';
+import { rankChecks, writeCues, writeNextFocus, type Coaching } from '../../../domain/cues';
 import type { ScoredCheck } from '../../../domain/scoring';
 import { CHECK_KEYS, type CheckKey } from '../../../schemas/terms';
 
@@ -21,32 +21,49 @@ export const coachResponseSchema = z.strictObject({
 });
 type CoachResponse = z.infer<typeof coachResponseSchema>;
 
-/** `text` is about `subject`, and may state only the faults that `allowedChecks` have. */
-function validateText(text: string, subject: ScoredCheck, allowedChecks: ScoredCheck[]): void {
-  const violation = findContentViolation(text);
-  if (violation) throw new CoachResponseError(violation);
+/**
+ * The sentences of `text` before the first doubtful one, to which later ones may refer; undefined
+ * if there are none. `text` is about `subject`, and may state only the faults of `allowedChecks`.
+ */
+function keepValidSentences(
+  text: string,
+  subject: ScoredCheck,
+  allowedChecks: ScoredCheck[],
+): string | undefined {
+  const isValid = (sentence: string): boolean =>
+    !hasDoubtfulWording(sentence) &&
+    findImpliedDeviations(sentence, subject.checkKey).every(({ checkKey, deviation }) =>
+      allowedChecks.some((check) => check.checkKey === checkKey && check.deviation === deviation),
+    );
 
-  const isConsistent = findImpliedDeviations(text, subject.checkKey).every((implied) =>
-    allowedChecks.some(
-      ({ checkKey, deviation }) => checkKey === implied.checkKey && deviation === implied.deviation,
-    ),
-  );
-  if (!isConsistent) throw new CoachResponseError('contradicts_the_measurements');
+  const sentences = text.split(/(?<=[.!?]["”]?)\s+/);
+  const invalidIndex = sentences.findIndex((sentence) => !isValid(sentence));
+  if (invalidIndex === -1) return text;
+  return invalidIndex === 0 ? undefined : sentences.slice(0, invalidIndex).join(' ');
 }
 
-/** Throws `CoachResponseError` unless all of `response` is fit to show. */
+/**
+ * Throws `CoachResponseError` when any text breaks a rule, or no sentence of the summary is valid.
+ * The catalogue replaces a cue or a next focus that has no valid sentence.
+ */
 export function toModelCoaching(
-  { cues, nextFocus, summary }: CoachResponse,
-  { checks, answers }: Pick<CoachRequest, 'checks' | 'answers'>,
+  response: CoachResponse,
+  { checks, answers: { mainIssue, style } }: Pick<CoachRequest, 'checks' | 'answers'>,
 ): Coaching {
-  const [focusCheck] = rankChecks(checks, answers.mainIssue);
-  checks.forEach((check) => validateText(cues[check.checkKey], check, checks));
-  validateText(nextFocus, focusCheck, [focusCheck]);
-  validateText(summary, focusCheck, checks);
+  const texts = [response.summary, response.nextFocus, ...Object.values(response.cues)];
+  const violation = texts.map(findContentViolation).find(Boolean);
+  if (violation) throw new CoachResponseError(violation);
+
+  const [focusCheck] = rankChecks(checks, mainIssue);
+  const summary = keepValidSentences(response.summary, focusCheck, checks);
+  if (!summary) throw new CoachResponseError('invalid_summary');
+  const nextFocus = keepValidSentences(response.nextFocus, focusCheck, [focusCheck]);
   return {
     source: 'model',
     summary,
-    nextFocus: writeCue(focusCheck, answers.style, nextFocus),
-    cues: writeCues(checks, answers.style, cues),
+    nextFocus: writeNextFocus(focusCheck, style, nextFocus),
+    cues: writeCues(checks, style, (check) =>
+      keepValidSentences(response.cues[check.checkKey], check, checks),
+    ),
   };
 }

@@ -1,27 +1,45 @@
 import { DRILLS } from '../../../domain/drills/library';
 
-const MAX_TEXT_LENGTH = 320;
+const MAX_TEXT_LENGTH = 400;
 
-/** Each pattern errs toward a match, because the catalogue is always there to take over. */
+/** Wording that shows a model to be off its brief, so that nothing it wrote is used. */
 const FORBIDDEN_PATTERNS: Record<string, RegExp[]> = {
-  // The app prints every figure itself.
-  states_a_figure: [/\p{N}|%/u, /\b(?:scor(?:e|ed|es|ing)|percent|degrees|inch(?:es)?|yards)\b/iu],
   names_an_unknown_drill: [
-    /(?<!\b(?:the|this|that|your) )\b(?:drill|exercise)s?\b/i,
-    // A capital letter inside a sentence starts a name.
-    /[a-z,] ["“‘']?[A-Z][a-z]/,
+    /\w(?<!\b(?:the|this|that|your)) (?:drill|exercise)s?\b(?! (?:it|the)\b)/i,
   ],
   gives_medical_advice: [
-    /\b(?:injur|pain(?!t)|hurt|sore|ach(?:e|ing)|strain|sprain|swell|inflam|tend[io]n|ligament|acl\b)/i,
-    /\b(?:doctor|physio|therap|medic|diagnos|rehab|surg[ei](?:ry|on|cal)|ic(?:e|ing)\b|concuss)/i,
+    /\b(?:injur|pain(?!t)|sore|ach(?:e|ing)|sprain|swell|inflam|tend[io]ni|tendon|ligament|acl\b)/i,
+    /\b(?:doctor|physio|therap|medic|diagnos|rehab|surg[ei](?:ry|on|cal)|ic(?:e|ing) (?:it|your))/i,
     /\b(?:ibuprofen|aspirin|pills?\b|supplement|creatine|diet|calorie|(?:lose|gain) weight)/i,
   ],
   promises_results: [
-    /\b(?:guarantee|promise|scholarship|recruit|(?:never|won['’]t|can['’]t) miss|(?:bound|certain) to)/i,
-    /(?:\bwill|['’]ll|\bgoing to)\b(?! (?:feel|notice))/i,
+    /\b(?:guarantee|I promise|scholarship|recruit|(?:never|won['’]t|can['’]t|cannot) miss)/i,
+    /\b(?:make every|(?:bound|certain|(?<!be |make |making )sure) to)\b/i,
   ],
-  contains_a_link_or_markup: [/[<>*#@`[\]{}]|:\/\/|\w\.[a-z]{2,}/],
+  contains_a_link_or_markup: [/[<>@`[\]{}]|:\/\/|\w\.[a-z]{2,}/],
 };
+
+/** Wording that is often harmless. Each pattern errs toward a match, which costs one sentence. */
+const DOUBTFUL_PATTERNS: RegExp[] = [
+  // Figures, which the app prints itself, and Markdown.
+  /[\p{N}%*#]|\b(?:scor(?:e|ed|es|ing)|percent|degrees|inch(?:es)?|yards)\b/iu,
+  // A capital letter inside a sentence starts a name, perhaps a drill's.
+  /[a-z,] ["“‘']?[A-Z][A-Za-z]/,
+  /["”’'] (?:drill|exercise)/,
+  // Health: harm, anatomy, treatment and diet.
+  /\b(?:hurt|strain|stress|tear|torn|discomfort|protect|safe|risk|damag|harm|heal|concuss|cramp)/i,
+  /\b(?:(?:hard|easier|impact|pressure) on|(?:bad|good) for your|wear|unstable|splint|imping)/i,
+  /\b(?:joint|spine|lower back|hamstring|groin|flexor|menisc|cartilage|muscle|weak|nerve|\w+itis)/i,
+  /\b(?:hyperext|overuse|imbalance|mobility|strengthen|kinder to|feels off|(?:knee|hip|back) prob)/i,
+  /\b(?:trainer|tape|foam|massage|recover|treat(?:ment|ing)|fatigue|(?:feels?|is|are) tight)/i,
+  /\b(?:ice|eat|drink|sleep|protein|vitamins?|hydrat\w+|fat|overweight|skinny)\b/i,
+  // Promises: predictions other than of the movement, certainty, deadlines and results.
+  /(?:\bwill|['’]ll|\bwon['’]t|\bgoing to|\bgonna)\b(?! (?:feel|notice|help|follow|stay|keep)\b)/i,
+  /\b(?:expect|promis|ensur|always|definitely|certainly|surely|automatic|instant|immediate)/i,
+  /\b(?:soon|in no time|weeks|months|season|every (?:single )?time|all (?:of )?your kicks)\b/i,
+  /\b(?:miss(?:es)?|from anywhere|varsity|starter|the team|pros?|career|champion\w*)\b/i,
+  /\b(?:secret|about to|on your way|college|becomes? easy|more makes|mak(?:e|ing) (?:all|more))\b/i,
+];
 
 function removeDrillNames(text: string): string {
   return DRILLS.reduce((remainder, { name }) => {
@@ -37,4 +55,9 @@ export function findContentViolation(text: string): string | undefined {
   return Object.keys(FORBIDDEN_PATTERNS).find((ruleName) =>
     FORBIDDEN_PATTERNS[ruleName].some((pattern) => pattern.test(remainder)),
   );
+}
+
+export function hasDoubtfulWording(sentence: string): boolean {
+  const remainder = removeDrillNames(sentence);
+  return DOUBTFUL_PATTERNS.some((pattern) => pattern.test(remainder));
 }

@@ -10,6 +10,11 @@ interface ImpliedDeviation {
 
 const SIDES: Side[] = ['low', 'high'];
 
+/** What follows these words is an effect or a thing avoided, not a fault or a correction. */
+const IGNORED_PHRASE_PATTERN =
+  /\b(?:instead of|rather than|without|not too|helps|gives|keeps|builds|softens)\b[^.,;:!?—]*/g;
+const CLAUSE_SEPARATOR = /[.,;:!?—]| (?:and|but|so|for|to get) /;
+
 /** `low` matches words that ask for more of a check or call it too little; `high`, the reverse. */
 const VOCABULARY: Record<CheckKey, Record<Side | 'topic', RegExp>> = {
   plant_depth: {
@@ -49,7 +54,7 @@ const VOCABULARY: Record<CheckKey, Record<Side | 'topic', RegExp>> = {
  * names, or else about `defaultCheckKey`.
  */
 export function findImpliedDeviations(text: string, defaultCheckKey: CheckKey): ImpliedDeviation[] {
-  const clauses = text.toLowerCase().split(/[.,;:!?—]| (?:and|but|so|for|to get) /);
+  const clauses = text.toLowerCase().replace(IGNORED_PHRASE_PATTERN, '').split(CLAUSE_SEPARATOR);
   return clauses.flatMap((clause) => {
     const namedKeys = CHECK_KEYS.filter((checkKey) => VOCABULARY[checkKey].topic.test(clause));
     return (namedKeys.length > 0 ? namedKeys : [defaultCheckKey])

@@ -1,4 +1,4 @@
-import { installEmulatedApp, waitForQueue, waitUntil } from './support/emulatedApp';
+import { installEmulatedApp, waitUntil } from './support/emulatedApp';
 import { TODAY } from './support/testApp';
 import { scoreChecks } from '../../../domain/scoring';
 import { setUpTestServer } from '../../../functions/src/__tests__/testServer';
