@@ -1,9 +1,7 @@
 /** The BlazePose models, by their file names in the npm package `@mediapipe/pose`. */
 export const MODEL_FILE_NAMES = {
   detector: 'pose_solution_packed_assets.data',
-  landmarksLite: 'pose_landmark_lite.tflite',
   landmarksFull: 'pose_landmark_full.tflite',
-  landmarksHeavy: 'pose_landmark_heavy.tflite',
 } as const;
 
 export type ModelName = keyof typeof MODEL_FILE_NAMES;

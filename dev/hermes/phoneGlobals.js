@@ -1,7 +1,5 @@
 // The globals that the app has on a phone and the command-line VM lacks. Add only what React
 // Native, Expo or the app's own Hermes really provides: a missing global must fail here too.
-import 'expo/virtual/streams';
-
 import structuredClone from '@ungap/structured-clone';
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
@@ -39,6 +37,8 @@ Object.assign(globalThis, {
 // Installed by Expo.
 Object.assign(globalThis, { structuredClone, TextDecoder });
 Symbol.asyncIterator ??= Symbol.for('Symbol.asyncIterator');
+// As an import this would be dropped: Expo's package does not list its side effects.
+require('expo/virtual/streams');
 // This module needs TextEncoder and TextDecoder when it loads.
 const { URL, URLSearchParams } = require('expo/src/winter/url');
 

@@ -1,6 +1,6 @@
 import { assignSides } from './assignSides';
 import type { KickCandidate } from './findCandidates';
-import { findEvents } from './findEvents';
+import { findEvents, measureDownswingMs } from './findEvents';
 import { listWindowFrames, type FrameWindow } from './framePlan';
 import { computeKickEvidence } from './kickEvidence';
 import { matchTemplate, type KickMatch } from './matchTemplate';
@@ -13,6 +13,7 @@ import { getLegLengthPx, listNearestSamples } from '../tracking/Track';
 
 export interface Examination extends KickCandidate {
   eventsMs: Record<EventKey, number>;
+  downswingMs: number;
   evidence: number;
 }
 
@@ -75,6 +76,7 @@ export async function examineCandidate(
       backswing: convertTime(events.backswing),
       contact: convertTime(events.contact),
     },
+    downswingMs: measureDownswingMs(swing, events.contact) * match.timeScale,
     evidence: computeKickEvidence(swing, events.contact, match),
   };
 }

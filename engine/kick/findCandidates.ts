@@ -8,8 +8,6 @@ export interface KickCandidate {
 
 const SEARCH_STEP_MS = 40;
 const MIN_SCORE = -4;
-/** Sparse frames already show a slowed kick in detail, so a weak match will not improve. */
-const MIN_SLOW_MOTION_SCORE = 7;
 /** Matches closer than this, at normal speed, describe the same movement. */
 const MIN_SEPARATION_MS = 200;
 
@@ -19,13 +17,11 @@ function isSameMovement(a: KickCandidate, b: KickCandidate): boolean {
 }
 
 /** The moments of sparse tracks that look like a kick, the likeliest first. */
-export function findCandidates(tracks: Track[], timeScales: number[]): KickCandidate[] {
+export function findCandidates(tracks: Track[], timeScales = [1]): KickCandidate[] {
   const matches = tracks.flatMap((track) => {
     const range = { startMs: track[0].tMs, endMs: getLastSample(track).tMs };
     return matchTemplate(track, { ...range, stepMs: SEARCH_STEP_MS, timeScales })
-      .filter(
-        ({ score, timeScale }) => score >= (timeScale > 1 ? MIN_SLOW_MOTION_SCORE : MIN_SCORE),
-      )
+      .filter(({ score }) => score >= MIN_SCORE)
       .map((match) => ({ track, match }));
   });
 

@@ -20,7 +20,7 @@ const MAX_COUNTED_LIFT = 0.6;
 /** Where no frame shows the ankle, it counts as high. */
 const UNSEEN_WEIGHT = 0.02;
 
-const BACKSWING_SEARCH_MS = 260;
+const BACKSWING_SEARCH_MS = 340;
 /** The heel counts as high above this fraction of its rise. */
 const HIGH_HEEL_FRACTION = 0.4;
 
@@ -55,13 +55,13 @@ function findContactMs({ timesMs, lift, separation, certainty }: Swing): number 
   });
 }
 
-/** How many times longer than usual the downswing takes, from the heel's peak to contact. */
-function measureTempo(swing: Swing, contactMs: number): number {
+/** The time from the heel's peak to contact. */
+export function measureDownswingMs(swing: Swing, contactMs: number): number {
   const leadsMs = listTimesMs(0, BACKSWING_SEARCH_MS, 10);
   const lifts = leadsMs.map((leadMs) => sampleSwing(swing, 'shankLift', contactMs - leadMs));
   const highLift = interpolate(lifts[0], Math.max(...lifts), HIGH_HEEL_FRACTION);
   const weights = lifts.map((lift) => Math.max(Number.EPSILON, lift - highLift));
-  return interpolate(1, computeWeightedMean(leadsMs, weights) / HEEL_PEAK_LEAD_MS, TEMPO_WEIGHT);
+  return computeWeightedMean(leadsMs, weights);
 }
 
 /** When the plant foot stops. One that lands along the line of sight stays at `expectedMs`. */
@@ -79,7 +79,11 @@ function findLandingMs(swing: Swing, expectedMs: number): number {
 /** The events, on the swing's own clock. */
 export function findEvents(swing: Swing): Record<EventKey, number> {
   const contact = findContactMs(swing);
-  const tempo = measureTempo(swing, contact);
+  const tempo = interpolate(
+    1,
+    measureDownswingMs(swing, contact) / HEEL_PEAK_LEAD_MS,
+    TEMPO_WEIGHT,
+  );
   const backswing = contact - tempo * BACKSWING_LEAD_MS;
   const landingMs = findLandingMs(swing, contact - tempo * DRIVE_STEP_LEAD_MS);
   return { drive_step: Math.min(landingMs, backswing - MIN_EVENT_GAP_MS), backswing, contact };

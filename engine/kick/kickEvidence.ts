@@ -19,26 +19,35 @@ const MIN_COVERAGE_MS = 170;
 const MAX_CONTACT_LIFT = 0.35;
 const MIN_SWING = 0.15;
 
-/** An arc of this size over a still plant foot is a kick in any style. */
-const FULL_DOWNSWING = 0.2;
-const FULL_UPSWING = 0.55;
-const STILL_FOOT_TRAVEL = 0.12;
+/** Each measure counts not at all at its first value, and in full from its second. */
+const ARC_RAMPS: [keyof Arc, number, number][] = [
+  ['downswing', 0.08, 0.2],
+  ['upswing', 0, 0.55],
+  // A runner's feet are both in the air as they pass, and closer than with a ball beside them.
+  ['plantFootTravel', 0.24, 0.12],
+  ['separation', 0.13, 0.26],
+];
 const PLANT_DURATION_MS = 150;
-/** A runner's feet pass closer than this; a kicker's have half the ball between them. */
-const STRIDE_SEPARATION = 0.13;
 
 /** In units of the template's score. */
 const FULL_ARC_EVIDENCE = 13;
 export const MIN_KICK_EVIDENCE = 9;
 
 function measureArc(swing: Swing, contactMs: number): Arc {
-  const listLifts = (fromMs: number, toMs: number): number[] =>
-    listTimesMs(fromMs, toMs, 10).map((tMs) => sampleSwing(swing, 'lift', contactMs + tMs));
-  const contactLift = Math.max(0, Math.min(...listLifts(-30, 30)));
+  const listValues = (signal: keyof Swing, fromMs: number, toMs: number): number[] =>
+    listTimesMs(fromMs, toMs, 10).map((tMs) => sampleSwing(swing, signal, contactMs + tMs));
+  const getContactValue = (signal: keyof Swing): number => Math.min(...listValues(signal, -30, 30));
+  const getBackswingValue = (signal: keyof Swing): number =>
+    Math.max(...listValues(signal, -170, -30));
+  const contactLift = Math.max(0, getContactValue('lift'));
   return {
     contactLift,
-    downswing: Math.max(...listLifts(-170, -30)) - contactLift,
-    upswing: Math.max(...listLifts(30, 330)) - contactLift,
+    // Both must fall: a marcher's ankle drops as far, under a shank that stays upright.
+    downswing: Math.min(
+      getBackswingValue('lift') - contactLift,
+      getBackswingValue('shankLift') - getContactValue('shankLift'),
+    ),
+    upswing: Math.max(...listValues('lift', 30, 330)) - contactLift,
     plantFootTravel: computeMedian(
       listTimesMs(-80, -20, 20).map((tMs) =>
         computePlantFootTravel(swing, contactMs + tMs, contactMs + tMs + PLANT_DURATION_MS),
@@ -53,16 +62,14 @@ export function computeKickEvidence(swing: Swing, contactMs: number, match: Kick
   const { timesMs } = swing;
   const coverageMs = Math.min(contactMs - timesMs[0], timesMs[timesMs.length - 1] - contactMs);
   if (coverageMs < MIN_COVERAGE_MS) return -Infinity;
-  const { contactLift, downswing, upswing, plantFootTravel, separation } = measureArc(
-    swing,
-    contactMs,
+  const arc = measureArc(swing, contactMs);
+  if (arc.contactLift > MAX_CONTACT_LIFT || Math.max(arc.downswing, arc.upswing) < MIN_SWING)
+    return -Infinity;
+  const arcFraction = ARC_RAMPS.reduce(
+    (product, [measure, none, full]) =>
+      product * clamp((arc[measure] - none) / (full - none), 0, 1),
+    1,
   );
-  if (contactLift > MAX_CONTACT_LIFT || Math.max(downswing, upswing) < MIN_SWING) return -Infinity;
-  const arcFraction =
-    clamp(downswing / FULL_DOWNSWING, 0, 1) *
-    clamp(upswing / FULL_UPSWING, 0, 1) *
-    clamp(separation / STRIDE_SEPARATION - 1, 0, 1) *
-    clamp(2 - plantFootTravel / STILL_FOOT_TRAVEL, 0, 1);
   // Any raised foot fits the straight-on template, so its score counts only with the arc.
   const templateEvidence = match.style === 'soccer' ? match.score : match.score * arcFraction;
   return templateEvidence + FULL_ARC_EVIDENCE * arcFraction;

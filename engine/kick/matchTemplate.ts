@@ -1,8 +1,13 @@
-import { TEMPLATE_TIMES_MS } from './kickTemplate';
+import {
+  BACKGROUND_DISTRIBUTION,
+  getKickDistribution,
+  TEMPLATE_END_MS,
+  TEMPLATE_START_MS,
+  type PoseDistribution,
+} from './poseDistributions';
 import { computePoseFeatures, POSE_FEATURES } from './poseFeatures';
-import { STYLE_TEMPLATES } from './styleTemplates';
 import { FEET, KICK_STYLES, type Foot, type KickStyle } from '../../schemas/terms';
-import { findBracket, interpolateAt, listTimesMs } from '../math/timeSeries';
+import { listTimesMs } from '../math/timeSeries';
 import type { Track } from '../tracking/Track';
 
 export interface KickTiming {
@@ -38,13 +43,17 @@ interface Observation {
 const INDEPENDENT_INTERVAL_MS = 170;
 /** The straight-on template is the vaguer one, so it must fit clearly better to be chosen. */
 const STYLE_LOG_PRIORS: Record<KickStyle, number> = { soccer: 0, straight_on: -4 };
-const TEMPLATE_START_MS = TEMPLATE_TIMES_MS[0];
-export const TEMPLATE_END_MS = TEMPLATE_TIMES_MS[TEMPLATE_TIMES_MS.length - 1];
 
 /** Student's t with 4 degrees of freedom: one misplaced joint cannot outweigh the rest. */
-function computeLogDensity(value: number, mean: number, spread: number): number {
-  const deviation = (value - mean) / spread;
-  return -Math.log(spread) - 2.5 * Math.log(1 + (deviation * deviation) / 4);
+function computeLogDensity(values: number[], { means, spreads }: PoseDistribution): number {
+  let spreadProduct = 1;
+  let tailProduct = 1;
+  for (let index = 0; index < values.length; index++) {
+    const deviation = (values[index] - means[index]) / spreads[index];
+    spreadProduct *= spreads[index];
+    tailProduct *= 1 + (deviation * deviation) / 4;
+  }
+  return -Math.log(spreadProduct) - 2.5 * Math.log(tailProduct);
 }
 
 function listObservations(track: Track, foot: Foot): Observation[] {
@@ -60,11 +69,7 @@ function listObservations(track: Track, foot: Foot): Observation[] {
         Math.min(gapBeforeMs, INDEPENDENT_INTERVAL_MS) / 2 +
         Math.min(gapAfterMs, INDEPENDENT_INTERVAL_MS) / 2,
       values,
-      backgroundLogDensity: STYLE_TEMPLATES.soccer.reduce(
-        (sum, { backgroundMean, backgroundSpread }, featureIndex) =>
-          sum + computeLogDensity(values[featureIndex], backgroundMean, backgroundSpread),
-        0,
-      ),
+      backgroundLogDensity: computeLogDensity(values, BACKGROUND_DISTRIBUTION),
     };
   });
 }
@@ -79,13 +84,8 @@ function computeScore(
     const offsetMs = (tMs - contactMs) / timeScale;
     if (offsetMs < TEMPLATE_START_MS) continue;
     if (offsetMs > TEMPLATE_END_MS) break;
-    const bracket = findBracket(TEMPLATE_TIMES_MS, offsetMs);
-    let logRatio = -backgroundLogDensity;
-    for (let index = 0; index < values.length; index++) {
-      const { means, spreads } = STYLE_TEMPLATES[style][index];
-      const mean = interpolateAt(means, bracket);
-      logRatio += computeLogDensity(values[index], mean, interpolateAt(spreads, bracket));
-    }
+    const logRatio =
+      computeLogDensity(values, getKickDistribution(style, offsetMs)) - backgroundLogDensity;
     score += (logRatio * durationMs) / timeScale / INDEPENDENT_INTERVAL_MS;
   }
   return score;

@@ -4,6 +4,7 @@ import { examineCandidate, type Examination } from './examineCandidate';
 import { findCandidates, type KickCandidate } from './findCandidates';
 import { listGapFrames, listSparseFrames, MEASURING_WINDOWS, SCREENING_WINDOWS } from './framePlan';
 import { MIN_KICK_EVIDENCE } from './kickEvidence';
+import { hasSlowedKick, isSlowed } from './slowMotion';
 import type { TrackedKick } from './TrackedKick';
 import { ClipRefusedError } from '../../domain/clipRefusal';
 import type { Foot } from '../../schemas/terms';
@@ -12,8 +13,6 @@ import { createPeopleTracker } from '../tracking/createPeopleTracker';
 import { refineTrack } from '../tracking/refineTrack';
 import type { Track } from '../tracking/Track';
 
-/** Normal speed, and the slow motion that phones and broadcasts bake into a file. */
-const TIME_SCALES = [1, 2, 4, 8];
 const MAX_CANDIDATE_COUNT = 3;
 /** Lower than `MIN_KICK_EVIDENCE`: the screening frames can miss the bottom of the arc. */
 const MIN_SCREENING_EVIDENCE = 0;
@@ -50,13 +49,13 @@ async function confirmKick(
 /** Finds the kick in a trimmed clip, or rejects with `ClipRefusedError`. */
 export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
   const { frameSize, timestampsMs } = clip;
-  const candidates = findCandidates(await trackPeople(clip), TIME_SCALES);
-  for (const candidate of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
+  const tracks = await trackPeople(clip);
+  for (const candidate of findCandidates(tracks).slice(0, MAX_CANDIDATE_COUNT)) {
     if (clip.getRemainingCount() < MIN_EXAMINATION_FRAME_COUNT) break;
     const kick = await confirmKick(clip, candidate, expectedFoot);
     if (!kick) continue;
     const { track, match, eventsMs } = kick;
-    if (match.timeScale > 1) throw new ClipRefusedError('slow_motion');
+    if (isSlowed(kick)) throw new ClipRefusedError('slow_motion');
     if (!isSwingVisible(track, eventsMs.contact, frameSize))
       throw new ClipRefusedError('body_not_visible');
 
@@ -64,5 +63,5 @@ export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<
     await refineTrack(clip, track, gapFrames.slice(0, MAX_GAP_FRAME_COUNT), match.foot === 'left');
     return { foot: match.foot, eventsMs, frameSize, frames: assignSides(track, match) };
   }
-  throw new ClipRefusedError('no_kick');
+  throw new ClipRefusedError((await hasSlowedKick(clip, tracks)) ? 'slow_motion' : 'no_kick');
 }

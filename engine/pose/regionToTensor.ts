@@ -1,14 +1,14 @@
 import { orientVector, projectToFrame, type Region } from './Region';
 import { clamp } from '../../domain/clamp';
 import type { DecodedFrame, PixelImage, PixelRect, Size } from '../FrameSource';
-import { interpolate } from '../math/statistics';
 
 /** A model's square RGB input. It is allocated once and overwritten for each call. */
 export interface InputTensor {
   side: number;
   values: Float32Array<ArrayBuffer>;
-  /** The tensor value for each of the 256 levels of a colour channel. */
-  levels: Float32Array;
+  /** The tensor values for the levels 0 and 255 of a colour channel. */
+  black: number;
+  white: number;
 }
 
 /**
@@ -18,8 +18,7 @@ export interface InputTensor {
 const OVERSAMPLING = 1.5;
 
 export function createInputTensor(side: number, black: number, white: number): InputTensor {
-  const levels = new Float32Array(256).map((_, level) => interpolate(black, white, level / 255));
-  return { side, values: new Float32Array(side * side * 3), levels };
+  return { side, values: new Float32Array(side * side * 3), black, white };
 }
 
 function computeBounds(region: Region, frameSize: Size): PixelRect {
@@ -35,37 +34,52 @@ function computeBounds(region: Region, frameSize: Size): PixelRect {
   };
 }
 
-/** The engine's hottest loop. Hermes interprets it, so it makes no calls and reads no property. */
+/** The range of `n` for which `start + n * step` lies between 0 and `limit`. */
+function findInsideRange(start: number, step: number, limit: number): { min: number; max: number } {
+  const atZero = -start / step;
+  const atLimit = (limit - start) / step;
+  return { min: Math.min(atZero, atLimit), max: Math.max(atZero, atLimit) };
+}
+
+/** Hermes interprets the inner loop for every pixel, so it holds no call, branch or property. */
 function sampleImage(
-  image: PixelImage,
+  { width, height, pixels, channelOrder }: PixelImage,
   bounds: PixelRect,
   region: Region,
-  { side, values, levels }: InputTensor,
+  { side, values, black, white }: InputTensor,
 ): void {
-  const { width, height, pixels, channelOrder } = image;
   // Every phone is little-endian: the first byte in memory is a word's lowest.
   const words = new Int32Array(pixels.buffer, pixels.byteOffset, width * height);
-  const redShift = 8 * channelOrder.indexOf('R');
-  const greenShift = 8 * channelOrder.indexOf('G');
-  const blueShift = 8 * channelOrder.indexOf('B');
+  const alphaShift = channelOrder.startsWith('A') ? 8 : 0;
+  const lowChannel = channelOrder.includes('RGB') ? 0 : 2;
+  const highChannel = 2 - lowChannel;
+  const lowScale = (white - black) / 0xff;
+  const middleScale = (white - black) / 0xff00;
+  const highScale = (white - black) / 0xff0000;
   const scaleX = width / bounds.width;
   const scaleY = height / bounds.height;
   const step = orientVector(region, region.sidePx / side, 0);
   const stepX = step.x * scaleX;
   const stepY = step.y * scaleY;
 
-  values.fill(levels[0]);
+  values.fill(black);
   for (let row = 0; row < side; row++) {
     const start = projectToFrame(region, 0.5 / side, (row + 0.5) / side);
-    let x = (start.x - bounds.x) * scaleX;
-    let y = (start.y - bounds.y) * scaleY;
-    const end = (row + 1) * side * 3;
-    for (let offset = row * side * 3; offset < end; offset += 3, x += stepX, y += stepY) {
-      if (x < 0 || y < 0 || x >= width || y >= height) continue;
-      const word = words[((y | 0) * width + x) | 0];
-      values[offset] = levels[(word >> redShift) & 255];
-      values[offset + 1] = levels[(word >> greenShift) & 255];
-      values[offset + 2] = levels[(word >> blueShift) & 255];
+    const startX = (start.x - bounds.x) * scaleX;
+    const startY = (start.y - bounds.y) * scaleY;
+    const insideX = findInsideRange(startX, stepX, width);
+    const insideY = findInsideRange(startY, stepY, height);
+    const firstColumn = Math.ceil(Math.max(0, insideX.min, insideY.min));
+    const end = 3 * (row * side + Math.min(side, insideX.max, insideY.max));
+    let x = startX + firstColumn * stepX;
+    let y = startY + firstColumn * stepY;
+    for (let offset = 3 * (row * side + firstColumn); offset < end; offset += 3) {
+      const word = words[(y | 0) * width + (x | 0)] >> alphaShift;
+      values[offset + lowChannel] = (word & 0xff) * lowScale + black;
+      values[offset + 1] = (word & 0xff00) * middleScale + black;
+      values[offset + highChannel] = (word & 0xff0000) * highScale + black;
+      x += stepX;
+      y += stepY;
     }
   }
 }

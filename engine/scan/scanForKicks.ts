@@ -54,7 +54,7 @@ export async function scanForKicks(
       .filter((track) => track.length > 0);
     const found: KickCandidate[] = [];
     const takenTimesMs = kicks.map(({ contactMs }) => contactMs);
-    for (const candidate of findCandidates(recentTracks, [1])) {
+    for (const candidate of findCandidates(recentTracks)) {
       const { contactMs, score } = candidate.match;
       const isTaken = takenTimesMs.some((tMs) => Math.abs(tMs - contactMs) < MIN_KICK_INTERVAL_MS);
       if (isTaken || contactMs < startMs) continue;

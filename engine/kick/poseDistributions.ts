@@ -1,0 +1,47 @@
+import { KICK_TEMPLATE, TEMPLATE_TIMES_MS } from './kickTemplate';
+import { POSE_FEATURES } from './poseFeatures';
+import type { KickStyle } from '../../schemas/terms';
+import { interpolate } from '../math/statistics';
+import { findBracket, interpolateAt, listTimesMs } from '../math/timeSeries';
+
+/** In the order of `POSE_FEATURES`. */
+export interface PoseDistribution {
+  means: number[];
+  spreads: number[];
+}
+
+export const TEMPLATE_START_MS = TEMPLATE_TIMES_MS[0];
+export const TEMPLATE_END_MS = TEMPLATE_TIMES_MS[TEMPLATE_TIMES_MS.length - 1];
+const TABLE_STEP_MS = 5;
+/** A straight-on kicker lifts the foot as high, with about this much of the lean and arm swing. */
+const STRAIGHT_ON_AMPLITUDE = 0.35;
+
+export const BACKGROUND_DISTRIBUTION: PoseDistribution = {
+  means: POSE_FEATURES.map((feature) => KICK_TEMPLATE[feature].backgroundMean),
+  spreads: POSE_FEATURES.map((feature) => KICK_TEMPLATE[feature].backgroundSpread),
+};
+
+function tabulateTemplate(amplitude: number): PoseDistribution[] {
+  return listTimesMs(TEMPLATE_START_MS, TEMPLATE_END_MS, TABLE_STEP_MS).map((tMs) => {
+    const bracket = findBracket(TEMPLATE_TIMES_MS, tMs);
+    const listValues = (statistic: keyof PoseDistribution): number[] =>
+      POSE_FEATURES.map((feature, index) =>
+        interpolate(
+          BACKGROUND_DISTRIBUTION[statistic][index],
+          interpolateAt(KICK_TEMPLATE[feature][statistic], bracket),
+          feature === 'ankleLift' ? 1 : amplitude,
+        ),
+      );
+    return { means: listValues('means'), spreads: listValues('spreads') };
+  });
+}
+
+const TABLES: Record<KickStyle, PoseDistribution[]> = {
+  soccer: tabulateTemplate(1),
+  straight_on: tabulateTemplate(STRAIGHT_ON_AMPLITUDE),
+};
+
+/** `offsetMs` is from contact, between `TEMPLATE_START_MS` and `TEMPLATE_END_MS`. */
+export function getKickDistribution(style: KickStyle, offsetMs: number): PoseDistribution {
+  return TABLES[style][Math.round((offsetMs - TEMPLATE_START_MS) / TABLE_STEP_MS)];
+}
