@@ -1,9 +1,13 @@
 import type { LocalDate } from './localDate';
 import { EMPTY_OUTCOME_SUMMARY, updateOutcomeSummary, type Sign } from './outcomeSummary';
-import type { IndexEntry, KickSummary } from '../schemas/kickIndex';
+import { computeStreak } from './streak';
+import type { IndexEntry, KickDay, KickSummary } from '../schemas/kickIndex';
 
 /** A change of time zone can take the local date back by up to two days. */
 const RETAINED_USAGE_DAY_COUNT = 3;
+
+/** The newest days are never merged: Settings sums the videos that are older than 90 days. */
+export const ROOT_DAY_COUNT = 92;
 
 export const EMPTY_KICK_SUMMARY: KickSummary = {
   days: [],
@@ -20,14 +24,19 @@ interface KickTotals {
   bestScore: number | null;
 }
 
+export function countDoneKicks(days: readonly KickDay[]): number {
+  return days.reduce((count, day) => count + day.doneCount, 0);
+}
+
+function findBestScore(days: readonly KickDay[]): number {
+  return days.reduce((best, day) => Math.max(best, day.bestScore), 0);
+}
+
 export function computeTotals({ days, scoreSum }: KickSummary): KickTotals {
-  const kickCount = days.reduce((count, day) => count + day.doneCount, 0);
+  const kickCount = countDoneKicks(days);
   if (kickCount === 0) return { kickCount, averageScore: null, bestScore: null };
-  return {
-    kickCount,
-    averageScore: Math.round(scoreSum / kickCount),
-    bestScore: days.reduce((best, day) => Math.max(best, day.bestScore), 0),
-  };
+  const averageScore = Math.round(scoreSum / kickCount);
+  return { kickCount, averageScore, bestScore: findBestScore(days) };
 }
 
 /** Updates the sums over all kicks. `replaceDay` updates the entry's day. */
@@ -61,6 +70,23 @@ export function replaceDay(
     });
   }
   return { ...summary, days };
+}
+
+export function getMergedRow(days: readonly KickDay[]): KickDay | undefined {
+  const lastRow = days[days.length - 1];
+  return lastRow?.mergedStreak === undefined ? undefined : lastRow;
+}
+
+/** One row that gives the same totals and streak as `days`, which is newest first. */
+export function mergeDays(days: readonly KickDay[]): KickDay {
+  const [{ date }] = days;
+  return {
+    date,
+    doneCount: countDoneKicks(days),
+    bestScore: findBestScore(days),
+    videoByteCount: countVideoBytes(days),
+    mergedStreak: computeStreak(days, date),
+  };
 }
 
 export function getAnalysesCount({ usageDays }: KickSummary, date: LocalDate): number {

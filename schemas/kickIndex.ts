@@ -20,12 +20,15 @@ export const indexEntrySchema = z.object({
 });
 export type IndexEntry = z.infer<typeof indexEntrySchema>;
 
-const kickDaySchema = z.object({
+export const kickDaySchema = z.object({
   date: z.string(),
   doneCount: z.number(),
   bestScore: z.number(),
   videoByteCount: z.number(),
+  /** Present only in a row that merges `date` with every older day: the streak up to `date`. */
+  mergedStreak: z.number().optional(),
 });
+export type KickDay = z.infer<typeof kickDaySchema>;
 
 const fieldZoneSchema = z.object({
   minDistanceYd: z.int(),
@@ -53,7 +56,7 @@ export type OutcomeSummary = z.infer<typeof outcomeSummarySchema>;
 const usageDaySchema = z.object({ date: z.iso.date(), analysesCount: z.int().nonnegative() });
 
 const kickSummarySchema = z.object({
-  /** The days with a done kick, newest first. */
+  /** The days with a done kick, newest first. The last row may merge the oldest days. */
   days: z.array(kickDaySchema),
   scoreSum: z.int(),
   dataByteCount: z.int(),

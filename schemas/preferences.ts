@@ -3,4 +3,9 @@ import { z } from 'zod';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-export const preferencesSchema = z.object({ appearance: z.enum(APPEARANCES) });
+export const preferencesSchema = z.object({
+  appearance: z.enum(APPEARANCES),
+  /** The delay before a recording starts. */
+  countdownSeconds: z.int().nonnegative(),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;

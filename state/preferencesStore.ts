@@ -1,12 +1,15 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
-import { preferencesSchema, type Appearance } from '../schemas/preferences';
+import { preferencesSchema, type Appearance, type Preferences } from '../schemas/preferences';
 
-export interface PreferencesState {
-  appearance: Appearance;
-  /** Changes the state only after its write succeeds, and rejects otherwise. */
+const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', countdownSeconds: 0 };
+
+/** Each action changes the state only after its write succeeds, and rejects otherwise. */
+export interface PreferencesState extends Preferences {
   setAppearance(appearance: Appearance): Promise<void>;
+  setCountdownSeconds(countdownSeconds: number): Promise<void>;
 }
 
 export async function loadPreferencesStore(
@@ -14,13 +17,19 @@ export async function loadPreferencesStore(
 ): Promise<StoreApi<PreferencesState>> {
   const repository = createRecordRepository(services, 'preferences', preferencesSchema);
   const { record } = await repository.readRecord();
+  const writeMutex = new Mutex();
 
-  return createStore<PreferencesState>((set) => ({
-    appearance: record?.appearance ?? 'system',
+  return createStore<PreferencesState>((set, get) => {
+    const updatePreferences = (changes: Partial<Preferences>): Promise<void> =>
+      writeMutex.runExclusive(async () => {
+        await repository.writeRecord({ ...get(), ...changes });
+        set(changes);
+      });
 
-    async setAppearance(appearance) {
-      await repository.writeRecord({ appearance });
-      set({ appearance });
-    },
-  }));
+    return {
+      ...(record ?? DEFAULT_PREFERENCES),
+      setAppearance: (appearance) => updatePreferences({ appearance }),
+      setCountdownSeconds: (countdownSeconds) => updatePreferences({ countdownSeconds }),
+    };
+  });
 }

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
-import { readAtomicFile, writeAtomicFile } from './atomicFile';
+import { readAtomicRecord, writeAtomicFile } from './atomicFile';
 import { buildIndex, createIndexEntry, insertEntry } from './buildIndex';
-import { KICKS_DIRECTORY } from './kickFiles';
+import { DayArchive } from './DayArchive';
+import { INDEX_DIRECTORY, KICKS_DIRECTORY } from './kickFiles';
 import { RECORDINGS_DIRECTORY } from './recordingFiles';
 import {
   EMPTY_KICK_SUMMARY,
+  getMergedRow,
   incrementAnalysesCount,
   replaceDay,
+  ROOT_DAY_COUNT,
   updateSums,
 } from '../../domain/kickSummary';
 import type { LocalDate } from '../../domain/localDate';
@@ -17,9 +20,10 @@ import {
   indexRootSchema,
   type IndexEntry,
   type IndexRoot,
+  type KickDay,
 } from '../../schemas/kickIndex';
 import type { Services } from '../../services/Services';
-import { parseRecord, serializeRecord } from '../recordFormat';
+import { serializeRecord } from '../recordFormat';
 import {
   createRecordRepository,
   type RecordRepository,
@@ -28,7 +32,8 @@ import {
 
 export type StorageServices = RecordServices & Pick<Services, 'fileStore'>;
 
-const PAGES_DIRECTORY = 'kickIndex';
+/** The root gains a row a day until a launch merges the oldest again. */
+const MAX_ROOT_ROW_COUNT = ROOT_DAY_COUNT + 20;
 const pageSchema = z.array(indexEntrySchema);
 const EMPTY_ROOT: IndexRoot = {
   summary: EMPTY_KICK_SUMMARY,
@@ -37,7 +42,7 @@ const EMPTY_ROOT: IndexRoot = {
 };
 
 function getPagePath(date: LocalDate): string {
-  return `${PAGES_DIRECTORY}/${date}.json`;
+  return `${INDEX_DIRECTORY}/${date}.json`;
 }
 
 /**
@@ -49,11 +54,13 @@ export class KickIndex {
   root = EMPTY_ROOT;
   private pages = new Map<LocalDate, IndexEntry[]>();
   private unwrittenDates = new Set<LocalDate>();
+  private archive: DayArchive;
   private readonly services: StorageServices;
   private readonly rootRepository: RecordRepository<IndexRoot>;
 
   private constructor(services: StorageServices) {
     this.services = services;
+    this.archive = new DayArchive(services.fileStore);
     this.rootRepository = createRecordRepository(services, 'kickIndex', indexRootSchema);
   }
 
@@ -63,20 +70,30 @@ export class KickIndex {
     if (record) index.root = record;
     else await index.rebuildIndex(null);
     if (record?.isDeletingAll) await index.deleteAllKicks();
+    if (index.root.summary.days.length > MAX_ROOT_ROW_COUNT) await index.readAllDays();
     return index;
+  }
+
+  /** A row for each day, none merged. Rebuilds the index when the archive is missing or damaged. */
+  async readAllDays(): Promise<KickDay[]> {
+    try {
+      const days = await this.archive.expandDays(this.root.summary.days);
+      this.root = { ...this.root, summary: { ...this.root.summary, days } };
+    } catch (error) {
+      await this.repairIndex(error);
+    }
+    return this.root.summary.days;
   }
 
   /** Rebuilds the index when the page is missing or damaged. */
   async readPage(date: LocalDate): Promise<IndexEntry[]> {
+    const mergedRow = getMergedRow(this.root.summary.days);
+    if (mergedRow && date <= mergedRow.date) await this.readAllDays();
     if (!this.pages.has(date) && this.root.summary.days.some((day) => day.date === date)) {
-      const path = getPagePath(date);
-      try {
-        const text = await readAtomicFile(this.services.fileStore, path);
-        this.pages.set(date, parseRecord(pageSchema, text ?? '', path));
-      } catch (error) {
-        this.services.crashReporter.reportError(error, 'read kick index page');
-        await this.rebuildIndex(this.root);
-      }
+      await readAtomicRecord(this.services.fileStore, getPagePath(date), pageSchema).then(
+        (page) => this.pages.set(date, page),
+        (error) => this.repairIndex(error),
+      );
     }
     return this.pages.get(date) ?? [];
   }
@@ -114,23 +131,33 @@ export class KickIndex {
   /** Removes the recordings too. A launch repeats this until it ends. */
   async deleteAllKicks(): Promise<void> {
     const summary = { ...EMPTY_KICK_SUMMARY, usageDays: this.root.summary.usageDays };
-    this.pages.clear();
-    this.unwrittenDates.clear();
+    this.replacePages(new Map());
     await this.replaceRoot({ ...EMPTY_ROOT, summary, isDeletingAll: true });
     // Cleared in memory at once: a later write with the flag set would delete newer kicks.
     this.root = { ...EMPTY_ROOT, summary };
-    for (const directory of [PAGES_DIRECTORY, KICKS_DIRECTORY, RECORDINGS_DIRECTORY]) {
+    for (const directory of [INDEX_DIRECTORY, KICKS_DIRECTORY, RECORDINGS_DIRECTORY]) {
       await this.services.fileStore.removePath(directory);
     }
     await this.replaceRoot(this.root);
   }
 
+  private repairIndex(error: unknown): Promise<void> {
+    this.services.crashReporter.reportError(error, 'read kick index');
+    return this.rebuildIndex(this.root);
+  }
+
   private async rebuildIndex(previousRoot: IndexRoot | null): Promise<void> {
     const { root, pages } = await buildIndex(this.services.fileStore, previousRoot);
-    await this.services.fileStore.removePath(PAGES_DIRECTORY);
+    await this.services.fileStore.removePath(INDEX_DIRECTORY);
+    this.replacePages(pages);
+    await this.replaceRoot(root);
+  }
+
+  /** Treats every file of the index as unwritten. */
+  private replacePages(pages: Map<LocalDate, IndexEntry[]>): void {
     this.pages = pages;
     this.unwrittenDates = new Set(pages.keys());
-    await this.replaceRoot(root);
+    this.archive = new DayArchive(this.services.fileStore);
   }
 
   /** A failed write loses nothing: the next write includes it, or a launch derives it again. */
@@ -147,6 +174,7 @@ export class KickIndex {
       await writeAtomicFile(this.services.fileStore, getPagePath(date), json);
       this.unwrittenDates.delete(date);
     }
-    await this.rootRepository.writeRecord(root);
+    const days = await this.archive.collapseDays(root.summary.days);
+    await this.rootRepository.writeRecord({ ...root, summary: { ...root.summary, days } });
   }
 }

@@ -1,7 +1,10 @@
 // A FileStore can neither write atomically nor rename over a file. So a JSON file is replaced in
 // three steps: write a staged copy, remove the original, rename the copy. After a crash between any
 // two, `readAtomicFile` finds the whole old text or the whole new text.
+import type { z } from 'zod';
+
 import type { FileStore } from '../../services/storage/FileStore';
+import { parseRecord } from '../recordFormat';
 
 function getStagedPath(path: string): string {
   return `${path}.staged`;
@@ -24,6 +27,15 @@ function renameStagedFile(fileStore: FileStore, path: string): Promise<void> {
 
 export async function readAtomicFile(fileStore: FileStore, path: string): Promise<string | null> {
   return (await fileStore.readText(path)) ?? readStagedText(fileStore, path);
+}
+
+/** Rejects with `DamagedRecordError` when the file is missing or does not match `schema`. */
+export async function readAtomicRecord<T>(
+  fileStore: FileStore,
+  path: string,
+  schema: z.ZodType<T>,
+): Promise<T> {
+  return parseRecord(schema, (await readAtomicFile(fileStore, path)) ?? '', path);
 }
 
 /** Completes or undoes an interrupted write, so that no staged copy is left. */

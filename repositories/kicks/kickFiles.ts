@@ -5,6 +5,7 @@ import type { FileStore } from '../../services/storage/FileStore';
 import { DamagedRecordError, parseRecord, serializeRecord } from '../recordFormat';
 
 export const KICKS_DIRECTORY = 'kicks';
+export const INDEX_DIRECTORY = 'kickIndex';
 
 const FILE_NAMES = {
   record: 'kick.json',

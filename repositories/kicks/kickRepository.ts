@@ -7,6 +7,7 @@ import {
   writeKickRecord,
 } from './kickFiles';
 import { KickIndex, type StorageServices } from './KickIndex';
+import { countDoneKicks, getMergedRow } from '../../domain/kickSummary';
 import type { LocalDate } from '../../domain/localDate';
 import { isDoneKick, type Kick } from '../../schemas/kick';
 import type { IndexEntry, KickSummary } from '../../schemas/kickIndex';
@@ -47,7 +48,7 @@ export async function openKickRepository(services: StorageServices): Promise<Kic
   }
 
   async function findEntry(kickId: string, localDate?: LocalDate): Promise<IndexEntry | null> {
-    for (const { date } of localDate ? [{ date: localDate }] : index.root.summary.days) {
+    for (const { date } of localDate ? [{ date: localDate }] : await index.readAllDays()) {
       const entry = (await index.readPage(date)).find(({ id }) => id === kickId);
       if (entry) return entry;
     }
@@ -88,8 +89,10 @@ export async function openKickRepository(services: StorageServices): Promise<Kic
     },
 
     async listDoneKickIds(kickCount) {
+      const { days } = index.root.summary;
+      const unmergedKickCount = countDoneKicks(days) - (getMergedRow(days)?.doneCount ?? 0);
       const kickIds: string[] = [];
-      for (const { date } of index.root.summary.days) {
+      for (const { date } of kickCount > unmergedKickCount ? await index.readAllDays() : days) {
         if (kickIds.length >= kickCount) break;
         kickIds.push(...(await index.readPage(date)).map(({ id }) => id));
       }
@@ -98,14 +101,14 @@ export async function openKickRepository(services: StorageServices): Promise<Kic
 
     async listKickIdsWithVideo(beforeDate) {
       const entries: IndexEntry[] = [];
-      for (const { date, videoByteCount } of index.root.summary.days) {
+      for (const { date, videoByteCount } of await index.readAllDays()) {
         if (date < beforeDate && videoByteCount > 0) entries.push(...(await index.readPage(date)));
       }
       return entries.filter((entry) => entry.videoByteCount > 0).map(({ id }) => id);
     },
 
     async findBestKickId(excludedKickId) {
-      const days = [...index.root.summary.days].sort(
+      const days = [...(await index.readAllDays())].sort(
         (a, b) => b.bestScore - a.bestScore || (a.date < b.date ? 1 : -1),
       );
       let best: IndexEntry | undefined;

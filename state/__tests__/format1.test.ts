@@ -29,7 +29,7 @@ test.each([
   ['plan', { plan: { startDate: '2027-01-06' }, practiceDates: ['2027-01-06'] }],
   ['entitlement', { isEntitled: true }],
   ['account', { account: { provider: 'apple' } }],
-  ['preferences', { appearance: 'dark' }],
+  ['preferences', { appearance: 'dark', countdownSeconds: 10 }],
   ['reminder', { reminder: { weekdays: [1, 3, 5], hour: 16, minute: 30 } }],
   [
     'kicks',
