@@ -45,6 +45,10 @@ describe.each(['ios', 'android'])('the production bundle for %s', (platform) => 
     expect(modulePaths).toContain('/services/createPhoneAdapters.ts');
   });
 
+  test('holds the streams polyfill that a trim needs', () => {
+    expect(modulePaths).toContainEqual(expect.stringContaining('expo/virtual/streams'));
+  });
+
   test('holds no module of dev/ or of a test', () => {
     const isDevModule = (modulePath) => /^\/(dev|e2e)\/|\/__tests__\//.test(modulePath);
     expect(modulePaths.filter(isDevModule)).toEqual([]);

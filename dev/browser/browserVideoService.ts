@@ -1,17 +1,11 @@
-import { BlobSource, BufferTarget, Quality } from 'mediabunny';
+import { BlobSource } from 'mediabunny';
 
 import { fetchBlob } from './fetchBlob';
 import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
+import { trimBrowserClip } from './trimBrowserClip';
 import { ClipRefusedError } from '../../domain/clipRefusal';
-import { ENCODED_BITS_PER_SECOND, getEncodedSize } from '../../services/video/encoding';
-import { extractRange } from '../../services/video/extractRange';
 import { readClipInfo } from '../../services/video/readClipInfo';
-import { readVideoTrack } from '../../services/video/readVideoTrack';
-import { snapToFrames } from '../../services/video/snapToFrames';
 import type { VideoService } from '../../services/video/VideoService';
-
-/** Each decoded frame costs a run from the key frame before it. */
-const KEY_FRAME_INTERVAL_SECONDS = 0.25;
 
 function fetchClip(uri: string): Promise<Blob> {
   return fetchBlob(uri).catch((cause: unknown) => {
@@ -22,20 +16,8 @@ function fetchClip(uri: string): Promise<Blob> {
 export const browserVideoService: VideoService = {
   readClipInfo: async (uri) => readClipInfo(new BlobSource(await fetchClip(uri))),
 
-  async trimClip(uri, range) {
-    const blob = await fetchClip(uri);
-    const clip = await readClipInfo(new BlobSource(blob));
-    const target = new BufferTarget();
-    await readVideoTrack(new BlobSource(blob), ({ input }) =>
-      extractRange(input, target, snapToFrames(range, clip), {
-        ...getEncodedSize(clip.frameSize),
-        fit: 'fill',
-        quality: new Quality({ bitrate: ENCODED_BITS_PER_SECOND }),
-        keyFrameInterval: KEY_FRAME_INTERVAL_SECONDS,
-      }),
-    );
-    return URL.createObjectURL(new Blob([target.buffer!], { type: 'video/mp4' }));
-  },
+  trimClip: async (uri, range) =>
+    URL.createObjectURL(await trimBrowserClip(await fetchClip(uri), range)),
 
   async createThumbnails(uri, timesMs, maxSidePx) {
     const source = await openBrowserFrameSource(await fetchClip(uri));

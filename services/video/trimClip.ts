@@ -3,18 +3,18 @@ import { randomUUID } from 'expo-crypto';
 import { File, FileMode } from 'expo-file-system';
 import { cleanFiles, compress, trim } from 'react-native-video-trim';
 
+import { copyFrames } from './copyFrames';
 import { createFileSource } from './createFileSource';
 import { createFileTarget } from './createFileTarget';
 import { ENCODED_BITS_PER_SECOND, getEncodedSize } from './encoding';
-import { extractRange } from './extractRange';
 import { readClipInfo } from './readClipInfo';
-import { createInput } from './readVideoTrack';
-import { snapToFrames } from './snapToFrames';
+import { createInput, getVideoTrack } from './readVideoTrack';
+import { snapToFrames, type FrameRange } from './snapToFrames';
 import type { TimeRange } from '../../domain/clipLimits';
 import { deleteIfExists, prepareTemporaryFile } from '../storage/fileSystem';
 
-/** A cut lies this far before a frame, so that rounding cannot move it past one, even at 240 fps. */
-const CUT_MARGIN_MS = 1;
+/** Keeps the frame after the range out despite rounding; under half a frame at 240 fps. */
+const END_MARGIN_MS = 2;
 
 // The library names its output after the current second, so two calls at once would share a file.
 const trimMutex = new Mutex();
@@ -27,16 +27,13 @@ const trimMutex = new Mutex();
 export function trimClip(uri: string, range: TimeRange): Promise<string> {
   return trimMutex.runExclusive(async () => {
     const clip = await readClipInfo(createFileSource(uri));
-    const { startMs, endMs } = snapToFrames(range, clip);
+    const frames = snapToFrames(range, clip);
     const copiedFile = prepareTemporaryFile('range.mp4');
     try {
-      await copyRange(uri, copiedFile, {
-        startMs: Math.max(0, startMs - CUT_MARGIN_MS),
-        endMs: endMs - CUT_MARGIN_MS,
-      });
+      await copyFramesToFile(uri, frames, copiedFile);
       const encoding = { ...getEncodedSize(clip.frameSize), bitrate: ENCODED_BITS_PER_SECOND };
       const encodedFile = await waitForOutputFile(compress(copiedFile.uri, encoding));
-      const endTime = Math.floor(endMs - startMs - CUT_MARGIN_MS);
+      const endTime = Math.round(frames.endMs - frames.startMs) - END_MARGIN_MS;
       const trimmedFile = await waitForOutputFile(trim(encodedFile.uri, { startTime: 0, endTime }));
       const outputFile = prepareTemporaryFile(`${randomUUID()}.mp4`);
       await trimmedFile.move(outputFile);
@@ -48,12 +45,12 @@ export function trimClip(uri: string, range: TimeRange): Promise<string> {
   });
 }
 
-async function copyRange(uri: string, destination: File, range: TimeRange): Promise<void> {
+async function copyFramesToFile(uri: string, frames: FrameRange, destination: File): Promise<void> {
   destination.create();
   const input = createInput(createFileSource(uri));
   const handle = destination.open(FileMode.ReadWrite);
   try {
-    await extractRange(input, createFileTarget(handle), range);
+    await copyFrames(await getVideoTrack(input), frames, createFileTarget(handle));
   } finally {
     handle.close();
     input.dispose();

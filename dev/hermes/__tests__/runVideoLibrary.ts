@@ -1,9 +1,10 @@
 import { CustomSource } from 'mediabunny';
 
+import { copyFrames } from '../../../services/video/copyFrames';
 import { createFileTarget } from '../../../services/video/createFileTarget';
-import { extractRange } from '../../../services/video/extractRange';
 import { readClipInfo } from '../../../services/video/readClipInfo';
-import { createInput } from '../../../services/video/readVideoTrack';
+import { readVideoTrack } from '../../../services/video/readVideoTrack';
+import { snapToFrames } from '../../../services/video/snapToFrames';
 
 export default async function runVideoLibrary(clips: number[][]) {
   return Promise.all(clips.map((clip) => processClip(Uint8Array.from(clip))));
@@ -22,7 +23,8 @@ async function processClip(bytes) {
     writeBytes: (data) => data.forEach((byte) => (videoTrack[handle.offset++] = byte)),
   };
   const info = await readClipInfo(createSource());
-  const range = { startMs: 0, endMs: info.durationMs };
-  await extractRange(createInput(createSource()), createFileTarget(handle), range);
+  const range = snapToFrames({ startMs: 0, endMs: info.durationMs }, info);
+  const target = createFileTarget(handle);
+  await readVideoTrack(createSource(), (track) => copyFrames(track, range, target));
   return { info, videoTrack };
 }
