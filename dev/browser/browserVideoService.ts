@@ -4,6 +4,7 @@ import { fetchBlob } from './fetchBlob';
 import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
 import { trimBrowserClip } from './trimBrowserClip';
 import { ClipRefusedError } from '../../domain/clipRefusal';
+import { findNearestIndex } from '../../engine/math/timeSeries';
 import { readClipInfo } from '../../services/video/readClipInfo';
 import type { VideoService } from '../../services/video/VideoService';
 
@@ -26,8 +27,7 @@ export const browserVideoService: VideoService = {
     const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
 
     async function createThumbnail(timeMs: number): Promise<string> {
-      const frameIndex = source.timestampsMs.findLastIndex((frameMs) => frameMs < timeMs + 1);
-      const frame = await source.decodeCanvas(frameIndex);
+      const frame = await source.decodeCanvas(findNearestIndex(source.timestampsMs, timeMs));
       const { canvas } = drawRegion(frame, { x: 0, y: 0, width, height }, size);
       return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
     }

@@ -14,11 +14,11 @@ export interface VideoService {
   /** Reads the container without decoding, and refuses a clip outside the duration limits. */
   readClipInfo(uri: string): Promise<ClipInfo>;
   /**
-   * Writes exactly `range` to a temporary MP4 file without sound, location or other metadata, and
-   * resolves with its URI.
+   * Writes exactly `range` to a temporary MP4 file without the recording's sound, location or
+   * other tags, and resolves with its URI.
    */
   trimClip(uri: string, range: TimeRange): Promise<string>;
-  /** Writes the frame at each time to a temporary JPEG file, and resolves with their URIs. */
+  /** Writes the frame nearest each time to a temporary JPEG file, and resolves with the URIs. */
   createThumbnails(uri: string, timesMs: number[], maxSidePx: number): Promise<string[]>;
   openFrameSource(uri: string): Promise<FrameSource>;
   /** Removes the trims, thumbnails and picked videos that were not stored. Call it only at launch. */

@@ -23,7 +23,10 @@ export async function copyFrames(
   const codec = await track.getCodec();
   const decoderConfig = await track.getDecoderConfig();
   const keyPacket = await sink.getKeyPacket(range.startMs / 1000, { verifyKeyPackets: true });
-  if (!codec || !decoderConfig || !keyPacket) throw new ClipRefusedError('undecodable');
+  // The copy goes to the phone's FFmpeg, which has no software decoder for AV1.
+  if (!codec || codec === 'av1' || !decoderConfig || !keyPacket) {
+    throw new ClipRefusedError('undecodable');
+  }
 
   const source = new EncodedVideoPacketSource(codec);
   const output = new Output({ target, format: new Mp4OutputFormat() });

@@ -6,11 +6,11 @@ import { createFileSource } from './createFileSource';
 import { openFrameDecoder } from './openFrameDecoder';
 import { readClipInfo } from './readClipInfo';
 import { readImageRegion } from './readImageRegion';
-import { readStartMs, readVideoTrack } from './readVideoTrack';
 import { saveJpeg } from './saveJpeg';
 import { trimClip } from './trimClip';
 import type { VideoService } from './VideoService';
 import { limitFrameSize } from '../../engine/FrameSource';
+import { findNearestIndex } from '../../engine/math/timeSeries';
 import { deleteIfExists, deleteTemporaryDirectory } from '../storage/fileSystem';
 
 const THUMBNAIL_QUALITY = 0.8;
@@ -24,13 +24,13 @@ export const deviceVideoService: VideoService = {
   trimClip,
 
   async createThumbnails(uri, timesMs, maxSidePx) {
-    const startMs = await readVideoTrack(createFileSource(uri), readStartMs);
     const maxSize = { width: maxSidePx, height: maxSidePx };
     const decoder = await openFrameDecoder(uri);
     const thumbnailUris: string[] = [];
     try {
       for (const timeMs of timesMs) {
-        const image = await decoder.decodeImage(startMs + timeMs, maxSize);
+        const frameIndex = findNearestIndex(decoder.clip.timestampsMs, timeMs);
+        const image = await decoder.decodeImage(frameIndex, maxSize);
         const saving = saveJpeg(ImageManipulator.manipulate(image), THUMBNAIL_QUALITY);
         thumbnailUris.push(await saving.finally(() => image.release()));
       }
@@ -41,15 +41,13 @@ export const deviceVideoService: VideoService = {
   },
 
   async openFrameSource(uri) {
-    const clip = await readClipInfo(createFileSource(uri));
-    const frameSize = limitFrameSize(clip.frameSize);
     const decoder = await openFrameDecoder(uri);
+    const frameSize = limitFrameSize(decoder.clip.frameSize);
     return {
       frameSize,
-      timestampsMs: clip.timestampsMs,
+      timestampsMs: decoder.clip.timestampsMs,
       async decodeFrame(frameIndex) {
-        const timeMs = clip.firstFrameMs + clip.timestampsMs[frameIndex];
-        const image = await decoder.decodeImage(timeMs, frameSize);
+        const image = await decoder.decodeImage(frameIndex, frameSize);
         return {
           readRegion: (region, outputSize) => readImageRegion(image, region, outputSize),
           release: () => image.release(),

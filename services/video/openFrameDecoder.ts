@@ -2,6 +2,9 @@ import { createVideoPlayer } from 'expo-video';
 import type { VideoPlayer, VideoThumbnail } from 'expo-video';
 import { AppState, Platform } from 'react-native';
 
+import { createFileSource } from './createFileSource';
+import { readClipInfo } from './readClipInfo';
+import type { ClipInfo } from './VideoService';
 import { ClipRefusedError } from '../../domain/clipRefusal';
 import type { Size } from '../../engine/FrameSource';
 import { deviceClock } from '../clock/deviceClock';
@@ -15,12 +18,14 @@ const POLL_INTERVAL_MS = 16;
 const SEEK_OFFSET_MS = 1;
 
 export interface FrameDecoder {
-  /** `timeMs` is on the player's clock. The caller releases the upright native image. */
-  decodeImage(timeMs: number, maxSize: Size): Promise<VideoThumbnail>;
+  clip: ClipInfo;
+  /** The caller releases the upright native image. */
+  decodeImage(frameIndex: number, maxSize: Size): Promise<VideoThumbnail>;
   close(): void;
 }
 
 export async function openFrameDecoder(uri: string): Promise<FrameDecoder> {
+  const clip = await readClipInfo(createFileSource(uri));
   const player = createVideoPlayer(uri);
   try {
     // The player never plays. By default Android would hold 20 s of the file in memory.
@@ -33,7 +38,9 @@ export async function openFrameDecoder(uri: string): Promise<FrameDecoder> {
   }
 
   return {
-    async decodeImage(timeMs, maxSize) {
+    clip,
+    async decodeImage(frameIndex, maxSize) {
+      const timeMs = clip.firstFrameMs + clip.timestampsMs[frameIndex];
       try {
         return await generateImage(player, timeMs, maxSize);
       } catch {

@@ -1,7 +1,7 @@
 import { EncodedPacketSink } from 'mediabunny';
 import type { InputVideoTrack, Source } from 'mediabunny';
 
-import { readStartMs, readVideoTrack } from './readVideoTrack';
+import { readVideoTrack } from './readVideoTrack';
 import type { ClipInfo } from './VideoService';
 import { MAX_CLIP_DURATION_MS, MIN_TRIM_DURATION_MS } from '../../domain/clipLimits';
 import { ClipRefusedError } from '../../domain/clipRefusal';
@@ -21,9 +21,10 @@ export interface ContainerInfo extends ClipInfo {
 /** Reads the container's index, without the frames' bytes, and closes `source`. */
 export function readClipInfo(source: Source): Promise<ContainerInfo> {
   return readVideoTrack(source, async (track) => {
+    const startMs = Math.max(0, await track.getFirstTimestamp()) * 1000;
     const endMs = await readEndMs(track);
     // Checked before the frames are listed, so that a long file is refused at once.
-    checkDuration(endMs - (await readStartMs(track)));
+    checkDuration(endMs - startMs);
     const frameTimesMs = await listFrameTimesMs(track);
     const firstFrameMs = frameTimesMs[0];
     return {

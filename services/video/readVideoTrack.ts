@@ -31,8 +31,3 @@ export async function readVideoTrack<Result>(
     input.dispose();
   }
 }
-
-/** The time on a player's clock at which the track starts. */
-export async function readStartMs(track: InputVideoTrack): Promise<number> {
-  return Math.max(0, await track.getFirstTimestamp()) * 1000;
-}

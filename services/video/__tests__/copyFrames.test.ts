@@ -52,9 +52,12 @@ describe('copyFrames', () => {
     expect(findBoxTypes(await copyFromFrame(recording, 0))).toEqual([]);
   });
 
-  test('refuses a codec that it cannot copy', async () => {
+  test.each([
+    ['MPEG-4 Part 2', '-c:v mpeg4'],
+    ['AV1', '-c:v libaom-av1 -cpu-used 8'],
+  ])('refuses %s', async (_, outputArguments) => {
     jest.spyOn(console, 'warn').mockImplementation();
-    const copying = copyFromFrame(createTestClip({ outputArguments: '-c:v mpeg4' }), 0);
+    const copying = copyFromFrame(createTestClip({ outputArguments }), 0);
     await expect(copying).rejects.toMatchObject({ code: 'undecodable' });
   });
 });

@@ -99,9 +99,9 @@ describe('the frame source', () => {
 });
 
 describe('thumbnails', () => {
-  test('show the frame at each rounded time, and the last frame at the end', async () => {
-    const uris = await video.createThumbnails(storeVideo(), [0, 33, 500, 1000], 32);
-    expect(uris.map((uri) => getSavedImage(uri).getColor(0, 0)[2])).toEqual([0, 1, 15, 29]);
+  test('show the frame nearest each time', async () => {
+    const uris = await video.createThumbnails(storeVideo(), [0, 33, 510, 525, 1000], 32);
+    expect(uris.map((uri) => getSavedImage(uri).getColor(0, 0)[2])).toEqual([0, 1, 15, 16, 29]);
   });
 
   test('fit the requested side', async () => {
