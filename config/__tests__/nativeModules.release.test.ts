@@ -63,6 +63,16 @@ describe.each(['ios', 'android'])('autolinking for %s', (platform) => {
   });
 });
 
+test('autolinking finds a Google services file whose path is in .env', () => {
+  const directory = copyProject();
+  addGoogleServicesFiles(directory);
+  fs.renameSync(path.join(directory, 'google-services.json'), path.join(directory, 'other.json'));
+  fs.writeFileSync(path.join(directory, '.env'), 'GOOGLE_SERVICES_JSON=other.json');
+  expect(listLinkedPackages(directory, 'android')).toEqual(
+    expect.arrayContaining(CRASHLYTICS_PACKAGES),
+  );
+});
+
 test('the Expo SDK accepts the version of every installed module', () => {
   expect(listVersionConflicts(sdkVersionRanges)).toEqual([]);
 });
