@@ -12,7 +12,7 @@ export function createCrashlyticsReporter(): CrashReporter {
   // Loading the library throws when it is not linked, and Metro can treat that as a fatal error.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const library: typeof CrashlyticsLibrary = require('@react-native-firebase/crashlytics');
-  // This call also installs the handlers for uncaught errors and unhandled rejections.
+  // This call also installs the handler for uncaught errors.
   const crashlytics = library.getCrashlytics();
   return {
     reportError(error, context) {
