@@ -5,6 +5,7 @@ import { trackKick } from './kick/trackKick';
 import type { AnalyzeOptions } from './KickEngine';
 import type { PoseEstimator } from './pose/createPoseEstimator';
 import { buildPoseFrames } from './review/buildPoseFrames';
+import { listPhases } from './review/phases';
 import { createClipReader } from './tracking/ClipReader';
 import { throwIfCancelled } from '../domain/cancellation';
 import type { KickAnalysis } from '../schemas/analysis';
@@ -27,7 +28,8 @@ export async function analyzeClip(
   const kick = await trackKick(clip, expectedFoot);
   const checks = await measureChecks(kick, frameSource);
   throwIfCancelled(signal);
-  const frames = buildPoseFrames(kick, timestampsMs);
+  const measurements = { foot: kick.foot, eventsMs: kick.eventsMs, ...checks };
+  const frames = buildPoseFrames(kick, timestampsMs, listPhases(measurements, timestampsMs));
   onProgress?.(1);
-  return { foot: kick.foot, eventsMs: kick.eventsMs, ...checks, frameSize, frames };
+  return { ...measurements, frameSize, frames };
 }

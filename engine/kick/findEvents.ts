@@ -1,4 +1,5 @@
 import { computePlantFootTravel, sampleSwing, type Swing } from './swing';
+import { clamp } from '../../domain/clamp';
 import type { EventKey } from '../../schemas/terms';
 import {
   computeGaussianWeight,
@@ -16,6 +17,7 @@ const CONTACT_SMOOTHING_MS = 20;
 /** Straying this far from the template's contact costs as much as a leg length of lift. */
 const CONTACT_PRIOR_MS = 200;
 const SEPARATION_WEIGHT = 0.4;
+const MAX_COUNTED_SEPARATION = 0.5;
 const MAX_COUNTED_LIFT = 0.6;
 /** Where no frame shows the ankle, it counts as high. */
 const UNSEEN_WEIGHT = 0.02;
@@ -43,7 +45,7 @@ function findContactMs({ timesMs, lift, separation, certainty }: Swing): number 
   const heights = lift.map(
     (value, index) =>
       Math.min(Math.abs(value), MAX_COUNTED_LIFT) -
-      SEPARATION_WEIGHT * Math.max(0, separation[index]),
+      SEPARATION_WEIGHT * clamp(separation[index], 0, MAX_COUNTED_SEPARATION),
   );
   return findMaxBy(listTimesMs(-CONTACT_SEARCH_MS, CONTACT_SEARCH_MS, 2), (contactMs) => {
     const weights = timesMs.map(

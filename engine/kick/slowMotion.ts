@@ -35,7 +35,7 @@ export function isSlowed({ track, match, downswingMs }: Examination): boolean {
 export async function hasSlowedKick(clip: ClipReader, tracks: Track[]): Promise<boolean> {
   for (const timeScale of TIME_SCALES) {
     const [candidate] = findCandidates(tracks, [timeScale]);
-    if (!candidate || candidate.match.score < MIN_SLOWED_SCORE) continue;
+    if (!candidate || candidate.match.score < 0) continue;
     const { evidence, downswingMs } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
     if (evidence >= MIN_KICK_EVIDENCE && downswingMs >= DOUBTFUL_DOWNSWING_MS) return true;
   }

@@ -1,5 +1,4 @@
-import { createSide, type BodySide, type Landmark, type Point, type Pose } from './Pose';
-import type { Region } from './Region';
+import { createSide, type BodySide, type Landmark, type Point } from './Pose';
 import { interpolate } from '../math/statistics';
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
@@ -22,20 +21,4 @@ export function interpolateLandmark(from: Landmark, to: Landmark, fraction: numb
 
 export function interpolateSide(from: BodySide, to: BodySide, fraction: number): BodySide {
   return createSide((joint) => interpolateLandmark(from[joint], to[joint], fraction));
-}
-
-export function interpolatePose(from: Pose, to: Pose, fraction: number): Pose {
-  return {
-    nose: interpolateLandmark(from.nose, to.nose, fraction),
-    left: interpolateSide(from.left, to.left, fraction),
-    right: interpolateSide(from.right, to.right, fraction),
-  };
-}
-
-export function interpolateRegion(from: Region, to: Region, fraction: number): Region {
-  return {
-    center: interpolatePoint(from.center, to.center, fraction),
-    sidePx: interpolate(from.sidePx, to.sidePx, fraction),
-    rotationRad: interpolate(from.rotationRad, to.rotationRad, fraction),
-  };
 }

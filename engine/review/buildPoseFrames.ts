@@ -1,7 +1,7 @@
 import { fillHiddenJoints } from './fillHiddenJoints';
 import { computeJointAngles, getConfidence } from './jointAngles';
-import { listPhases } from './phases';
 import type { Joint, PoseFrame } from '../../schemas/analysis';
+import type { Phase } from '../../schemas/terms';
 import type { Size } from '../FrameSource';
 import type { TrackedKick } from '../kick/TrackedKick';
 import { roundTo } from '../math/statistics';
@@ -27,8 +27,11 @@ function convertPoseToJoints(pose: Pose, frameSize: Size, isFound: boolean): Pos
 }
 
 /** One pose for each video frame, interpolated between the frames that the model inferred. */
-export function buildPoseFrames(kick: TrackedKick, timestampsMs: readonly number[]): PoseFrame[] {
-  const phases = listPhases(kick, timestampsMs);
+export function buildPoseFrames(
+  kick: TrackedKick,
+  timestampsMs: readonly number[],
+  phases: Phase[],
+): PoseFrame[] {
   const inferredFrames = fillHiddenJoints(kick.frames);
   const inferredTimesMs = inferredFrames.map((frame) => frame.tMs);
 

@@ -1,3 +1,4 @@
+import { computeMedian } from '../math/statistics';
 import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 
@@ -21,10 +22,15 @@ export function getLastSample(track: Track): PoseSample {
 }
 
 /** Approximate, but unlike the legs in the image it does not shrink as they bend. */
+export const LEG_LENGTHS_PER_REGION_SIDE = 3;
+const STEADY_SAMPLE_COUNT = 5;
+
 export function getLegLengthPx({ region }: PoseSample): number {
-  return region.sidePx / 3;
+  return region.sidePx / LEG_LENGTHS_PER_REGION_SIDE;
 }
 
-export function listNearestSamples(track: Track, tMs: number, count: number): PoseSample[] {
-  return [...track].sort((a, b) => Math.abs(a.tMs - tMs) - Math.abs(b.tMs - tMs)).slice(0, count);
+/** A median, because a region that swells to take in a neighbour would otherwise stay so. */
+export function getSteadySidePx(track: Track, tMs: number): number {
+  const samples = [...track].sort((a, b) => Math.abs(a.tMs - tMs) - Math.abs(b.tMs - tMs));
+  return computeMedian(samples.slice(0, STEADY_SAMPLE_COUNT).map(({ region }) => region.sidePx));
 }

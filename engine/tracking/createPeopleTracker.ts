@@ -91,7 +91,10 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     lastSearchMs = frame.tMs;
     const people = await findPeople(frame, searches[searchCount++ % searches.length]);
     for (const region of people.filter(isNewcomer).slice(0, MAX_DETECTIONS_TRIED)) {
-      const sample = isNewcomer(region) && (await followPerson(frame, region));
+      if (!isNewcomer(region)) continue;
+      let sample = await followPerson(frame, region);
+      // The detector's region is rough, so a doubtful pose gets a second try in its own.
+      if (sample && !isConfirmed(sample)) sample = await followPerson(frame, sample.region);
       if (sample && isConfirmed(sample)) addSample(sample, activeTracks);
     }
   }

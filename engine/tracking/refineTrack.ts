@@ -1,14 +1,20 @@
 import type { ClipReader } from './ClipReader';
 import { followPerson } from './followPerson';
-import type { PoseSample, Track } from './Track';
+import { getSteadySidePx, type PoseSample, type Track } from './Track';
+import { interpolate } from '../math/statistics';
 import { findBracket } from '../math/timeSeries';
-import { interpolateRegion } from '../pose/interpolation';
+import { interpolatePoint } from '../pose/interpolation';
 import type { Region } from '../pose/Region';
 
 function getRegionAt(track: Track, tMs: number): Region {
   const timesMs = track.map((sample) => sample.tMs);
   const { fromIndex, toIndex, fraction } = findBracket(timesMs, tMs);
-  return interpolateRegion(track[fromIndex].region, track[toIndex].region, fraction);
+  const [from, to] = [track[fromIndex].region, track[toIndex].region];
+  return {
+    center: interpolatePoint(from.center, to.center, fraction),
+    sidePx: getSteadySidePx(track, tMs),
+    rotationRad: interpolate(from.rotationRad, to.rotationRad, fraction),
+  };
 }
 
 function putSample(track: Track, sample: PoseSample): void {

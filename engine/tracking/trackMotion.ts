@@ -30,7 +30,9 @@ export function predictRegion(track: Track, tMs: number): Region {
   const fraction = (tMs - from.tMs) / (to.tMs - from.tMs);
   // Only x has momentum: the hips bob up and down with each stride.
   const x = interpolate(from.region.center.x, to.region.center.x, fraction);
-  return { ...to.region, center: { x, y: to.region.center.y } };
+  // The model copes better with a tight region than with one that takes in a neighbour.
+  const sidePx = Math.min(from.region.sidePx, to.region.sidePx);
+  return { ...to.region, center: { x, y: to.region.center.y }, sidePx };
 }
 
 /** False when no one moves or grows so fast: `sample` is another person, or follows a cut. */

@@ -1,0 +1,66 @@
+import { createScriptedClip, getKickPose } from './scriptedClip';
+import { CancelledError } from '../../domain/cancellation';
+import { analyzeClip } from '../analyzeClip';
+
+/** The approach, over and over: candidates that fail, and fast legs in every gap. */
+function listBusyPoses(tMs) {
+  return [getKickPose(tMs < 1700 ? tMs : 950 - Math.abs((tMs % 700) - 350))];
+}
+
+test.each([
+  [3000, 24, 50],
+  [3000, 240, 50],
+  [10_000, 24, 100],
+  [10_000, 240, 100],
+])('a trim of %i ms at %i fps decodes at most %i frames', async (durationMs, frameRate, limit) => {
+  const { poseEstimator, frameSource, counts } = createScriptedClip({
+    listPoses: listBusyPoses,
+    durationMs,
+    frameRate,
+  });
+  await analyzeClip(poseEstimator, frameSource);
+  expect(counts.decoded).toBeLessThanOrEqual(limit);
+});
+
+test.each([2000, 10_000])('at most two frames are alive in a trim of %i ms', async (durationMs) => {
+  const { poseEstimator, frameSource, counts } = createScriptedClip({ durationMs });
+  await analyzeClip(poseEstimator, frameSource);
+  expect(counts).toMatchObject({ maxAlive: 2, alive: 0 });
+});
+
+test('progress rises in small steps to 1', async () => {
+  const { poseEstimator, frameSource } = createScriptedClip();
+  const fractions = [0];
+  await analyzeClip(poseEstimator, frameSource, {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
+  const steps = fractions.slice(1).map((fraction, index) => fraction - fractions[index]);
+  expect(Math.min(...steps)).toBeGreaterThan(0);
+  expect(Math.max(...steps)).toBeLessThan(0.25);
+  expect(fractions.at(-1)).toBe(1);
+});
+
+test('a timer can cancel the analysis, even if decoding and inference never wait', async () => {
+  const { poseEstimator, frameSource, counts } = createScriptedClip();
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 0);
+  const analysis = analyzeClip(poseEstimator, frameSource, { signal: controller.signal });
+  await expect(analysis).rejects.toThrow(CancelledError);
+  expect(counts).toMatchObject({ decoded: 2, alive: 0 });
+});
+
+test('a failed inference releases the frame and the one decoded ahead', async () => {
+  const { frameSource, counts } = createScriptedClip();
+  const poseEstimator = () => ({ detectPeople: () => Promise.reject(new Error('No memory')) });
+  await expect(analyzeClip(poseEstimator, frameSource)).rejects.toThrow('No memory');
+  expect(counts).toMatchObject({ decoded: 2, alive: 0 });
+});
+
+test('a frame that fails while it is decoded ahead rejects the analysis', async () => {
+  const { poseEstimator, frameSource } = createScriptedClip();
+  const decodeFrame = (index) =>
+    index > 30 ? Promise.reject(new Error('Damaged frame')) : frameSource.decodeFrame(index);
+  await expect(analyzeClip(poseEstimator, { ...frameSource, decodeFrame })).rejects.toThrow(
+    'Damaged frame',
+  );
+});

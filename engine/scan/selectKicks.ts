@@ -1,0 +1,61 @@
+import type { TimeRange } from '../../domain/clipLimits';
+import { isSwingVisible } from '../kick/bodyVisibility';
+import { examineCandidate } from '../kick/examineCandidate';
+import { findCandidates, type KickCandidate } from '../kick/findCandidates';
+import { SCREENING_WINDOWS } from '../kick/framePlan';
+import { MIN_KICK_EVIDENCE } from '../kick/kickEvidence';
+import { selectBetween } from '../math/timeSeries';
+import type { ClipReader } from '../tracking/ClipReader';
+import type { Track } from '../tracking/Track';
+
+export const MIN_KICK_INTERVAL_MS = 900;
+/** Enough of a track before contact to propose a trim from. */
+const HISTORY_MS = 2500;
+/** A weaker candidate this near a rejected one is the next stride of the same run. */
+const STRIDE_MS = 450;
+/** Between these template scores, a candidate gets more frames. */
+const MIN_DOUBTFUL_SCORE = 2;
+const CERTAIN_SCORE = 13;
+
+function isCertain({ match }: KickCandidate): boolean {
+  return match.style === 'soccer' && match.score >= CERTAIN_SCORE;
+}
+
+function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: number): boolean {
+  return others.some((other) => Math.abs(other.match.contactMs - match.contactMs) < rangeMs);
+}
+
+async function isKick(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
+  if (!isSwingVisible(candidate.track, candidate.match.contactMs, clip.frameSize)) return false;
+  if (isCertain(candidate)) return true;
+  const { evidence } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
+  return evidence >= MIN_KICK_EVIDENCE;
+}
+
+/** The kicks whose contact is in `range`, in time order. The tracks extend past its end. */
+export async function selectKicks(
+  clip: ClipReader,
+  tracks: Track[],
+  range: TimeRange,
+): Promise<KickCandidate[]> {
+  const recentTracks = tracks
+    .map((track) => selectBetween(track, range.startMs - HISTORY_MS, Infinity))
+    .filter((track) => track.length > 0);
+  const candidates = findCandidates(recentTracks).filter(
+    ({ match }) => match.score >= MIN_DOUBTFUL_SCORE && match.contactMs >= range.startMs,
+  );
+
+  const kicks: KickCandidate[] = [];
+  const rejected: KickCandidate[] = [];
+  for (const candidate of candidates) {
+    if (isNear(candidate, kicks, MIN_KICK_INTERVAL_MS)) continue;
+    if (!isCertain(candidate) && isNear(candidate, rejected, STRIDE_MS)) continue;
+    // A kick past the range only rules out its own approach strides; the next range reports it.
+    const isInRange = candidate.match.contactMs < range.endMs;
+    const isAccepted = isInRange ? await isKick(clip, candidate) : isCertain(candidate);
+    (isAccepted ? kicks : rejected).push(candidate);
+  }
+  return kicks
+    .filter(({ match }) => match.contactMs < range.endMs)
+    .sort((a, b) => a.match.contactMs - b.match.contactMs);
+}
