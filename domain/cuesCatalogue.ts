@@ -1,7 +1,7 @@
 import type { Deviation } from './scoring';
 import type { CheckKey, KickStyle } from '../schemas/terms';
 
-export interface CatalogueCue {
+interface CatalogueCue {
   /** One sentence that says which way to change, or to change nothing. */
   instruction: string;
   /** How to do it, or why. */

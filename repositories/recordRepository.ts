@@ -5,7 +5,7 @@ import type { Services } from '../services/Services';
 
 export type RecordServices = Pick<Services, 'keyValueStore' | 'crashReporter' | 'clock'>;
 
-export interface StoredRecord<T> {
+interface StoredRecord<T> {
   /** Null when nothing is stored, or when what is stored is damaged. */
   record: T | null;
   isDamaged: boolean;

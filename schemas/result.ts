@@ -4,7 +4,7 @@ import { CHECK_KEYS } from './terms';
 
 const scoreSchema = z.int().min(0).max(100);
 
-export const checkResultSchema = z.object({
+const checkResultSchema = z.object({
   checkKey: z.enum(CHECK_KEYS),
   score: scoreSchema,
   measured: z.number(),

@@ -22,7 +22,7 @@ export interface PlanState {
   setPracticed(date: LocalDate, isPracticed: boolean): Promise<void>;
 }
 
-export type PlanStore = StoreApi<PlanState>;
+type PlanStore = StoreApi<PlanState>;
 
 /** Follows the profile until `stopSignal` aborts. */
 export async function loadPlanStore(

@@ -3,7 +3,7 @@ import { computeMean, findMaxBy } from '../../engine/math/statistics';
 import type { CheckResult } from '../../schemas/result';
 import { CHECK_KEYS, type CheckKey, type KickStyle } from '../../schemas/terms';
 
-export interface DrillSuggestion {
+interface DrillSuggestion {
   checkKey: CheckKey;
   drillId: string;
 }

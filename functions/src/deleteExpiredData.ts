@@ -3,6 +3,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { COLLECTIONS } from './collections';
 import type { Dependencies } from './Dependencies';
 import { CLIP_RETENTION_MS } from './durations';
+import { isWriteConflict } from './jobs/jobStore';
 import { summarizeError } from './logging';
 
 type ErrorHandler = (error: unknown) => void;
@@ -21,6 +22,13 @@ async function deleteExpiredClips(
   }
 }
 
+/** Spares a document that a new upload has rewritten since the query. */
+async function deleteUnlessChanged({ ref, updateTime }: QueryDocumentSnapshot): Promise<void> {
+  await ref.delete({ lastUpdateTime: updateTime }).catch((error: unknown) => {
+    if (!isWriteConflict(error)) throw error;
+  });
+}
+
 async function deleteExpiredDocuments(
   { firestore, getNowMs }: Dependencies,
   collectionName: string,
@@ -36,10 +44,7 @@ async function deleteExpiredDocuments(
   let cursor: QueryDocumentSnapshot | undefined;
   do {
     const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
-    // The precondition spares a document that a new upload has rewritten since the query.
-    await Promise.all(
-      docs.map(({ ref, updateTime }) => ref.delete({ lastUpdateTime: updateTime }).catch(onError)),
-    );
+    await Promise.all(docs.map((snapshot) => deleteUnlessChanged(snapshot).catch(onError)));
     cursor = docs.at(PAGE_SIZE - 1);
   } while (cursor);
 }

@@ -50,6 +50,20 @@ test('functions/package.json declares exactly the packages that the bundle impor
   expect(new Set(packageNames)).toEqual(new Set(Object.keys(packageJson.dependencies)));
 });
 
+test('the deployed lockfile holds only versions that the repository has locked', () => {
+  const listLockedVersions = (directory) =>
+    Object.entries(JSON.parse(readFileSync(path.join(directory, 'package-lock.json'))).packages)
+      .filter(([location]) => location.includes('node_modules/'))
+      .map(([location, { version }]) => `${location.split('node_modules/').at(-1)}@${version}`);
+  execFileSync('npm', ['run', 'lock'], { cwd: FUNCTIONS_DIRECTORY, stdio: 'pipe' });
+
+  const deployedVersions = listLockedVersions(FUNCTIONS_DIRECTORY);
+  const rootVersions = listLockedVersions(path.dirname(FUNCTIONS_DIRECTORY));
+  expect(deployedVersions).toContain(`openai@${packageJson.dependencies.openai}`);
+  expect(deployedVersions).not.toContainEqual(expect.stringMatching(/^expo@/));
+  expect(rootVersions).toEqual(expect.arrayContaining(deployedVersions));
+});
+
 test('deploys the API, the Apple relay and the scheduled cleanup', () => {
   const expectedNames = [...API_FUNCTION_NAMES, 'relayAppleSignIn', 'runCleanup'];
   expect(Object.keys(manifest.endpoints).sort()).toEqual(expectedNames.sort());

@@ -71,6 +71,19 @@ test('goes on after a failed delete, reports it, and the next run completes it',
   expect(await server.listDocuments('jobs')).toEqual([]);
 });
 
+test('spares the count of a kicker who returns during the run, and reports no failure', async () => {
+  await server.client.analyzeKick();
+  const deleteDocument = DocumentReference.prototype.delete;
+  let newKick;
+  jest.spyOn(DocumentReference.prototype, 'delete').mockImplementation(async function (condition) {
+    if (this.parent.id === 'usage') await (newKick ??= server.client.analyzeKick());
+    return deleteDocument.call(this, condition);
+  });
+
+  await runCleanupAfter(DAY_MS + USAGE_RETENTION_MS);
+  expect(await server.getCounts()).toEqual({ finished: 1, reserved: 0 });
+});
+
 test('deletes results while the clip storage is down', async () => {
   await server.client.analyzeKick();
   jest.spyOn(server.dependencies.clipStorage, 'listClips').mockImplementation(() => {

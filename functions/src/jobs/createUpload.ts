@@ -1,8 +1,8 @@
-import AsyncLock from 'async-lock';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { isSubmitted, type Job } from './job';
 import { getJobReference, getUsageReference, parseJob } from './jobStore';
+import { runExclusive } from './runExclusive';
 import { getCurrentUsage, reserveAnalysis, usageSchema } from './usage';
 import type { UploadJob, UploadRequest } from '../../../schemas/api';
 import { saveAccountRecords } from '../accounts/accountStore';
@@ -18,12 +18,6 @@ interface JobParameters extends UploadRequest {
   caller: Caller;
   purchase: Purchase;
 }
-
-/**
- * Queues this instance's transactions for each purchase. The limit does not depend on it, but
- * dozens of simultaneous transactions on one document abort each other until none commits.
- */
-const purchaseLock = new AsyncLock();
 
 async function verifyPurchase(dependencies: Dependencies, receipt: string): Promise<Purchase> {
   const purchase = await dependencies.purchaseVerifier.verifyReceipt(receipt);
@@ -86,7 +80,9 @@ export async function createUpload(
   // The size is part of the id, so that a kick id reused for another clip gets its own result.
   const jobId = deriveId('job', caller.installationId, kickId.toLowerCase(), clipByteCount);
 
-  const { state } = await purchaseLock.acquire(purchase.purchaseId, () =>
+  // The limit does not depend on this lock, but dozens of simultaneous transactions on one document
+  // abort each other until none commits.
+  const { state } = await runExclusive(purchase.purchaseId, () =>
     firestore.runTransaction((transaction) =>
       openJob(dependencies, transaction, { ...request, jobId, caller, purchase }),
     ),

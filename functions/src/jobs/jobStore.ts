@@ -21,7 +21,10 @@ export interface StoredJob extends Job {
   updateTime: Timestamp;
 }
 
-const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+/** True when a write was refused because its document has changed or gone since it was read. */
+export function isWriteConflict(error: unknown): boolean {
+  return [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND].includes(Object(error).code);
+}
 
 export function getJobReference(firestore: Firestore, jobId: string): DocumentReference {
   return firestore.collection(COLLECTIONS.jobs).doc(jobId);
@@ -74,8 +77,8 @@ export function createUsageBatch(
   };
   const update = updates[status];
   const batch = firestore.batch();
-  if (update)
-    usageIds.forEach((usageId) => batch.update(getUsageReference(firestore, usageId), update));
+  if (!update) return batch;
+  usageIds.forEach((usageId) => batch.update(getUsageReference(firestore, usageId), update));
   return batch;
 }
 
@@ -97,7 +100,7 @@ export async function transitionJob(
     const [{ writeTime }] = await batch.commit();
     return { ...job, state, deadlineMs, updateTime: writeTime };
   } catch (error) {
-    if (CONFLICT_CODES.includes(Object(error).code)) return null;
+    if (isWriteConflict(error)) return null;
     throw error;
   }
 }

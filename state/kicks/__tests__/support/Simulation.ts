@@ -12,7 +12,7 @@ export const COMMAND_TYPES = [
   'restart',
 ] as const;
 
-export interface Command {
+interface Command {
   type: (typeof COMMAND_TYPES)[number];
   fault?: Fault | null;
   isDoubleTap?: boolean;

@@ -12,7 +12,7 @@ export async function waitUntil(isMet) {
   while (!(await isMet())) await sleep(POLL_INTERVAL_MS, undefined, { ref: false });
 }
 
-export function waitForQueue(app) {
+function waitForQueue(app) {
   const isSending = (activity) => activity === 'uploading' || activity === 'scoring';
   return waitUntil(() => !app.getActivities().some(isSending));
 }
