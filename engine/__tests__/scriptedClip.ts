@@ -22,7 +22,7 @@ const [COLUMN_NAMES, ...JOINT_ROWS] = readFileSync(
 const TRUE_TIMES_MS = JOINT_ROWS.map((_, index) => (index * 1000) / truth.fps);
 
 export function createLandmark(x, y, fields = {}) {
-  return { x, y, visibility: 1, heatmapPeak: 0.8, world: { x: 0, y: 0, z: 0 }, ...fields };
+  return { x, y, visibility: 1, heatmapPeak: 0.8, ...fields };
 }
 
 /** Still before the sample's first frame and after its last. The arms hang. */

@@ -12,7 +12,7 @@ import { listTimesMs } from '../math/timeSeries';
 // Distances are in leg lengths. Each event is a weighted mean over several frames, so it can fall
 // between two and moves little when one frame is wrong.
 
-const CONTACT_SEARCH_MS = 90;
+const CONTACT_SEARCH_MS = 120;
 const CONTACT_SMOOTHING_MS = 20;
 /** Straying this far from the template's contact costs as much as a leg length of lift. */
 const CONTACT_PRIOR_MS = 200;

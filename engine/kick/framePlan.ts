@@ -25,7 +25,7 @@ export const MEASURING_WINDOWS = [
 ];
 
 /** `measureChecks` decodes these to find the ball. */
-const RESERVED_FRAME_COUNT = 4;
+const RESERVED_FRAME_COUNT = 2;
 /** In region sides: over a longer step, an interpolated leg visibly leaves the body. */
 const MAX_INTERPOLATED_TRAVEL = 0.08;
 

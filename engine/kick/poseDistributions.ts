@@ -1,5 +1,5 @@
 import { KICK_TEMPLATE, TEMPLATE_TIMES_MS } from './kickTemplate';
-import { POSE_FEATURES } from './poseFeatures';
+import { POSE_FEATURES, type PoseFeature } from './poseFeatures';
 import type { KickStyle } from '../../schemas/terms';
 import { interpolate } from '../math/statistics';
 import { findBracket, interpolateAt, listTimesMs } from '../math/timeSeries';
@@ -13,15 +13,23 @@ export interface PoseDistribution {
 export const TEMPLATE_START_MS = TEMPLATE_TIMES_MS[0];
 export const TEMPLATE_END_MS = TEMPLATE_TIMES_MS[TEMPLATE_TIMES_MS.length - 1];
 const TABLE_STEP_MS = 5;
-/** A straight-on kicker lifts the foot as high, with about this much of the lean and arm swing. */
+/** A straight-on kicker has about this much of the lean and arm swing, and follows through higher. */
 const STRAIGHT_ON_AMPLITUDE = 0.35;
+const STRAIGHT_ON_FOLLOW_THROUGH = 1.5;
 
 export const BACKGROUND_DISTRIBUTION: PoseDistribution = {
   means: POSE_FEATURES.map((feature) => KICK_TEMPLATE[feature].backgroundMean),
   spreads: POSE_FEATURES.map((feature) => KICK_TEMPLATE[feature].backgroundSpread),
 };
 
-function tabulateTemplate(amplitude: number): PoseDistribution[] {
+/** How far a style departs from the background, where the fitted soccer-style template is 1. */
+function getAmplitude(style: KickStyle, feature: PoseFeature, tMs: number): number {
+  if (style === 'soccer') return 1;
+  if (feature !== 'ankleLift') return STRAIGHT_ON_AMPLITUDE;
+  return tMs > 0 ? STRAIGHT_ON_FOLLOW_THROUGH : 1;
+}
+
+function tabulateTemplate(style: KickStyle): PoseDistribution[] {
   return listTimesMs(TEMPLATE_START_MS, TEMPLATE_END_MS, TABLE_STEP_MS).map((tMs) => {
     const bracket = findBracket(TEMPLATE_TIMES_MS, tMs);
     const listValues = (statistic: keyof PoseDistribution): number[] =>
@@ -29,7 +37,7 @@ function tabulateTemplate(amplitude: number): PoseDistribution[] {
         interpolate(
           BACKGROUND_DISTRIBUTION[statistic][index],
           interpolateAt(KICK_TEMPLATE[feature][statistic], bracket),
-          feature === 'ankleLift' ? 1 : amplitude,
+          getAmplitude(style, feature, tMs),
         ),
       );
     return { means: listValues('means'), spreads: listValues('spreads') };
@@ -37,8 +45,8 @@ function tabulateTemplate(amplitude: number): PoseDistribution[] {
 }
 
 const TABLES: Record<KickStyle, PoseDistribution[]> = {
-  soccer: tabulateTemplate(1),
-  straight_on: tabulateTemplate(STRAIGHT_ON_AMPLITUDE),
+  soccer: tabulateTemplate('soccer'),
+  straight_on: tabulateTemplate('straight_on'),
 };
 
 /** `offsetMs` is from contact, between `TEMPLATE_START_MS` and `TEMPLATE_END_MS`. */

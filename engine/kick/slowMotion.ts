@@ -16,7 +16,7 @@ const SLOWED_DOWNSWING_MS = 215;
 /** A kick at normal speed matches the slowed templates worse by more than this. */
 const SCORE_MARGIN = 4;
 /** Sparse frames already show a slowed kick in detail, so a weak match is something else. */
-const MIN_SLOWED_SCORE = 7;
+const MIN_SLOWED_SCORE = 6;
 
 /** For a kick that passed as one at normal speed, as half speed can. */
 export function isSlowed({ track, match, downswingMs }: Examination): boolean {
@@ -35,7 +35,7 @@ export function isSlowed({ track, match, downswingMs }: Examination): boolean {
 export async function hasSlowedKick(clip: ClipReader, tracks: Track[]): Promise<boolean> {
   for (const timeScale of TIME_SCALES) {
     const [candidate] = findCandidates(tracks, [timeScale]);
-    if (!candidate || candidate.match.score < 0) continue;
+    if (!candidate || candidate.match.score < MIN_SLOWED_SCORE) continue;
     const { evidence, downswingMs } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
     if (evidence >= MIN_KICK_EVIDENCE && downswingMs >= DOUBTFUL_DOWNSWING_MS) return true;
   }

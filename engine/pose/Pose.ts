@@ -4,17 +4,11 @@ export interface Point {
   y: number;
 }
 
-/** Metres from the hip centre, on the camera's axes: x to the right, y down, z away. */
-export interface WorldPoint extends Point {
-  z: number;
-}
-
 export interface Landmark extends Point {
   /** The probability that the joint is inside the frame and not hidden. */
   visibility: number;
   /** The heatmap's peak at this position, from 0 to 1: low when the position is a guess. */
   heatmapPeak: number;
-  world: WorldPoint;
 }
 
 export const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;

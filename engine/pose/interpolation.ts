@@ -11,11 +11,6 @@ export function interpolateLandmark(from: Landmark, to: Landmark, fraction: numb
     y: interpolate(from.y, to.y, fraction),
     visibility: interpolate(from.visibility, to.visibility, fraction),
     heatmapPeak: interpolate(from.heatmapPeak, to.heatmapPeak, fraction),
-    world: {
-      x: interpolate(from.world.x, to.world.x, fraction),
-      y: interpolate(from.world.y, to.world.y, fraction),
-      z: interpolate(from.world.z, to.world.z, fraction),
-    },
   };
 }
 

@@ -1,6 +1,6 @@
 import { createSide, type Landmark, type Pose, type SideJoint } from './Pose';
 import { refineWithHeatmap, type HeatmapPoint } from './refineWithHeatmap';
-import { createBodyRegion, orientVector, projectToFrame, type Region } from './Region';
+import { createBodyRegion, projectToFrame, type Region } from './Region';
 import { computeSigmoid } from '../math/statistics';
 
 export interface PoseEstimate {
@@ -31,7 +31,7 @@ const LEFT_LANDMARK_INDICES: Record<SideJoint, number> = {
 };
 
 export function convertTensorsToPose(
-  [landmarks, presence, , heatmap, worldLandmarks]: Float32Array[],
+  [landmarks, presence, , heatmap]: Float32Array[],
   region: Region,
 ): PoseEstimate {
   function readPoint(index: number): HeatmapPoint {
@@ -45,13 +45,11 @@ export function convertTensorsToPose(
 
   function readLandmark(index: number): Landmark {
     const { x, y, heatmapPeak } = readPoint(index);
-    const world = orientVector(region, worldLandmarks[3 * index], worldLandmarks[3 * index + 1]);
     return {
       x,
       y,
       heatmapPeak,
       visibility: computeSigmoid(landmarks[index * VALUES_PER_LANDMARK + VISIBILITY_OFFSET]),
-      world: { x: world.x, y: world.y, z: worldLandmarks[3 * index + 2] },
     };
   }
 

@@ -9,7 +9,7 @@ function createTensors(heatmapCell) {
   landmarks.set([64, 192], LEFT_ANKLE_INDEX * 5);
   const heatmap = new Float32Array(64 * 64 * 39).fill(-20);
   if (heatmapCell) heatmap[(heatmapCell.y * 64 + heatmapCell.x) * 39 + LEFT_ANKLE_INDEX] = 5;
-  return [landmarks, [1], [], heatmap, new Float32Array(39 * 3)];
+  return [landmarks, [1], [], heatmap];
 }
 
 function roundPoint({ x, y }) {
