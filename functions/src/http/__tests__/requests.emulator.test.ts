@@ -19,7 +19,7 @@ test('a signed-in user analyses a kick, then deletes the account', async () => {
   expect(result).toMatchObject({ overallScore: 100, hasProvisionalBands: false });
 
   await client.api.deleteAccount();
-  expect(await getOutcome(client.api.getResult(jobId))).toBe('unauthenticated');
+  expect(await getOutcome(client.api.getResult(jobId))).toBe('session_ended');
 });
 
 test('every frame of a 10 s clip at 240 fps is within the limits', async () => {
