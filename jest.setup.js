@@ -18,4 +18,8 @@ jest.mock('expo-audio', () => {
 // The icon font counts as loaded, so that icons do not render a second time after a test ends.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
+
+configure({ asyncUtilTimeout: 20_000 });
+// The automatic cleanup yields first, which lets the tab bar's and lists' timers fire outside act().
+afterEach(cleanupAsync);

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { AppEffects } from './AppEffects';
 import { ToastOverlay } from './ToastOverlay';
 import { ThemeScope } from './ui';
 import { AppContext, type AppContextValue } from '../hooks/useAppContext';
@@ -31,6 +32,7 @@ export function AppProviders({ services, stores, children }: AppProvidersProps):
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             {children}
             <ToastOverlay />
+            <AppEffects />
           </ThemeScope>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -10,7 +10,7 @@ export interface Feature {
 
 export function FeatureList({ features }: { features: Feature[] }): ReactElement {
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       {features.map(({ icon, text }) => (
         <View key={text} className="flex-row items-center gap-3">
           <View className="h-8 w-8 items-center justify-center rounded-full bg-tint">

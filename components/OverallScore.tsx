@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { getScoreTone } from './ScoreBadge';
 import { Text } from './ui';
+import { ESTIMATE_DISCLAIMER } from '../constants/disclaimers';
 
 export function OverallScore({ score }: { score: number }): ReactElement {
   return (
@@ -21,7 +22,7 @@ export function OverallScore({ score }: { score: number }): ReactElement {
         </View>
       </View>
       <Text variant="caption" color="secondary">
-        Scores and advice are training estimates and promise no results.
+        {ESTIMATE_DISCLAIMER}
       </Text>
     </View>
   );

@@ -24,7 +24,7 @@ const EXPLANATIONS = {
 export type Permission = keyof typeof EXPLANATIONS;
 
 export function PermissionNotice({ permission }: { permission: Permission }): ReactElement {
-  const openSettings = useAsyncAction(Linking.openSettings, 'Settings could not be opened.');
+  const openSettings = useAsyncAction(Linking.openSettings, 'Settings couldn’t be opened.');
   return (
     <Notice tone="warning" isAnnounced {...EXPLANATIONS[permission]}>
       <Button variant="outlined" label="Open Settings" onPress={openSettings.run} />

@@ -17,7 +17,7 @@ export function ScoreBadge({ score }: { score: number }): ReactElement {
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={`Score ${score}`}
       className={`min-w-14 items-center rounded-xl px-2 py-1 ${fillClassName}`}
     >

@@ -26,7 +26,7 @@ export function ToastOverlay(): ReactElement | null {
       className="absolute inset-x-5 mt-2 rounded-control border border-outline active:opacity-70"
       style={{ top: insets.top }}
     >
-      <Notice isAnnounced title={toast.message} tone={toast.tone} />
+      <Notice isAnnounced={false} title={toast.message} tone={toast.tone} />
     </Pressable>
   );
 }

@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { createSliderProps } from './sliderAccessibility';
+import { SliderTouchArea } from './SliderTouchArea';
 import { Text } from './ui';
 import { useTheme } from '../hooks/useTheme';
 import { MAKE_RANGE_YD } from '../schemas/profile';
@@ -25,22 +26,9 @@ interface YardSliderProps {
 export function YardSlider({ label, distanceYd, onChange }: YardSliderProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const originPageX = useRef(0);
   const pointsPerYard = (width - 2 * THUMB_RADIUS) / MAKE_RANGE_YD.max;
   const toX = (yards: number): number => THUMB_RADIUS + yards * pointsPerYard;
   const [postX, ballX] = [toX(0), toX(distanceYd)];
-
-  function handleMove({ nativeEvent }: GestureResponderEvent): void {
-    onChange((nativeEvent.pageX - originPageX.current - THUMB_RADIUS) / pointsPerYard);
-  }
-
-  function handleGrant(event: GestureResponderEvent): boolean {
-    // During a move, Android measures locationX from whichever view is under the finger.
-    originPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    handleMove(event);
-    // Keeps Android's scroll view from taking over the drag.
-    return true;
-  }
 
   return (
     <View
@@ -53,12 +41,8 @@ export function YardSlider({ label, distanceYd, onChange }: YardSliderProps): Re
       })}
       aria-valuemin={MAKE_RANGE_YD.min}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={handleGrant}
-      onResponderMove={handleMove}
     >
-      <View aria-hidden className="pointer-events-none select-none pb-6">
+      <View aria-hidden className="pb-6">
         <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path
             d={`M${postX} ${GROUND_Y}H${toX(MAKE_RANGE_YD.max)}${YARD_LINES.map((yards) => `M${toX(yards)} ${GROUND_Y - 6}v12`).join('')}`}
@@ -96,6 +80,10 @@ export function YardSlider({ label, distanceYd, onChange }: YardSliderProps): Re
           </Text>
         ))}
       </View>
+      <SliderTouchArea
+        trackInset={THUMB_RADIUS}
+        onMove={(fraction) => onChange(fraction * MAKE_RANGE_YD.max)}
+      />
     </View>
   );
 }

@@ -10,7 +10,7 @@ const TWO_DAYS_OF_KICKS = [
   { createdAt: '2027-01-07T16:00', overallScore: 75 },
 ];
 
-const getFigure = (page, name) => page.getByRole('img', { name, exact: true });
+const getFigure = (page, name) => page.getByRole('group', { name, exact: true });
 
 test('acceptance 9: the streak is 2, and 1 after today’s kick is deleted', async ({ page }) => {
   await launchApp(page, { user: 'subscriber', now: NOW, kicks: TWO_DAYS_OF_KICKS });

@@ -43,7 +43,7 @@ function renderStageScreens(stage: AccessStage, isEntitled: boolean): ReactEleme
       return (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          {/* iOS's back swipe would take drags from the distance slider. */}
+          {/* iOS's back swipe would show Welcome, not the previous question. */}
           <Stack.Screen
             name="Questionnaire"
             component={QuestionnaireScreen}
@@ -87,7 +87,8 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={theme} linking={createLinking(stage, isEntitled)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a back swipe can start anywhere, and would take drags from the sliders. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {/* A new key closes the screens that two stages share, such as Settings. */}
         <Stack.Group navigationKey={stage}>
           {renderStageScreens(stage, isEntitled)}

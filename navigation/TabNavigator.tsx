@@ -28,7 +28,6 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={({ route }) => ({
         headerShown: false,
-        tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,
@@ -42,7 +41,14 @@ export function TabNavigator(): ReactElement {
         },
         tabBarIcon: ({ focused, color }) => {
           const icon = TAB_ICONS[route.name];
-          return <Ionicons name={focused ? icon : `${icon}-outline`} size={24} color={color} />;
+          return (
+            <Ionicons
+              aria-hidden
+              name={focused ? icon : `${icon}-outline`}
+              size={24}
+              color={color}
+            />
+          );
         },
       })}
     >

@@ -18,12 +18,12 @@ export function renderSubscriberScreens(): ReactElement {
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Capture" component={CaptureScreen} />
       <Stack.Screen name="Analysing" component={AnalysingScreen} />
-      {/* iOS's back swipe would take drags from the sliders, or end a recording. */}
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      {/* iOS's edge swipe would end a recording, or take a drag from the trim's start handle. */}
       <Stack.Group screenOptions={{ gestureEnabled: false }}>
         <Stack.Screen name="Record" component={RecordScreen} />
         <Stack.Screen name="Trim" component={TrimScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Group>
     </>
   );

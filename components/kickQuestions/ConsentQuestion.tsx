@@ -50,7 +50,7 @@ export function ConsentAnswers({ onDecline }: { onDecline: () => void }): ReactE
   const setUploadConsent = useAppStore('profile', (state) => state.setUploadConsent);
   const agree = useAsyncAction(
     () => setUploadConsent(true),
-    'Your consent could not be saved. Try again.',
+    'Your consent couldn’t be saved. Try again.',
   );
   return (
     <>

@@ -30,7 +30,7 @@ export function FootAnswers({ observedFoot, kickIds }: FootAnswersProps): ReactE
   const confirmFoot = useAppStore('kicks', (state) => state.confirmFoot);
   const confirm = useAsyncAction(async (foot: Foot) => {
     for (const kickId of kickIds) await confirmFoot(kickId, foot);
-  }, 'Your answer could not be saved. Try again.');
+  }, 'Your answer couldn’t be saved. Try again.');
   const profileFoot = OTHER_FOOT[observedFoot];
 
   return (

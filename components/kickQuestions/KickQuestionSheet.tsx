@@ -5,10 +5,6 @@ import { FootAnswers, FootQuestion } from './FootQuestion';
 import type { UnfinishedKick } from '../../state/kicks/KickState';
 import { Sheet } from '../ui';
 
-export function needsAnswer({ activity }: UnfinishedKick): boolean {
-  return activity === 'needs_foot' || activity === 'needs_consent';
-}
-
 interface KickQuestionSheetProps {
   /** The kicks that need an answer; at least one. */
   waitingKicks: UnfinishedKick[];

@@ -8,6 +8,7 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  isDisabled?: boolean;
   /** For a screen reader, when `label` alone is ambiguous. */
   accessibilityLabel?: string;
   /** `checkbox` when several chips of a group can be selected. */
@@ -20,6 +21,7 @@ export function Chip({
   label,
   isSelected,
   onPress,
+  isDisabled = false,
   accessibilityLabel = label,
   role = 'radio',
   className = '',
@@ -34,8 +36,9 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={handlePress}
-      className={`min-h-11 min-w-11 items-center justify-center rounded-full border px-3 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-outline bg-surface'} ${className}`}
+      className={`min-h-11 min-w-11 items-center justify-center rounded-full border px-3 py-1 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-outline bg-surface'} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <Text
         variant="captionStrong"

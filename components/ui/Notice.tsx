@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface NoticeProps {
   title: string;
@@ -26,9 +27,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { fillClassName, color } = TONES[tone];
 
-  useEffect(() => {
-    if (isAnnounced) AccessibilityInfo.announceForAccessibility(title);
-  }, [isAnnounced, title]);
+  useAnnouncement(isAnnounced ? title : null);
 
   return (
     <View

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const ROW_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
+/** Between a thumbnail and a score, a word such as "backswing" needs this much screen at each scale. */
+const WINDOW_WIDTH_PER_FONT_SCALE = 205;
 
 interface RowProps {
   title: string;
@@ -29,10 +32,11 @@ export function Row({
   isDestructive = false,
   isDisabled = false,
 }: RowProps): ReactElement {
+  const { width } = useWindowDimensions();
   const enabledColor = isDestructive ? 'danger' : 'primary';
   const color = isDisabled ? 'secondary' : enabledColor;
   const content = (
-    <>
+    <FontScaleLimit maxScale={Math.max(1, width / WINDOW_WIDTH_PER_FONT_SCALE)}>
       {icon ? <Icon name={icon} size={24} color={color} /> : leading}
       <View className="flex-1">
         <Text variant="strong" color={color}>
@@ -45,7 +49,7 @@ export function Row({
         )}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={20} color="secondary" />)}
-    </>
+    </FontScaleLimit>
   );
 
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

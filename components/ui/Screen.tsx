@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { OfflineStrip } from '../OfflineStrip';
+import { FontScaleLimit, MAX_BAR_FONT_SCALE } from './FontScaleLimit';
+import { Footer } from './Footer';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** False gives the children the whole area, without a gutter, for a list or a camera. */
@@ -37,8 +39,10 @@ export function Screen({
       }}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <OfflineStrip />
-        <ScreenHeader {...headerProps} />
+        <FontScaleLimit maxScale={MAX_BAR_FONT_SCALE}>
+          <OfflineStrip />
+          <ScreenHeader {...headerProps} />
+        </FontScaleLimit>
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
@@ -52,7 +56,7 @@ export function Screen({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer ? <View className="gap-2 border-t border-divider px-5 py-3">{footer}</View> : null}
+        <Footer>{footer}</Footer>
       </KeyboardAvoidingView>
     </View>
   );

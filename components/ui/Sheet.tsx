@@ -1,12 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
 import { useTheme } from '../../hooks/useTheme';
 import { ToastOverlay } from '../ToastOverlay';
+import { Footer } from './Footer';
 
 const MIN_BACKDROP_HEIGHT = 32;
 
@@ -20,47 +24,71 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** iOS presents one modal at a time: do not open a sheet in the same update that closes another. */
-export function Sheet({ isVisible, title, onClose, footer, children }: SheetProps): ReactElement {
-  const { scheme } = useTheme();
+function SheetContent({
+  title,
+  onClose,
+  footer,
+  children,
+}: Omit<SheetProps, 'isVisible'>): ReactElement {
   const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-scrim">
+      <Pressable
+        aria-hidden
+        focusable={false}
+        className="grow"
+        style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT }}
+        onPress={() => onClose()}
+      />
+      <View
+        className="shrink rounded-t-card border-t border-divider bg-background"
+        style={{ paddingBottom: insets.bottom }}
+        onAccessibilityEscape={onClose}
+      >
+        <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="flex-1"
+          >
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-4 px-5 pb-5 pt-1">
+          {children}
+        </ScrollView>
+        <Footer>{footer}</Footer>
+      </View>
+    </View>
+  );
+}
 
+/** iOS presents one modal at a time: do not open a sheet in the same update that closes another. */
+export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement {
+  const { scheme } = useTheme();
+  // A modal would stay above a screen that a link opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={contentProps.title}
+      onRequestClose={contentProps.onClose}
     >
-      <ThemeScope scheme={scheme}>
-        <View className="flex-1 bg-scrim">
-          <Pressable
-            aria-hidden
-            focusable={false}
-            className="grow"
-            style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT }}
-            onPress={() => onClose()}
-          />
-          <View
-            className="shrink rounded-t-card border-t border-divider bg-background"
-            style={{ paddingBottom: insets.bottom }}
-            onAccessibilityEscape={onClose}
-          >
-            <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
-              <Text role="heading" variant="heading" className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </View>
-            <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-1">{children}</ScrollView>
-            {footer ? <View className="gap-2 px-5 pb-4 pt-2">{footer}</View> : null}
-          </View>
-        </View>
-        <ToastOverlay />
-      </ThemeScope>
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <ThemeScope scheme={scheme}>
+          <MaxFontScaleContext value={Infinity}>
+            <SheetContent {...contentProps} />
+            <ToastOverlay />
+          </MaxFontScaleContext>
+        </ThemeScope>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

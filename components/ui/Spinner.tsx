@@ -10,5 +10,8 @@ interface SpinnerProps {
 
 export function Spinner({ label, size = 'large' }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} size={size} color={colors.link} />;
+  // ActivityIndicator does not translate `aria-label` for the native view.
+  return (
+    <ActivityIndicator accessible accessibilityLabel={label} size={size} color={colors.link} />
+  );
 }

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from './FontScaleLimit';
 import type { ColorToken } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -34,10 +35,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxScale = Math.min(VARIANTS[variant].maxScale, useContext(MaxFontScaleContext));
   return (
     <NativeText
       className={`${VARIANTS[variant].className} ${className}`}
-      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      maxFontSizeMultiplier={maxScale}
       style={[{ color: colors[color] }, isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}
     />

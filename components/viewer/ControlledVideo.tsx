@@ -10,7 +10,7 @@ import {
   startPlayer,
 } from './playerControl';
 import type { PlaybackMode } from './useTimeline';
-import { useAppStore } from '../../hooks/useAppContext';
+import { useAppStore, useServices } from '../../hooks/useAppContext';
 
 const TIME_UPDATE_INTERVAL_MS = 16;
 
@@ -36,6 +36,7 @@ export function ControlledVideo({
   onTimeUpdate,
   onEnd,
 }: ControlledVideoProps): ReactElement {
+  const { clock } = useServices();
   const showToast = useAppStore('toasts', (state) => state.showToast);
   const player = useVideoPlayer(uri, configurePlayer);
   // iOS drops a seek that comes before the item is ready.
@@ -58,6 +59,11 @@ export function ControlledVideo({
   useEffect(() => {
     if (mode !== 'playing' || isLooping) seekPlayer(player, timeMs);
   }, [player, mode, isLooping, timeMs, hasLoaded]);
+
+  // Both platforms pause a player when the app goes to the background, and neither resumes it.
+  useEffect(() => {
+    if (isPlaying) return clock.subscribeToResume(() => player.play());
+  }, [clock, player, isPlaying]);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'readyToPlay') setHasLoaded(true);

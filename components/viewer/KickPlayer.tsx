@@ -24,8 +24,8 @@ export function KickPlayer({
           mode={timeline.mode}
           timeMs={timeline.frame.tMs}
           speed={timeline.speed}
-          onTimeUpdate={timeline.moveToTime}
-          onEnd={() => timeline.stepFrames(Infinity)}
+          onTimeUpdate={timeline.actions.moveToTime}
+          onEnd={() => timeline.actions.stepFrames(Infinity)}
         />
       )}
     </PoseViewport>

@@ -1,20 +1,25 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
 
 import { findPhaseFrame } from './frameLookup';
-import type { Timeline } from './useTimeline';
+import type { TimelineActions } from './useTimeline';
 import { PHASE_LABELS } from '../../domain/checkWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { KickAnalysis } from '../../schemas/analysis';
-import { PHASES, type Phase } from '../../schemas/terms';
-import { Chip } from '../ui';
+import { type Phase } from '../../schemas/terms';
+import { PHASE_OPTIONS } from '../phaseOptions';
+import { ChipGroup } from '../ui';
 
 interface PhaseChipsProps {
   analysis: KickAnalysis;
-  timeline: Timeline;
+  currentPhase: Phase | null;
+  actions: TimelineActions;
 }
 
-export function PhaseChips({ analysis, timeline }: PhaseChipsProps): ReactElement {
+export const PhaseChips = memo(function PhaseChips({
+  analysis,
+  currentPhase,
+  actions,
+}: PhaseChipsProps): ReactElement {
   const showToast = useAppStore('toasts', (state) => state.showToast);
 
   function jumpToPhase(phase: Phase): void {
@@ -23,21 +28,17 @@ export function PhaseChips({ analysis, timeline }: PhaseChipsProps): ReactElemen
       showToast(`This clip doesn’t include the ${PHASE_LABELS[phase].toLowerCase()}.`, 'info');
       return;
     }
-    timeline.setMode('paused');
-    timeline.moveToTime(frame.tMs);
+    actions.setMode('paused');
+    actions.moveToTime(frame.tMs);
   }
 
   return (
-    <View role="radiogroup" aria-label="Phase" className="flex-row flex-wrap gap-2">
-      {PHASES.map((phase) => (
-        <Chip
-          key={phase}
-          label={PHASE_LABELS[phase]}
-          isSelected={timeline.frame.phase === phase}
-          onPress={() => jumpToPhase(phase)}
-          className="grow"
-        />
-      ))}
-    </View>
+    <ChipGroup
+      label="Phase"
+      options={PHASE_OPTIONS}
+      selectedValue={currentPhase ?? undefined}
+      onSelect={jumpToPhase}
+      chipClassName="grow"
+    />
   );
-}
+});

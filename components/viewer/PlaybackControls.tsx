@@ -5,13 +5,8 @@ import { PhaseChips } from './PhaseChips';
 import { Scrubber } from './Scrubber';
 import type { Timeline } from './useTimeline';
 import type { KickAnalysis } from '../../schemas/analysis';
-import { Chip, IconButton } from '../ui';
-
-const SPEEDS = [
-  { speed: 1, label: '1×', accessibilityLabel: 'Normal speed' },
-  { speed: 0.5, label: '½×', accessibilityLabel: 'Half speed' },
-  { speed: 0.25, label: '¼×', accessibilityLabel: 'Quarter speed' },
-];
+import { FontScaleLimit, MAX_BAR_FONT_SCALE } from '../ui';
+import { TransportBar } from './TransportBar';
 
 interface PlaybackControlsProps {
   analysis: KickAnalysis;
@@ -25,41 +20,19 @@ export function PlaybackControls({
   timeline,
   hasVideo,
 }: PlaybackControlsProps): ReactElement {
-  const isPlaying = timeline.mode === 'playing';
+  const { frame, mode, speed, actions } = timeline;
   return (
     <View>
-      <Scrubber frames={analysis.frames} timeline={timeline} />
-      <View className="mb-3 flex-row flex-wrap justify-between gap-y-2">
-        <View className="flex-row gap-1">
-          <IconButton
-            icon="play-skip-back"
-            label="Previous frame"
-            onPress={() => timeline.stepFrames(-1)}
-          />
-          <IconButton
-            icon={isPlaying ? 'pause' : 'play'}
-            label={isPlaying ? 'Pause' : 'Play'}
-            isDisabled={!hasVideo}
-            onPress={timeline.togglePlayback}
-          />
-          <IconButton
-            icon="play-skip-forward"
-            label="Next frame"
-            onPress={() => timeline.stepFrames(1)}
-          />
-        </View>
-        <View role="radiogroup" aria-label="Playback speed" className="flex-row gap-1">
-          {SPEEDS.map(({ speed, ...labels }) => (
-            <Chip
-              key={speed}
-              {...labels}
-              isSelected={timeline.speed === speed}
-              onPress={() => timeline.setSpeed(speed)}
-            />
-          ))}
-        </View>
-      </View>
-      <PhaseChips analysis={analysis} timeline={timeline} />
+      <FontScaleLimit maxScale={MAX_BAR_FONT_SCALE}>
+        <Scrubber frames={analysis.frames} timeline={timeline} />
+        <TransportBar
+          isPlaying={mode === 'playing'}
+          canPlay={hasVideo}
+          speed={speed}
+          actions={actions}
+        />
+        <PhaseChips analysis={analysis} currentPhase={frame.phase} actions={actions} />
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../ui';
+import { MAX_BAR_FONT_SCALE, Text } from '../ui';
 
 interface VideoCaptionProps {
   text: string;
@@ -16,7 +16,13 @@ export function VideoCaption({ text, dotColor }: VideoCaptionProps): ReactElemen
       {dotColor !== undefined && (
         <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: dotColor }} />
       )}
-      <Text variant="captionStrong" color="on-accent" isTabular className="shrink text-center">
+      <Text
+        variant="captionStrong"
+        color="on-accent"
+        isTabular
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="shrink text-center"
+      >
         {text}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { findFrameIndex, findNearestFrame, findPhaseFrame } from './frameLookup';
 import { clamp } from '../../domain/clamp';
@@ -6,18 +6,24 @@ import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 
 export type PlaybackMode = 'paused' | 'playing' | 'scrubbing';
 
+export interface TimelineActions {
+  setMode(mode: PlaybackMode): void;
+  setSpeed(speed: number): void;
+  /** From the last frame, starts again at the first. */
+  startPlayback(): void;
+  /** Moves to the frame at `timeMs` and keeps the mode. */
+  moveToTime(timeMs: number): void;
+  /** Pauses, and moves by `frameCount` frames. */
+  stepFrames(frameCount: number): void;
+}
+
 export interface Timeline {
   frame: PoseFrame;
   frameIndex: number;
   mode: PlaybackMode;
   speed: number;
-  setMode(mode: PlaybackMode): void;
-  setSpeed(speed: number): void;
-  togglePlayback(): void;
-  /** Moves to the frame at `timeMs` and keeps the mode. */
-  moveToTime(timeMs: number): void;
-  /** Pauses, and moves by `frameCount` frames. */
-  stepFrames(frameCount: number): void;
+  /** The same object for every frame, so that memoised controls do not render during playback. */
+  actions: TimelineActions;
 }
 
 /** The current frame of a kick, at first that of contact, and how it advances. */
@@ -32,21 +38,22 @@ export function useTimeline(analysis: KickAnalysis): Timeline {
   const [mode, setMode] = useState<PlaybackMode>('paused');
   const [speed, setSpeed] = useState(1);
 
-  return {
-    frame: frames[frameIndex],
-    frameIndex,
-    mode,
-    speed,
-    setMode,
-    setSpeed,
-    togglePlayback() {
-      if (mode !== 'playing' && frameIndex === lastIndex) setFrameIndex(0);
-      setMode(mode === 'playing' ? 'paused' : 'playing');
-    },
-    moveToTime: (timeMs) => setFrameIndex(findFrameIndex(frames, timeMs)),
-    stepFrames(frameCount) {
-      setMode('paused');
-      setFrameIndex((index) => clamp(index + frameCount, 0, lastIndex));
-    },
-  };
+  const actions = useMemo<TimelineActions>(
+    () => ({
+      setMode,
+      setSpeed,
+      startPlayback() {
+        setFrameIndex((index) => (index === lastIndex ? 0 : index));
+        setMode('playing');
+      },
+      moveToTime: (timeMs) => setFrameIndex(findFrameIndex(frames, timeMs)),
+      stepFrames(frameCount) {
+        setMode('paused');
+        setFrameIndex((index) => clamp(index + frameCount, 0, lastIndex));
+      },
+    }),
+    [frames, lastIndex],
+  );
+
+  return { frame: frames[frameIndex], frameIndex, mode, speed, actions };
 }

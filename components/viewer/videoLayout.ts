@@ -22,6 +22,8 @@ const FOCUS_BEFORE_CONTACT_MS = 1_200;
 const FOCUS_AFTER_CONTACT_MS = 500;
 /** Room for the head and the ball, which have no joint, as a fraction of the joints' height. */
 const MARGIN_FRACTION = 0.16;
+/** Points. Android backs the video with a texture of the view's size, which a GPU limits. */
+const MAX_VIDEO_SIDE = 2_000;
 
 /** The part of the frame that the kicker moves through, from the approach to the follow-through. */
 export function findKickerBox({ frames, eventsMs, frameSize }: KickAnalysis): FrameBox {
@@ -62,6 +64,7 @@ export function computeVideoLayout(frameSize: Size, box: FrameBox, viewport: Siz
   const scale = Math.min(
     viewport.width / ((box.right - box.left) * frameSize.width),
     viewport.height / ((box.bottom - box.top) * frameSize.height),
+    MAX_VIDEO_SIDE / Math.max(frameSize.width, frameSize.height),
   );
   const width = frameSize.width * scale;
   const height = frameSize.height * scale;

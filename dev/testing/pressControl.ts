@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, type Role } from 'react-native';
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
+import type { TabParamList } from '../../navigation/routes';
+
+async function pressControl(role: Role, name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => void fireEvent.press(control));
 }
@@ -12,4 +15,15 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export function selectOption(name: string | RegExp): Promise<void> {
   return pressControl('radio', name);
+}
+
+export function toggleCheckbox(name: string | RegExp): Promise<void> {
+  return pressControl('checkbox', name);
+}
+
+export function openTab(name: keyof TabParamList): Promise<void> {
+  // iOS has no tab role: React Navigation puts it in a button's label.
+  return Platform.OS === 'ios'
+    ? pressControl('button', new RegExp(`^${name}, tab, `))
+    : pressControl('tab', name);
 }

@@ -79,3 +79,10 @@ test('a guest who subscribes again is offered Account choice again', async () =>
   await pressButton(/^Buy/);
   expect(await screen.findByText('Continue as guest')).toBeOnTheScreen();
 });
+
+test('an open sheet does not cover the screen that a link opens', async () => {
+  await renderApp({ user: 'subscriber' });
+  await pressButton(/This week’s drill/);
+  await openLink(NEW_KICK_URL);
+  expect(screen.queryByText('The usual mistake', { includeHiddenElements: true })).toBeNull();
+});

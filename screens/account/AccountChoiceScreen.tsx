@@ -12,7 +12,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 export function AccountChoiceScreen(): ReactElement {
   const continueAsGuest = useAsyncAction(
     useAppStore('account', (state) => state.continueAsGuest),
-    'Your choice could not be saved. Try again.',
+    'Your choice couldn’t be saved. Try again.',
   );
 
   return (

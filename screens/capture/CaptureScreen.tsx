@@ -5,6 +5,8 @@ import { FilmingGuide } from './FilmingGuide';
 import { pickVideo, requestLibraryAccess } from './videoLibrary';
 import { PermissionNotice, type Permission } from '../../components/PermissionNotice';
 import { Button, Notice, Screen, Text } from '../../components/ui';
+import { SCOPE_DISCLAIMER } from '../../constants/disclaimers';
+import { MAX_CLIP_DURATION_MS } from '../../domain/clipLimits';
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clipRefusal';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useImportRecording } from '../../hooks/useImportRecording';
@@ -27,7 +29,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     const { granted } = await Camera.requestCameraPermissionsAsync();
     showPermissionResult('camera', granted);
     if (granted) navigation.navigate('Record');
-  }, 'The camera could not be opened.');
+  }, 'The camera couldn’t be opened.');
 
   const upload = useAsyncAction(async () => {
     const isGranted = await requestLibraryAccess();
@@ -37,7 +39,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     const outcome = await importRecording(uri);
     if ('recordingId' in outcome) navigation.navigate('Trim', outcome);
     else navigation.setParams(outcome);
-  }, 'That video could not be opened. Check your connection and free space, then try again.');
+  }, 'That video couldn’t be opened. Check your connection and free space, then try again.');
 
   return (
     <Screen
@@ -81,8 +83,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       {deniedPermission && <PermissionNotice permission={deniedPermission} />}
       <FilmingGuide />
       <Text variant="caption" color="secondary">
-        Videos can be up to 60 seconds long. Field goals and extra points only: punts and snaps are
-        not analysed.
+        Videos can be up to {MAX_CLIP_DURATION_MS / 1000} seconds long. {SCOPE_DISCLAIMER}
       </Text>
     </Screen>
   );

@@ -55,7 +55,7 @@ export function Comparison({
           title={referenceLabel}
           subtitle={formatDateTime(reference.kick.createdAt)}
           trailing={
-            <Text variant="strong" color="link">
+            <Text variant="strong" color="link" maxFontSizeMultiplier={1}>
               Change
             </Text>
           }

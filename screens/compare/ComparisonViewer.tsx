@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { alignReferencePose, toReferenceTimeMs } from './alignment';
 import { ReferencePlayer } from './ReferencePlayer';
-import { Chip } from '../../components/ui';
+import { ChipGroup } from '../../components/ui';
 import { KickPlayer } from '../../components/viewer/KickPlayer';
 import { PlaybackControls } from '../../components/viewer/PlaybackControls';
 import { useTimeline } from '../../components/viewer/useTimeline';
@@ -14,6 +14,10 @@ import type { KickAnalysis } from '../../schemas/analysis';
 
 /** The header, the choice of kick, the choice of view and the controls. */
 const RESERVED_HEIGHT = 450;
+const VIEW_OPTIONS = [
+  { value: false, label: 'Side by side' },
+  { value: true, label: 'Overlay' },
+];
 
 interface ComparedClip {
   analysis: KickAnalysis;
@@ -39,20 +43,14 @@ export function ComparisonViewer({
 
   return (
     <View>
-      <View role="radiogroup" aria-label="View" className="mb-3 flex-row gap-2">
-        <Chip
-          label="Side by side"
-          isSelected={!isOverlay}
-          onPress={() => setIsOverlay(false)}
-          className="flex-1"
-        />
-        <Chip
-          label="Overlay"
-          isSelected={isOverlay}
-          onPress={() => setIsOverlay(true)}
-          className="flex-1"
-        />
-      </View>
+      <ChipGroup
+        label="View"
+        options={VIEW_OPTIONS}
+        selectedValue={isOverlay}
+        onSelect={setIsOverlay}
+        className="mb-3 gap-2"
+        chipClassName="grow"
+      />
       <View className="flex-row gap-1">
         <View className="flex-1">
           <KickPlayer

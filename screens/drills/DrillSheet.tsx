@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { DrillDetails } from './DrillDetails';
-import { Sheet, Text } from '../../components/ui';
-import { findDrill } from '../../domain/drills/library';
+import { Sheet } from '../../components/ui';
+import { getDrill } from '../../domain/drills/library';
 
 interface DrillSheetProps {
   /** Null closes the sheet. */
@@ -16,11 +16,10 @@ export function DrillSheet({ drillId, onClose }: DrillSheetProps): ReactElement 
   if (drillId !== null && drillId !== lastDrillId) setLastDrillId(drillId);
   if (lastDrillId === null) return null;
 
-  // A newer server can name a drill that this release lacks.
-  const drill = findDrill(lastDrillId);
+  const drill = getDrill(lastDrillId);
   return (
-    <Sheet isVisible={drillId !== null} title={drill?.name ?? 'New drill'} onClose={onClose}>
-      {drill ? <DrillDetails drill={drill} /> : <Text>Update Uprights to see this drill.</Text>}
+    <Sheet isVisible={drillId !== null} title={drill.name} onClose={onClose}>
+      <DrillDetails drill={drill} />
     </Sheet>
   );
 }

@@ -5,11 +5,13 @@ import { DrillRow } from './DrillRow';
 import { DrillSheet } from './DrillSheet';
 import { SearchField } from './SearchField';
 import { useDrillSearch } from './useDrillSearch';
-import { Button, Card, Chip, EmptyState, Screen } from '../../components/ui';
+import { PHASE_OPTIONS } from '../../components/phaseOptions';
+import { Button, Card, ChipGroup, EmptyState, Screen } from '../../components/ui';
 import { PHASE_LABELS } from '../../domain/checkWording';
 import type { Drill } from '../../domain/drills/Drill';
 import { describeReps, listRestrictions } from '../../domain/drills/drillWording';
-import { PHASES } from '../../schemas/terms';
+
+const FILTER_OPTIONS = [{ value: null, label: 'All' }, ...PHASE_OPTIONS];
 
 function describeDrill(drill: Drill): string {
   const summary = `${PHASE_LABELS[drill.phase]} · ${describeReps(drill)}`;
@@ -33,21 +35,19 @@ export function DrillsScreen(): ReactElement {
   return (
     <Screen title="Drills" isScrollable={false}>
       <SearchField text={text} onChangeText={setText} />
-      <View role="radiogroup" aria-label="Phase">
+      <View>
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 px-5 py-3"
+          contentContainerClassName="px-5 py-3"
         >
-          {[null, ...PHASES].map((option) => (
-            <Chip
-              key={option ?? 'all'}
-              label={option ? PHASE_LABELS[option] : 'All'}
-              isSelected={option === phase}
-              onPress={() => setPhase(option)}
-            />
-          ))}
+          <ChipGroup
+            label="Phase"
+            options={FILTER_OPTIONS}
+            selectedValue={phase}
+            onSelect={setPhase}
+          />
         </ScrollView>
       </View>
       <FlatList

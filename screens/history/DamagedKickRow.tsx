@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet, Icon, IconButton, Row } from '../../components/ui';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { DeleteKickSheet } from '../../components/DeleteKickSheet';
+import { Icon, IconButton, Row } from '../../components/ui';
 
 interface DamagedKickRowProps {
   kickId: string;
@@ -10,12 +9,7 @@ interface DamagedKickRowProps {
 }
 
 export function DamagedKickRow({ kickId, subtitle }: DamagedKickRowProps): ReactElement {
-  const deleteKick = useAppStore('kicks', (state) => state.deleteKick);
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAsyncAction(() => {
-    setIsConfirming(false);
-    return deleteKick(kickId);
-  }, 'This kick could not be deleted. Try again.');
 
   return (
     <>
@@ -31,12 +25,9 @@ export function DamagedKickRow({ kickId, subtitle }: DamagedKickRowProps): React
           />
         }
       />
-      <ConfirmSheet
+      <DeleteKickSheet
+        kickId={kickId}
         isVisible={isConfirming}
-        title="Delete this kick?"
-        message="Its saved data is damaged. Deleting it also removes its video from this phone."
-        confirmLabel="Delete kick"
-        onConfirm={deletion.run}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -20,7 +20,7 @@ export function DayStrip({ days }: { days: StripDay[] }): ReactElement {
           <View
             key={date}
             accessible
-            role="img"
+            role="group"
             aria-label={`${dayName}: ${formatCount(doneCount, 'kick')}`}
             className="flex-1 items-center gap-1"
           >

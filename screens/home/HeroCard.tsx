@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { HeroViewModel } from './homeViewModel';
 import { FieldDrawing } from '../../components/FieldDrawing';
+import { NewKickButton } from '../../components/NewKickButton';
 import { Button, Card, Text } from '../../components/ui';
 import { DrillRow } from '../drills/DrillRow';
 import { DrillSheet } from '../drills/DrillSheet';
@@ -27,11 +28,7 @@ export function HeroCard({ hero }: { hero: HeroViewModel }): ReactElement {
       </View>
       <FieldDrawing />
       <View className="gap-2 px-4 pb-3 pt-4">
-        <Button
-          label="New kick"
-          isDisabled={hero.isLimitReached}
-          onPress={() => navigation.navigate('Capture')}
-        />
+        <NewKickButton />
         <View accessible className="flex-row flex-wrap justify-between gap-x-3 px-1">
           <Text variant="caption" color="secondary">
             {hero.isLimitReached ? 'Resets at midnight' : 'Today’s analyses'}

@@ -2,12 +2,8 @@ import type { ReactElement } from 'react';
 
 import { CollapsedRowGroup } from './CollapsedRowGroup';
 import { UnfinishedKickRow } from './UnfinishedKickRow';
+import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { useAppStore } from '../../hooks/useAppContext';
-import type { UnfinishedKick } from '../../state/kicks/KickState';
-
-function needsUserAction({ activity }: UnfinishedKick): boolean {
-  return activity === 'failed' || activity === 'needs_foot' || activity === 'needs_consent';
-}
 
 export function UnfinishedKickList(): ReactElement {
   const unfinishedKicks = useAppStore('kicks', (state) => state.unfinishedKicks);

@@ -86,7 +86,7 @@ export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
   }));
 
   return {
-    dateLabel: formatLocalDate(today, 'EEEE, MMMM d'),
+    dateLabel: formatLocalDate(today, 'EEEE, MMM d'),
     hero: {
       weekLabel: describeWeekNo(currentWeek),
       focusTitle: currentWeek.week.focusTitle,

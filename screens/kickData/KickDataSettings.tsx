@@ -37,7 +37,7 @@ function ExportRow(): ReactElement {
   const readAllDoneKicks = useAppStore('kicks', (state) => state.readAllDoneKicks);
   const csvExport = useAsyncAction(async () => {
     await sharing.shareCsv(formatKicksCsv(await readAllDoneKicks()), `uprights-kicks-${today}.csv`);
-  }, 'Your history could not be exported. Try again.');
+  }, 'Your history couldn’t be exported. Try again.');
 
   return (
     <Row
@@ -57,15 +57,8 @@ function ExportRow(): ReactElement {
 
 export function KickDataSettings(): ReactElement {
   const deleteAllKicks = useAppStore('kicks', (state) => state.deleteAllKicks);
-  const showToast = useAppStore('toasts', (state) => state.showToast);
   const [openSheet, setOpenSheet] = useState<'remove_videos' | 'delete_all' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-
-  const deletion = useAsyncAction(async () => {
-    await deleteAllKicks();
-    closeSheet();
-    showToast('All local analyses deleted');
-  }, 'Your analyses could not be deleted. Try again.');
 
   return (
     <>
@@ -91,8 +84,9 @@ export function KickDataSettings(): ReactElement {
         title="Delete all local analyses?"
         message="This removes every kick and saved recording from this phone for good, with their videos and scores. Your plan, your account and your subscription stay."
         confirmLabel="Delete all"
-        isBusy={deletion.isRunning}
-        onConfirm={deletion.run}
+        onConfirm={deleteAllKicks}
+        successMessage="All local analyses deleted"
+        failureMessage="Your analyses couldn’t be deleted. Try again."
         onClose={closeSheet}
       />
     </>

@@ -33,7 +33,7 @@ export function RemoveVideosSheet({ isVisible, onClose }: RemoveVideosSheetProps
     await removeVideosBefore(selected.cutoffDate);
     onClose();
     showToast(`Freed ${formatByteCount(selected.byteCount)}`);
-  }, 'Some videos could not be removed. Try again.');
+  }, 'Some videos couldn’t be removed. Try again.');
 
   return (
     <Sheet

@@ -22,7 +22,7 @@ export function EditAnswersScreen({ navigation }: ScreenProps<'EditAnswers'>): R
     await saveAnswers(answersSchema.parse(draft));
     setIsEditing(false);
     showToast('Saved. Your plan is up to date.');
-  }, 'Your answer could not be saved. Free up some space and try again.');
+  }, 'Your answer couldn’t be saved. Free up some space and try again.');
 
   function editAnswer(key: QuestionKey): void {
     setQuestionKey(key);

@@ -50,7 +50,7 @@ export function PlanPreviewScreen({ navigation }: ScreenProps<'PlanPreview'>): R
       />
       <Button
         variant="text"
-        label="Change my answers"
+        label="Update your answers"
         onPress={() => navigation.navigate('EditAnswers')}
       />
     </Screen>

@@ -3,22 +3,19 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import { PHASE_LABELS } from '../../domain/checkWording';
-import { findDrill } from '../../domain/drills/library';
+import { getDrill } from '../../domain/drills/library';
 import type { PlanWeek } from '../../schemas/plan';
 
 export function PreviewWeek({ week }: { week: PlanWeek }): ReactElement {
-  const drill = findDrill(week.drillId);
   return (
     <View accessible role="group" className="gap-0.5 px-4 py-3">
       <Text variant="label" color="link">
         Week {week.weekNo} · {PHASE_LABELS[week.focusPhase]}
       </Text>
       <Text variant="heading">{week.focusTitle}</Text>
-      {drill && (
-        <Text variant="caption" color="secondary">
-          Drill: {drill.name}
-        </Text>
-      )}
+      <Text variant="caption" color="secondary">
+        Drill: {getDrill(week.drillId).name}
+      </Text>
     </View>
   );
 }

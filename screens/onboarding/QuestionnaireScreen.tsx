@@ -23,7 +23,7 @@ export function QuestionnaireScreen({ navigation }: ScreenProps<'Questionnaire'>
   const isLastStep = stepIndex === QUESTION_KEYS.length - 1;
   const submission = useAsyncAction(
     () => saveAnswers(answersSchema.parse(draft)),
-    'Your answers could not be saved. Free up some space and try again.',
+    'Your answers couldn’t be saved. Free up some space and try again.',
   );
 
   function showStep(index: number): void {

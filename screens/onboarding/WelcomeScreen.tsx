@@ -6,6 +6,7 @@ import { FeatureList, type Feature } from '../../components/FeatureList';
 import { Introduction } from '../../components/Introduction';
 import { Button, Notice, Screen } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
+import { SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { PLAN_WEEK_COUNT } from '../../schemas/plan';
@@ -31,17 +32,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       {isProfileDamaged && (
         <Notice
           tone="warning"
-          title="Your answers could not be read"
+          title="Your answers couldn’t be read"
           message="Answer the six questions again. Your kicks and your subscription are not affected."
         />
       )}
       <View className="min-h-36 grow overflow-hidden rounded-card border border-divider">
         <TrackedKickDrawing />
       </View>
-      <Introduction
-        title="See your kick the way a coach does"
-        message="For field goals and extra points. Punts and snaps are not analysed."
-      />
+      <Introduction title="See your kick the way a coach does" message={SCOPE_DISCLAIMER} />
       <FeatureList features={FEATURES} />
     </Screen>
   );

@@ -37,7 +37,7 @@ function ZoneMarker({ row, zone }: { row: DistanceRow; zone: MakeRate }): ReactE
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={`${label}, ${row.label} yards: ${makeCount} of ${attemptCount} made`}
       className={`rounded-full border px-2 py-1 ${fillClassName}`}
     >

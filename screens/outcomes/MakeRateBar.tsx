@@ -9,7 +9,7 @@ export function MakeRateBar({ rate }: { rate: MakeRate }): ReactElement {
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={`From ${label} yards: ${percent}%, ${makeCount} of ${attemptCount} made`}
       className="gap-1"
     >

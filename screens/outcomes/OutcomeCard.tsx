@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SpotSheet } from './SpotSheet';
-import { Button, Card, Chip, Text } from '../../components/ui';
+import { Button, Card, ChipGroup, Text } from '../../components/ui';
 import { describeSpot, RESULT_LABELS } from '../../domain/outcomeWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -21,7 +21,7 @@ export function OutcomeCard({ kickId }: { kickId: string }): ReactElement {
   const spot = outcome ?? editedSpot ?? lastSpot ?? DEFAULT_SPOT;
   const save = useAsyncAction(
     (nextOutcome: Outcome | null) => setOutcome(kickId, nextOutcome),
-    'The result could not be saved. Check your phone’s free space and try again.',
+    'The result couldn’t be saved. Free up some space and try again.',
   );
 
   function openSpotSheet(): void {
@@ -47,17 +47,16 @@ export function OutcomeCard({ kickId }: { kickId: string }): ReactElement {
             Optional
           </Text>
         </View>
-        <View role="radiogroup" aria-label="Result" className="flex-row flex-wrap gap-2">
-          {OUTCOME_RESULTS.map((result) => (
-            <Chip
-              key={result}
-              label={RESULT_LABELS[result]}
-              isSelected={result === outcome?.result}
-              onPress={() => save.run(result === outcome?.result ? null : { ...spot, result })}
-              className="grow basis-2/5"
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label="Result"
+          options={OUTCOME_RESULTS.map((result) => ({
+            value: result,
+            label: RESULT_LABELS[result],
+          }))}
+          selectedValue={outcome?.result}
+          onSelect={(result) => save.run(result === outcome?.result ? null : { ...spot, result })}
+          chipClassName="grow basis-2/5"
+        />
       </View>
       <View className="flex-row items-center gap-3 border-t border-divider px-4 py-1">
         <Text variant="caption" color="secondary" className="flex-1">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FieldChart } from './FieldChart';
 import { MakeRateBar } from './MakeRateBar';
 import { buildOutcomesViewModel } from './outcomesViewModel';
-import { Card, Notice, Section, Text } from '../../components/ui';
+import { Card, Figure, Notice, Section, Text } from '../../components/ui';
 import { formatCount } from '../../domain/formatCount';
 import type { OutcomeSummary } from '../../schemas/kickIndex';
 
@@ -40,20 +40,7 @@ export function OutcomeSection({ outcomes }: { outcomes: OutcomeSummary }): Reac
           <FieldChart rows={distanceRows} />
           <View className="flex-row gap-2 border-t border-divider pt-3">
             {missCounts.map(({ label, count }) => (
-              <View
-                key={label}
-                accessible
-                role="img"
-                aria-label={`${label}: ${count}`}
-                className="flex-1 items-center"
-              >
-                <Text variant="heading" isTabular>
-                  {count}
-                </Text>
-                <Text variant="caption" color="secondary" className="text-center">
-                  {label}
-                </Text>
-              </View>
+              <Figure key={label} label={label} value={count} isCentered className="flex-1" />
             ))}
           </View>
         </Card>

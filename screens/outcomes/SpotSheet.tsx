@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { DistanceInput } from '../../components/DistanceInput';
-import { Button, Chip, Sheet } from '../../components/ui';
+import { Button, ChipGroup, Sheet } from '../../components/ui';
 import { HASH_LABELS } from '../../domain/outcomeWording';
 import { HASHES, type KickSpot } from '../../schemas/kick';
 
@@ -27,17 +26,13 @@ export function SpotSheet({ isVisible, spot, onChange, onClose }: SpotSheetProps
         distanceYd={spot.distanceYd}
         onChange={(distanceYd) => onChange({ ...spot, distanceYd })}
       />
-      <View role="radiogroup" aria-label="Hash" className="flex-row flex-wrap gap-2">
-        {HASHES.map((hash) => (
-          <Chip
-            key={hash}
-            label={HASH_LABELS[hash]}
-            isSelected={hash === spot.hash}
-            onPress={() => onChange({ ...spot, hash })}
-            className="grow"
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label="Hash"
+        options={HASHES.map((hash) => ({ value: hash, label: HASH_LABELS[hash] }))}
+        selectedValue={spot.hash}
+        onSelect={(hash) => onChange({ ...spot, hash })}
+        chipClassName="grow"
+      />
     </Sheet>
   );
 }

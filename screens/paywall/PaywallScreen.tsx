@@ -14,6 +14,7 @@ import { useRestorePurchases } from './useRestorePurchases';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { FeatureList } from '../../components/FeatureList';
 import { Button, Notice, Screen, Spinner, Text } from '../../components/ui';
+import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useBackAction } from '../../hooks/useBackAction';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,7 +69,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
         <Notice
           tone="warning"
           title="The store is unavailable"
-          message="Prices could not be loaded. Check your connection, or try again later."
+          message="Prices couldn’t be loaded. Check your connection, or try again later."
         >
           <Button variant="outlined" label="Retry" onPress={retryStore} />
         </Notice>
@@ -89,15 +90,14 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
             ))}
           </View>
           <Text variant="footnote" color="secondary">
-            {describeRenewal(selectedProduct)} Scores and advice are training estimates and promise
-            no results. Punts and snaps are not analysed.
+            {describeRenewal(selectedProduct)} {SCOPE_DISCLAIMER} {ESTIMATE_DISCLAIMER}
           </Text>
         </>
       )}
       {!goBack && (
         <Button
           variant="outlined"
-          label="Preview my plan"
+          label="Preview your plan"
           onPress={() => navigation.navigate('PlanPreview')}
         />
       )}

@@ -6,7 +6,7 @@ import type { Toast } from '../../state/toastStore';
 const OUTCOME_TOASTS: Record<RestoreOutcome, Toast> = {
   restored: { message: 'Subscription restored', tone: 'success' },
   not_found: { message: 'No active subscription found for your store account', tone: 'info' },
-  unreachable: { message: 'The store could not be reached. Try again later.', tone: 'danger' },
+  unreachable: { message: 'The store couldn’t be reached. Try again later.', tone: 'danger' },
 };
 
 export function useRestorePurchases(): AsyncAction<[]> {

@@ -38,19 +38,18 @@ export function CurrentWeekCard(): ReactElement {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {dates
-          .filter((date) => date <= today)
-          .map((date) => (
-            <Chip
-              key={date}
-              role="checkbox"
-              label={date === today ? 'Today' : formatLocalDate(date, 'EEE')}
-              accessibilityLabel={date === today ? 'Today' : formatLocalDate(date, 'EEEE')}
-              isSelected={isPracticed(date)}
-              onPress={() => togglePracticed(date)}
-              className="min-w-[22%]"
-            />
-          ))}
+        {dates.map((date) => (
+          <Chip
+            key={date}
+            role="checkbox"
+            label={date === today ? 'Today' : formatLocalDate(date, 'EEE')}
+            accessibilityLabel={date === today ? 'Today' : formatLocalDate(date, 'EEEE')}
+            isSelected={isPracticed(date)}
+            onPress={() => togglePracticed(date)}
+            isDisabled={date > today}
+            className="min-w-16"
+          />
+        ))}
       </View>
     </Card>
   );

@@ -3,18 +3,11 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet, Row, RowGroup } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export function PlanActions(): ReactElement {
   const navigation = useNavigation();
   const startPlan = useAppStore('plan', (state) => state.startPlan);
-  const showToast = useAppStore('toasts', (state) => state.showToast);
   const [isConfirming, setIsConfirming] = useState(false);
-  const restart = useAsyncAction(async () => {
-    await startPlan();
-    setIsConfirming(false);
-    showToast('Week 1 starts today.');
-  }, 'Your plan couldn’t be restarted. Try again.');
 
   return (
     <>
@@ -37,8 +30,9 @@ export function PlanActions(): ReactElement {
         title="Restart from week 1?"
         message="Week 1 will start today. Your kicks and ticked practice days stay as they are."
         confirmLabel="Restart plan"
-        isBusy={restart.isRunning}
-        onConfirm={restart.run}
+        onConfirm={startPlan}
+        successMessage="Week 1 starts today"
+        failureMessage="Your plan couldn’t be restarted. Try again."
         onClose={() => setIsConfirming(false)}
       />
     </>

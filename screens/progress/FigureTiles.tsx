@@ -1,28 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Figure } from './progressViewModel';
-import { Card, Text } from '../../components/ui';
+import type { ProgressFigure } from './progressViewModel';
+import { Card, Figure, FontScaleLimit } from '../../components/ui';
 
-export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
+/** Two tiles must fit a 320-point screen. */
+const MAX_FONT_SCALE = 1.8;
+
+export function FigureTiles({ figures }: { figures: ProgressFigure[] }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-3">
-      {figures.map(({ label, value }) => (
-        <Card
-          key={label}
-          accessible
-          role="img"
-          aria-label={`${label}: ${value ?? 'none yet'}`}
-          className="grow basis-2/5"
-        >
-          <Text variant="display" color={value === null ? 'secondary' : 'primary'} isTabular>
-            {value ?? '—'}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {label}
-          </Text>
-        </Card>
-      ))}
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+        {figures.map((figure) => (
+          <Card key={figure.label} className="grow basis-2/5">
+            <Figure variant="display" {...figure} />
+          </Card>
+        ))}
+      </FontScaleLimit>
     </View>
   );
 }

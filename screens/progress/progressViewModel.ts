@@ -11,7 +11,7 @@ import { selectStreak } from '../../state/kicks/selectors';
 
 const MIN_TREND_KICK_COUNT = 2;
 
-export interface Figure {
+export interface ProgressFigure {
   label: string;
   /** Null without a done kick. */
   value: number | null;
@@ -34,7 +34,7 @@ export interface Trend {
 }
 
 interface ProgressViewModel {
-  figures: Figure[];
+  figures: ProgressFigure[];
   /** Empty with fewer than two kicks. */
   trends: Trend[];
 }

@@ -4,6 +4,7 @@ import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { VideoCaption } from '../../components/viewer/VideoCaption';
 import { VIDEO_COLORS } from '../../constants/colors';
+import { useAppStore } from '../../hooks/useAppContext';
 
 const CORNERS = 'M10 40V10H40M160 10H190V40M190 260V290H160M40 290H10V260';
 const BODY_OUTLINE =
@@ -11,6 +12,7 @@ const BODY_OUTLINE =
 
 /** Outlines a kicker and the ball over the camera preview. `children` sit at the bottom. */
 export function FramingOverlay({ children }: { children: ReactNode }): ReactElement {
+  const isLeftFooted = useAppStore('profile', (state) => state.profile?.foot === 'left');
   return (
     <View className="absolute inset-0 gap-2 p-3">
       <View className="flex-row justify-center">
@@ -20,7 +22,11 @@ export function FramingOverlay({ children }: { children: ReactNode }): ReactElem
         <Svg width="100%" height="100%" viewBox="0 0 200 300">
           <G fill="none" stroke={VIDEO_COLORS.body} strokeLinecap="round" strokeLinejoin="round">
             <Path d={CORNERS} strokeWidth={2.5} />
-            <G strokeWidth={1.5} strokeDasharray="3 4">
+            <G
+              transform={isLeftFooted ? 'translate(200 0) scale(-1 1)' : 'scale(1)'}
+              strokeWidth={1.5}
+              strokeDasharray="3 4"
+            >
               <Circle cx={90} cy={77} r={14} />
               <Path d={BODY_OUTLINE} />
               <Ellipse cx={142} cy={236} rx={7} ry={12} />

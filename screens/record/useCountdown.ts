@@ -1,5 +1,6 @@
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 
 import endSound from '../../assets/countdown-end.wav';
 import tickSound from '../../assets/countdown-tick.wav';
@@ -40,6 +41,14 @@ export function useCountdown(onEnd: () => void): Countdown {
     const timer = setTimeout(() => handleTick(remainingSeconds - 1), 1000);
     return () => clearTimeout(timer);
   }, [remainingSeconds]);
+
+  // The camera stops in the background, and a suspended timer would fire before it has restarted.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') setRemainingSeconds(null);
+    });
+    return () => subscription.remove();
+  }, []);
 
   return {
     remainingSeconds,

@@ -11,6 +11,9 @@ interface RecordingControl {
   isRecording: boolean;
   startRecording(): void;
   stopRecording(): void;
+  /** A finished recording is still only in the camera's temporary file. */
+  hasUnsavedRecording: boolean;
+  retrySave(): void;
 }
 
 /** Records one clip, stores it, and opens it in Trim. */
@@ -18,18 +21,29 @@ export function useRecording(
   cameraRef: RefObject<CameraView | null>,
   navigation: ScreenProps<'Record'>['navigation'],
 ): RecordingControl {
-  const { cameraRecorder } = useServices();
+  const { cameraRecorder, crashReporter } = useServices();
   const importRecording = useImportRecording();
   const [stopController, setStopController] = useState<AbortController | null>(null);
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
+
+  const [unsavedUri, setUnsavedUri] = useState<string | null>(null);
+
+  async function saveRecording(uri: string): Promise<void> {
+    setUnsavedUri(null);
+    try {
+      setOutcome(await importRecording(uri));
+    } catch (error) {
+      crashReporter.reportError(error, 'save a recording');
+      setUnsavedUri(uri);
+    }
+  }
 
   const { run: startRecording, isRunning: isRecording } = useAsyncAction(async () => {
     if (!cameraRef.current) return;
     const controller = new AbortController();
     setStopController(controller);
-    const uri = await cameraRecorder.recordVideo(cameraRef.current, controller.signal);
-    setOutcome(await importRecording(uri));
-  }, 'The video could not be recorded. Check that your phone has free space.');
+    await saveRecording(await cameraRecorder.recordVideo(cameraRef.current, controller.signal));
+  }, 'The video couldn’t be recorded. Free up some space and try again.');
   const stopRecording = (): void => stopController?.abort();
 
   // Unmounting the camera discards its recording on iOS, so Back stops and saves it instead.
@@ -41,5 +55,13 @@ export function useRecording(
     else navigation.popTo('Capture', outcome);
   }, [isRecording, outcome, navigation]);
 
-  return { isRecording, startRecording, stopRecording };
+  return {
+    isRecording,
+    startRecording,
+    stopRecording,
+    hasUnsavedRecording: unsavedUri !== null,
+    retrySave() {
+      if (unsavedUri !== null) void saveRecording(unsavedUri);
+    },
+  };
 }

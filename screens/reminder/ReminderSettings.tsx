@@ -31,10 +31,11 @@ export function ReminderSettings(): ReactElement {
           subtitle="On days you choose"
           trailing={
             <Switch
-              aria-label="Practice reminder"
+              // Switch does not translate `aria-label` for the native view.
+              accessibilityLabel="Practice reminder"
               value={reminder.isEnabled}
               onValueChange={(isEnabled) => updateReminder({ isEnabled })}
-              trackColor={{ false: colors.outline, true: colors.success }}
+              trackColor={{ false: colors.outline, true: colors.accent }}
               thumbColor={colors['on-accent']}
               hitSlop={12}
             />
@@ -50,7 +51,7 @@ export function ReminderSettings(): ReactElement {
                 accessibilityLabel={name}
                 isSelected={reminder.weekdays.includes(weekday)}
                 onPress={() => toggleWeekday(weekday)}
-                className="min-w-[22%]"
+                className="min-w-16"
               />
             ))}
           </View>

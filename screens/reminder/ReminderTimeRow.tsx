@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Chip, Row, Sheet } from '../../components/ui';
+import { ChipGroup, Row, Sheet } from '../../components/ui';
 import type { Reminder } from '../../schemas/plan';
 
 type TimeOfDay = Pick<Reminder, 'hour' | 'minute'>;
@@ -45,17 +44,15 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): React
         title="Reminder time"
         onClose={() => setIsSheetVisible(false)}
       >
-        <View role="radiogroup" className="flex-row flex-wrap gap-2">
-          {TIME_OPTIONS.map((option) => (
-            <Chip
-              key={formatTimeOfDay(option)}
-              label={formatTimeOfDay(option)}
-              isSelected={option.hour === time.hour && option.minute === time.minute}
-              onPress={() => selectTime(option)}
-              className="grow basis-[30%]"
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label="Reminder time"
+          options={TIME_OPTIONS.map((value) => ({ value, label: formatTimeOfDay(value) }))}
+          selectedValue={TIME_OPTIONS.find(
+            ({ hour, minute }) => hour === time.hour && minute === time.minute,
+          )}
+          onSelect={selectTime}
+          chipClassName="min-w-[88px] grow"
+        />
       </Sheet>
     </>
   );

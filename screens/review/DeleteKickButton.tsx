@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmSheet } from '../../components/ui';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { DeleteKickSheet } from '../../components/DeleteKickSheet';
+import { Button } from '../../components/ui';
 
 export function DeleteKickButton({ kickId }: { kickId: string }): ReactElement {
   const navigation = useNavigation();
-  const deleteKick = useAppStore('kicks', (state) => state.deleteKick);
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAsyncAction(async () => {
-    await deleteKick(kickId);
-    navigation.goBack();
-  }, 'The kick could not be deleted. Try again.');
 
   return (
     <>
@@ -22,13 +16,10 @@ export function DeleteKickButton({ kickId }: { kickId: string }): ReactElement {
         label="Delete"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <DeleteKickSheet
+        kickId={kickId}
         isVisible={isConfirming}
-        title="Delete this kick?"
-        message="Its video, skeleton and scores will be removed from this phone. This can’t be undone."
-        confirmLabel="Delete kick"
-        isBusy={deletion.isRunning}
-        onConfirm={deletion.run}
+        onConfirm={navigation.goBack}
         onClose={() => setIsConfirming(false)}
       />
     </>

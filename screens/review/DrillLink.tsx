@@ -18,7 +18,7 @@ export function DrillLink({ drillId }: { drillId: string }): ReactElement | null
         onPress={() => setIsOpen(true)}
         className="max-w-full self-start"
       />
-      {isOpen && <DrillSheet drillId={drillId} onClose={() => setIsOpen(false)} />}
+      <DrillSheet drillId={isOpen ? drillId : null} onClose={() => setIsOpen(false)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { KickQuestionSheet, needsAnswer } from '../../components/kickQuestions/KickQuestionSheet';
+import { KickQuestionSheet } from '../../components/kickQuestions/KickQuestionSheet';
+import { needsAnswer } from '../../components/kickQuestions/userAction';
 import { Button, Notice, ProgressBar, type IconName, type Tone } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useRetryKick } from '../../hooks/useRetryKick';
@@ -9,16 +10,16 @@ import type { KickActivity, UnfinishedKick } from '../../state/kicks/KickState';
 
 const NOTICES: Record<KickActivity, { tone: Tone; icon?: IconName; message: string }> = {
   tracking: { tone: 'info', icon: 'body', message: 'Keep Uprights open until this finishes.' },
-  needs_foot: { tone: 'warning', message: 'This kick has not been sent.' },
-  needs_consent: { tone: 'warning', message: 'This kick has not been sent.' },
+  needs_foot: { tone: 'warning', message: 'This kick hasn’t been sent.' },
+  needs_consent: { tone: 'warning', message: 'This kick hasn’t been sent.' },
   waiting_for_connection: {
     tone: 'warning',
     icon: 'cloud-offline',
-    message: 'Your kick is saved. It will be scored when you are back online.',
+    message: 'Your kick is saved. It will be scored when you’re back online.',
   },
   uploading: { tone: 'info', icon: 'cloud-upload', message: 'Your score will appear below.' },
   scoring: { tone: 'info', icon: 'hourglass', message: 'Your score will appear below.' },
-  failed: { tone: 'danger', message: 'This kick stays on your phone until you delete it.' },
+  failed: { tone: 'danger', message: 'Your kick is saved on this phone.' },
 };
 
 /** What a kick without a score is doing, with the action that moves it on. */

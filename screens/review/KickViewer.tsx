@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AngleReadouts } from './AngleReadouts';
-import { IconButton } from '../../components/ui';
+import { PhaseCue } from './PhaseCue';
+import { Card, IconButton } from '../../components/ui';
 import { KickPlayer } from '../../components/viewer/KickPlayer';
 import { PlaybackControls } from '../../components/viewer/PlaybackControls';
 import { useTimeline } from '../../components/viewer/useTimeline';
@@ -10,17 +11,21 @@ import { useViewportHeight } from '../../components/viewer/useViewportHeight';
 import { VideoCaption } from '../../components/viewer/VideoCaption';
 import { formatSeconds } from '../../domain/formatTime';
 import type { KickAnalysis } from '../../schemas/analysis';
+import type { CheckResult } from '../../schemas/result';
 
-/** The header, the controls, the angles, and enough of the score to invite a scroll. */
-const RESERVED_HEIGHT = 450;
+/** The header, the controls, the angles, and the cue or the status notice. */
+const RESERVED_HEIGHT = 430;
 
 interface KickViewerProps {
   analysis: KickAnalysis;
   videoUri: string | null;
+  /** Undefined until the kick is scored. */
+  checks: CheckResult[] | undefined;
 }
 
-export function KickViewer({ analysis, videoUri }: KickViewerProps): ReactElement {
+export function KickViewer({ analysis, videoUri, checks }: KickViewerProps): ReactElement {
   const timeline = useTimeline(analysis);
+  const { tMs, angles, phase } = timeline.frame;
   const [isZoomed, setIsZoomed] = useState(true);
   const height = useViewportHeight(RESERVED_HEIGHT);
 
@@ -39,9 +44,7 @@ export function KickViewer({ analysis, videoUri }: KickViewerProps): ReactElemen
           <View className="absolute inset-x-2 top-2 flex-row items-start justify-between gap-2">
             <VideoCaption
               text={
-                videoUri === null
-                  ? 'The video is no longer on this phone'
-                  : formatSeconds(timeline.frame.tMs, 2)
+                videoUri === null ? 'The video is no longer on this phone' : formatSeconds(tMs, 2)
               }
             />
             <IconButton
@@ -53,7 +56,10 @@ export function KickViewer({ analysis, videoUri }: KickViewerProps): ReactElemen
         </View>
         <PlaybackControls analysis={analysis} timeline={timeline} hasVideo={videoUri !== null} />
       </View>
-      <AngleReadouts angles={timeline.frame.angles} />
+      <Card isPadded={false}>
+        <AngleReadouts angles={angles} />
+        {checks && phase && <PhaseCue phase={phase} checks={checks} />}
+      </Card>
     </View>
   );
 }

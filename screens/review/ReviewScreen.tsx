@@ -5,6 +5,8 @@ import { DeleteKickButton } from './DeleteKickButton';
 import { KickStatusNotice } from './KickStatusNotice';
 import { KickViewer } from './KickViewer';
 import { ScoreCard } from './ScoreCard';
+import { needsUserAction } from '../../components/kickQuestions/userAction';
+import { NewKickButton } from '../../components/NewKickButton';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { EmptyState, Notice, Row, RowGroup, Screen, Spinner } from '../../components/ui';
 import { formatDateTime } from '../../domain/formatTime';
@@ -50,7 +52,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       }
     >
       {unfinishedKick && <KickStatusNotice unfinishedKick={unfinishedKick} />}
-      {analysis && <KickViewer analysis={analysis} videoUri={videoUri} />}
+      {analysis && (
+        <KickViewer analysis={analysis} videoUri={videoUri} checks={kick.result?.checks} />
+      )}
       {!analysis && kick.result && (
         <Notice
           tone="warning"
@@ -60,6 +64,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       )}
       {kick.result && <ScoreCard result={kick.result} />}
       <OutcomeCard kickId={kickId} />
+      {!(unfinishedKick && needsUserAction(unfinishedKick)) && <NewKickButton />}
       {analysis && (
         <RowGroup>
           <Row

@@ -21,13 +21,7 @@ export function AccountSettings(): ReactElement {
   const signOutAction = useAsyncAction(async () => {
     await signOut();
     showToast('Signed out');
-  }, 'You could not be signed out. Try again.');
-
-  const deleteAction = useAsyncAction(async () => {
-    await deleteServerAccount();
-    closeSheet();
-    showToast('Server account deleted. You’re signed out.');
-  }, 'Your account could not be deleted. Check your connection and try again.');
+  }, 'You couldn’t be signed out. Try again.');
 
   return (
     <>
@@ -71,8 +65,9 @@ export function AccountSettings(): ReactElement {
         title="Delete server account?"
         message="This removes your account from our server for good and signs you out. It does not touch the kicks or the plan on this phone, and it does not cancel your subscription."
         confirmLabel="Delete account"
-        isBusy={deleteAction.isRunning}
-        onConfirm={deleteAction.run}
+        onConfirm={deleteServerAccount}
+        successMessage="Server account deleted. You’re signed out."
+        failureMessage="Your account couldn’t be deleted. Check your connection and try again."
         onClose={closeSheet}
       />
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Card, Chip, Section } from '../../components/ui';
+import { Card, ChipGroup, Section } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { APPEARANCES, type Appearance } from '../../schemas/preferences';
@@ -13,20 +13,18 @@ const APPEARANCE_LABELS: Record<Appearance, string> = {
 
 export function AppearanceSettings(): ReactElement {
   const { appearance, setAppearance } = useAppStore('preferences', (state) => state);
-  const save = useAsyncAction(setAppearance, 'The appearance could not be saved. Try again.');
+  const save = useAsyncAction(setAppearance, 'The appearance couldn’t be saved. Try again.');
 
   return (
     <Section title="Appearance">
-      <Card role="radiogroup" aria-label="Appearance" className="flex-row flex-wrap gap-2">
-        {APPEARANCES.map((option) => (
-          <Chip
-            key={option}
-            label={APPEARANCE_LABELS[option]}
-            isSelected={option === appearance}
-            className="grow"
-            onPress={() => save.run(option)}
-          />
-        ))}
+      <Card>
+        <ChipGroup
+          label="Appearance"
+          options={APPEARANCES.map((value) => ({ value, label: APPEARANCE_LABELS[value] }))}
+          selectedValue={appearance}
+          onSelect={save.run}
+          chipClassName="grow"
+        />
       </Card>
     </Section>
   );

@@ -14,7 +14,7 @@ export function PrivacySettings(): ReactElement {
   const withdrawConsent = useAsyncAction(async () => {
     await setUploadConsent(false);
     showToast('Upload consent withdrawn');
-  }, 'Consent could not be withdrawn. Try again.');
+  }, 'Consent couldn’t be withdrawn. Try again.');
 
   return (
     <RowGroup title="Privacy and terms">

@@ -8,6 +8,7 @@ import { PrivacySettings } from './PrivacySettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
 import { Row, RowGroup, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
+import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { KickDataSettings } from '../kickData/KickDataSettings';
@@ -39,8 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <View className="items-center gap-2 pt-4">
         <Wordmark />
         <Text variant="caption" color="secondary" className="text-center">
-          For field goals and extra points. Punts and snaps are not analysed. Scores and advice are
-          training estimates and promise no results.
+          {SCOPE_DISCLAIMER} {ESTIMATE_DISCLAIMER}
         </Text>
         {nativeApplicationVersion !== null && (
           <Text variant="footnote" color="secondary">

@@ -18,7 +18,7 @@ export function SubscriptionSettings(): ReactElement {
   const restore = useRestorePurchases();
   const openStore = useAsyncAction(
     () => openURL(STORE_SUBSCRIPTIONS_URL),
-    'The store’s settings could not be opened.',
+    'The store’s settings couldn’t be opened.',
   );
 
   return (

@@ -8,6 +8,6 @@ export function describeSubscription({
 }: Pick<EntitlementState, 'entitlement' | 'status'>): string {
   if (!entitlement) return 'Not subscribed';
   if (status === 'ended') return 'Your subscription has ended';
-  if (status === 'active') return `Paid through ${format(entitlement.expiresAt, 'PP')}`;
+  if (status === 'active') return `Paid through ${format(entitlement.expiresAt, 'MMM d, yyyy')}`;
   return 'Go online to confirm your renewal';
 }

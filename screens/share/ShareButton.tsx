@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
 import { ReportCard } from './ReportCard';
-import { Button, IconButton, Sheet, Text } from '../../components/ui';
+import { Button, FontScaleLimit, IconButton, Sheet, Text } from '../../components/ui';
 import { useServices } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { KickDetails } from '../../hooks/useKickDetails';
@@ -18,11 +18,11 @@ export function ShareButton({ details }: { details: KickDetails }): ReactElement
   const baseName = `uprights-kick-${format(kick.createdAt, 'yyyy-MM-dd-HHmm')}`;
   const shareCard = useAsyncAction(
     () => sharing.shareViewImage(cardRef, `${baseName}.png`),
-    'The report card could not be shared.',
+    'The report card couldn’t be shared.',
   );
   const shareClip = useAsyncAction(
     (uri: string) => sharing.shareVideo(uri, `${baseName}.mp4`),
-    'The clip could not be shared.',
+    'The clip couldn’t be shared.',
   );
   const hasCard = isDoneKick(kick) && analysis !== null;
 
@@ -57,7 +57,10 @@ export function ShareButton({ details }: { details: KickDetails }): ReactElement
         }
       >
         {hasCard ? (
-          <ReportCard ref={cardRef} kick={kick} analysis={analysis} />
+          // The image has one layout, whatever the sender's text size.
+          <FontScaleLimit maxScale={1}>
+            <ReportCard ref={cardRef} kick={kick} analysis={analysis} />
+          </FontScaleLimit>
         ) : (
           <Text color="secondary">This kick has no report card yet. You can share its clip.</Text>
         )}

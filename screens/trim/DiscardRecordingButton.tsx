@@ -3,17 +3,17 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet, IconButton } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export function DiscardRecordingButton({ recordingId }: { recordingId: string }): ReactElement {
   const navigation = useNavigation();
   const discardRecording = useAppStore('kicks', (state) => state.discardRecording);
   const [isConfirming, setIsConfirming] = useState(false);
-  const discard = useAsyncAction(async () => {
-    await discardRecording(recordingId);
-    setIsConfirming(false);
+
+  function closeAndDiscard(): Promise<void> {
+    // Closing first stops the preview and the scan, which are reading the file.
     navigation.goBack();
-  }, 'The video could not be discarded. Try again.');
+    return discardRecording(recordingId);
+  }
 
   return (
     <>
@@ -23,8 +23,9 @@ export function DiscardRecordingButton({ recordingId }: { recordingId: string })
         title="Discard this video?"
         message="It will be removed from Uprights. Kicks that you have already analysed stay, and so does anything in your photo library."
         confirmLabel="Discard video"
-        isBusy={discard.isRunning}
-        onConfirm={discard.run}
+        onConfirm={closeAndDiscard}
+        successMessage="Video discarded"
+        failureMessage="The video couldn’t be discarded. Try again."
         onClose={() => setIsConfirming(false)}
       />
     </>

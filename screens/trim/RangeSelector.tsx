@@ -1,13 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
+import { Playhead } from './Playhead';
 import { HANDLE_TARGET_WIDTH, HANDLE_WIDTH, RangeHandle } from './RangeHandle';
 import type { TrimSelection } from './useTrimSelection';
 import { Icon } from '../../components/ui';
-import { containsTime, TRIM_HANDLES, type TrimHandle } from '../../domain/trimRange';
+import { TRIM_HANDLES, type TrimHandle } from '../../domain/trimRange';
 
-/** Leaves room for a whole touch target at each end of the filmstrip. */
+/** Leaves room for a whole touch target at each end, clear of Android's back swipe. */
 const STRIP_INSET = (HANDLE_WIDTH + HANDLE_TARGET_WIDTH) / 2;
 const KICK_MARK_SIZE = 24;
 const DRAG_THRESHOLD = 2;
@@ -15,7 +17,7 @@ const DRAG_THRESHOLD = 2;
 interface RangeSelectorProps {
   selection: TrimSelection;
   durationMs: number;
-  playheadMs: number;
+  playheadMs: SharedValue<number>;
   kickTimesMs: number[];
   /** The filmstrip. */
   children: ReactNode;
@@ -51,11 +53,12 @@ export function RangeSelector({
   return (
     <GestureDetector gesture={drag}>
       <View
-        className="-mx-3 h-16 justify-center"
+        className="h-16 justify-center"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        <View className="flex-1 py-[3px]" style={{ marginHorizontal: STRIP_INSET }}>
+        <View className="my-[3px] flex-1" style={{ marginHorizontal: STRIP_INSET }}>
           {children}
+          <Playhead timeMs={playheadMs} pointsPerMs={pointsPerMs} />
         </View>
         <View
           className="absolute inset-y-[3px] bg-scrim"
@@ -69,12 +72,7 @@ export function RangeSelector({
           className="absolute inset-y-0 border-y-[3px] border-accent"
           style={{ left: startX, width: endX - startX }}
         />
-        {containsTime(range, playheadMs) && (
-          <View
-            className="absolute inset-y-[3px] w-0.5 bg-on-accent"
-            style={{ left: getX(playheadMs) }}
-          />
-        )}
+
         {kickTimesMs.map((timeMs) => (
           <View
             key={timeMs}

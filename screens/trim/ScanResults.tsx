@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { describeScan } from './trimViewModel';
 import type { KickScan } from './useKickScan';
 import type { TrimSelection } from './useTrimSelection';
-import { Chip, Text } from '../../components/ui';
+import { ChipGroup, Text } from '../../components/ui';
 import { containsTime } from '../../domain/trimRange';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface ScanResultsProps {
   scan: KickScan;
@@ -13,26 +14,24 @@ interface ScanResultsProps {
 }
 
 export function ScanResults({ scan, selection }: ScanResultsProps): ReactElement {
+  const description = describeScan(scan);
+  useAnnouncement(description);
+
   return (
     <View className="gap-2">
-      <Text aria-live="polite" variant="caption" color="secondary" className="text-center">
-        {describeScan(scan)}
+      <Text variant="caption" color="secondary" className="text-center">
+        {description}
       </Text>
       {scan.kicks.length > 1 && (
-        <View
-          role="radiogroup"
-          aria-label="Kicks found"
-          className="flex-row flex-wrap justify-center gap-2"
-        >
-          {scan.kicks.map(({ contactMs, range }, index) => (
-            <Chip
-              key={contactMs}
-              label={`Kick ${index + 1}`}
-              isSelected={containsTime(selection.range, contactMs)}
-              onPress={() => selection.selectRange(range)}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label="Kicks found"
+          options={scan.kicks.map((kick, index) => ({ value: kick, label: `Kick ${index + 1}` }))}
+          selectedValue={scan.kicks.find(({ contactMs }) =>
+            containsTime(selection.range, contactMs),
+          )}
+          onSelect={({ range }) => selection.selectRange(range)}
+          className="justify-center gap-2"
+        />
       )}
     </View>
   );

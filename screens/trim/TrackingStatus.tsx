@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { TrackingProgress } from './useTracking';
-import { KeepAwake } from '../../components/KeepAwake';
 import { Button, ProgressBar, Text } from '../../components/ui';
 
 interface TrackingStatusProps {
@@ -16,7 +15,6 @@ export function TrackingStatus({ progress, onCancel }: TrackingStatusProps): Rea
     rangeCount > 1 ? `Tracking kick ${rangeIndex + 1} of ${rangeCount}` : 'Tracking your kick';
   return (
     <View className="gap-3">
-      <KeepAwake />
       <View aria-hidden className="flex-row justify-between gap-3">
         <Text variant="strong" className="shrink">
           {label}

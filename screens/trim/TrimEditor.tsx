@@ -1,17 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import { Filmstrip } from './Filmstrip';
 import { RangeSelector } from './RangeSelector';
 import type { TrimSelection } from './useTrimSelection';
 import { IconButton, Text } from '../../components/ui';
 import { ControlledVideo } from '../../components/viewer/ControlledVideo';
-import { useViewportHeight } from '../../components/viewer/useViewportHeight';
 import { formatSeconds } from '../../domain/formatTime';
-
-/** The header, the range, the scan's result and the footer. */
-const RESERVED_HEIGHT = 420;
 
 interface TrimEditorProps {
   videoUri: string;
@@ -32,25 +29,31 @@ export function TrimEditor({
 }: TrimEditorProps): ReactElement {
   const { range, draggedTimeMs } = selection;
   const [isPaused, setIsPaused] = useState(useReducedMotion());
-  const [playheadMs, setPlayheadMs] = useState(0);
-  const height = useViewportHeight(RESERVED_HEIGHT);
-  const restingMode = isPaused || isLocked ? 'paused' : 'playing';
+  const isFocused = useIsFocused();
+  const playheadMs = useSharedValue(0);
+  const restingMode = isPaused || isLocked || !isFocused ? 'paused' : 'playing';
   const mode = draggedTimeMs === null ? restingMode : 'scrubbing';
+  const timeMs = draggedTimeMs ?? range.startMs;
+
+  useEffect(() => playheadMs.set(timeMs), [playheadMs, timeMs, mode]);
 
   return (
     <View
-      className="gap-3"
+      className="grow gap-3"
       aria-hidden={isLocked}
       style={{ pointerEvents: isLocked ? 'none' : 'auto' }}
     >
-      <View className="overflow-hidden rounded-card bg-letterbox" style={{ height }}>
-        <ControlledVideo
-          uri={videoUri}
-          mode={mode}
-          timeMs={draggedTimeMs ?? range.startMs}
-          loopEndMs={range.endMs}
-          onTimeUpdate={setPlayheadMs}
-        />
+      {/* Takes the height that is left, so that the handles stay in view above any footer. */}
+      <View className="min-h-32 grow overflow-hidden rounded-card bg-letterbox">
+        <View className="absolute inset-0">
+          <ControlledVideo
+            uri={videoUri}
+            mode={mode}
+            timeMs={timeMs}
+            loopEndMs={range.endMs}
+            onTimeUpdate={(playedMs) => playheadMs.set(playedMs)}
+          />
+        </View>
         <View className="absolute bottom-2 left-2">
           <IconButton
             icon={isPaused ? 'play' : 'pause'}
@@ -63,12 +66,12 @@ export function TrimEditor({
       <RangeSelector
         selection={selection}
         durationMs={durationMs}
-        playheadMs={mode === 'playing' ? playheadMs : range.startMs}
+        playheadMs={playheadMs}
         kickTimesMs={kickTimesMs}
       >
         <Filmstrip videoUri={videoUri} durationMs={durationMs} />
       </RangeSelector>
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row items-center justify-between gap-2 px-3">
         <Text variant="caption" color="secondary" isTabular>
           {formatSeconds(range.startMs)}
         </Text>

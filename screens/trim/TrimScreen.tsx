@@ -10,6 +10,7 @@ import { useOutcomeNavigation } from './useOutcomeNavigation';
 import { useTracking } from './useTracking';
 import { useTrimSelection } from './useTrimSelection';
 import { KickQuestionSheet } from '../../components/kickQuestions/KickQuestionSheet';
+import { needsAnswer } from '../../components/kickQuestions/userAction';
 import { Button, EmptyState, Notice, Screen } from '../../components/ui';
 import type { TimeRange } from '../../domain/clipLimits';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
@@ -32,6 +33,9 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   const waitingKicks = useOutcomeNavigation(tracking.outcomes, navigation);
   const allRanges = scan.kicks.slice(0, useQueueCapacity()).map((kick) => kick.range);
   const rejection = tracking.outcomes.map(describeRejection).find(Boolean);
+  const hasUnsentKick = useAppStore('kicks', (state) =>
+    state.unfinishedKicks.some((entry) => entry.kick.recordingId === id && needsAnswer(entry)),
+  );
 
   function analyzeRanges(ranges: TimeRange[]): void {
     scan.stopScan();
@@ -41,6 +45,9 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   const actions = (
     <>
       {rejection ? <Notice tone="danger" title={rejection} /> : null}
+      {hasUnsentKick && tracking.outcomes.length === 0 && (
+        <Notice isAnnounced title="Not sent. Your kick is saved on this phone." />
+      )}
       <Button label="Analyse kick" onPress={() => analyzeRanges([selection.range])} />
       {allRanges.length > 1 && (
         <Button

@@ -1,6 +1,7 @@
 import type { KickScan } from './useKickScan';
 import type { TimeRange } from '../../domain/clipLimits';
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clipRefusal';
+import { formatCount } from '../../domain/formatCount';
 import { containsTime } from '../../domain/trimRange';
 import { KICK_ERROR_MESSAGES } from '../../state/kicks/describeActivity';
 import type { TrackingOutcome } from '../../state/kicks/KickState';
@@ -11,7 +12,7 @@ type ScanResult = Pick<KickScan, 'kicks' | 'status'>;
 const MIN_KICK_INTERVAL_MS = 5_000;
 
 export function describeScan({ kicks, status }: ScanResult): string {
-  const found = kicks.length === 1 ? '1 kick found' : `${kicks.length} kicks found`;
+  const found = `${formatCount(kicks.length, 'kick')} found`;
   if (status === 'scanning') return kicks.length > 0 ? `${found} so far…` : 'Looking for kicks…';
   return kicks.length > 0 ? found : 'Drag the handles around one kick: 1 to 10 seconds.';
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { describeRejection } from './trimViewModel';
-import { needsAnswer } from '../../components/kickQuestions/KickQuestionSheet';
+import { needsAnswer } from '../../components/kickQuestions/userAction';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
 import type { TrackingOutcome, UnfinishedKick } from '../../state/kicks/KickState';

@@ -46,7 +46,7 @@ export function useTracking(recordingId: string): Tracking {
         }),
       );
     },
-    'The kick could not be saved. Check that your phone has free space.',
+    'The kick couldn’t be saved. Free up some space and try again.',
   );
 
   useEffect(() => () => controller?.abort(), [controller]);

@@ -46,3 +46,9 @@ test('a whole landscape frame is centred in a square viewport', () => {
   });
   expect(layout).toEqual({ left: 0, top: 70, width: 320, height: 180 });
 });
+
+test('a distant kicker does not enlarge the video past the size of a GPU texture', () => {
+  const box = { left: 0.49, top: 0.48, right: 0.51, bottom: 0.52 };
+  const layout = computeVideoLayout({ width: 720, height: 1280 }, box, { width: 350, height: 400 });
+  expect(layout.height).toBe(2_000);
+});

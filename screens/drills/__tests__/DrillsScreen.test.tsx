@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 
-import { pressButton, selectOption } from '../../../dev/testing/pressControl';
+import { openTab, pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { PHASE_LABELS } from '../../../domain/checkWording';
 import { DIAGRAM_CANVAS } from '../../../domain/drills/diagrams/Diagram';
@@ -10,7 +10,7 @@ import { PHASES } from '../../../schemas/terms';
 
 async function renderDrills(answers = {}) {
   await renderApp({ user: 'subscriber', answers });
-  await userEvent.press(screen.getByLabelText('Drills'));
+  await openTab('Drills');
 }
 
 function typeQuery(query) {

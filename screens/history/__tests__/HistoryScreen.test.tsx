@@ -1,13 +1,13 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { pressButton } from '../../../dev/testing/pressControl';
+import { openTab, pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { seedKicks } from '../../../dev/testing/seedKicks';
 
 async function openHistory(kicks, services?) {
   await renderApp({ user: 'subscriber', now: '2027-01-07T18:00', kicks }, services);
-  await userEvent.press(await screen.findByLabelText('History'));
+  await openTab('History');
 }
 
 test('says what to do without a kick', async () => {

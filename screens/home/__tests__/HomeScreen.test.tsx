@@ -16,7 +16,7 @@ function createKickSpecs(kickCount, date) {
 
 test('a new subscriber sees the date, week 1 and a full allowance', async () => {
   await renderHome();
-  expect(screen.getByText('Wednesday, March 10')).toBeVisible();
+  expect(screen.getByText('Wednesday, Mar 10')).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Plant-foot placement' })).toBeVisible();
   expect(screen.getByText('60 of 60 left')).toBeVisible();
 });
@@ -46,7 +46,7 @@ test('the strip shows each day’s kicks under the streak', async () => {
   });
   expect(screen.getByText('2-day streak')).toBeVisible();
   for (const name of ['Thursday: 0 kicks', 'Tuesday: 1 kick', 'Today: 3 kicks']) {
-    expect(screen.getByRole('img', { name })).toBeVisible();
+    expect(screen.getByRole('group', { name })).toBeVisible();
   }
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
+import { dragSlider } from '../../../dev/testing/dragSlider';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { loadProfileStore } from '../../../state/profileStore';
@@ -44,13 +45,11 @@ test.each([
   [-500, 10],
   [196, 45],
   [900, 70],
-])('dragging the slider to x = %i selects %i yards', async (pageX, expectedYd) => {
+])('dragging the slider to x = %i selects %i yards', async (x, expectedYd) => {
   await renderApp();
   await openDistanceQuestion();
-  const slider = screen.getByRole('adjustable');
-  fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 312 } } });
-  fireEvent(slider, 'responderMove', { nativeEvent: { pageX } });
-  expect(slider).toHaveAccessibilityValue({ now: expectedYd });
+  await dragSlider('Usual make distance', { width: 312, x });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: expectedYd });
 });
 
 test('a screen reader adjusts the distance by one yard', async () => {
@@ -81,7 +80,7 @@ test('a failed save is shown and keeps the answers for another try', async () =>
   await answerAllQuestions();
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
   await pressButton('Build my plan');
-  expect(screen.getByText(/^Your answers could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Your answers couldn’t be saved/)).toBeOnTheScreen();
   await pressButton('Build my plan');
   expect(await screen.findByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });
@@ -90,7 +89,7 @@ test('Welcome explains why damaged answers are asked for again', async () => {
   const services = createTestServices();
   await services.keyValueStore.setItem('profile', '{');
   await renderApp({}, services);
-  expect(await screen.findByText('Your answers could not be read')).toBeOnTheScreen();
+  expect(await screen.findByText('Your answers couldn’t be read')).toBeOnTheScreen();
 });
 
 test.each([

@@ -40,6 +40,6 @@ test('a failed save is shown, and the earlier result stands', async () => {
   fileStore.isFull = true;
   await selectOption('Short');
 
-  expect(screen.getByText(/The result could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/The result couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Good' })).toBeChecked();
 });

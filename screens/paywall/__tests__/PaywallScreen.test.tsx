@@ -78,7 +78,7 @@ test('Retry after a store outage finds a renewal, with no second purchase', asyn
 
 test('Unlock returns from the Plan preview to the Paywall', async () => {
   await renderApp({ user: 'prospect' });
-  await pressButton('Preview my plan');
+  await pressButton('Preview your plan');
   await pressButton('Unlock');
   expect(screen.getByText('Unlock Uprights')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();

@@ -1,7 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { pressButton } from '../../../dev/testing/pressControl';
+import { pressButton, toggleCheckbox } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { applyScenario } from '../../../dev/testing/scenario';
 
@@ -52,14 +52,14 @@ test('a youth who practices daily is told which days have no ball', async () => 
 test('an earlier day can be ticked, and a future day cannot', async () => {
   await renderHomeAt('2027-03-03T09:00');
   await pressButton('Full plan');
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Monday' }));
+  await toggleCheckbox('Monday');
   expect(await screen.findByText('1 of 3 days this week')).toBeVisible();
-  expect(screen.queryByRole('checkbox', { name: 'Thursday' })).toBeNull();
+  expect(screen.getByRole('checkbox', { name: 'Thursday' })).toBeDisabled();
 });
 
 test('the practice count starts again in the next week', async () => {
   const { clock } = await renderHomeAt('2027-03-07T09:00');
-  await userEvent.press(screen.getByRole('checkbox'));
+  await toggleCheckbox('Practice done today');
   await screen.findByText('1 of 3 days this week');
   await act(async () => clock.setNow(new Date('2027-03-08T00:00')));
   expect(screen.getByText('0 of 3 days this week')).toBeVisible();
@@ -68,7 +68,7 @@ test('the practice count starts again in the next week', async () => {
 test('a tick that cannot be saved shows a message and stays unticked', async () => {
   const { keyValueStore } = await renderApp(MONDAY_SCENARIO);
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
-  await userEvent.press(screen.getByRole('checkbox'));
+  await toggleCheckbox('Practice done today');
   expect(await screen.findByText(/practice day couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });

@@ -1,12 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { openTab } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 /** `specs` are oldest first, a minute apart. */
 async function openProgress(specs) {
   const kicks = specs.map((spec, index) => ({ createdAt: `2027-01-07T09:${10 + index}`, ...spec }));
   await renderApp({ user: 'subscriber', now: '2027-01-07T18:00', kicks });
-  await userEvent.press(await screen.findByLabelText('Progress'));
+  await openTab('Progress');
 }
 
 const withLean = (leanDeg) => ({ measured: { contact_trunk_lean: leanDeg } });

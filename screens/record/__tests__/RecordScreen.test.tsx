@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useAudioPlayer as getAudioPlayer } from 'expo-audio';
 import { Camera, CameraView } from 'expo-camera';
+import { AppState } from 'react-native';
 
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -11,9 +12,11 @@ async function advanceSeconds(secondCount) {
   }
 }
 
+let services;
+
 beforeEach(async () => {
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue({ granted: true });
-  await renderApp({ user: 'subscriber' });
+  services = await renderApp({ user: 'subscriber' });
   await pressButton('New kick');
   await pressButton('Record');
   fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
@@ -27,6 +30,21 @@ test.each(['Stop recording', 'Back'])('%s saves the recording and opens Trim', a
   await pressButton('Start recording');
   await pressButton(name);
   expect(await screen.findByRole('heading', { name: 'Trim' })).toBeVisible();
+});
+
+test('a recording that cannot be saved is kept for a retry', async () => {
+  jest.spyOn(services.fileStore, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Start recording');
+  await pressButton('Stop recording');
+  await pressButton('Retry');
+  expect(await screen.findByRole('heading', { name: 'Trim' })).toBeVisible();
+});
+
+test('the countdown is remembered for the next recording', async () => {
+  await selectOption('10-second countdown');
+  await pressButton('Back');
+  await pressButton('Record');
+  expect(screen.getByRole('radio', { name: '10-second countdown' })).toBeChecked();
 });
 
 describe('a 5-second countdown', () => {
@@ -49,6 +67,14 @@ describe('a 5-second countdown', () => {
   test('sounds each second and at zero', async () => {
     await advanceSeconds(5);
     expect(getAudioPlayer().play).toHaveBeenCalledTimes(6);
+  });
+
+  test('stops when the app goes to the background', async () => {
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+    await advanceSeconds(6);
+    expect(screen.getByRole('button', { name: 'Start recording' })).toBeVisible();
   });
 
   test('can be cancelled', async () => {

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, selectOption } from '../../../dev/testing/pressControl';
+import { pressButton, selectOption, toggleCheckbox } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function renderSettings(answers = {}) {
@@ -24,7 +24,7 @@ test('turning the reminder on schedules one for each practice day', async () => 
 test('a change of day and time is scheduled', async () => {
   const reminders = await renderSettings({ daysPerWeek: 1 });
   await setEnabled(true);
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }));
+  await toggleCheckbox('Sunday');
   await pressButton(/Reminder time/);
   await selectOption('7:30 AM');
   expect(reminders.reminder).toMatchObject({ weekdays: [0, 1], hour: 7, minute: 30 });
@@ -40,7 +40,7 @@ test('turning the reminder off cancels it', async () => {
 test('clearing the only day turns the reminder off', async () => {
   const reminders = await renderSettings({ daysPerWeek: 1 });
   await setEnabled(true);
-  await userEvent.press(screen.getByRole('checkbox', { name: 'Monday' }));
+  await toggleCheckbox('Monday');
   expect(reminders.reminder).toBeNull();
 });
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { openReview } from './openReview';
 import { createTestAnalysis } from '../../../dev/testing/createTestAnalysis';
+import { dragSlider } from '../../../dev/testing/dragSlider';
 import { createdPlayers } from '../../../dev/testing/fakeExpoVideo';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 
@@ -16,6 +17,16 @@ test('a phase chip seeks the video to that phase', async () => {
   await openReview();
   await selectOption('Backswing');
   expect(createdPlayers.at(-1).currentTime).toBeCloseTo(0.6, 2);
+});
+
+test('dragging the scrubber pauses the video and seeks it', async () => {
+  await openReview();
+  await pressButton('Play');
+  await dragSlider('Video position', { width: 350, x: 1 });
+  expect(createdPlayers.at(-1)).toMatchObject({
+    playing: false,
+    currentTime: expect.closeTo(0, 2),
+  });
 });
 
 test('a frame step shows that frame’s angles', async () => {
@@ -79,4 +90,25 @@ test('a confirmed Delete removes the kick', async () => {
   await pressButton('Delete kick');
   expect(screen.getByRole('button', { name: 'New kick' })).toBeVisible();
   expect(screen.queryByText(/4:05 PM/)).toBeNull();
+});
+
+test('the cue under the angles follows the phase', async () => {
+  await openReview();
+  expect(screen.queryByText('Backswing height:')).toBeNull();
+  await selectOption('Backswing');
+  expect(screen.getByText('Backswing height:')).toBeVisible();
+});
+
+test('New kick is available while a score waits', async () => {
+  await openReview({ status: 'uploading' }, { isOnline: false });
+  await pressButton('New kick');
+  expect(screen.getByRole('heading', { name: 'New kick' })).toBeVisible();
+});
+
+test('a kick is not shown as damaged while its files are being deleted', async () => {
+  const { fileStore } = await openReview();
+  jest.spyOn(fileStore, 'removePath').mockReturnValue(new Promise(() => {}));
+  await pressButton('Delete');
+  await pressButton('Delete kick');
+  expect(screen.queryByRole('heading', { name: 'Analysis' })).toBeNull();
 });

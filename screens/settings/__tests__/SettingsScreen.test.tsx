@@ -47,7 +47,7 @@ test('a failed deletion is shown and leaves the user signed in', async () => {
   server.errorCode = 'unreachable';
   await pressButton('Delete server account');
   await pressButton('Delete account');
-  expect(screen.getAllByText(/^Your account could not be deleted/)[0]).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Your account couldn’t be deleted/)[0]).toBeOnTheScreen();
   expect(await auth.getAccount()).not.toBeNull();
 });
 

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openTrim } from './openTrim';
+import { createdPlayers } from '../../../dev/testing/fakeExpoVideo';
 import { pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { ClipRefusedError } from '../../../domain/clipRefusal';
@@ -59,4 +60,18 @@ test('a kick with the other foot is sent only after the user says which is right
   expect(createUpload).not.toHaveBeenCalled();
   await pressButton('My left foot');
   expect(createUpload).toHaveBeenCalledTimes(1);
+});
+
+test('declining consent says that the kick is saved and unsent', async () => {
+  await confirmTrim({});
+  await pressButton('Don’t send');
+  expect(screen.getByText(/^Not sent/)).toBeVisible();
+});
+
+test('the preview plays again after the system paused it in the background', async () => {
+  const services = await renderApp({ user: 'subscriber' });
+  await openTrim(services);
+  createdPlayers.at(-1).pause();
+  await act(async () => services.clock.setNow(services.clock.getNow()));
+  expect(createdPlayers.at(-1).playing).toBe(true);
 });

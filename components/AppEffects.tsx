@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { KeepAwake } from './KeepAwake';
+import { OFFLINE_MESSAGE } from './OfflineStrip';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAppStore } from '../hooks/useAppContext';
+
+/** Effects that must run once, however many screens and sheets are mounted. */
+export function AppEffects(): ReactElement | null {
+  useAnnouncement(useAppStore('toasts', (state) => state.toast?.message ?? null));
+  useAnnouncement(useAppStore('device', (state) => (state.isOnline ? null : OFFLINE_MESSAGE)));
+  const isTracking = useAppStore('kicks', (state) =>
+    state.unfinishedKicks.some(({ activity }) => activity === 'tracking'),
+  );
+  return isTracking ? <KeepAwake /> : null;
+}

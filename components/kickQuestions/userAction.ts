@@ -1,0 +1,10 @@
+import type { UnfinishedKick } from '../../state/kicks/KickState';
+
+export function needsAnswer({ activity }: UnfinishedKick): boolean {
+  return activity === 'needs_foot' || activity === 'needs_consent';
+}
+
+/** Whether the kick stays unscored until the user answers or retries. */
+export function needsUserAction(unfinishedKick: UnfinishedKick): boolean {
+  return unfinishedKick.activity === 'failed' || needsAnswer(unfinishedKick);
+}

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader speak each new `message`. iOS ignores `aria-live`. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
