@@ -17,7 +17,7 @@ const POLL_INTERVAL_MS = 16;
  */
 const SEEK_OFFSET_MS = 1;
 
-export interface FrameDecoder {
+interface FrameDecoder {
   clip: ClipInfo;
   /** The caller releases the upright native image. */
   decodeImage(frameIndex: number, maxSize: Size): Promise<VideoThumbnail>;

@@ -22,7 +22,7 @@ const trimMutex = new Mutex();
 /**
  * Copies the range, encodes the copy, and cuts the frames that follow the range. The library's
  * precise trim would take one call, but it encodes at the source's size and bit rate: 4K exceeds
- * many encoders, and a messaging app's bit rate blurs the kicking foot.
+ * many encoders, and a messaging app's low bit rate loses detail a second time.
  */
 export function trimClip(uri: string, range: TimeRange): Promise<string> {
   return trimMutex.runExclusive(async () => {
