@@ -79,7 +79,7 @@ export function startUploadQueue(context: KickContext, records: KickRecords): vo
       if (!controller.signal.aborted) await handleError(kickId, error);
     }
     activeSend = undefined;
-    // The send may have failed for an old receipt, day or socket, after that restart had passed it.
+    // A restart skips the active send, which can then fail on the old receipt, day or socket.
     if (hasRestartedDuringSend) await restartQueue();
     else advanceQueue();
   }
