@@ -12,12 +12,14 @@ export async function* decodeYuvFrames(
 ): AsyncGenerator<Uint8Array, void> {
   // Counting frames is exact for any timing; a seek by time is not when the tracks start apart.
   const filters = `trim=start_frame=${firstFrameIndex},scale=${frameSize.width}:${frameSize.height}`;
-  const inputArguments = ['-nostdin', '-threads', '1', '-i', `file:${clipPath}`];
-  const filterArguments = ['-map', '0:v:0', '-vf', filters, '-fps_mode', 'passthrough'];
-  const outputArguments = ['-pix_fmt', 'yuv420p', '-f', 'rawvideo', '-'];
-  const ffmpeg = spawn('ffmpeg', [...inputArguments, ...filterArguments, ...outputArguments], {
-    stdio: ['ignore', 'pipe', 'ignore'],
-  });
+  const commandArguments = [
+    ['-nostdin', '-threads', '1', '-i', `file:${clipPath}`],
+    ['-map', '0:v:0', '-vf', filters, '-fps_mode', 'passthrough'],
+    ['-c:v', 'rawvideo', '-pix_fmt', 'yuv420p'],
+    // The queue of the fifo muxer lets FFmpeg decode ahead while inference blocks this process.
+    ['-f', 'fifo', '-fifo_format', 'rawvideo', 'pipe:1'],
+  ];
+  const ffmpeg = spawn('ffmpeg', commandArguments.flat(), { stdio: ['ignore', 'pipe', 'ignore'] });
   try {
     await once(ffmpeg, 'spawn');
     let frame = Buffer.allocUnsafe(getYuvByteCount(frameSize));

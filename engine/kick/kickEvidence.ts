@@ -18,6 +18,8 @@ const MIN_COVERAGE_MS = 170;
 /** The ball is on the ground or a tee. */
 const MAX_CONTACT_LIFT = 0.35;
 const MIN_SWING = 0.15;
+/** Within the model's error of no movement. */
+const NEGLIGIBLE_SWING = 0.03;
 
 /** Each measure counts not at all at its first value, and in full from its second. */
 const ARC_RAMPS: [keyof Arc, number, number][] = [
@@ -29,9 +31,12 @@ const ARC_RAMPS: [keyof Arc, number, number][] = [
 ];
 const PLANT_DURATION_MS = 150;
 
-/** In units of the template's score. */
-const FULL_ARC_EVIDENCE = 13;
-export const MIN_KICK_EVIDENCE = 9;
+// In units of the template's score.
+export const MIN_KICK_EVIDENCE = 8;
+/** From behind, a runner's stride can draw a full arc, so no arc is enough by itself. */
+const FULL_ARC_EVIDENCE = 5;
+/** For a foot that only falls or only rises, as in a chip, a step down or a pitcher's leg lift. */
+const ONE_SIDED_ARC_EVIDENCE = -4.5;
 
 function measureArc(swing: Swing, contactMs: number): Arc {
   const listValues = (signal: keyof Swing, fromMs: number, toMs: number): number[] =>
@@ -71,6 +76,7 @@ export function computeKickEvidence(swing: Swing, contactMs: number, match: Kick
     1,
   );
   // Any raised foot fits the straight-on template, so its score counts only with the arc.
-  const templateEvidence = match.style === 'soccer' ? match.score : match.score * arcFraction;
-  return templateEvidence + FULL_ARC_EVIDENCE * arcFraction;
+  if (match.style === 'straight_on') return (match.score + FULL_ARC_EVIDENCE) * arcFraction;
+  const isOneSided = Math.min(arc.downswing, arc.upswing) < NEGLIGIBLE_SWING;
+  return match.score + (isOneSided ? ONE_SIDED_ARC_EVIDENCE : FULL_ARC_EVIDENCE * arcFraction);
 }

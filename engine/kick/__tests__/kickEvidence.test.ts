@@ -9,7 +9,7 @@ const STRAIGHT_ON_KICK = {
   plantFootY: () => 0,
 };
 
-function isKick(signals, match = { style: 'straight_on', score: 2 }) {
+function isKick(signals, match = { style: 'straight_on', score: 4 }) {
   const timesMs = listTimesMs(-300, 400, 25);
   const entries = Object.entries({ ...STRAIGHT_ON_KICK, ...signals });
   const swing = Object.fromEntries(
@@ -35,4 +35,8 @@ test.each([
   ['a leg that only rises', { lift: (tMs) => Math.max(0, tMs / 150) }],
 ])('%s is no kick', (_, signals) => {
   expect(isKick(signals)).toBe(false);
+});
+
+test('a full arc is no kick when the rest of the body does not match', () => {
+  expect(isKick({}, { style: 'straight_on', score: 1 })).toBe(false);
 });
