@@ -32,11 +32,11 @@ const ARC_RAMPS: [keyof Arc, number, number][] = [
 const PLANT_DURATION_MS = 150;
 
 // In units of the template's score.
-export const MIN_KICK_EVIDENCE = 8;
+export const MIN_KICK_EVIDENCE = 7;
 /** From behind, a runner's stride can draw a full arc, so no arc is enough by itself. */
 const FULL_ARC_EVIDENCE = 5;
 /** For a foot that only falls or only rises, as in a chip, a step down or a pitcher's leg lift. */
-const ONE_SIDED_ARC_EVIDENCE = -4.5;
+const ONE_SIDED_ARC_EVIDENCE = -5.5;
 
 function measureArc(swing: Swing, contactMs: number): Arc {
   const listValues = (signal: keyof Swing, fromMs: number, toMs: number): number[] =>
