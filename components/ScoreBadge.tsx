@@ -6,6 +6,8 @@ import { TONES, type Tone } from './ui/tones';
 
 const MIN_GOOD_SCORE = 80;
 const MIN_FAIR_SCORE = 55;
+/** "100" then fits the badge without taking width from the text beside it. */
+const MAX_FONT_SCALE = 1.15;
 
 export function getScoreTone(score: number): Extract<Tone, 'success' | 'warning' | 'danger'> {
   if (score >= MIN_GOOD_SCORE) return 'success';
@@ -21,7 +23,7 @@ export function ScoreBadge({ score }: { score: number }): ReactElement {
       aria-label={`Score ${score}`}
       className={`min-w-14 items-center rounded-xl px-2 py-1 ${fillClassName}`}
     >
-      <Text variant="heading" color={color} isTabular>
+      <Text variant="heading" color={color} isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {score}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from './ui/Notice';
 import { useAppStore } from '../hooks/useAppContext';
+import { FontScaleLimit, MAX_BAR_FONT_SCALE } from './ui/FontScaleLimit';
 
 const DISPLAY_MS = { success: 3_000, info: 4_000, danger: 7_000 };
 
@@ -26,7 +27,9 @@ export function ToastOverlay(): ReactElement | null {
       className="absolute inset-x-5 mt-2 rounded-control border border-outline active:opacity-70"
       style={{ top: insets.top }}
     >
-      <Notice isAnnounced={false} title={toast.message} tone={toast.tone} />
+      <FontScaleLimit maxScale={MAX_BAR_FONT_SCALE}>
+        <Notice isAnnounced={false} title={toast.message} tone={toast.tone} />
+      </FontScaleLimit>
     </Pressable>
   );
 }

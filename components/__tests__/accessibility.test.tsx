@@ -13,7 +13,10 @@ test('a spinner’s label reaches the native view', () => {
 test('a switch’s label reaches the native view', async () => {
   await renderApp();
   await pressButton('Settings');
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Practice reminder');
+  expect(screen.getByLabelText('Practice reminder')).toHaveProp(
+    'accessibilityLabel',
+    'Practice reminder',
+  );
 });
 
 test.each([

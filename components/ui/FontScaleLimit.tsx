@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 
-/** Headers and footers do not scroll, so they must leave room for the content. */
+/** Headers, footers and toasts do not scroll, so they must leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const MaxFontScaleContext = createContext(Infinity);

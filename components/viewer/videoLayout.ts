@@ -3,7 +3,7 @@ import type { Size } from '../../engine/FrameSource';
 import type { KickAnalysis } from '../../schemas/analysis';
 
 /** Fractions of the frame. */
-export interface FrameBox {
+interface FrameBox {
   left: number;
   top: number;
   right: number;

@@ -15,15 +15,23 @@ interface KickListProps {
   emptyState?: ReactElement;
 }
 
-function SectionHeader({ section }: { section: HistorySection }): ReactElement {
+interface SectionHeaderProps {
+  section: HistorySection;
+  /** False in a picker, which leaves out one of the day's kicks. */
+  hasCount: boolean;
+}
+
+function SectionHeader({ section, hasCount }: SectionHeaderProps): ReactElement {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 bg-background px-5 pb-2 pt-4">
       <Text role="heading" variant="label" color="secondary">
         {section.title}
       </Text>
-      <Text variant="footnote" color="secondary">
-        {section.countLabel}
-      </Text>
+      {hasCount && (
+        <Text variant="footnote" color="secondary">
+          {section.countLabel}
+        </Text>
+      )}
     </View>
   );
 }
@@ -38,7 +46,9 @@ export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps
       sections={sections}
       stickySectionHeadersEnabled
       contentContainerStyle={{ flexGrow: 1 }}
-      renderSectionHeader={({ section }) => <SectionHeader section={section} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader section={section} hasCount={excludedKickId === undefined} />
+      )}
       renderItem={({ item: { id, kick, subtitle }, index, section }) => (
         // The rows of a section draw one card between them.
         <View

@@ -12,7 +12,7 @@ const MAX_FONT_SCALE = 1.4;
 export function AngleReadouts({ angles }: Pick<PoseFrame, 'angles'>): ReactElement {
   return (
     <View className="gap-2 px-2 py-3">
-      <View className="flex-row">
+      <View className="flex-row gap-1">
         <FontScaleLimit maxScale={MAX_FONT_SCALE}>
           {ANGLE_KEYS.map((angleKey) => (
             <Figure

@@ -14,7 +14,7 @@ import type { KickAnalysis } from '../../schemas/analysis';
 import type { CheckResult } from '../../schemas/result';
 
 /** The header, the controls, the angles, and the cue or the status notice. */
-const RESERVED_HEIGHT = 430;
+const RESERVED_HEIGHT = 460;
 
 interface KickViewerProps {
   analysis: KickAnalysis;

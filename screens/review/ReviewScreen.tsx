@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CheckList } from './CheckList';
 import { DeleteKickButton } from './DeleteKickButton';
@@ -45,10 +46,10 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       subtitle={formatDateTime(kick.createdAt)}
       onBack={navigation.goBack}
       headerActions={
-        <>
+        <View className="flex-row items-center gap-2">
           <ShareButton details={details} />
           {kick.result && <ScoreBadge score={kick.result.overallScore} />}
-        </>
+        </View>
       }
     >
       {unfinishedKick && <KickStatusNotice unfinishedKick={unfinishedKick} />}

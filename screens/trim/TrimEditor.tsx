@@ -6,7 +6,7 @@ import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { Filmstrip } from './Filmstrip';
 import { RangeSelector } from './RangeSelector';
 import type { TrimSelection } from './useTrimSelection';
-import { IconButton, Text } from '../../components/ui';
+import { FontScaleLimit, IconButton, MAX_BAR_FONT_SCALE, Text } from '../../components/ui';
 import { ControlledVideo } from '../../components/viewer/ControlledVideo';
 import { formatSeconds } from '../../domain/formatTime';
 
@@ -72,15 +72,17 @@ export function TrimEditor({
         <Filmstrip videoUri={videoUri} durationMs={durationMs} />
       </RangeSelector>
       <View className="flex-row items-center justify-between gap-2 px-3">
-        <Text variant="caption" color="secondary" isTabular>
-          {formatSeconds(range.startMs)}
-        </Text>
-        <Text variant="strong" isTabular className="shrink text-center">
-          {formatSeconds(range.endMs - range.startMs)} selected
-        </Text>
-        <Text variant="caption" color="secondary" isTabular>
-          {formatSeconds(range.endMs)}
-        </Text>
+        <FontScaleLimit maxScale={MAX_BAR_FONT_SCALE}>
+          <Text variant="caption" color="secondary" isTabular>
+            {formatSeconds(range.startMs)}
+          </Text>
+          <Text variant="strong" isTabular className="shrink text-center">
+            {formatSeconds(range.endMs - range.startMs)} selected
+          </Text>
+          <Text variant="caption" color="secondary" isTabular>
+            {formatSeconds(range.endMs)}
+          </Text>
+        </FontScaleLimit>
       </View>
     </View>
   );

@@ -14,7 +14,7 @@ const MIN_KICK_INTERVAL_MS = 5_000;
 export function describeScan({ kicks, status }: ScanResult): string {
   const found = `${formatCount(kicks.length, 'kick')} found`;
   if (status === 'scanning') return kicks.length > 0 ? `${found} so far…` : 'Looking for kicks…';
-  return kicks.length > 0 ? found : 'Drag the handles around one kick: 1 to 10 seconds.';
+  return kicks.length > 0 ? found : 'Trim to one kick: 1 to 10 seconds.';
 }
 
 /** Whether removing the recording after tracking `ranges` could lose a kick. */
