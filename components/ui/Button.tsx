@@ -64,7 +64,11 @@ export function Button({
       className={`flex-row items-center gap-2 rounded-control py-2 active:opacity-70 ${VARIANTS[variant].className} ${isFilled ? fillClassName : ''} ${className}`}
     >
       {!isFilled && glyph}
-      <Text variant="strong" color={color} className={isFilled ? 'shrink' : 'shrink text-center'}>
+      <Text
+        variant="strong"
+        color={color}
+        className={isFilled || variant === 'text' ? 'shrink' : 'shrink text-center'}
+      >
         {label}
       </Text>
       {isFilled && glyph}
