@@ -13,26 +13,40 @@ export interface KickerCategory {
 }
 
 // Every figure is an estimate; docs/measurement.md gives the basis of each.
-const BAND_CENTERS: Record<CheckKey, Record<KickStyle, number>> = {
-  plant_depth: { soccer: -4, straight_on: -26 },
-  plant_knee_flex: { soccer: 34, straight_on: 34 },
-  hip_rotation: { soccer: 24, straight_on: 6 },
-  backswing_height: { soccer: 80, straight_on: 70 },
-  contact_trunk_lean: { soccer: 13, straight_on: 3 },
-  follow_through_height: { soccer: 105, straight_on: 115 },
+const SOCCER_STYLE_BANDS: Record<CheckKey, Band> = {
+  plant_depth: { min: -7, max: 3 },
+  plant_knee_flex: { min: 30, max: 44 },
+  hip_rotation: { min: 18, max: 27 },
+  backswing_height: { min: 69, max: 88 },
+  contact_trunk_lean: { min: 11, max: 15 },
+  follow_through_height: { min: 88, max: 180 },
 };
 
-const BAND_HALF_WIDTHS: Record<CheckKey, Record<Level, number>> = {
-  plant_depth: { youth: 12, high_school: 9, college: 7, adult: 9 },
-  plant_knee_flex: { youth: 14, high_school: 11, college: 9, adult: 11 },
-  hip_rotation: { youth: 9, high_school: 7, college: 5, adult: 7 },
-  backswing_height: { youth: 18, high_school: 13, college: 10, adult: 13 },
-  contact_trunk_lean: { youth: 6, high_school: 4, college: 3, adult: 4 },
-  follow_through_height: { youth: 40, high_school: 30, college: 25, adult: 30 },
+const COLLEGE_BANDS: Record<KickStyle, Record<CheckKey, Band>> = {
+  soccer: SOCCER_STYLE_BANDS,
+  straight_on: {
+    ...SOCCER_STYLE_BANDS,
+    plant_depth: { min: -31, max: -18 },
+    hip_rotation: { min: 0, max: 10 },
+    backswing_height: { min: 59, max: 88 },
+    contact_trunk_lean: { min: -2, max: 4 },
+  },
 };
+
+/** Each step below college level widens a band by this much at its two ends. */
+const WIDENING_PER_STEP: Record<CheckKey, { below: number; above: number }> = {
+  plant_depth: { below: 3, above: 1 },
+  plant_knee_flex: { below: 2, above: 1 },
+  hip_rotation: { below: 2, above: 1 },
+  backswing_height: { below: 4, above: 2 },
+  contact_trunk_lean: { below: 1, above: 1 },
+  follow_through_height: { below: 8, above: 0 },
+};
+
+const STEP_COUNTS: Record<Level, number> = { college: 0, high_school: 1, adult: 2, youth: 4 };
 
 export function getBand(checkKey: CheckKey, { level, style }: KickerCategory): Band {
-  const center = BAND_CENTERS[checkKey][style];
-  const halfWidth = BAND_HALF_WIDTHS[checkKey][level];
-  return { min: center - halfWidth, max: center + halfWidth };
+  const { min, max } = COLLEGE_BANDS[style][checkKey];
+  const { below, above } = WIDENING_PER_STEP[checkKey];
+  return { min: min - below * STEP_COUNTS[level], max: max + above * STEP_COUNTS[level] };
 }

@@ -7,12 +7,12 @@ interface CheckAccuracy {
   isRoughEstimate: boolean;
 }
 
-/** Measured with one motion take left out at a time; docs/measurement.md gives the method. */
+/** Measured on motion takes that the fit did not see; docs/measurement.md gives the method. */
 export const CHECK_ACCURACY: Record<CheckKey, CheckAccuracy> = {
-  plant_depth: { tolerance: 12.8, isRoughEstimate: false },
-  plant_knee_flex: { tolerance: 8.5, isRoughEstimate: false },
-  hip_rotation: { tolerance: 7, isRoughEstimate: true },
-  backswing_height: { tolerance: 6.6, isRoughEstimate: false },
-  contact_trunk_lean: { tolerance: 3, isRoughEstimate: false },
-  follow_through_height: { tolerance: 16.3, isRoughEstimate: false },
+  plant_depth: { tolerance: 6.4, isRoughEstimate: false },
+  plant_knee_flex: { tolerance: 6.1, isRoughEstimate: false },
+  hip_rotation: { tolerance: 7.7, isRoughEstimate: true },
+  backswing_height: { tolerance: 4.2, isRoughEstimate: false },
+  contact_trunk_lean: { tolerance: 2.5, isRoughEstimate: false },
+  follow_through_height: { tolerance: 9.8, isRoughEstimate: false },
 };

@@ -18,14 +18,17 @@ export interface ScoredCheck {
 
 const MAX_SCORE = 100;
 
-/** The distance beyond the band and the tolerance at which a check scores 0, in its unit. */
+/**
+ * The distance beyond the band and the tolerance at which a check scores 0, in its unit. The less a
+ * check repeats between copies of one video, the longer the distance.
+ */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
-  plant_depth: 40,
-  plant_knee_flex: 35,
+  plant_depth: 50,
+  plant_knee_flex: 40,
   hip_rotation: 30,
-  backswing_height: 45,
-  contact_trunk_lean: 18,
-  follow_through_height: 70,
+  backswing_height: 50,
+  contact_trunk_lean: 12,
+  follow_through_height: 120,
 };
 
 /** Negative below the band, positive above it, and 0 within `tolerance` of it. */

@@ -11,7 +11,12 @@ export interface Example {
 
 const DEFAULT_RIDGE_PENALTY = 0.02;
 /** A weak feature moves the score more by its noise than by the kick, unless it is damped. */
-const RIDGE_PENALTIES: Partial<Record<CheckKey, number>> = { hip_rotation: 0.5 };
+const RIDGE_PENALTIES: Partial<Record<CheckKey, number>> = {
+  plant_knee_flex: 0.15,
+  hip_rotation: 0.5,
+};
+/** A height is measured directly. A fitted slope would pull a high kick toward the fitted clips. */
+const FIXED_COEFFICIENTS: Partial<Features> = { peakHeight: 100 };
 const ITERATION_COUNT = 200;
 const DIGIT_COUNT = 2;
 
@@ -31,7 +36,7 @@ export function fitCheckModel(checkKey: CheckKey, examples: Example[]): CheckMod
   const penalty = RIDGE_PENALTIES[checkKey] ?? DEFAULT_RIDGE_PENALTY;
   const names = Object.keys(examples[0].features);
   const columns = names.map((name) => examples.map(({ features }) => features[name]));
-  const weights = names.map(() => 0);
+  const weights = names.map((name) => FIXED_COEFFICIENTS[name] ?? 0);
   const listResiduals = (): number[] =>
     examples.map(({ expected }, row) =>
       weights.reduce((rest, weight, index) => rest - weight * columns[index][row], expected),
@@ -39,6 +44,7 @@ export function fitCheckModel(checkKey: CheckKey, examples: Example[]): CheckMod
 
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (const [index, column] of columns.entries()) {
+      if (names[index] in FIXED_COEFFICIENTS) continue;
       weights[index] = 0;
       const variance = computeCovariance(column, column);
       weights[index] = computeCovariance(column, listResiduals()) / (variance * (1 + penalty));

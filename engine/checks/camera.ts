@@ -1,7 +1,7 @@
 import { computeLocalMean } from './smoothing';
 import { listPositions, type ViewFrame } from './ViewFrame';
 import { clamp } from '../../domain/clamp';
-import { computeGaussianWeight } from '../math/statistics';
+import { computeGaussianWeight, findMaxBy, interpolate } from '../math/statistics';
 
 export interface Camera {
   /** Above the planted ankle, in leg lengths. */
@@ -17,15 +17,18 @@ const APPROACH_WINDOW = { centerMs: -550, spreadMs: 150 };
 const AT_BALL_WINDOW = { centerMs: 0, spreadMs: 150 };
 /** A phone held at chest height. It decides only when the clip shows no approach. */
 const DEFAULT_HEIGHT = 1.4;
-const DEFAULT_HEIGHT_WEIGHT = 0.003;
+const DEFAULT_HEIGHT_WEIGHT = 0.002;
 /** A runner's lower ankle is often off the ground, which lowers the horizon by this much. */
-const RUNNING_HEIGHT_BIAS = 0.2;
+const RUNNING_HEIGHT_BIAS = 0.1;
 const MAX_HEIGHT = 2.5;
+/** A distant camera sees too little change of scale to measure, so a typical one is mixed in. */
+const TYPICAL_APPROACH_SHARE = 0.3;
+const APPROACH_SPEED_PER_MS = 0.0033;
 
 const ARC_HALF_DURATION_MS = 75;
 const ARC_SPREAD_MS = 28;
 /** How far the kicking ankle travels toward the target over the arc, in leg lengths. */
-const ARC_LENGTH = 1.35;
+const ARC_LENGTH = 1.2;
 const MAX_AZIMUTH_SINE = 0.8;
 
 /**
@@ -37,9 +40,15 @@ function estimateHeight(frames: ViewFrame[]): number {
   let productSum = DEFAULT_HEIGHT_WEIGHT * (DEFAULT_HEIGHT - RUNNING_HEIGHT_BIAS);
   let squareSum = DEFAULT_HEIGHT_WEIGHT;
   for (const { tMs, shoulders, plantAnkle, kickingAnkle } of frames) {
-    const weight = computeGaussianWeight(tMs - APPROACH_WINDOW.centerMs, APPROACH_WINDOW.spreadMs);
-    const groundY = Math.min(plantAnkle.y, kickingAnkle.y);
-    const scaleChange = (shoulders.y - groundY) / statureAtBall - 1;
+    const { y: groundY, weight: ankleWeight } = findMaxBy(
+      [plantAnkle, kickingAnkle],
+      ({ y }) => -y,
+    );
+    const weight =
+      ankleWeight * computeGaussianWeight(tMs - APPROACH_WINDOW.centerMs, APPROACH_WINDOW.spreadMs);
+    const observedChange = Math.max(0, (shoulders.y - groundY) / statureAtBall - 1);
+    const typicalChange = (-tMs * APPROACH_SPEED_PER_MS) / CAMERA_DISTANCE;
+    const scaleChange = interpolate(observedChange, typicalChange, TYPICAL_APPROACH_SHARE);
     productSum -= weight * scaleChange * groundY;
     squareSum += weight * scaleChange ** 2;
   }

@@ -11,12 +11,12 @@ import { listTimesMs } from '../math/timeSeries';
 export type Features = Record<string, number>;
 
 // Typical times from contact. They repeat better than the detected plant and backswing do.
-const LANDING_MS = -130;
+const LANDING_MS = -150;
 const LOADING_MS = -100;
 const BACKSWING_MS = -75;
 const CONTACT_MS = 0;
 const RELEASE_MS = 70;
-const SPREAD_MS = 28;
+const SPREAD_MS = 35;
 
 /** A slow body part that seems to move further than this between frames is misplaced. */
 const OUTLIER_DISTANCE = 0.05;

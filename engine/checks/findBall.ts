@@ -1,9 +1,9 @@
-import { computeCoverage, createForegroundMap, type ForegroundMap } from './foregroundMap';
+import { computeCoverage, createForegroundMaps, type ForegroundMap } from './foregroundMap';
 import { ANKLE_HEIGHT, type KickView } from './kickView';
 import { computeLocalMean } from './smoothing';
-import { listPositions } from './ViewFrame';
+import { listPositions, type ViewFrame } from './ViewFrame';
 import { clamp } from '../../domain/clamp';
-import type { FrameSource, PixelRect, Size } from '../FrameSource';
+import type { FrameSource, PixelImage, PixelRect, Size } from '../FrameSource';
 import { computeDistance } from '../math/geometry';
 import { computeGaussianWeight, computeWeightedMean, findMaxBy } from '../math/statistics';
 import type { Point } from '../pose/Pose';
@@ -37,7 +37,7 @@ const EXPECTED_POSITION_ERROR = 0.2;
 
 // Sizes in cells. A football is 10 wide and 16 high, a soccer ball 13 across.
 const BASE_SIZE = { width: 4, height: 3 };
-const BODY_SIZE = { width: 6, height: 7 };
+const BODY_SIZE = { width: 8, height: 7 };
 const BODY_TOP = 9;
 const PEAK_RADIUS = 4;
 
@@ -73,9 +73,12 @@ function scoreBase(before: ForegroundMap, after: ForegroundMap, x: number, y: nu
   return edgeStrength * (computeCoverage(before, body) - computeCoverage(after, body));
 }
 
-function predictPosition({ frames }: KickView): Point {
+/** How plausible a position is. The swinging foot and a holder's hand leave the area too. */
+function createPrior(frames: ViewFrame[]): (position: Point) => number {
   const ankleX = computeLocalMean(listPositions(frames, 'kickingAnkle', 'x'), CONTACT_WINDOW);
-  return { x: ankleX + EXPECTED_OFFSET, y: -ANKLE_HEIGHT };
+  const expectedPosition = { x: ankleX + EXPECTED_OFFSET, y: -ANKLE_HEIGHT };
+  return (position) =>
+    computeGaussianWeight(computeDistance(position, expectedPosition), EXPECTED_POSITION_ERROR);
 }
 
 function listCandidates(
@@ -111,12 +114,10 @@ export async function findBall(view: KickView, frameSource: FrameSource): Promis
   const mapSize = getMapSize(view, rect);
   if (mapSize.width === 0 || mapSize.height === 0) return NO_SIGHTING;
 
-  async function readMap(offsetMs: number): Promise<ForegroundMap> {
+  async function readImage(offsetMs: number): Promise<PixelImage> {
     const { frameIndex } = findMaxBy(view.frames, ({ tMs }) => -Math.abs(tMs - offsetMs));
     const frame = await frameSource.decodeFrame(frameIndex);
-    return createForegroundMap(
-      await frame.readRegion(rect, mapSize).finally(() => frame.release()),
-    );
+    return frame.readRegion(rect, mapSize).finally(() => frame.release());
   }
 
   const fromCell = ({ x, y }: Point): Point =>
@@ -124,15 +125,12 @@ export async function findBall(view: KickView, frameSource: FrameSource): Promis
       x: rect.x + (x * rect.width) / mapSize.width,
       y: rect.y + (y * rect.height) / mapSize.height,
     });
-  // The raised kicking foot and a holder's hand also leave, but from elsewhere.
-  const expectedPosition = predictPosition(view);
-  const getPrior = (cell: Point): number =>
-    computeGaussianWeight(
-      computeDistance(fromCell(cell), expectedPosition),
-      EXPECTED_POSITION_ERROR,
-    );
-
-  const candidates = listCandidates(await readMap(BEFORE_MS), await readMap(AFTER_MS), getPrior);
+  const getPrior = createPrior(view.frames);
+  const [before, after] = createForegroundMaps(
+    await readImage(BEFORE_MS),
+    await readImage(AFTER_MS),
+  );
+  const candidates = listCandidates(before, after, (cell) => getPrior(fromCell(cell)));
   if (candidates.length === 0) return NO_SIGHTING;
   const peak = locatePeak(candidates);
   const confidence = clamp((peak.score - MIN_SCORE) / (CONFIDENT_SCORE - MIN_SCORE), 0, 1);

@@ -1,13 +1,13 @@
 import type { ViewFrame } from './ViewFrame';
-import { computeDistance } from '../math/geometry';
+import { computeDistance, computeMidpoint } from '../math/geometry';
 import { interpolate } from '../math/statistics';
 
 // Movements are in trunk lengths, which scale with the kicker's distance from the camera.
 
 /** One ankle against the other, which a shaking camera does not change. */
 const STEP_ANKLE_MOVEMENT = 0.17;
-/** More than a shaking camera or a lean into the approach moves the hips. */
-const STEP_HIP_MOVEMENT = 0.5;
+/** The point between the ankles, further than a shaking camera moves it. */
+const STEP_CENTER_MOVEMENT = 0.25;
 /** A walker's feet can keep their image positions for almost this long. */
 const MIN_STANCE_DURATION_MS = 350;
 
@@ -20,10 +20,14 @@ function measureMovement(stance: ViewFrame, frame: ViewFrame): number {
   // The pose model can swap the legs of a kicker who has not moved.
   const swapped = { x: -to.x, y: -to.y };
   const ankleMovement = Math.min(computeDistance(from, to), computeDistance(from, swapped));
-  const hipMovement = computeDistance(stance.hips, frame.hips);
+  const centerMovement = computeDistance(
+    computeMidpoint(stance.plantAnkle, stance.kickingAnkle),
+    computeMidpoint(frame.plantAnkle, frame.kickingAnkle),
+  );
   const trunkLength = computeDistance(stance.hips, stance.shoulders);
   return (
-    Math.max(ankleMovement / STEP_ANKLE_MOVEMENT, hipMovement / STEP_HIP_MOVEMENT) / trunkLength
+    Math.max(ankleMovement / STEP_ANKLE_MOVEMENT, centerMovement / STEP_CENTER_MOVEMENT) /
+    trunkLength
   );
 }
 

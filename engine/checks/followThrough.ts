@@ -33,7 +33,7 @@ const WINDOW_START_MS = 15;
 const WINDOW_END_MS = 500;
 const CONTACT_WINDOW = { centerMs: -5, spreadMs: 15 };
 
-const START_TIMES_MS = [-24, 0, 24];
+const START_TIMES_MS = listTimesMs(-24, 24, 12);
 const RISE_DURATIONS_MS = listTimesMs(80, 320, 20);
 const PEAK_HEIGHTS = Array.from({ length: 40 }, (_, index) => 0.1 + 0.05 * index);
 const FALL_TO_RISE_RATIO = 1.2;
@@ -41,16 +41,16 @@ const LANDING_HEIGHT = 0.1;
 
 const PEAK_HEIGHT_PRIOR = { mean: 0.9, spread: 0.4 };
 /** A higher swing takes longer. */
-const RISE_DURATION_PRIOR = { baseMs: 140, msPerHeight: 50, spreadMs: 35 };
+const RISE_DURATION_PRIOR = { baseMs: 140, msPerHeight: 50, spreadMs: 28 };
 
 const HEIGHT_ERROR_AT_CONTACT = 0.045;
 const HEIGHT_ERROR_AT_END = 0.08;
-const RELIABLE_HEATMAP_PEAK = { midpoint: 0.36, spread: 0.08 };
-const MAX_RELIABILITY = 0.95;
+const RELIABLE_HEATMAP_PEAK = { midpoint: 0.36, spread: 0.12 };
+const MAX_RELIABILITY = 0.85;
 /** The pose model often draws a hidden leg, with confidence, on top of the one that it sees. */
-const DISTINCT_ANKLE_DISTANCE = 0.1;
+const DISTINCT_ANKLE_DISTANCE = 0.2;
 /** The probability density of a guess that is well above, and well below, the true height. */
-const GUESS_DENSITY = { above: 0.35, below: 1.05, spread: 0.075 };
+const GUESS_DENSITY = { above: 0.25, below: 1.15, spread: 0.075 };
 const NORMAL_DENSITY_SCALE = Math.sqrt(2 * Math.PI);
 
 function toObservation({ tMs, kickingAnkle, plantAnkle }: ViewFrame): Observation {

@@ -12,11 +12,17 @@ type Color = [red: number, green: number, blue: number];
 /** Ground in shadow or in sun keeps its hue, and its brightness stays between these factors. */
 const MIN_GROUND_BRIGHTNESS = 0.45;
 const MAX_GROUND_BRIGHTNESS = 1.2;
-/** Colour distances, as fractions of the ground's brightness. */
-const MAX_GROUND_CONTRAST = 0.1;
-const MIN_FOREGROUND_CONTRAST = 0.25;
 /** In 8-bit levels. It keeps the noise of dark ground from counting as contrast. */
 const NOISE_LEVEL = 20;
+
+/** The ball fills about a tenth of the searched area, so this quantile is its contrast. */
+const BALL_QUANTILE = 0.95;
+const MIN_BALL_CONTRAST = 0.15;
+/** A white shoe beside a brown ball must not set the scale. */
+const MAX_BALL_CONTRAST = 0.6;
+/** Fractions of the ball's contrast, which is lower at night and in HDR video. */
+const MAX_GROUND_FRACTION = 0.23;
+const MIN_FOREGROUND_FRACTION = 0.52;
 
 function readRow({ pixels, width, channelOrder }: PixelImage, row: number): Color[] {
   const [red, green, blue] = ['R', 'G', 'B'].map((channel) => channelOrder.indexOf(channel));
@@ -27,7 +33,7 @@ function readRow({ pixels, width, channelOrder }: PixelImage, row: number): Colo
 }
 
 /** Each row has its own ground colour, because yard lines and the horizon run along rows. */
-function classifyRow(colors: Color[]): number[] {
+function measureContrasts(colors: Color[]): number[] {
   const [red, green, blue] = [0, 1, 2].map((channel) =>
     computeMedian(colors.map((color) => color[channel])),
   );
@@ -40,16 +46,33 @@ function classifyRow(colors: Color[]): number[] {
       color[1] - brightness * green,
       color[2] - brightness * blue,
     );
-    const excess = distance / (groundLevel + NOISE_LEVEL) - MAX_GROUND_CONTRAST;
-    return clamp(excess / (MIN_FOREGROUND_CONTRAST - MAX_GROUND_CONTRAST), 0, 1);
+    return distance / (groundLevel + NOISE_LEVEL);
   });
 }
 
-/** Most of each row of `image` must be ground. */
-export function createForegroundMap(image: PixelImage): ForegroundMap {
-  const { width, height } = image;
-  const rows = Array.from({ length: height }, (_, row) => classifyRow(readRow(image, row)));
-  return { width, height, values: rows.flat() };
+function listContrasts(image: PixelImage): number[] {
+  return Array.from({ length: image.height }, (_, row) =>
+    measureContrasts(readRow(image, row)),
+  ).flat();
+}
+
+/** One map for each image, on the scale of `withBall`. Most of each row must be ground. */
+export function createForegroundMaps(
+  withBall: PixelImage,
+  withoutBall: PixelImage,
+): ForegroundMap[] {
+  const contrastLists = [withBall, withoutBall].map(listContrasts);
+  const sorted = [...contrastLists[0]].sort((a, b) => a - b);
+  const quantile = sorted[Math.floor(BALL_QUANTILE * sorted.length)];
+  const ballContrast = clamp(quantile, MIN_BALL_CONTRAST, MAX_BALL_CONTRAST);
+  const rampWidth = MIN_FOREGROUND_FRACTION - MAX_GROUND_FRACTION;
+  return contrastLists.map((contrasts) => ({
+    width: withBall.width,
+    height: withBall.height,
+    values: contrasts.map((contrast) =>
+      clamp((contrast / ballContrast - MAX_GROUND_FRACTION) / rampWidth, 0, 1),
+    ),
+  }));
 }
 
 /** `rect` lies inside the map. */

@@ -4,6 +4,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { CHECK_ACCURACY } from '../../../domain/checkAccuracy';
 import { getKickPose } from '../../../engine/__tests__/scriptedClip';
 import { computeDistance } from '../../../engine/math/geometry';
 import leftTruth from '../../clips/left_foot_kick.truth.json';
@@ -71,6 +72,11 @@ describe('one kick a clip', () => {
     test.each(Object.keys(truth.eventsMs))('has %s within 34 ms', (eventKey) => {
       const errorMs = Math.abs(reports[foot].eventsMs[eventKey] - truth.eventsMs[eventKey]);
       expect(errorMs).toBeLessThanOrEqual(FRAME_INTERVAL_MS);
+    });
+
+    test.each(Object.keys(truth.checks))('has %s within three mean errors', (checkKey) => {
+      const error = Math.abs(reports[foot].measured[checkKey] - truth.checks[checkKey]);
+      expect(error).toBeLessThan(3 * CHECK_ACCURACY[checkKey].tolerance);
     });
   });
 

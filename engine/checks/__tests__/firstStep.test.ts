@@ -1,0 +1,43 @@
+import { createViewFrames } from './testScene';
+import { listTimesMs } from '../../math/timeSeries';
+import { measureFirstStepToContactMs } from '../firstStep';
+
+const TIMES_MS = listTimesMs(-5000, 0, 200);
+
+/** The kicker, `distance` leg lengths along a path across the image. */
+function walkTo(distance) {
+  return {
+    shoulders: [distance, 1.5],
+    hips: [distance, 1],
+    plantAnkle: [distance, 0],
+    kickingAnkle: [distance + 0.2, 0.3 * Math.sin(4 * distance)],
+  };
+}
+
+const approachFrom = (startMs) => (tMs) => walkTo(Math.max(0, tMs - startMs) / 500);
+
+function measureApproach(getParts) {
+  return measureFirstStepToContactMs(createViewFrames(TIMES_MS, getParts));
+}
+
+test('times the approach of a kicker who starts still', () => {
+  expect(Math.abs(measureApproach(approachFrom(-1200)) - 1200)).toBeLessThan(80);
+});
+
+test('gives no time when the clip starts during the approach', () => {
+  expect(measureApproach(approachFrom(-5000))).toBeNull();
+});
+
+test('does not count the steps back from the ball', () => {
+  const paceBack = (tMs) => walkTo(Math.min(2, (-3000 - tMs) / 500));
+  const getParts = (tMs) => (tMs < -3000 ? paceBack(tMs) : approachFrom(-1200)(tMs));
+
+  expect(measureApproach(getParts)).toBe(measureApproach(approachFrom(-1200)));
+});
+
+test('does not take swapped legs for a step', () => {
+  const swapped = { plantAnkle: [0.2, 0], kickingAnkle: [0, 0] };
+  const getParts = (tMs) => (tMs === -4800 ? swapped : approachFrom(-1200)(tMs));
+
+  expect(measureApproach(getParts)).toBe(measureApproach(approachFrom(-1200)));
+});

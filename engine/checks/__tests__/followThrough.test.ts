@@ -1,0 +1,30 @@
+import { createViewFrames } from './testScene';
+import { listTimesMs } from '../../math/timeSeries';
+import { estimateFollowThroughPeak } from '../followThrough';
+
+const TIMES_MS = listTimesMs(-33, 500, 33);
+
+function estimateSwing({ peakHeight, peakMs = 210, hiddenAbove = Infinity, guess = [] }) {
+  const frames = createViewFrames(TIMES_MS, (tMs) => {
+    const height = peakHeight * Math.sin((Math.PI / 2) * Math.min(2, tMs / peakMs)) ** 2;
+    return { kickingAnkle: height > hiddenAbove ? guess : [0.3, height] };
+  });
+  return estimateFollowThroughPeak(frames);
+}
+
+test.each([
+  [0.3, 110],
+  [1, 210],
+  [1.8, 280],
+])('returns a visible peak of %f leg lengths at %i ms', (peakHeight, peakMs) => {
+  expect(Math.abs(estimateSwing({ peakHeight, peakMs }) - peakHeight)).toBeLessThan(0.06);
+});
+
+test.each([
+  ['guesses low, without confidence', [0.2, 0.4, 0.01]],
+  ['draws it on the plant leg, with confidence', [0.01, 0.02, 0.6]],
+])('infers a hidden peak when the pose model %s', (_, guess) => {
+  const height = estimateSwing({ peakHeight: 1.4, hiddenAbove: 1, guess });
+
+  expect(Math.abs(height - 1.4)).toBeLessThan(0.15);
+});
