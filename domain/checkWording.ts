@@ -53,12 +53,17 @@ const HEIGHT_WORDS = [
 
 const LEVEL_WITH_BALL_PERCENT = 5;
 
+/** Rounded, with its unit and a true minus sign, such as "−6°". */
+export function formatCheckValue(checkKey: CheckKey, value: number): string {
+  return `${Math.round(value)}${CHECK_UNITS[checkKey]}`.replace('-', '−');
+}
+
 function formatAmount(checkKey: CheckKey, value: number): string {
   const rounded = Math.round(value);
   const directions = DIRECTION_WORDS[checkKey];
-  if (!directions || rounded === 0) return `${rounded}${CHECK_UNITS[checkKey]}`;
+  if (!directions || rounded === 0) return formatCheckValue(checkKey, rounded);
   const direction = rounded < 0 ? directions.negative : directions.positive;
-  return `${Math.abs(rounded)}${CHECK_UNITS[checkKey]} ${direction}`;
+  return `${formatCheckValue(checkKey, Math.abs(rounded))} ${direction}`;
 }
 
 function describePlantDepth(percent: number): string {

@@ -1,5 +1,5 @@
 import { CHECK_ACCURACY } from '../../domain/checkAccuracy';
-import { CHECK_UNITS } from '../../domain/checkWording';
+import { formatCheckValue } from '../../domain/checkWording';
 import type { CheckKey } from '../../schemas/terms';
 
 const DIRECTION_WORDS: Record<CheckKey, [lower: string, higher: string]> = {
@@ -27,9 +27,8 @@ export function describeDifference(
   const difference = Math.round(value) - Math.round(referenceValue);
   // The errors of two independent measurements add in quadrature.
   const isMeasurable = Math.abs(difference) > Math.SQRT2 * CHECK_ACCURACY[checkKey].tolerance;
-  const sign = ['−', '', '+'][Math.sign(difference) + 1];
   return {
-    amount: `${sign}${Math.abs(difference)}${CHECK_UNITS[checkKey]}`,
+    amount: `${difference > 0 ? '+' : ''}${formatCheckValue(checkKey, difference)}`,
     direction: isMeasurable ? DIRECTION_WORDS[checkKey][difference > 0 ? 1 : 0] : null,
   };
 }

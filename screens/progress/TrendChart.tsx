@@ -4,17 +4,13 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import type { Trend } from './progressViewModel';
 import { Text } from '../../components/ui';
-import { CHECK_UNITS, describeValue } from '../../domain/checkWording';
+import { describeValue, formatCheckValue } from '../../domain/checkWording';
 import { useTheme } from '../../hooks/useTheme';
 
 const HEIGHT = 104;
 const VERTICAL_INSET = 8;
 /** Seven values must fit a 320-point screen. */
 const MAX_FONT_SCALE = 1.1;
-
-function formatValue(value: number): string {
-  return String(Math.round(value)).replace('-', '−');
-}
 
 /** The measured values over the target band, which a paler margin widens by the tolerance. */
 export function TrendChart({ trend }: { trend: Trend }): ReactElement {
@@ -74,8 +70,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             className={`flex-1 text-center ${isLatest(index) ? 'font-extrabold' : ''}`}
           >
-            {formatValue(value)}
-            {CHECK_UNITS[checkKey]}
+            {formatCheckValue(checkKey, value)}
           </Text>
         ))}
       </View>

@@ -27,7 +27,7 @@ export function AngleReadouts({ angles }: Pick<PoseFrame, 'angles'>): ReactEleme
         </FontScaleLimit>
       </View>
       <Text variant="footnote" color="secondary" className="text-center">
-        Angles in this frame, as seen by the camera
+        As seen by the camera: from behind, a bent knee can look straight.
       </Text>
     </View>
   );

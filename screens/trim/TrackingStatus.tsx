@@ -20,7 +20,7 @@ export function TrackingStatus({ progress, onCancel }: TrackingStatusProps): Rea
           {label}
         </Text>
         <Text variant="strong" color="secondary" isTabular>
-          {Math.round(fraction * 100)}%
+          {fraction === 0 ? 'Trimming…' : `${Math.round(fraction * 100)}%`}
         </Text>
       </View>
       <ProgressBar label={label} fraction={fraction} />
