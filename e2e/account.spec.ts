@@ -2,8 +2,8 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
 import { getEmulatorUrl } from '../dev/endpoints';
-import { TEST_ANSWERS } from '../dev/testing/scenario';
 import { TEST_ADDRESS } from '../dev/testing/testAddress';
+import { TEST_ANSWERS } from '../dev/testing/testAnswers';
 import { getDrill } from '../domain/drills/library';
 import { generateWeeks } from '../domain/plan/generateWeeks';
 

@@ -23,6 +23,17 @@ export async function loadServices(): Promise<Services> {
 
   addEventListener('online', () => standIns.connectivity.setOnline(true));
   addEventListener('offline', () => standIns.connectivity.setOnline(false));
+  // expo-video's browser player drops the promise of play(), which a quick pause rejects.
+  addEventListener(
+    'unhandledrejection',
+    (event) => {
+      if (String(event.reason).includes('play() request was interrupted')) {
+        event.preventDefault();
+        event.stopImmediatePropagation();
+      }
+    },
+    { capture: true },
+  );
   // Lets tests and the browser console script the stand-ins.
   Object.assign(window, { uprights: services });
   return services;

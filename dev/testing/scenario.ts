@@ -1,18 +1,10 @@
 import { seedKicks, type KickSpec } from './seedKicks';
+import { TEST_ANSWERS } from './testAnswers';
 import type { Answers } from '../../schemas/profile';
 import type { Services } from '../../services/Services';
 import { loadStores } from '../../state/loadStores';
 import type { FakeClock } from '../standIns/FakeClock';
 import type { FakeConnectivity } from '../standIns/FakeConnectivity';
-
-export const TEST_ANSWERS: Answers = {
-  foot: 'right',
-  level: 'high_school',
-  style: 'soccer',
-  makeRangeYd: 35,
-  mainIssue: 'accuracy',
-  daysPerWeek: 3,
-};
 
 /** The state in which the app launches. An empty scenario changes nothing. */
 export interface Scenario {

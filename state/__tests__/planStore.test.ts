@@ -1,6 +1,6 @@
 import { runSession } from './planFixture';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { TEST_ANSWERS } from '../../dev/testing/scenario';
+import { TEST_ANSWERS } from '../../dev/testing/testAnswers';
 
 let services;
 

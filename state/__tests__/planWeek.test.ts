@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { runSession } from './planFixture';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { TEST_ANSWERS } from '../../dev/testing/scenario';
+import { TEST_ANSWERS } from '../../dev/testing/testAnswers';
 import { restoreTimeZone, setTimeZone, TIME_ZONES } from '../../dev/testing/timeZone';
 import { getCurrentWeek } from '../../domain/plan/currentWeek';
 

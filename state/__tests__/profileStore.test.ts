@@ -1,5 +1,5 @@
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { TEST_ANSWERS } from '../../dev/testing/scenario';
+import { TEST_ANSWERS } from '../../dev/testing/testAnswers';
 import { loadProfileStore } from '../profileStore';
 
 test('edited answers keep the consent across a restart', async () => {

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { createSampleAnalysis, SAMPLE_ANSWERS } from './sampleKick';
+import { createSampleAnalysis } from './sampleKick';
 import type { JobState, UploadRequest, UploadTarget } from '../../../schemas/api';
 import { createServerApi } from '../../../services/server/createServerApi';
 import type { ServerApi } from '../../../services/server/ServerApi';
 import { createFakeReceipt } from '../../standIns/fakeReceipt';
+import { TEST_ANSWERS } from '../../testing/testAnswers';
 
 export const CLIP_BYTE_COUNT = 2_048;
 
@@ -60,7 +61,7 @@ export class TestClient {
   }
 
   submitKick(jobId: string, analysis = createSampleAnalysis()): Promise<void> {
-    return this.api.submitKick(jobId, analysis, SAMPLE_ANSWERS);
+    return this.api.submitKick(jobId, analysis, TEST_ANSWERS);
   }
 
   /** Takes a kick through every step. */

@@ -1,18 +1,9 @@
 import { getBand } from '../../../domain/bands';
 import type { KickAnalysis, PoseFrame } from '../../../schemas/analysis';
-import type { Answers } from '../../../schemas/profile';
 import { ANGLE_KEYS, CHECK_KEYS, JOINT_NAMES } from '../../../schemas/terms';
+import { TEST_ANSWERS } from '../../testing/testAnswers';
 
 // Synthetic requests for the server's tests and benchmark.
-
-export const SAMPLE_ANSWERS: Answers = {
-  foot: 'right',
-  level: 'high_school',
-  style: 'soccer',
-  makeRangeYd: 35,
-  mainIssue: 'accuracy',
-  daysPerWeek: 3,
-};
 
 function createRecord<Key extends string, Value>(
   keys: readonly Key[],
@@ -38,7 +29,7 @@ function createFrame(tMs: number, isInterpolated: boolean): PoseFrame {
   };
 }
 
-/** Every check is at the centre of its band for `SAMPLE_ANSWERS`. */
+/** Every check is at the centre of its band for `TEST_ANSWERS`. */
 export function createSampleAnalysis({
   durationMs = 1_000,
   frameCount = 10,
@@ -48,7 +39,7 @@ export function createSampleAnalysis({
     foot: 'right',
     eventsMs: { drive_step: 500, backswing: 570, contact: 640 },
     measured: createRecord(CHECK_KEYS, (checkKey) => {
-      const { min, max } = getBand(checkKey, SAMPLE_ANSWERS);
+      const { min, max } = getBand(checkKey, TEST_ANSWERS);
       return (min + max) / 2;
     }),
     readouts: { plantWidthPercent: 35, firstStepToContactMs: null },

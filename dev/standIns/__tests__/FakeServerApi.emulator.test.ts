@@ -1,6 +1,7 @@
 import { getOutcome, setUpTestServer } from '../../../functions/src/__tests__/testServer';
-import { createSampleAnalysis, SAMPLE_ANSWERS } from '../../functions/testing/sampleKick';
+import { createSampleAnalysis } from '../../functions/testing/sampleKick';
 import { putClip } from '../../functions/testing/TestClient';
+import { TEST_ANSWERS } from '../../testing/testAnswers';
 import { FakeServerApi } from '../FakeServerApi';
 
 const server = setUpTestServer();
@@ -17,8 +18,8 @@ async function recordCalls(api, uploadClip, callNames) {
       [jobId, hasTarget] = [job.jobId, job.target !== null];
       if (hasTarget) await uploadClip(job.target);
     },
-    submit: () => api.submitKick(jobId, analysis, SAMPLE_ANSWERS),
-    submitInvalid: () => api.submitKick(jobId, { ...analysis, frames: [] }, SAMPLE_ANSWERS),
+    submit: () => api.submitKick(jobId, analysis, TEST_ANSWERS),
+    submitInvalid: () => api.submitKick(jobId, { ...analysis, frames: [] }, TEST_ANSWERS),
     cancel: () => api.cancelUpload(jobId),
   };
 

@@ -1,7 +1,8 @@
 import { json } from 'node:stream/consumers';
 
 import { startHttpServer } from '../../../dev/functions/startHttpServer';
-import { createSampleAnalysis, SAMPLE_ANSWERS } from '../../../dev/functions/testing/sampleKick';
+import { createSampleAnalysis } from '../../../dev/functions/testing/sampleKick';
+import { TEST_ANSWERS } from '../../../dev/testing/testAnswers';
 import { createServerApi } from '../createServerApi';
 
 let server;
@@ -53,12 +54,12 @@ test('a failed token refresh sends nothing, not a guest’s request', async () =
 
 test('submitKick sends only tracked frames and the six answers', async () => {
   const analysis = createSampleAnalysis({ frameCount: 10, trackedFrameCount: 4 });
-  await createApi().submitKick('job-1', analysis, { ...SAMPLE_ANSWERS, id: 'profile-1' });
+  await createApi().submitKick('job-1', analysis, { ...TEST_ANSWERS, id: 'profile-1' });
 
   expect(requests[0].body).toEqual({
     jobId: 'job-1',
     analysis: { ...analysis, frames: analysis.frames.slice(0, 4) },
-    answers: SAMPLE_ANSWERS,
+    answers: TEST_ANSWERS,
   });
 });
 

@@ -4,7 +4,7 @@ import {
   setUpMockChatServer,
   VALID_RESPONSE,
 } from './mockChatServer';
-import { SAMPLE_ANSWERS } from '../../../../dev/functions/testing/sampleKick';
+import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
 import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
 import { writeCatalogueCoaching } from '../../../../domain/cues';
 import { CHECK_KEYS } from '../../../../schemas/terms';
@@ -12,7 +12,7 @@ import { coachKick } from '../coachKick';
 
 const REQUEST = {
   clipUrl: 'https://clips.test/job-1?signature=abc',
-  answers: { ...SAMPLE_ANSWERS, level: 'youth' },
+  answers: { ...TEST_ANSWERS, level: 'youth' },
   eventsMs: { drive_step: 500, backswing: 570, contact: 640 },
   checks: createScoredChecks({ plant_knee_flex: { deviation: 'low', score: 60, measured: 3 } }),
 };

@@ -1,5 +1,5 @@
 import { VALID_RESPONSE } from './mockChatServer';
-import { SAMPLE_ANSWERS } from '../../../../dev/functions/testing/sampleKick';
+import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
 import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
 import { writeCue } from '../../../../domain/cues';
 import { DRILLS } from '../../../../domain/drills/library';
@@ -14,7 +14,7 @@ function createCoaching(fields, checkOverrides = LOW_BACKSWING) {
     cues: { ...VALID_RESPONSE.cues, ...fields.cues },
   };
   const checks = createScoredChecks(checkOverrides);
-  return toModelCoaching(response, { checks, answers: SAMPLE_ANSWERS });
+  return toModelCoaching(response, { checks, answers: TEST_ANSWERS });
 }
 
 function getVerdict(fields, checkOverrides) {

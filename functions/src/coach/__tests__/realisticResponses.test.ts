@@ -2,7 +2,7 @@
 // make. A model wrote it from the prompt alone, without a video.
 import { VALID_RESPONSE } from './mockChatServer';
 import ordinary from './ordinaryResponses.json';
-import { SAMPLE_ANSWERS } from '../../../../dev/functions/testing/sampleKick';
+import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
 import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
 import { toModelCoaching } from '../coachResponse';
 
@@ -20,7 +20,7 @@ const CASES = ordinary.kicks.map(({ checkKey, deviation, summary, nextFocus }, i
 /** Empty when the response is discarded. */
 function getShownText({ checks, response }) {
   try {
-    const coaching = toModelCoaching(response, { checks, answers: SAMPLE_ANSWERS });
+    const coaching = toModelCoaching(response, { checks, answers: TEST_ANSWERS });
     return listTexts(coaching).join('\n');
   } catch {
     return '';

@@ -1,7 +1,8 @@
 import { getFunctionsUrl } from '../../../../dev/endpoints';
-import { createSampleAnalysis, SAMPLE_ANSWERS } from '../../../../dev/functions/testing/sampleKick';
+import { createSampleAnalysis } from '../../../../dev/functions/testing/sampleKick';
 import { TestClient } from '../../../../dev/functions/testing/TestClient';
 import { TEST_ADDRESS } from '../../../../dev/testing/testAddress';
+import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
 import { MAX_BODY_BYTE_COUNT, MAX_CLIP_BYTE_COUNT, MAX_FRAME_COUNT } from '../../../../schemas/api';
 import { getOutcome, signIn } from '../../__tests__/testServer';
 
@@ -72,7 +73,7 @@ test('submitKick refuses more frames than the limit', async () => {
 });
 
 test('submitKick refuses free text in the answers, which go into the prompt', async () => {
-  const answers = { ...SAMPLE_ANSWERS, level: 'varsity' };
+  const answers = { ...TEST_ANSWERS, level: 'varsity' };
   const call = client.api.submitKick(await client.uploadKick(), createSampleAnalysis(), answers);
   expect(await getOutcome(call)).toBe('invalid_request');
 });

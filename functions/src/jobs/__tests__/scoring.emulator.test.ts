@@ -1,5 +1,6 @@
-import { createSampleAnalysis, SAMPLE_ANSWERS } from '../../../../dev/functions/testing/sampleKick';
+import { createSampleAnalysis } from '../../../../dev/functions/testing/sampleKick';
 import { CLIP_BYTE_COUNT } from '../../../../dev/functions/testing/TestClient';
+import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
 import { getBand } from '../../../../domain/bands';
 import { LEVELS } from '../../../../schemas/terms';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
@@ -10,7 +11,7 @@ const server = setUpTestServer();
 const chatServer = setUpMockChatServer();
 
 test.each(LEVELS)('a kick is scored against the bands of level %s', async (level) => {
-  const answers = { ...SAMPLE_ANSWERS, level };
+  const answers = { ...TEST_ANSWERS, level };
   const jobId = await server.client.uploadKick();
   await server.client.api.submitKick(jobId, createSampleAnalysis(), answers);
 
