@@ -49,13 +49,13 @@ export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps
       renderSectionHeader={({ section }) => (
         <SectionHeader section={section} hasCount={excludedKickId === undefined} />
       )}
-      renderItem={({ item: { id, kick, subtitle }, index, section }) => (
+      renderItem={({ item: { id, kick, subtitle, kickNumber }, index, section }) => (
         // The rows of a section draw one card between them.
         <View
           className={`mx-5 overflow-hidden border-x border-t border-divider bg-surface ${index === 0 ? 'rounded-t-card' : ''} ${index === section.data.length - 1 ? 'rounded-b-card border-b' : ''}`}
         >
           {kick ? (
-            <KickRow kick={kick} subtitle={subtitle} onSelect={onSelect} />
+            <KickRow kick={kick} kickNumber={kickNumber} subtitle={subtitle} onSelect={onSelect} />
           ) : (
             <DamagedKickRow kickId={id} subtitle={subtitle} />
           )}

@@ -18,6 +18,8 @@ interface HistoryItem {
   /** Null when the record is damaged. */
   kick: Kick | null;
   subtitle: string;
+  /** Among the done kicks of its day, from 1. Kicks from one recording all show the same time. */
+  kickNumber?: number;
 }
 
 export interface HistorySection {
@@ -50,13 +52,15 @@ export function buildDaySections(inputs: HistoryInputs, today: LocalDate): Histo
   const sectionsByDate = new Map<LocalDate, HistorySection>();
   for (const kick of inputs.historyKickIds.map((id) => inputs.kicksById[id]).filter(isDoneKick)) {
     const date = kick.localDate;
+    const doneCount = selectDoneCount(inputs, date);
     const section = sectionsByDate.get(date) ?? {
       key: date,
       title: describeDay(date, today),
-      countLabel: formatCount(selectDoneCount(inputs, date), 'kick'),
+      countLabel: formatCount(doneCount, 'kick'),
       data: [],
     };
-    section.data.push({ id: kick.id, kick, subtitle: describeKick(kick) });
+    const kickNumber = doneCount - section.data.length;
+    section.data.push({ id: kick.id, kick, subtitle: describeKick(kick), kickNumber });
     sectionsByDate.set(date, section);
   }
   return [...sectionsByDate.values()];

@@ -38,8 +38,12 @@ export function useKickSections(excludedKickId: string | undefined): KickSection
 
   const sections = useMemo(() => {
     if (excludedKickId === undefined) return buildHistorySections(inputs, today);
-    const historyKickIds = inputs.historyKickIds.filter((id) => id !== excludedKickId);
-    return buildDaySections({ ...inputs, historyKickIds }, today);
+    return buildDaySections(inputs, today)
+      .map((section) => ({
+        ...section,
+        data: section.data.filter(({ id }) => id !== excludedKickId),
+      }))
+      .filter(({ data }) => data.length > 0);
   }, [inputs, today, excludedKickId]);
 
   function loadNextPage(): void {

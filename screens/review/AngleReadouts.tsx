@@ -27,7 +27,7 @@ export function AngleReadouts({ angles }: Pick<PoseFrame, 'angles'>): ReactEleme
         </FontScaleLimit>
       </View>
       <Text variant="footnote" color="secondary" className="text-center">
-        As seen by the camera: from behind, a bent knee can look straight.
+        As seen by the camera: a bent knee can look straight
       </Text>
     </View>
   );

@@ -32,6 +32,19 @@ test('lists kicks newest first, under their days', async () => {
   ]);
 });
 
+test('numbers the kicks of each day from its first', async () => {
+  await openHistory(
+    ['2027-01-06T09:00', '2027-01-07T09:00', '2027-01-07T09:00'].map((createdAt) => ({
+      createdAt,
+    })),
+  );
+  expect(screen.getAllByText(/^#/).map(({ props }) => props.children.join(''))).toEqual([
+    '#2',
+    '#1',
+    '#1',
+  ]);
+});
+
 test('loads the rest at the end of the first page', async () => {
   await openHistory(Array(30).fill({ createdAt: '2027-01-06T09:00' }));
   expect(screen.getByLabelText('Loading more kicks')).toBeOnTheScreen();
