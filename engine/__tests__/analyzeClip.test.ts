@@ -53,6 +53,12 @@ describe('events', () => {
     expect(getErrorMs(analysis, 'contact')).toBeLessThan(34);
   });
 
+  test('are those of the last kick when a practice swing comes first', async () => {
+    const listPoses = (tMs) => [getKickPose(tMs % 3000, { isArmWide: true })];
+    const analysis = await analyzeScript({ listPoses, durationMs: 4400 });
+    expect(getErrorMs(analysis, 'contact', 3000)).toBeLessThan(34);
+  });
+
   test('are found for a kicker who enters after a bystander', async () => {
     const listPoses = (tMs) => (tMs < 500 ? [BYSTANDER] : [BYSTANDER, getKickPose(tMs - 500)]);
     const analysis = await analyzeScript({ listPoses, durationMs: 2800 });

@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import truth from '../../dev/clips/right_foot_kick.truth.json';
 import { countFrames } from '../../dev/node/countFrames';
 import { computeDistance, computeMidpoint } from '../math/geometry';
+import { computeGaussianWeight } from '../math/statistics';
 import { findNearestIndex, listTimesMs } from '../math/timeSeries';
 import { createSide, LEG_JOINTS } from '../pose/Pose';
 
@@ -25,8 +26,10 @@ export function createLandmark(x, y, fields = {}) {
   return { x, y, visibility: 1, heatmapPeak: 0.8, ...fields };
 }
 
-/** Still before the sample's first frame and after its last. The arms hang. */
-export function getKickPose(tMs) {
+/** Still before the sample's first frame and after its last. */
+export function getKickPose(tMs, { isArmWide = false } = {}) {
+  // The recorded joints have no arms: they hang, or the left one swings out before contact.
+  const reachPx = isArmWide ? 90 * computeGaussianWeight(tMs - TRUE_EVENTS_MS.drive_step, 130) : 0;
   const row = JOINT_ROWS[findNearestIndex(TRUE_TIMES_MS, tMs)];
   const readCell = (columnName) => Number(row[COLUMN_NAMES.indexOf(columnName)]);
   const readLandmark = (name, offsetX = 0, offsetY = 0) =>
@@ -38,7 +41,7 @@ export function getKickPose(tMs) {
       return readLandmark(`${side}_${joint === 'heel' ? 'ankle' : joint}`);
     });
   const nose = readLandmark('left_shoulder', 35, -40);
-  return { nose, left: readSide('left', -15), right: readSide('right', 15) };
+  return { nose, left: readSide('left', -15 - reachPx), right: readSide('right', 15) };
 }
 
 function mapPose(pose, mapLandmark) {

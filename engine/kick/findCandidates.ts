@@ -10,6 +10,13 @@ const SEARCH_STEP_MS = 40;
 const MIN_SCORE = -4;
 /** Matches closer than this, at normal speed, describe the same movement. */
 const MIN_SEPARATION_MS = 200;
+export const MIN_KICK_INTERVAL_MS = 900;
+/** Running, marching, pitching and dancing stay under this soccer-style score. */
+const CERTAIN_SCORE = 13;
+
+export function isCertain({ match }: KickCandidate): boolean {
+  return match.style === 'soccer' && match.score >= CERTAIN_SCORE;
+}
 
 function isSameMovement(a: KickCandidate, b: KickCandidate): boolean {
   const separationMs = Math.abs(a.match.contactMs - b.match.contactMs);

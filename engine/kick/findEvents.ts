@@ -16,9 +16,11 @@ const CONTACT_SEARCH_MS = 120;
 const CONTACT_SMOOTHING_MS = 20;
 /** Straying this far from the template's contact costs as much as a leg length of lift. */
 const CONTACT_PRIOR_MS = 200;
-const SEPARATION_WEIGHT = 0.4;
+const SEPARATION_WEIGHT = 0.8;
 const MAX_COUNTED_SEPARATION = 0.5;
 const MAX_COUNTED_LIFT = 0.6;
+/** A ball nearer the camera than the plant foot is lower; far lower means swapped legs. */
+const MIN_PLAUSIBLE_LIFT = -0.12;
 /** Where no frame shows the ankle, it counts as high. */
 const UNSEEN_WEIGHT = 0.02;
 
@@ -32,6 +34,7 @@ const BACKSWING_LEAD_MS = 71;
 const DRIVE_STEP_LEAD_MS = 123;
 /** The heel's peak is a noisy clock, so the other leads follow only this part of its deviation. */
 const TEMPO_WEIGHT = 0.5;
+const MAX_HEEL_PEAK_LEAD_MS = 170;
 
 const LANDING_WINDOW_MS = 50;
 const LANDING_SPREAD_MS = 45;
@@ -44,17 +47,20 @@ const MIN_EVENT_GAP_MS = 15;
 function findContactMs({ timesMs, lift, separation, certainty }: Swing): number {
   const heights = lift.map(
     (value, index) =>
-      Math.min(Math.abs(value), MAX_COUNTED_LIFT) -
+      Math.min(Math.max(value, 2 * MIN_PLAUSIBLE_LIFT - value), MAX_COUNTED_LIFT) -
       SEPARATION_WEIGHT * clamp(separation[index], 0, MAX_COUNTED_SEPARATION),
   );
-  return findMaxBy(listTimesMs(-CONTACT_SEARCH_MS, CONTACT_SEARCH_MS, 2), (contactMs) => {
+  function getHeight(atMs: number): number {
     const weights = timesMs.map(
       (tMs, index) =>
-        computeGaussianWeight(tMs - contactMs, CONTACT_SMOOTHING_MS) * certainty[index] ** 2,
+        computeGaussianWeight(tMs - atMs, CONTACT_SMOOTHING_MS) * certainty[index] ** 2,
     );
-    const height = computeWeightedMean([MAX_COUNTED_LIFT, ...heights], [UNSEEN_WEIGHT, ...weights]);
-    return -height - (contactMs / CONTACT_PRIOR_MS) ** 2;
-  });
+    return computeWeightedMean([MAX_COUNTED_LIFT, ...heights], [UNSEEN_WEIGHT, ...weights]);
+  }
+  return findMaxBy(
+    listTimesMs(-CONTACT_SEARCH_MS, CONTACT_SEARCH_MS, 3),
+    (contactMs) => -getHeight(contactMs) - (contactMs / CONTACT_PRIOR_MS) ** 2,
+  );
 }
 
 /** The time from the heel's peak to contact. */
@@ -81,11 +87,8 @@ function findLandingMs(swing: Swing, expectedMs: number): number {
 /** The events, on the swing's own clock. */
 export function findEvents(swing: Swing): Record<EventKey, number> {
   const contact = findContactMs(swing);
-  const tempo = interpolate(
-    1,
-    measureDownswingMs(swing, contact) / HEEL_PEAK_LEAD_MS,
-    TEMPO_WEIGHT,
-  );
+  const downswingMs = Math.min(measureDownswingMs(swing, contact), MAX_HEEL_PEAK_LEAD_MS);
+  const tempo = interpolate(1, downswingMs / HEEL_PEAK_LEAD_MS, TEMPO_WEIGHT);
   const backswing = contact - tempo * BACKSWING_LEAD_MS;
   const landingMs = findLandingMs(swing, contact - tempo * DRIVE_STEP_LEAD_MS);
   return { drive_step: Math.min(landingMs, backswing - MIN_EVENT_GAP_MS), backswing, contact };

@@ -4,25 +4,29 @@ import { findCandidates } from './findCandidates';
 import { SCREENING_WINDOWS } from './framePlan';
 import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import { matchTemplate } from './matchTemplate';
+import { clamp } from '../../domain/clamp';
+import { interpolate } from '../math/statistics';
 import type { ClipReader } from '../tracking/ClipReader';
 import type { Track } from '../tracking/Track';
 
 const TIME_SCALES = [2, 4, 8];
 const SEARCH_RANGE_MS = 160;
 const SEARCH_STEP_MS = 20;
-/** A real downswing takes about 110 ms, seldom the first of these and never the second. */
-const DOUBTFUL_DOWNSWING_MS = 160;
-const SLOWED_DOWNSWING_MS = 215;
-/** A kick at normal speed matches the slowed templates worse by more than this. */
-const SCORE_MARGIN = 4;
+/** A real downswing takes about 110 ms, and seldom measures more than the first of these. */
+const DOUBTFUL_DOWNSWING_MS = 155;
+const SLOWED_DOWNSWING_MS = 205;
+/** The lead in score that a slowed template needs at each of them. Half speed gives about 3. */
+const DOUBTFUL_SCORE_LEAD = 5;
+const SLOWED_SCORE_LEAD = -4;
 /** Sparse frames already show a slowed kick in detail, so a weak match is something else. */
 const MIN_SLOWED_SCORE = 6;
 
 /** For a kick that passed as one at normal speed, as half speed can. */
 export function isSlowed({ track, match, downswingMs }: Examination): boolean {
-  if (downswingMs > SLOWED_DOWNSWING_MS) return true;
-  const margin = downswingMs > DOUBTFUL_DOWNSWING_MS ? -SCORE_MARGIN : SCORE_MARGIN;
-  const minScore = Math.max(MIN_SLOWED_SCORE, match.score + margin);
+  const fraction =
+    (downswingMs - DOUBTFUL_DOWNSWING_MS) / (SLOWED_DOWNSWING_MS - DOUBTFUL_DOWNSWING_MS);
+  const scoreLead = interpolate(DOUBTFUL_SCORE_LEAD, SLOWED_SCORE_LEAD, clamp(fraction, 0, 1));
+  const minScore = Math.max(MIN_SLOWED_SCORE, match.score + scoreLead);
   return matchTemplate(track, {
     startMs: match.contactMs - SEARCH_RANGE_MS,
     endMs: match.contactMs + SEARCH_RANGE_MS,

@@ -1,7 +1,12 @@
 import { assignSides } from './assignSides';
 import { isFullBody, isSwingVisible, MIN_FULL_BODY_FRACTION } from './bodyVisibility';
 import { examineCandidate, type Examination } from './examineCandidate';
-import { findCandidates, type KickCandidate } from './findCandidates';
+import {
+  findCandidates,
+  isCertain,
+  MIN_KICK_INTERVAL_MS,
+  type KickCandidate,
+} from './findCandidates';
 import { listGapFrames, listSparseFrames, MEASURING_WINDOWS, SCREENING_WINDOWS } from './framePlan';
 import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import { hasSlowedKick, isSlowed } from './slowMotion';
@@ -35,6 +40,19 @@ async function trackPeople(clip: ClipReader): Promise<Track[]> {
   return tracker.tracks;
 }
 
+/** A practice swing matches as well as a kick, and comes before it. */
+function preferLastKick(candidates: KickCandidate[]): KickCandidate[] {
+  if (candidates.length === 0) return [];
+  const lastKick = candidates
+    .filter(isCertain)
+    .reduce(
+      (last, next) =>
+        next.match.contactMs - last.match.contactMs > MIN_KICK_INTERVAL_MS ? next : last,
+      candidates[0],
+    );
+  return [lastKick, ...candidates.filter((candidate) => candidate !== lastKick)];
+}
+
 async function confirmKick(
   clip: ClipReader,
   candidate: KickCandidate,
@@ -50,7 +68,7 @@ async function confirmKick(
 export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
   const { frameSize, timestampsMs } = clip;
   const tracks = await trackPeople(clip);
-  for (const candidate of findCandidates(tracks).slice(0, MAX_CANDIDATE_COUNT)) {
+  for (const candidate of preferLastKick(findCandidates(tracks)).slice(0, MAX_CANDIDATE_COUNT)) {
     if (clip.getRemainingCount() < MIN_EXAMINATION_FRAME_COUNT) break;
     const kick = await confirmKick(clip, candidate, expectedFoot);
     if (!kick) continue;

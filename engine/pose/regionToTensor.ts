@@ -58,15 +58,16 @@ function sampleImage(
   const highScale = (white - black) / 0xff0000;
   const scaleX = width / bounds.width;
   const scaleY = height / bounds.height;
+  const origin = projectToFrame(region, 0.5 / side, 0.5 / side);
+  const rowStep = orientVector(region, 0, region.sidePx / side);
   const step = orientVector(region, region.sidePx / side, 0);
   const stepX = step.x * scaleX;
   const stepY = step.y * scaleY;
 
   values.fill(black);
   for (let row = 0; row < side; row++) {
-    const start = projectToFrame(region, 0.5 / side, (row + 0.5) / side);
-    const startX = (start.x - bounds.x) * scaleX;
-    const startY = (start.y - bounds.y) * scaleY;
+    const startX = (origin.x + row * rowStep.x - bounds.x) * scaleX;
+    const startY = (origin.y + row * rowStep.y - bounds.y) * scaleY;
     const insideX = findInsideRange(startX, stepX, width);
     const insideY = findInsideRange(startY, stepY, height);
     const firstColumn = Math.ceil(Math.max(0, insideX.min, insideY.min));

@@ -1,6 +1,7 @@
 import { proposeTrim } from './proposeTrim';
-import { MIN_KICK_INTERVAL_MS, selectKicks } from './selectKicks';
+import { selectKicks } from './selectKicks';
 import type { FrameSource } from '../FrameSource';
+import { MIN_KICK_INTERVAL_MS } from '../kick/findCandidates';
 import { listSparseFrames } from '../kick/framePlan';
 import type { ScannedKick, ScanOptions } from '../KickEngine';
 import type { PoseEstimator } from '../pose/createPoseEstimator';

@@ -1,25 +1,24 @@
 import type { TimeRange } from '../../domain/clipLimits';
 import { isSwingVisible } from '../kick/bodyVisibility';
 import { examineCandidate } from '../kick/examineCandidate';
-import { findCandidates, type KickCandidate } from '../kick/findCandidates';
+import {
+  findCandidates,
+  isCertain,
+  MIN_KICK_INTERVAL_MS,
+  type KickCandidate,
+} from '../kick/findCandidates';
 import { SCREENING_WINDOWS } from '../kick/framePlan';
 import { MIN_KICK_EVIDENCE } from '../kick/kickEvidence';
 import { selectBetween } from '../math/timeSeries';
 import type { ClipReader } from '../tracking/ClipReader';
 import type { Track } from '../tracking/Track';
 
-export const MIN_KICK_INTERVAL_MS = 900;
 /** Enough of a track before contact to propose a trim from. */
 const HISTORY_MS = 2500;
 /** A weaker candidate this near a rejected one is the next stride of the same run. */
 const STRIDE_MS = 450;
-/** Between these template scores, a candidate gets more frames. */
+/** From this template score, a candidate that is not certain gets more frames. */
 const MIN_DOUBTFUL_SCORE = 2;
-const CERTAIN_SCORE = 13;
-
-function isCertain({ match }: KickCandidate): boolean {
-  return match.style === 'soccer' && match.score >= CERTAIN_SCORE;
-}
 
 function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: number): boolean {
   return others.some((other) => Math.abs(other.match.contactMs - match.contactMs) < rangeMs);
