@@ -2,7 +2,7 @@ import type { ClipRefusedError } from '../../domain/clipRefusal';
 import { computeOverallScore, scoreChecks } from '../../domain/scoring';
 import type { KickAnalysis } from '../../schemas/analysis';
 
-export interface ScoredKickReport extends KickAnalysis {
+interface ScoredKickReport extends KickAnalysis {
   outcome: 'ok';
   overallScore: number;
 }

@@ -1,7 +1,7 @@
 import type { TimeRange } from '../../domain/clipLimits';
 import type { FrameSource } from '../../engine/FrameSource';
 
-export interface FrameSourceSlice extends FrameSource {
+interface FrameSourceSlice extends FrameSource {
   /** The time of the slice's first frame in the whole clip. */
   offsetMs: number;
 }

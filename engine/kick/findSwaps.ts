@@ -1,4 +1,4 @@
-export interface SwapCosts {
+interface SwapCosts {
   /** The extra cost of swapping this frame's labels; negative when the swap fits better. */
   swapCost: number;
   /** The extra cost of deciding otherwise than for the frame before; it can be negative too. */

@@ -12,7 +12,7 @@ export interface FrameWindow {
 }
 
 // Each interval is a multiple of the next, so that a denser pass reuses the frames before it.
-export const SPARSE_INTERVAL_MS = 200;
+const SPARSE_INTERVAL_MS = 200;
 const MEDIUM_INTERVAL_MS = SPARSE_INTERVAL_MS / 3;
 const DENSE_INTERVAL_MS = SPARSE_INTERVAL_MS / 6;
 

@@ -1,7 +1,7 @@
 import type { PoseFeature } from './poseFeatures';
 
 /** The centre and spread of a feature, in leg lengths. */
-export interface FeatureTemplate {
+interface FeatureTemplate {
   /** At each of `TEMPLATE_TIMES_MS` in a kick. */
   means: number[];
   spreads: number[];

@@ -23,7 +23,7 @@ export interface KickMatch extends KickTiming {
   score: number;
 }
 
-export interface MatchSearch {
+interface MatchSearch {
   /** The range of contact times. */
   startMs: number;
   endMs: number;

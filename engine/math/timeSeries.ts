@@ -2,7 +2,7 @@ import { interpolate } from './statistics';
 import { clamp } from '../../domain/clamp';
 
 /** Two neighbouring indices of a time series, and how far from the first to the second a time is. */
-export interface Bracket {
+interface Bracket {
   fromIndex: number;
   toIndex: number;
   fraction: number;

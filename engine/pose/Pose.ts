@@ -11,7 +11,7 @@ export interface Landmark extends Point {
   heatmapPeak: number;
 }
 
-export const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;
+const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;
 export const LEG_JOINTS = ['knee', 'ankle', 'heel', 'foot_index'] as const;
 export const SIDE_JOINTS = [...ARM_JOINTS, 'hip', ...LEG_JOINTS] as const;
 export type SideJoint = (typeof SIDE_JOINTS)[number];

@@ -3,7 +3,7 @@ import { clamp } from '../../domain/clamp';
 import type { DecodedFrame, PixelImage, PixelRect, Size } from '../FrameSource';
 
 /** A model's square RGB input. It is allocated once and overwritten for each call. */
-export interface InputTensor {
+interface InputTensor {
   side: number;
   values: Float32Array<ArrayBuffer>;
   /** The tensor values for the levels 0 and 255 of a colour channel. */

@@ -1,5 +1,7 @@
 import { clamp } from '../../domain/clamp';
 import { MIN_TRIM_DURATION_MS, type TimeRange } from '../../domain/clipLimits';
+import type { FrameSource } from '../FrameSource';
+import { isFullBody } from '../kick/bodyVisibility';
 import type { KickCandidate } from '../kick/findCandidates';
 import type { ScannedKick } from '../KickEngine';
 import { getLastSample } from '../tracking/Track';
@@ -13,16 +15,23 @@ const MIN_MARGIN_MS = MIN_TRIM_DURATION_MS / 2;
 export function proposeTrim(
   { track, match }: KickCandidate,
   previousKick: ScannedKick | undefined,
-  durationMs: number,
+  { frameSize, timestampsMs }: Pick<FrameSource, 'frameSize' | 'timestampsMs'>,
 ): TimeRange {
   const { contactMs } = match;
+  const entries = track.filter(
+    ({ tMs }, index) =>
+      index === 0 || (tMs < contactMs && !isFullBody(track[index - 1], frameSize)),
+  );
   const earliestMs = Math.max(
-    track[0].tMs,
+    getLastSample(entries).tMs,
     previousKick ? previousKick.contactMs + MIN_MARGIN_MS : 0,
   );
   const leadMs = clamp(contactMs - earliestMs, MIN_MARGIN_MS, MAX_LEAD_MS);
   const tailMs = clamp(getLastSample(track).tMs - contactMs, MIN_MARGIN_MS, MAX_TAIL_MS);
-  const clipEndMs = Math.max(Math.floor(durationMs), MIN_TRIM_DURATION_MS);
+  const clipEndMs = Math.max(
+    Math.floor(timestampsMs[timestampsMs.length - 1]),
+    MIN_TRIM_DURATION_MS,
+  );
   const startMs = clamp(Math.floor(contactMs - leadMs), 0, clipEndMs - MIN_TRIM_DURATION_MS);
   return {
     startMs,

@@ -43,7 +43,7 @@ export async function scanForKicks(
       const contactMs = Math.round(candidate.match.contactMs);
       const kick = {
         contactMs,
-        range: proposeTrim(candidate, kicks[kicks.length - 1], durationMs),
+        range: proposeTrim(candidate, kicks[kicks.length - 1], frameSource),
       };
       kicks.push(kick);
       onKickFound?.(kick);

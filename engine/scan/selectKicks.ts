@@ -9,6 +9,7 @@ import {
 } from '../kick/findCandidates';
 import { SCREENING_WINDOWS } from '../kick/framePlan';
 import { MIN_KICK_EVIDENCE } from '../kick/kickEvidence';
+import { computePoseFeatures } from '../kick/poseFeatures';
 import { selectBetween } from '../math/timeSeries';
 import type { ClipReader } from '../tracking/ClipReader';
 import type { Track } from '../tracking/Track';
@@ -17,6 +18,8 @@ import type { Track } from '../tracking/Track';
 const HISTORY_MS = 2500;
 /** A weaker candidate this near a rejected one is the next stride of the same run. */
 const STRIDE_MS = 450;
+/** In leg lengths. From behind, a straight-on kicker's feet are never this far apart. */
+const STRIDE_WIDTH = 1.1;
 /** From this template score, a candidate that is not certain gets more frames. */
 const MIN_DOUBTFUL_SCORE = 2;
 
@@ -24,9 +27,19 @@ function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: numb
   return others.some((other) => Math.abs(other.match.contactMs - match.contactMs) < rangeMs);
 }
 
+/** A run across the frame fits the straight-on template, and would use up the frame budget. */
+function isSidewaysRun({ track, match }: KickCandidate): boolean {
+  const samples = selectBetween(track, match.contactMs - STRIDE_MS, match.contactMs + STRIDE_MS);
+  return (
+    match.style === 'straight_on' &&
+    samples.some((sample) => computePoseFeatures(sample, match.foot).ankleSeparation > STRIDE_WIDTH)
+  );
+}
+
 async function isKick(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
   if (!isSwingVisible(candidate.track, candidate.match.contactMs, clip.frameSize)) return false;
   if (isCertain(candidate)) return true;
+  if (isSidewaysRun(candidate)) return false;
   const { evidence } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
   return evidence >= MIN_KICK_EVIDENCE;
 }

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { CancelledError } from '../../../domain/cancellation';
-import { createScriptedClip, getKickPose, TRUE_EVENTS_MS } from '../../__tests__/scriptedClip';
+import {
+  createScriptedClip,
+  FRAME_SIZE,
+  getKickPose,
+  shiftPose,
+  TRUE_EVENTS_MS,
+} from '../../__tests__/scriptedClip';
 import { proposeTrim } from '../proposeTrim';
 import { scanForKicks } from '../scanForKicks';
 
@@ -45,6 +51,17 @@ test.each([
   expect(await scanForKicks(poseEstimator, frameSource)).toEqual([]);
 });
 
+test('a proposed trim starts once the whole kicker is in frame', async () => {
+  const { left, right } = getKickPose(0);
+  const croppingOffsetPx = FRAME_SIZE.height - Math.max(left.ankle.y, right.ankle.y) + 10;
+  const listPoses = (tMs) => [
+    shiftPose(getKickPose(tMs - 3000), 0, croppingOffsetPx - (tMs < 2990 ? 0 : 50)),
+  ];
+  const { poseEstimator, frameSource } = createScriptedClip({ listPoses, durationMs: 8000 });
+  const [{ range }] = await scanForKicks(poseEstimator, frameSource);
+  expect(range.startMs).toBeCloseTo(3000, -1);
+});
+
 test('an aborted scan decodes no further', async () => {
   const { poseEstimator, frameSource, counts } = createPracticeClip(60_000);
   const controller = new AbortController();
@@ -63,8 +80,13 @@ test('a proposed trim lasts 1 to 3 s, lies inside the clip and holds contact', (
       const [firstMs, contactMs, lastMs] = fractions
         .map((fraction) => fraction * durationMs)
         .sort((a, b) => a - b);
-      const candidate = { track: [{ tMs: firstMs }, { tMs: lastMs }], match: { contactMs } };
-      const { startMs, endMs } = proposeTrim(candidate, undefined, durationMs);
+      const track = [firstMs, lastMs].map((tMs) => ({
+        tMs,
+        pose: getKickPose(0),
+        region: { sidePx: 600 },
+      }));
+      const clip = { frameSize: FRAME_SIZE, timestampsMs: [0, durationMs] };
+      const { startMs, endMs } = proposeTrim({ track, match: { contactMs } }, undefined, clip);
       const timesMs = [0, startMs, contactMs, endMs, durationMs];
       expect(timesMs).toEqual([...timesMs].sort((a, b) => a - b));
       expect(endMs - startMs).toBeGreaterThanOrEqual(1000);
