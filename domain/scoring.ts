@@ -23,12 +23,12 @@ const MAX_SCORE = 100;
  * check repeats between copies of one video, the longer the distance.
  */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
-  plant_depth: 50,
-  plant_knee_flex: 40,
+  plant_depth: 55,
+  plant_knee_flex: 45,
   hip_rotation: 30,
   backswing_height: 50,
-  contact_trunk_lean: 12,
-  follow_through_height: 120,
+  contact_trunk_lean: 13,
+  follow_through_height: 130,
 };
 
 /** Negative below the band, positive above it, and 0 within `tolerance` of it. */
