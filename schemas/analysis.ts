@@ -10,7 +10,7 @@ const jointSchema = z.object({
 });
 export type Joint = z.infer<typeof jointSchema>;
 
-export const poseFrameSchema = z.object({
+const poseFrameSchema = z.object({
   /** Presentation time, from the first displayed frame of the trimmed clip. */
   tMs: z.int().nonnegative(),
   phase: z.enum(PHASES).nullable(),
@@ -32,6 +32,8 @@ export const kickMeasurementsSchema = z.object({
   readouts: z.object({
     plantWidthPercent: z.number().nullable(),
     firstStepToContactMs: z.number().nullable(),
+    /** How far the camera stood from the line of the kick, to either side. */
+    cameraAngleDeg: z.number().nonnegative(),
   }),
 });
 export type KickMeasurements = z.infer<typeof kickMeasurementsSchema>;

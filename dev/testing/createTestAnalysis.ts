@@ -83,7 +83,7 @@ export function createTestAnalysis(overrides: Partial<KickAnalysis> = {}): KickA
     foot: 'right',
     eventsMs: { drive_step: 400, backswing: 600, contact: 800 },
     measured: overrides.measured ?? createMeasured(80),
-    readouts: { plantWidthPercent: 35, firstStepToContactMs: 600 },
+    readouts: { plantWidthPercent: 35, firstStepToContactMs: 600, cameraAngleDeg: 5 },
     frameSize: { width: 720, height: 1280 },
     frames: PHASES.map((_, phaseIndex) => createFrame(phaseIndex)),
     ...overrides,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CameraAngleNotice } from './CameraAngleNotice';
 import { CheckList } from './CheckList';
 import { DeleteKickButton } from './DeleteKickButton';
 import { KickStatusNotice } from './KickStatusNotice';
@@ -53,6 +54,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       }
     >
       {unfinishedKick && <KickStatusNotice unfinishedKick={unfinishedKick} />}
+      {kick.measurements && (
+        <CameraAngleNotice angleDeg={kick.measurements.readouts.cameraAngleDeg} />
+      )}
       {analysis && (
         <KickViewer analysis={analysis} videoUri={videoUri} checks={kick.result?.checks} />
       )}

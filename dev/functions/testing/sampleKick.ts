@@ -42,7 +42,7 @@ export function createSampleAnalysis({
       const { min, max } = getBand(checkKey, TEST_ANSWERS);
       return (min + max) / 2;
     }),
-    readouts: { plantWidthPercent: 35, firstStepToContactMs: null },
+    readouts: { plantWidthPercent: 35, firstStepToContactMs: null, cameraAngleDeg: 5 },
     frameSize: { width: 720, height: 1280 },
     frames: Array.from({ length: frameCount }, (_, index) =>
       createFrame(Math.round((index * durationMs) / frameCount), index >= trackedFrameCount),

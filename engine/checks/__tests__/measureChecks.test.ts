@@ -9,6 +9,7 @@ import { measureChecks } from '../measureChecks';
 
 const TRUE_PLANT_WIDTH_PERCENT = 44;
 const TRUE_FIRST_STEP_TO_CONTACT_MS = 512;
+const TRUE_CAMERA_ANGLE_DEG = 16;
 
 function measureKick(kick = createTrueKick(), getColor = paintFootball) {
   return measureChecks(kick, createPaintedSource(getColor).frameSource);
@@ -72,6 +73,12 @@ test('exact joints give the true readouts', async () => {
 
   expect(Math.abs(plantWidthPercent - TRUE_PLANT_WIDTH_PERCENT)).toBeLessThan(5);
   expect(Math.abs(firstStepToContactMs - TRUE_FIRST_STEP_TO_CONTACT_MS)).toBeLessThan(60);
+});
+
+test('exact joints give the camera’s angle from the line of the kick', async () => {
+  const { cameraAngleDeg } = (await measureKick()).readouts;
+
+  expect(Math.abs(cameraAngleDeg - TRUE_CAMERA_ANGLE_DEG)).toBeLessThan(8);
 });
 
 test('a mirrored kick with the other foot gives the same numbers', async () => {

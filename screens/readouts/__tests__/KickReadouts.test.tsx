@@ -4,7 +4,9 @@ import { createTestAnalysis } from '../../../dev/testing/createTestAnalysis';
 import { openReview } from '../../review/__tests__/openReview';
 
 function openReadouts(readouts) {
-  return openReview({ analysis: createTestAnalysis({ readouts }) });
+  return openReview({
+    analysis: createTestAnalysis({ readouts: { cameraAngleDeg: 5, ...readouts } }),
+  });
 }
 
 test('the review shows plant width and approach time', async () => {

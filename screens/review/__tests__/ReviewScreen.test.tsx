@@ -79,6 +79,16 @@ test('Retry scores a failed kick', async () => {
   expect(await screen.findByLabelText(/^Overall score/)).toBeVisible();
 });
 
+test.each([
+  [20, 0],
+  [45, 1],
+])('a camera %d° off the line gets %d warnings', async (cameraAngleDeg, warningCount) => {
+  const analysis = createTestAnalysis();
+  analysis.readouts.cameraAngleDeg = cameraAngleDeg;
+  await openReview({ analysis });
+  expect(screen.queryAllByText('The camera was off to the side')).toHaveLength(warningCount);
+});
+
 test('straight-on targets are marked as provisional', async () => {
   await openReview({ status: 'uploading' }, { answers: { style: 'straight_on' } });
   expect(await screen.findByText('Straight-on targets are provisional')).toBeVisible();
