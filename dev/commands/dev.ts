@@ -17,18 +17,23 @@ Uprights is running. Ctrl-C stops Metro and the emulators.
 `);
 }
 
-const { values } = parseArgs({
-  options: {
-    lan: { type: 'boolean', default: false },
-    port: { type: 'string', default: String(DEFAULT_METRO_PORT) },
-  },
-});
-const address = { host: values.lan ? '0.0.0.0' : '127.0.0.1', metroPort: Number(values.port) };
+async function runDevCommand(): Promise<void> {
+  const { lan, port } = parseArgs({
+    options: {
+      lan: { type: 'boolean', default: false },
+      port: { type: 'string', default: String(DEFAULT_METRO_PORT) },
+    },
+  }).values;
+  if (!/^[1-9]\d*$/.test(port)) throw new Error(`--port must be a port number, not "${port}".`);
+  const address = { host: lan ? '0.0.0.0' : '127.0.0.1', metroPort: Number(port) };
 
-runWithDevServers(address, { isInteractive: true }, async (metro) => {
-  printInstructions(address.metroPort, values.lan);
-  await metro.exited;
-}).catch((error: Error) => {
+  await runWithDevServers(address, { isInteractive: true }, async (metro) => {
+    printInstructions(address.metroPort, lan);
+    await metro.exited;
+  });
+}
+
+runDevCommand().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });
