@@ -1,3 +1,4 @@
+import { findNearestIndex } from '../../engine/math/timeSeries';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 import { EVENT_KEYS, type Phase } from '../../schemas/terms';
 
@@ -18,8 +19,9 @@ export function findFrameIndex(frames: readonly PoseFrame[], timeMs: number): nu
 
 export function findNearestFrame(frames: readonly PoseFrame[], timeMs: number): PoseFrame {
   const index = findFrameIndex(frames, timeMs);
-  const [before, after = before] = frames.slice(index, index + 2);
-  return timeMs - before.tMs <= after.tMs - timeMs ? before : after;
+  const neighbours = frames.slice(index, index + 2);
+  const timesMs = neighbours.map(({ tMs }) => tMs);
+  return neighbours[findNearestIndex(timesMs, timeMs)];
 }
 
 /** The frame that stands for `phase`, or null when the clip has none in that phase. */

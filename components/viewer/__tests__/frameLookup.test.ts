@@ -1,4 +1,4 @@
-import { findFrameIndex, findPhaseFrame } from '../frameLookup';
+import { findFrameIndex, findNearestFrame, findPhaseFrame } from '../frameLookup';
 
 const frames = [
   { tMs: 0, phase: 'approach' },
@@ -22,4 +22,8 @@ test('an event’s phase is represented by the frame nearest to the event', () =
 
 test('a phase that the trim cut off has no frame', () => {
   expect(findPhaseFrame({ frames, eventsMs: { contact: 62 } }, 'setup')).toBeNull();
+});
+
+test('halfway between two frames, the later one is nearest, as for a thumbnail', () => {
+  expect(findNearestFrame(frames, 25)).toBe(frames[1]);
 });
