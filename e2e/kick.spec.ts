@@ -8,10 +8,10 @@ import {
   dragHorizontally,
   expectAfterTracking,
   getOverallScore,
-  getSampleClipPath,
   recordServerRequests,
   uploadClip,
 } from './support/kickFlow';
+import { getSampleClipPath } from '../dev/node/sampleClips';
 
 const CONSENTING_SUBSCRIBER = { user: 'subscriber', hasConsent: true } as const;
 const CONSENT_TITLE = 'Send your kick for scoring?';

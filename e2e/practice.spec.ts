@@ -3,7 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 
 import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
-import { expectAfterTracking, getSampleClipPath, uploadClip } from './support/kickFlow';
+import { expectAfterTracking, uploadClip } from './support/kickFlow';
+import { getSampleClipPath } from '../dev/node/sampleClips';
 import { runFfmpeg } from '../dev/testing/testClips';
 
 const TWO_KICKS = [

@@ -8,6 +8,9 @@ import { MAX_TRIM_DURATION_MS } from '../domain/clipLimits';
 
 export const DEVICE_ID_HEADER = 'X-Device-Id';
 
+/** Where `relayAppleSignIn` redirects. Fixed, so that no request can send a token anywhere else. */
+export const APPLE_RETURN_URL = 'uprights://apple-sign-in';
+
 // A 10 s clip at 240 fps has 2,400 frames: 100 MB of video at 80 Mbit/s, and 4.5 MB of pose JSON.
 export const MAX_CLIP_BYTE_COUNT = 128 * 1024 * 1024;
 export const MAX_FRAME_COUNT = 2_600;

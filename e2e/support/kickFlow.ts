@@ -1,15 +1,10 @@
-import path from 'node:path';
-
 import { expect as baseExpect, type Locator, type Page } from '@playwright/test';
 
 import { pressButton } from './app';
+import { getSampleClipPath } from '../../dev/node/sampleClips';
 
 /** Tracking with the real model is slow on a busy two-core machine. */
 export const expectAfterTracking = baseExpect.configure({ timeout: 240_000 });
-
-export function getSampleClipPath(name: string) {
-  return path.join(__dirname, '../../dev/clips', `${name}.mp4`);
-}
 
 /** From Home, picks a file as Upload does. */
 export async function uploadClip(page: Page, clipPath: string) {

@@ -7,10 +7,9 @@ import { Platform } from 'react-native';
 import { hasErrorCode } from './hasErrorCode';
 import type { ProviderTokenResult } from './ProviderTokenSource';
 import { toSignInFailure } from './toSignInFailure';
+import { APPLE_RETURN_URL } from '../../schemas/api';
 
 const APPLE_DISCOVERY = { authorizationEndpoint: 'https://appleid.apple.com/auth/authorize' };
-/** Where the function at `relayUrl` redirects the browser. */
-const APP_RETURN_URL = 'uprights://apple-sign-in';
 
 interface BrowserOptions {
   /** The Services ID that is registered with Apple for `relayUrl`. */
@@ -42,9 +41,9 @@ async function requestBrowserToken(
     usePKCE: false,
     extraParams: { nonce, response_mode: 'form_post' },
   });
-  // promptAsync would wait for `redirectUri`, but the browser returns at APP_RETURN_URL.
+  // promptAsync would wait for `redirectUri`, but the browser returns at APPLE_RETURN_URL.
   const authorizationUrl = await request.makeAuthUrlAsync(APPLE_DISCOVERY);
-  const session = await openAuthSessionAsync(authorizationUrl, APP_RETURN_URL);
+  const session = await openAuthSessionAsync(authorizationUrl, APPLE_RETURN_URL);
   if (session.type !== 'success') return { status: 'cancelled' };
 
   const result = request.parseReturnUrl(session.url);

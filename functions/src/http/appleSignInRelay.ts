@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-/** Fixed, so that no request can send a token anywhere else. */
-const APP_REDIRECT_URL = 'uprights://apple-sign-in';
+import { APPLE_RETURN_URL } from '../../../schemas/api';
 
 const fieldSchema = z.string().max(8_192).optional();
 const appleFormSchema = z
@@ -10,5 +9,5 @@ const appleFormSchema = z
 
 /** The app checks `state`, and Firebase checks the token's signature and nonce. */
 export function getAppleRedirectUrl(form: unknown): string {
-  return `${APP_REDIRECT_URL}?${new URLSearchParams(appleFormSchema.parse(form))}`;
+  return `${APPLE_RETURN_URL}?${new URLSearchParams(appleFormSchema.parse(form))}`;
 }
