@@ -41,11 +41,13 @@ const DOUBTFUL_PATTERNS: RegExp[] = [
   /\b(?:secret|about to|on your way|college|becomes? easy|more makes|mak(?:e|ing) (?:all|more))\b/i,
 ];
 
+const DRILL_NAME_PATTERNS = DRILLS.map(({ name }) => {
+  const namePattern = name.replace(/\W+/g, '\\W+');
+  return new RegExp(`${namePattern}(?:\\W{1,2}drill)?`, 'gi');
+});
+
 function removeDrillNames(text: string): string {
-  return DRILLS.reduce((remainder, { name }) => {
-    const namePattern = name.replace(/\W+/g, '\\W+');
-    return remainder.replace(new RegExp(`${namePattern}(?:\\W{1,2}drill)?`, 'gi'), 'it');
-  }, text);
+  return DRILL_NAME_PATTERNS.reduce((remainder, pattern) => remainder.replace(pattern, 'it'), text);
 }
 
 /** The name of the first rule that a model's `text` breaks, or undefined. */
