@@ -32,7 +32,7 @@ interface AppVariant {
 
 /** The configuration that the release and the development build share. */
 export function createAppConfig({ name, applicationId }: AppVariant): ExpoConfig {
-  return withoutPushEntitlement({
+  return removePushEntitlement({
     name,
     slug: 'uprights',
     version,
@@ -108,7 +108,7 @@ function getAssetPath(fileName: string): string {
 }
 
 /** expo-notifications always adds the push entitlement; the app's notifications are local. */
-function withoutPushEntitlement(config: ExpoConfig): ExpoConfig {
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
   return withEntitlementsPlist(config, (entitlementsConfig) => {
     delete entitlementsConfig.modResults['aps-environment'];
     return entitlementsConfig;

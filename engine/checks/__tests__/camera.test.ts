@@ -12,8 +12,12 @@ function projectHeight(cameraHeight, height, depth) {
 
 test.each([0.2, 1, 1.8])('finds a camera height of %f leg lengths from the approach', (height) => {
   const frames = createViewFrames(TIMES_MS, (tMs) => {
-    const project = (y) => [0, projectHeight(height, y, 0.003 * Math.min(0, tMs))];
-    return { shoulders: project(1.5), plantAnkle: project(0.05), kickingAnkle: project(0.2) };
+    const projectPoint = (y) => [0, projectHeight(height, y, 0.003 * Math.min(0, tMs))];
+    return {
+      shoulders: projectPoint(1.5),
+      plantAnkle: projectPoint(0.05),
+      kickingAnkle: projectPoint(0.2),
+    };
   });
 
   expect(Math.abs(estimateCamera(frames).height - height)).toBeLessThan(0.25);

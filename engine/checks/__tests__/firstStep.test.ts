@@ -5,7 +5,7 @@ import { measureFirstStepToContactMs } from '../firstStep';
 const TIMES_MS = listTimesMs(-5000, 0, 200);
 
 /** The kicker, `distance` leg lengths along a path across the image. */
-function walkTo(distance) {
+function getWalkingJoints(distance) {
   return {
     shoulders: [distance, 1.5],
     hips: [distance, 1],
@@ -14,7 +14,7 @@ function walkTo(distance) {
   };
 }
 
-const approachFrom = (startMs) => (tMs) => walkTo(Math.max(0, tMs - startMs) / 500);
+const approachFrom = (startMs) => (tMs) => getWalkingJoints(Math.max(0, tMs - startMs) / 500);
 
 function measureApproach(getParts) {
   return measureFirstStepToContactMs(createViewFrames(TIMES_MS, getParts));
@@ -29,8 +29,8 @@ test('gives no time when the clip starts during the approach', () => {
 });
 
 test('does not count the steps back from the ball', () => {
-  const paceBack = (tMs) => walkTo(Math.min(2, (-3000 - tMs) / 500));
-  const getParts = (tMs) => (tMs < -3000 ? paceBack(tMs) : approachFrom(-1200)(tMs));
+  const getBackwardWalkJoints = (tMs) => getWalkingJoints(Math.min(2, (-3000 - tMs) / 500));
+  const getParts = (tMs) => (tMs < -3000 ? getBackwardWalkJoints(tMs) : approachFrom(-1200)(tMs));
 
   expect(measureApproach(getParts)).toBe(measureApproach(approachFrom(-1200)));
 });

@@ -10,8 +10,8 @@ async function openProgress(specs) {
   await openTab('Progress');
 }
 
-const withLean = (leanDeg) => ({ measured: { contact_trunk_lean: leanDeg } });
-const withOutcome = (result, distanceYd, hash = 'middle') => ({
+const createLeanSpec = (leanDeg) => ({ measured: { contact_trunk_lean: leanDeg } });
+const createOutcomeSpec = (result, distanceYd, hash = 'middle') => ({
   outcome: { result, distanceYd, hash },
 });
 
@@ -23,7 +23,7 @@ test('one kick gives totals but no trends', async () => {
 });
 
 test('each check has a chart of the last seven kicks, oldest first', async () => {
-  await openProgress([30, 1, 2, 3, 4, 5, 6, 7].map(withLean));
+  await openProgress([30, 1, 2, 3, 4, 5, 6, 7].map(createLeanSpec));
 
   expect(screen.getAllByLabelText(/chart, oldest kick first/)).toHaveLength(6);
   const label = screen.getByLabelText(/^Lean at contact chart/).props['aria-label'];
@@ -31,16 +31,16 @@ test('each check has a chart of the last seven kicks, oldest first', async () =>
 });
 
 test('consistency is the standard deviation of the charted kicks', async () => {
-  await openProgress([0, 19, 38].map(withLean));
+  await openProgress([0, 19, 38].map(createLeanSpec));
   expect(screen.getByText('Consistency ±19°')).toBeVisible();
 });
 
 test('outcomes are grouped by distance range and hash', async () => {
   await openProgress([
-    withOutcome('good', 30, 'left'),
-    withOutcome('short', 39, 'left'),
-    withOutcome('good', 35),
-    withOutcome('good', 40),
+    createOutcomeSpec('good', 30, 'left'),
+    createOutcomeSpec('short', 39, 'left'),
+    createOutcomeSpec('good', 35),
+    createOutcomeSpec('good', 40),
     {},
   ]);
 
@@ -52,8 +52,8 @@ test('outcomes are grouped by distance range and hash', async () => {
 test('names the check that separates makes from misses', async () => {
   const createGroup = (result, leanDeg) =>
     [0, 1, 2, 3, 0, 1, 2, 3].map((offsetDeg) => ({
-      ...withLean(leanDeg + offsetDeg),
-      ...withOutcome(result, 35),
+      ...createLeanSpec(leanDeg + offsetDeg),
+      ...createOutcomeSpec(result, 35),
     }));
   await openProgress([...createGroup('good', 12), ...createGroup('wide_left', 30)]);
 

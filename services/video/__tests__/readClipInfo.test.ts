@@ -54,17 +54,18 @@ describe('readClipInfo', () => {
     expect(durationMs).toBeCloseTo(durationSeconds * 1000);
   });
 
-  const truncate = (bytes) => bytes.slice(0, -200);
+  const truncateBytes = (bytes) => bytes.slice(0, -200);
 
   test.each([
     ['an empty file', 'empty_file', () => new Uint8Array()],
     ['a text file', 'damaged_file', () => new TextEncoder().encode('This is not a video.')],
     ['a file that ends before its index', 'damaged_file', () => clip.slice(0, 900)],
-    ['a file that ends inside its index', 'damaged_file', () => truncate(clip)],
+    ['a file that ends inside its index', 'damaged_file', () => truncateBytes(clip)],
     [
       'a file that ends inside its frames',
       'damaged_file',
-      () => truncate(truncate(runFfmpeg('-i input.mp4 -c copy -movflags faststart', clip))),
+      () =>
+        truncateBytes(truncateBytes(runFfmpeg('-i input.mp4 -c copy -movflags faststart', clip))),
     ],
     ['a sound file', 'no_video_track', () => runFfmpeg('-f lavfi -i sine=duration=2')],
     ['a 0.5 s clip', 'too_short', () => createTestClip({ durationSeconds: 0.5 })],

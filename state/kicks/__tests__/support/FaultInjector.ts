@@ -24,7 +24,7 @@ const STEP_METHODS = {
   server: ['createUpload', 'submitKick', 'getResult'],
 };
 
-const hangForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 /** Wraps the services of one process, and injects `fault` at one of its steps. */
 export class FaultInjector {
@@ -50,7 +50,7 @@ export class FaultInjector {
   }
 
   private async runStep(name, method, args) {
-    if (this.hasCrashed) return hangForever();
+    if (this.hasCrashed) return createPendingPromise();
     if (!this.fault || this.fault.stepIndex-- > 0) return this.callService(name, method, args);
 
     const { type } = this.fault;
@@ -58,7 +58,7 @@ export class FaultInjector {
     this.hasCrashed = type.startsWith('crash');
     this.onFault(type);
     if (type === 'crash_during') this.applyHalfOfStep(method, args);
-    if (this.hasCrashed) return hangForever();
+    if (this.hasCrashed) return createPendingPromise();
 
     if (type === 'full_disk') this.realServices.fileStore.isFull = true;
     if (type === 'background') await this.returnFromBackground(name, method, args);
