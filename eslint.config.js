@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
@@ -13,8 +15,27 @@ const DEV_IMPORTS = {
 const PLATFORM_IMPORTS = {
   regex:
     '^(react|@react|expo|@expo|firebase|@firebase|zustand|node:)|/(services|state|repositories|screens|components|hooks|navigation)/',
-  message: 'domain/, engine/ and schemas/ are pure TypeScript and import only each other.',
+  message: 'domain/, engine/, schemas/ and utils/ are pure TypeScript and import only each other.',
 };
+
+const SCREEN_DIRECTORIES = readdirSync(`${__dirname}/screens`);
+const INTERFACE_DIRECTORIES = ['./screens', './components', './hooks', './navigation'];
+
+/** Files in `target` must not import from `from`. */
+const IMPORT_ZONES = [
+  { target: '.', from: './dev', message: DEV_IMPORTS.message },
+  { target: './utils', from: ['./domain', './engine', './schemas'] },
+  { target: ['./domain', './schemas'], from: './engine' },
+  { target: ['./repositories', './services'], from: './state' },
+  { target: ['./repositories', './services', './state'], from: INTERFACE_DIRECTORIES },
+  { target: ['./components', './hooks'], from: './screens' },
+  ...SCREEN_DIRECTORIES.map((directory) => ({
+    target: `./screens/${directory}`,
+    from: './screens',
+    except: [`./${directory}`],
+    message: 'A part that two screens use belongs in components/ or hooks/.',
+  })),
+];
 
 module.exports = defineConfig([
   { ignores: ['**/.expo/', '**/dist/', 'functions/lib/', 'reports/', '**/android/', '**/ios/'] },
@@ -54,15 +75,12 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }],
       // Unlike the rule above, this one also covers require() and import().
-      'import/no-restricted-paths': [
-        'error',
-        { zones: [{ target: '.', from: './dev', message: DEV_IMPORTS.message }] },
-      ],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
     },
   },
   {
-    files: ['domain/**', 'engine/**', 'schemas/**'],
+    files: ['domain/**', 'engine/**', 'schemas/**', 'utils/**'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, PLATFORM_IMPORTS] }] },
   },

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Card, IconButton, Text } from './ui';
 import { YardSlider } from './YardSlider';
-import { clamp } from '../domain/clamp';
 import { MAKE_RANGE_YD } from '../schemas/profile';
+import { clamp } from '../utils/clamp';
 
 interface DistanceInputProps {
   /** For a screen reader. */

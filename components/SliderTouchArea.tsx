@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { clamp } from '../domain/clamp';
+import { clamp } from '../utils/clamp';
 
 /** A drag that starts sideways by this many points moves the slider; any other scrolls the screen. */
 const DRAG_THRESHOLD = 4;

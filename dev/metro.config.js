@@ -1,7 +1,7 @@
 const path = require('node:path');
 
-const serveInferenceFiles = require('./browser/serveInferenceFiles');
 const { createMetroConfig } = require('../config/createMetroConfig');
+const serveInferenceFiles = require('./standIns/browser/serveInferenceFiles');
 
 const config = createMetroConfig(__dirname);
 const { enhanceMiddleware } = config.server;

@@ -11,7 +11,7 @@ import {
   recordServerRequests,
   uploadClip,
 } from './support/kickFlow';
-import { getSampleClipPath } from '../dev/node/sampleClips';
+import { getSampleClipPath } from '../dev/analysis/sampleClips';
 
 const CONSENTING_SUBSCRIBER = { user: 'subscriber', hasConsent: true } as const;
 const CONSENT_TITLE = 'Send your kick for scoring?';

@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
 import { expectAfterTracking, uploadClip } from './support/kickFlow';
-import { getSampleClipPath } from '../dev/node/sampleClips';
+import { getSampleClipPath } from '../dev/analysis/sampleClips';
 import { runFfmpeg } from '../dev/testing/testClips';
 
 const TWO_KICKS = [

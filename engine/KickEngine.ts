@@ -1,5 +1,5 @@
 import type { FrameSource } from './FrameSource';
-import type { TimeRange } from '../domain/clipLimits';
+import type { TimeRange } from '../domain/clips/clipLimits';
 import type { KickAnalysis } from '../schemas/analysis';
 import type { Foot } from '../schemas/terms';
 

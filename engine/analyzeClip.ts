@@ -7,8 +7,8 @@ import type { PoseEstimator } from './pose/createPoseEstimator';
 import { buildPoseFrames } from './review/buildPoseFrames';
 import { listPhases } from './review/phases';
 import { createClipReader } from './tracking/ClipReader';
-import { throwIfCancelled } from '../domain/cancellation';
 import type { KickAnalysis } from '../schemas/analysis';
+import { throwIfCancelled } from '../utils/cancellation';
 
 /** The frames that follow the sparse pass when the first candidate is the kick. */
 const USUAL_REFINED_FRAME_COUNT = 20;

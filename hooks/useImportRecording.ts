@@ -1,5 +1,5 @@
 import { useAppStore } from './useAppContext';
-import { ClipRefusedError, type ClipRefusalCode } from '../domain/clipRefusal';
+import { ClipRefusedError, type ClipRefusalCode } from '../domain/clips/clipRefusal';
 
 export type ImportOutcome = { recordingId: string } | { refusalCode: ClipRefusalCode };
 

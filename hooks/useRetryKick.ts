@@ -1,6 +1,6 @@
 import { useAppStore } from './useAppContext';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import { ClipRefusedError } from '../domain/clipRefusal';
+import { ClipRefusedError } from '../domain/clips/clipRefusal';
 
 /** A retry can track the clip again; when that refuses the clip, a toast gives the reason. */
 export function useRetryKick(kickId: string): AsyncAction<[]> {

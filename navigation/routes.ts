@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ClipRefusalCode } from '../domain/clipRefusal';
+import type { ClipRefusalCode } from '../domain/clips/clipRefusal';
 
 export type TabParamList = {
   Home: undefined;

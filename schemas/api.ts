@@ -4,7 +4,7 @@ import { kickAnalysisSchema } from './analysis';
 import { answersSchema } from './profile';
 import { kickResultSchema } from './result';
 import { CHECK_KEYS, EVENT_KEYS } from './terms';
-import { MAX_TRIM_DURATION_MS } from '../domain/clipLimits';
+import { MAX_TRIM_DURATION_MS } from '../domain/clips/clipLimits';
 
 export const DEVICE_ID_HEADER = 'X-Device-Id';
 

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { toLocalDate, type LocalDate } from '../domain/localDate';
 import type { Services } from '../services/Services';
+import { toLocalDate, type LocalDate } from '../utils/localDate';
 
 export interface DeviceState {
   /** Changes at local midnight while the app is open. */

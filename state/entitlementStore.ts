@@ -7,7 +7,7 @@ import {
   getMsUntilStatusChange,
   grantsAccess,
   type EntitlementStatus,
-} from '../domain/entitlement';
+} from '../domain/subscription/entitlement';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { entitlementSchema, type Entitlement } from '../schemas/entitlement';
 import type { PurchaseResult, StoreEntitlement } from '../services/billing/BillingService';

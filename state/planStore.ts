@@ -4,12 +4,12 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { DeviceStore } from './deviceStore';
 import type { ProfileStore } from './profileStore';
-import type { LocalDate } from '../domain/localDate';
 import { generateWeeks } from '../domain/plan/generateWeeks';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { planSchema, practiceDatesSchema, type Plan } from '../schemas/plan';
 import { answersSchema, type Profile } from '../schemas/profile';
 import type { Services } from '../services/Services';
+import type { LocalDate } from '../utils/localDate';
 
 /** Each action changes the state only after its write succeeds, and rejects otherwise. */
 export interface PlanState {

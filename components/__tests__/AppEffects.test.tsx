@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { pressButton } from '../../dev/testing/pressControl';
 import { renderApp } from '../../dev/testing/renderApp';
-import { openTrim } from '../../screens/trim/__tests__/openTrim';
+import { openTrim } from '../../screens/__tests__/openTrim';
 import { KeepAwake } from '../KeepAwake';
 
 jest.mock('expo-image-picker');

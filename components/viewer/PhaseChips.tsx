@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { findPhaseFrame } from './frameLookup';
 import type { TimelineActions } from './useTimeline';
-import { PHASE_LABELS } from '../../domain/checkWording';
+import { PHASE_LABELS } from '../../domain/scoring/checkWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { KickAnalysis } from '../../schemas/analysis';
 import { type Phase } from '../../schemas/terms';

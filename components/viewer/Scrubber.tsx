@@ -2,7 +2,7 @@ import { memo, useCallback, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
 import type { Timeline } from './useTimeline';
-import { PHASE_LABELS } from '../../domain/checkWording';
+import { PHASE_LABELS } from '../../domain/scoring/checkWording';
 import type { PoseFrame } from '../../schemas/analysis';
 import { createSliderProps } from '../sliderAccessibility';
 import { SliderTouchArea } from '../SliderTouchArea';

@@ -1,6 +1,6 @@
-import { findNearestIndex } from '../../engine/math/timeSeries';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 import { EVENT_KEYS, type Phase } from '../../schemas/terms';
+import { findNearestIndex } from '../../utils/timeSeries';
 
 /** Where the follow-through shows best: the leg is near the top of its swing. */
 const FOLLOW_THROUGH_OFFSET_MS = 200;

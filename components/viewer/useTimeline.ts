@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { findFrameIndex, findNearestFrame, findPhaseFrame } from './frameLookup';
-import { clamp } from '../../domain/clamp';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
+import { clamp } from '../../utils/clamp';
 
 export type PlaybackMode = 'paused' | 'playing' | 'scrubbing';
 

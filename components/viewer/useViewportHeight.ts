@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '../../domain/clamp';
+import { clamp } from '../../utils/clamp';
 
 const MIN_HEIGHT = 220;
 const MAX_HEIGHT = 480;

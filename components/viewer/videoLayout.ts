@@ -1,6 +1,6 @@
-import { clamp } from '../../domain/clamp';
 import type { Size } from '../../engine/FrameSource';
 import type { KickAnalysis } from '../../schemas/analysis';
+import { clamp } from '../../utils/clamp';
 
 /** Fractions of the frame. */
 interface FrameBox {

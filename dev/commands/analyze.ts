@@ -2,14 +2,14 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 
 import { createKickEngine } from '../../engine/createKickEngine';
-import { analyzeAllKicks, analyzeFile, type AllKicksReport } from '../analyze/analyzeFile';
-import { formatReport } from '../analyze/kickReport';
+import { analyzeAllKicks, analyzeFile, type AllKicksReport } from '../analysis/analyzeFile';
+import { formatReport } from '../analysis/kickReport';
+import { loadNodeRuntime } from '../analysis/loadNodeRuntime';
 import {
   ANALYZE_USAGE,
   parseAnalyzeArguments,
   type AnalyzeArguments,
-} from '../analyze/parseAnalyzeArguments';
-import { loadNodeRuntime } from '../node/loadNodeRuntime';
+} from '../analysis/parseAnalyzeArguments';
 
 function readArguments(): AnalyzeArguments {
   try {

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { DEFAULT_METRO_PORT } from '../endpoints';
-import { runWithDevServers } from '../servers/runWithDevServers';
+import { runWithDevServers } from './runWithDevServers';
 
 function printInstructions(metroPort: number, isLan: boolean): void {
   const phoneInstruction = isLan

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 
-import { runWithDevServers } from '../servers/runWithDevServers';
+import { runWithDevServers } from './runWithDevServers';
 import { TEST_ADDRESS } from '../testing/testAddress';
 
 async function runCommand(command: string, args: string[]): Promise<boolean> {

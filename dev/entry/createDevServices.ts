@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { createDevAuthService } from './createDevAuthService';
 import { createServices } from '../../services/createServices';
 import type { PlatformAdapters } from '../../services/PlatformAdapters';
 import { createServerApi } from '../../services/server/createServerApi';
 import type { Services } from '../../services/Services';
-import { createDevAuthService } from '../auth/createDevAuthService';
 import { getFunctionsUrl, type DevAddress } from '../endpoints';
 import { FakeBillingService } from '../standIns/FakeBillingService';
 

@@ -1,6 +1,6 @@
 import { createDevServices } from './createDevServices';
 import type { Services } from '../../services/Services';
-import { createBrowserAdapters } from '../browser/createBrowserAdapters';
+import { createBrowserAdapters } from '../standIns/browser/createBrowserAdapters';
 import { FakeClock } from '../standIns/FakeClock';
 import { FakeConnectivity } from '../standIns/FakeConnectivity';
 import { applyScenario, type Scenario } from '../testing/scenario';

@@ -1,4 +1,4 @@
-import { writeCatalogueCoaching } from '../../domain/cues';
+import { writeCatalogueCoaching } from '../../domain/scoring/cues';
 import type { CoachModel } from '../../functions/src/coach/CoachModel';
 
 /** Answers from the cue catalogue, and says so in the coaching's `source`. */

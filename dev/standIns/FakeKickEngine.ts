@@ -1,9 +1,9 @@
 import { waitForGate } from './waitForGate';
-import { throwIfCancelled } from '../../domain/cancellation';
 import type { FrameSource } from '../../engine/FrameSource';
 import type { AnalyzeOptions, KickEngine, ScannedKick, ScanOptions } from '../../engine/KickEngine';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { Foot } from '../../schemas/terms';
+import { throwIfCancelled } from '../../utils/cancellation';
 import { createTestAnalysis } from '../testing/createTestAnalysis';
 
 /** For unit tests only: it reads no frame. */

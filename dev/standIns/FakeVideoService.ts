@@ -1,5 +1,5 @@
 import type { InMemoryFileStore } from './InMemoryFileStore';
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import type { FrameSource } from '../../engine/FrameSource';
 import type { ClipInfo, VideoService } from '../../services/video/VideoService';
 

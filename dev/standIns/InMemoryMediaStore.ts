@@ -1,6 +1,6 @@
 import { waitForGate } from './waitForGate';
-import { throwIfCancelled } from '../../domain/cancellation';
 import type { ClipUpload, MediaStore } from '../../services/media/MediaStore';
+import { throwIfCancelled } from '../../utils/cancellation';
 
 export class InMemoryMediaStore implements MediaStore {
   /** The URI of the file that was uploaded for each job. */

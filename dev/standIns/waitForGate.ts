@@ -1,4 +1,4 @@
-import { throwIfCancelled } from '../../domain/cancellation';
+import { throwIfCancelled } from '../../utils/cancellation';
 
 /** Lets a test hold an operation open. Rejects with `CancelledError` as soon as `signal` aborts. */
 export async function waitForGate(gate: Promise<void>, signal?: AbortSignal): Promise<void> {

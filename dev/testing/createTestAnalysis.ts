@@ -1,7 +1,7 @@
-import { getBand } from '../../domain/bands';
-import { writeCatalogueCoaching } from '../../domain/cues';
-import { createKickResult } from '../../domain/kickResult';
-import { computeOverallScore, scoreChecks } from '../../domain/scoring';
+import { getBand } from '../../domain/scoring/bands';
+import { writeCatalogueCoaching } from '../../domain/scoring/cues';
+import { createKickResult } from '../../domain/scoring/kickResult';
+import { computeOverallScore, scoreChecks } from '../../domain/scoring/scoreChecks';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 import type { Answers } from '../../schemas/profile';
 import type { KickResult } from '../../schemas/result';

@@ -1,5 +1,5 @@
 import { createMeasured, createTestAnalysis, createTestResult } from './createTestAnalysis';
-import { createDraftKick } from '../../domain/kickStates';
+import { createDraftKick } from '../../domain/kicks/kickStates';
 import { attachKickFile, writePoseFile } from '../../repositories/kicks/kickFiles';
 import type { StorageServices } from '../../repositories/kicks/KickIndex';
 import { openKickRepository } from '../../repositories/kicks/kickRepository';

@@ -5,7 +5,7 @@ import { DRIVE_STEP_DRILLS } from './catalogue/driveStep';
 import { FOLLOW_THROUGH_DRILLS } from './catalogue/followThrough';
 import { SETUP_DRILLS } from './catalogue/setup';
 import type { Drill } from './Drill';
-import type { KickerCategory } from '../bands';
+import type { KickerCategory } from '../scoring/bands';
 
 /** In phase order. */
 export const DRILLS: readonly Drill[] = [

@@ -1,7 +1,7 @@
 import type { Drill } from './Drill';
 import { DRILLS } from './library';
 import type { Phase } from '../../schemas/terms';
-import { PHASE_LABELS } from '../checkWording';
+import { PHASE_LABELS } from '../scoring/checkWording';
 
 const COMBINING_MARKS_AND_APOSTROPHES = /[\u0300-\u036f]|['`´‘’]/g;
 /** White space, ASCII punctuation and Unicode's General Punctuation block (dashes, quotes). */

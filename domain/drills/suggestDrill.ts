@@ -1,7 +1,7 @@
 import { getCorrectiveDrillId } from './correctiveDrill';
-import { computeMean, findMaxBy } from '../../engine/math/statistics';
 import type { CheckResult } from '../../schemas/result';
 import { CHECK_KEYS, type CheckKey, type KickStyle } from '../../schemas/terms';
+import { computeMean, findMaxBy } from '../../utils/statistics';
 
 interface DrillSuggestion {
   checkKey: CheckKey;

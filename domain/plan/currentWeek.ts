@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 
 import type { Plan, PlanWeek } from '../../schemas/plan';
-import { addLocalDays, countDaysBetween, type LocalDate } from '../localDate';
+import { addLocalDays, countDaysBetween, type LocalDate } from '../../utils/localDate';
 
 export interface CurrentWeek {
   week: PlanWeek;

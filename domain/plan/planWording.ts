@@ -1,7 +1,7 @@
 import type { CurrentWeek } from './currentWeek';
 import { PLAN_WEEK_COUNT, type WeekVolume } from '../../schemas/plan';
-import { formatCount } from '../formatCount';
-import type { LocalDate } from '../localDate';
+import { formatCount } from '../../utils/formatCount';
+import type { LocalDate } from '../../utils/localDate';
 
 export function describeWeekNo({ week, roundNo }: CurrentWeek): string {
   return roundNo === 1

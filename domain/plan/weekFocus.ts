@@ -1,7 +1,7 @@
 import type { PlanWeek } from '../../schemas/plan';
 import type { Phase } from '../../schemas/terms';
-import type { KickerCategory } from '../bands';
 import { getDrill, isDrillSuitable } from '../drills/library';
+import type { KickerCategory } from '../scoring/bands';
 
 /** The plan visits each phase twice: `learn` in weeks 1–6 and `refine` in weeks 7–12. */
 export type PlanStage = 'learn' | 'refine';

@@ -1,7 +1,7 @@
 import { expect as baseExpect, type Locator, type Page } from '@playwright/test';
 
 import { pressButton } from './app';
-import { getSampleClipPath } from '../../dev/node/sampleClips';
+import { getSampleClipPath } from '../../dev/analysis/sampleClips';
 
 /** Tracking with the real model is slow on a busy two-core machine. */
 export const expectAfterTracking = baseExpect.configure({ timeout: 240_000 });

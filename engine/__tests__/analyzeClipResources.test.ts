@@ -1,5 +1,5 @@
 import { createScriptedClip, getKickPose } from './scriptedClip';
-import { CancelledError } from '../../domain/cancellation';
+import { CancelledError } from '../../utils/cancellation';
 import { analyzeClip } from '../analyzeClip';
 
 /** The approach, over and over: candidates that fail, and fast legs in every gap. */

@@ -2,11 +2,11 @@
 // is the exact joints of a sample clip.
 import { readFileSync } from 'node:fs';
 
+import { countFrames } from '../../dev/analysis/countFrames';
 import truth from '../../dev/clips/right_foot_kick.truth.json';
-import { countFrames } from '../../dev/node/countFrames';
-import { computeDistance, computeMidpoint } from '../math/geometry';
-import { computeGaussianWeight } from '../math/statistics';
-import { findNearestIndex, listTimesMs } from '../math/timeSeries';
+import { computeDistance, computeMidpoint } from '../../utils/geometry';
+import { computeGaussianWeight } from '../../utils/statistics';
+import { findNearestIndex, listTimesMs } from '../../utils/timeSeries';
 import { createSide, LEG_JOINTS } from '../pose/Pose';
 
 export const TRUE_EVENTS_MS = truth.eventsMs;

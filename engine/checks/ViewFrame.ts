@@ -1,6 +1,5 @@
 import type { Sample } from './smoothing';
-import { computeDistance } from '../math/geometry';
-import type { Point } from '../pose/Pose';
+import { computeDistance, type Point } from '../../utils/geometry';
 
 export interface WeightedPoint extends Point {
   /** The square of the heatmap peak: near 0 when the pose model guessed the position. */

@@ -1,7 +1,7 @@
 import { computeLocalMean } from './smoothing';
 import { listPositions, type ViewFrame } from './ViewFrame';
-import { clamp } from '../../domain/clamp';
-import { computeGaussianWeight, findMaxBy, interpolate } from '../math/statistics';
+import { clamp } from '../../utils/clamp';
+import { computeGaussianWeight, findMaxBy, interpolate } from '../../utils/statistics';
 
 export interface Camera {
   /** Above the planted ankle, in leg lengths. */

@@ -4,8 +4,8 @@ import type { KickScene } from './kickScene';
 import { computeLocalMean, type Sample } from './smoothing';
 import { listLengths, listOffsets, listPositions, listSegmentValues } from './ViewFrame';
 import type { CheckKey } from '../../schemas/terms';
-import { DEGREES_PER_RADIAN } from '../math/geometry';
-import { listTimesMs } from '../math/timeSeries';
+import { DEGREES_PER_RADIAN } from '../../utils/geometry';
+import { listTimesMs } from '../../utils/timeSeries';
 
 /** Named quantities that a check is a weighted sum of. Lengths are in leg lengths. */
 export type Features = Record<string, number>;

@@ -1,6 +1,6 @@
 import type { Features } from './checkFeatures';
-import { clamp } from '../../domain/clamp';
 import type { CheckKey } from '../../schemas/terms';
+import { clamp } from '../../utils/clamp';
 
 export interface CheckModel {
   intercept: number;

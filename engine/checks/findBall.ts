@@ -2,11 +2,10 @@ import { computeCoverage, createForegroundMaps, type ForegroundMap } from './for
 import { ANKLE_HEIGHT, type KickView } from './kickView';
 import { computeLocalMean } from './smoothing';
 import { listPositions, type ViewFrame } from './ViewFrame';
-import { clamp } from '../../domain/clamp';
+import { clamp } from '../../utils/clamp';
+import { computeDistance, type Point } from '../../utils/geometry';
+import { computeGaussianWeight, computeWeightedMean, findMaxBy } from '../../utils/statistics';
 import type { FrameSource, PixelImage, PixelRect, Size } from '../FrameSource';
-import { computeDistance } from '../math/geometry';
-import { computeGaussianWeight, computeWeightedMean, findMaxBy } from '../math/statistics';
-import type { Point } from '../pose/Pose';
 
 /** Where the ball, or its tee, meets the ground. */
 export interface BallSighting extends Point {

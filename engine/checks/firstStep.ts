@@ -1,6 +1,6 @@
 import type { ViewFrame } from './ViewFrame';
-import { computeDistance, computeMidpoint } from '../math/geometry';
-import { interpolate } from '../math/statistics';
+import { computeDistance, computeMidpoint } from '../../utils/geometry';
+import { interpolate } from '../../utils/statistics';
 
 // Movements are in trunk lengths, which scale with the kicker's distance from the camera.
 

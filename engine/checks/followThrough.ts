@@ -1,13 +1,13 @@
 import { computeLocalMean } from './smoothing';
 import { listPositions, type ViewFrame } from './ViewFrame';
-import { computeDistance } from '../math/geometry';
+import { computeDistance } from '../../utils/geometry';
 import {
   computeGaussianWeight,
   computeSigmoid,
   computeWeightedMean,
   interpolate,
-} from '../math/statistics';
-import { listTimesMs, selectBetween } from '../math/timeSeries';
+} from '../../utils/statistics';
+import { listTimesMs, selectBetween } from '../../utils/timeSeries';
 
 // From behind, the body hides the kicking leg at the top of the follow-through, and the pose model
 // then draws it too low. The rise and the fall are visible, and they imply the peak between them.

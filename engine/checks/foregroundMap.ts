@@ -1,6 +1,6 @@
-import { clamp } from '../../domain/clamp';
+import { clamp } from '../../utils/clamp';
+import { computeMedian } from '../../utils/statistics';
 import type { PixelImage, PixelRect, Size } from '../FrameSource';
-import { computeMedian } from '../math/statistics';
 
 /** For each pixel, from 0 to 1, how surely it shows something other than the ground. */
 export interface ForegroundMap extends Size {

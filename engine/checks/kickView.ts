@@ -1,8 +1,8 @@
 import { computeLocalMean } from './smoothing';
 import { listLengths, listPositions, type ViewFrame, type WeightedPoint } from './ViewFrame';
+import { computeMidpoint, type Point } from '../../utils/geometry';
 import type { TrackedKick } from '../kick/TrackedKick';
-import { computeMidpoint } from '../math/geometry';
-import type { Landmark, Point } from '../pose/Pose';
+import type { Landmark } from '../pose/Pose';
 
 /**
  * The image of a kick, in coordinates that are the same for either foot and any resolution: leg

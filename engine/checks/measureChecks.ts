@@ -5,9 +5,9 @@ import { createKickScene } from './kickScene';
 import { measureReadouts } from './readouts';
 import type { KickMeasurements } from '../../schemas/analysis';
 import { CHECK_KEYS } from '../../schemas/terms';
+import { roundTo } from '../../utils/statistics';
 import type { FrameSource } from '../FrameSource';
 import type { TrackedKick } from '../kick/TrackedKick';
-import { roundTo } from '../math/statistics';
 
 /** Decodes two of the tracked frames again, to find the ball. */
 export async function measureChecks(

@@ -3,7 +3,7 @@ import type { BallSighting } from './findBall';
 import { ANKLE_HEIGHT } from './kickView';
 import { computeLocalMean } from './smoothing';
 import { listPositions, type ViewFrame } from './ViewFrame';
-import { listTimesMs } from '../math/timeSeries';
+import { listTimesMs } from '../../utils/timeSeries';
 
 /** The planted ankle from the ball, in leg lengths. */
 export interface PlantPosition {

@@ -1,8 +1,8 @@
 import { measureFirstStepToContactMs } from './firstStep';
 import type { KickScene } from './kickScene';
 import type { KickMeasurements } from '../../schemas/analysis';
-import { DEGREES_PER_RADIAN } from '../math/geometry';
-import { roundTo } from '../math/statistics';
+import { DEGREES_PER_RADIAN } from '../../utils/geometry';
+import { roundTo } from '../../utils/statistics';
 
 export function measureReadouts(scene: KickScene): KickMeasurements['readouts'] {
   return {

@@ -1,4 +1,4 @@
-import { computeGaussianWeight, computeWeightedMean } from '../math/statistics';
+import { computeGaussianWeight, computeWeightedMean } from '../../utils/statistics';
 
 /** One frame's estimate of a quantity. */
 export interface Sample {

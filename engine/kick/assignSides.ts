@@ -2,9 +2,9 @@ import { findSwaps } from './findSwaps';
 import type { KickMatch } from './matchTemplate';
 import type { TrackedFrame } from './TrackedKick';
 import { OTHER_FOOT } from '../../schemas/terms';
-import { computeDistance } from '../math/geometry';
-import { computeMean } from '../math/statistics';
-import { findBracket, interpolateAt } from '../math/timeSeries';
+import { computeDistance } from '../../utils/geometry';
+import { computeMean } from '../../utils/statistics';
+import { findBracket, interpolateAt } from '../../utils/timeSeries';
 import { createSide, LEG_JOINTS, type SideJoint } from '../pose/Pose';
 import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
 

@@ -1,5 +1,5 @@
+import { selectBetween } from '../../utils/timeSeries';
 import type { Size } from '../FrameSource';
-import { selectBetween } from '../math/timeSeries';
 import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
 
 export const MIN_FULL_BODY_FRACTION = 0.7;

@@ -6,7 +6,7 @@ import { computeKickEvidence } from './kickEvidence';
 import { matchTemplate, type KickMatch } from './matchTemplate';
 import { createSwing } from './swing';
 import { FEET, type EventKey, type Foot } from '../../schemas/terms';
-import { computeWeightedMean, findMaxBy } from '../math/statistics';
+import { computeWeightedMean, findMaxBy } from '../../utils/statistics';
 import type { ClipReader } from '../tracking/ClipReader';
 import { refineTrack } from '../tracking/refineTrack';
 import { getSteadySidePx, LEG_LENGTHS_PER_REGION_SIDE, type Track } from '../tracking/Track';

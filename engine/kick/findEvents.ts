@@ -1,13 +1,13 @@
 import { computePlantFootTravel, sampleSwing, type Swing } from './swing';
-import { clamp } from '../../domain/clamp';
 import type { EventKey } from '../../schemas/terms';
+import { clamp } from '../../utils/clamp';
 import {
   computeGaussianWeight,
   computeWeightedMean,
   findMaxBy,
   interpolate,
-} from '../math/statistics';
-import { listTimesMs } from '../math/timeSeries';
+} from '../../utils/statistics';
+import { listTimesMs } from '../../utils/timeSeries';
 
 // Distances are in leg lengths. Each event is a weighted mean over several frames, so it can fall
 // between two and moves little when one frame is wrong.

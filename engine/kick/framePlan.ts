@@ -1,6 +1,6 @@
 import type { KickTiming } from './matchTemplate';
-import { interpolate } from '../math/statistics';
-import { findNearestIndex, listTimesMs } from '../math/timeSeries';
+import { interpolate } from '../../utils/statistics';
+import { findNearestIndex, listTimesMs } from '../../utils/timeSeries';
 import type { Track } from '../tracking/Track';
 import { computeAnkleTravel } from '../tracking/trackMotion';
 

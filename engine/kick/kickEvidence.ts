@@ -1,8 +1,8 @@
 import type { KickMatch } from './matchTemplate';
 import { computePlantFootTravel, sampleSwing, type Swing } from './swing';
-import { clamp } from '../../domain/clamp';
-import { computeMedian } from '../math/statistics';
-import { listTimesMs } from '../math/timeSeries';
+import { clamp } from '../../utils/clamp';
+import { computeMedian } from '../../utils/statistics';
+import { listTimesMs } from '../../utils/timeSeries';
 
 /** The kicking ankle's path down to the ball and up again, in leg lengths. */
 interface Arc {

@@ -7,7 +7,7 @@ import {
 } from './poseDistributions';
 import { computePoseFeatures, POSE_FEATURES } from './poseFeatures';
 import { FEET, KICK_STYLES, type Foot, type KickStyle } from '../../schemas/terms';
-import { listTimesMs } from '../math/timeSeries';
+import { listTimesMs } from '../../utils/timeSeries';
 import type { Track } from '../tracking/Track';
 
 export interface KickTiming {

@@ -1,8 +1,8 @@
 import { KICK_TEMPLATE, TEMPLATE_TIMES_MS } from './kickTemplate';
 import { POSE_FEATURES, type PoseFeature } from './poseFeatures';
 import type { KickStyle } from '../../schemas/terms';
-import { interpolate } from '../math/statistics';
-import { findBracket, interpolateAt, listTimesMs } from '../math/timeSeries';
+import { interpolate } from '../../utils/statistics';
+import { findBracket, interpolateAt, listTimesMs } from '../../utils/timeSeries';
 
 /** In the order of `POSE_FEATURES`. */
 export interface PoseDistribution {

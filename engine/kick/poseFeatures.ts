@@ -1,7 +1,6 @@
 import { OTHER_FOOT, type Foot } from '../../schemas/terms';
-import { computeMidpoint } from '../math/geometry';
-import { findMaxBy } from '../math/statistics';
-import type { Point } from '../pose/Pose';
+import { computeMidpoint, type Point } from '../../utils/geometry';
+import { findMaxBy } from '../../utils/statistics';
 import { getLegLengthPx, type PoseSample } from '../tracking/Track';
 
 export const POSE_FEATURES = [

@@ -4,8 +4,8 @@ import { findCandidates } from './findCandidates';
 import { SCREENING_WINDOWS } from './framePlan';
 import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import { matchTemplate } from './matchTemplate';
-import { clamp } from '../../domain/clamp';
-import { interpolate } from '../math/statistics';
+import { clamp } from '../../utils/clamp';
+import { interpolate } from '../../utils/statistics';
 import type { ClipReader } from '../tracking/ClipReader';
 import type { Track } from '../tracking/Track';
 

@@ -1,7 +1,7 @@
 import type { KickMatch } from './matchTemplate';
 import type { TrackedFrame } from './TrackedKick';
-import { computeDistance } from '../math/geometry';
-import { findBracket, interpolateAt } from '../math/timeSeries';
+import { computeDistance } from '../../utils/geometry';
+import { findBracket, interpolateAt } from '../../utils/timeSeries';
 
 /** The legs over time, one value for each frame. Distances are in leg lengths. */
 export interface Swing {

@@ -11,7 +11,7 @@ import { listGapFrames, listSparseFrames, MEASURING_WINDOWS, SCREENING_WINDOWS }
 import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import { hasSlowedKick, isSlowed } from './slowMotion';
 import type { TrackedKick } from './TrackedKick';
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import type { Foot } from '../../schemas/terms';
 import type { ClipReader } from '../tracking/ClipReader';
 import { createPeopleTracker } from '../tracking/createPeopleTracker';

@@ -1,9 +1,6 @@
-/** Pixels of the upright frame: x to the right, y down. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../utils/geometry';
 
+/** In pixels of the upright frame. */
 export interface Landmark extends Point {
   /** The probability that the joint is inside the frame and not hidden. */
   visibility: number;

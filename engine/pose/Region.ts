@@ -1,5 +1,4 @@
-import type { Point } from './Pose';
-import { computeDistance } from '../math/geometry';
+import { computeDistance, type Point } from '../../utils/geometry';
 
 /** The square of a frame that a model sees. It can extend past the frame's edges. */
 export interface Region {

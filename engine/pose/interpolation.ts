@@ -1,5 +1,6 @@
-import { createSide, type BodySide, type Landmark, type Point } from './Pose';
-import { interpolate } from '../math/statistics';
+import { createSide, type BodySide, type Landmark } from './Pose';
+import type { Point } from '../../utils/geometry';
+import { interpolate } from '../../utils/statistics';
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: interpolate(from.x, to.x, fraction), y: interpolate(from.y, to.y, fraction) };

@@ -1,6 +1,6 @@
 import { interpolatePoint } from './interpolation';
-import type { Point } from './Pose';
-import { computeSigmoid } from '../math/statistics';
+import type { Point } from '../../utils/geometry';
+import { computeSigmoid } from '../../utils/statistics';
 
 export interface HeatmapPoint extends Point {
   heatmapPeak: number;

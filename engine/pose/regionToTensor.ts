@@ -1,5 +1,5 @@
 import { orientVector, projectToFrame, type Region } from './Region';
-import { clamp } from '../../domain/clamp';
+import { clamp } from '../../utils/clamp';
 import type { DecodedFrame, PixelImage, PixelRect, Size } from '../FrameSource';
 
 /** A model's square RGB input. It is allocated once and overwritten for each call. */

@@ -1,6 +1,6 @@
-import type { Point } from './Pose';
 import { createBodyRegion, projectToFrame, type Region } from './Region';
-import { computeSigmoid } from '../math/statistics';
+import type { Point } from '../../utils/geometry';
+import { computeSigmoid } from '../../utils/statistics';
 
 export interface Detection {
   region: Region;

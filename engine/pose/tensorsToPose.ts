@@ -1,7 +1,7 @@
 import { createSide, type Landmark, type Pose, type SideJoint } from './Pose';
 import { refineWithHeatmap, type HeatmapPoint } from './refineWithHeatmap';
 import { createBodyRegion, projectToFrame, type Region } from './Region';
-import { computeSigmoid } from '../math/statistics';
+import { computeSigmoid } from '../../utils/statistics';
 
 export interface PoseEstimate {
   pose: Pose;

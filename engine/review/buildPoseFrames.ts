@@ -2,10 +2,10 @@ import { fillHiddenJoints } from './fillHiddenJoints';
 import { computeJointAngles, getConfidence } from './jointAngles';
 import type { Joint, PoseFrame } from '../../schemas/analysis';
 import type { Phase } from '../../schemas/terms';
+import { roundTo } from '../../utils/statistics';
+import { findBracket } from '../../utils/timeSeries';
 import type { Size } from '../FrameSource';
 import type { TrackedKick } from '../kick/TrackedKick';
-import { roundTo } from '../math/statistics';
-import { findBracket } from '../math/timeSeries';
 import { interpolateLandmark, interpolateSide } from '../pose/interpolation';
 import { SIDE_JOINTS, type Landmark, type Pose } from '../pose/Pose';
 

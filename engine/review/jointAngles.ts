@@ -1,9 +1,9 @@
 import { MIN_SEEN_PEAK } from './fillHiddenJoints';
 import type { PoseFrame } from '../../schemas/analysis';
 import { ANGLE_KEYS, type AngleKey } from '../../schemas/terms';
+import { computeAngleDeg, computeMidpoint } from '../../utils/geometry';
+import { roundTo } from '../../utils/statistics';
 import type { TrackedFrame } from '../kick/TrackedKick';
-import { computeAngleDeg, computeMidpoint } from '../math/geometry';
-import { roundTo } from '../math/statistics';
 import type { Landmark } from '../pose/Pose';
 
 type Body = Pick<TrackedFrame, 'plant' | 'kicking'>;

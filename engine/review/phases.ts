@@ -1,6 +1,6 @@
 import type { KickMeasurements } from '../../schemas/analysis';
 import { PHASES, type Phase } from '../../schemas/terms';
-import { findNearestIndex } from '../math/timeSeries';
+import { findNearestIndex } from '../../utils/timeSeries';
 
 /** For a clip that does not show the first step. */
 const USUAL_APPROACH_MS = 1200;

@@ -1,5 +1,5 @@
-import { clamp } from '../../domain/clamp';
-import { MIN_TRIM_DURATION_MS, type TimeRange } from '../../domain/clipLimits';
+import { MIN_TRIM_DURATION_MS, type TimeRange } from '../../domain/clips/clipLimits';
+import { clamp } from '../../utils/clamp';
 import type { FrameSource } from '../FrameSource';
 import { isFullBody } from '../kick/bodyVisibility';
 import type { KickCandidate } from '../kick/findCandidates';

@@ -1,4 +1,5 @@
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
+import { selectBetween } from '../../utils/timeSeries';
 import { isSwingVisible } from '../kick/bodyVisibility';
 import { examineCandidate } from '../kick/examineCandidate';
 import {
@@ -10,7 +11,6 @@ import {
 import { SCREENING_WINDOWS } from '../kick/framePlan';
 import { MIN_KICK_EVIDENCE } from '../kick/kickEvidence';
 import { computePoseFeatures } from '../kick/poseFeatures';
-import { selectBetween } from '../math/timeSeries';
 import type { ClipReader } from '../tracking/ClipReader';
 import type { Track } from '../tracking/Track';
 

@@ -1,4 +1,4 @@
-import { throwIfCancelled } from '../../domain/cancellation';
+import { throwIfCancelled } from '../../utils/cancellation';
 import type { DecodedFrame, FrameSource } from '../FrameSource';
 import type { FramePoseEstimator, PoseEstimator } from '../pose/createPoseEstimator';
 

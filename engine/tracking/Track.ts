@@ -1,4 +1,4 @@
-import { computeMedian } from '../math/statistics';
+import { computeMedian } from '../../utils/statistics';
 import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 

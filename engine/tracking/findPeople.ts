@@ -1,5 +1,5 @@
 import type { ClipFrame } from './ClipReader';
-import { computeDistance } from '../math/geometry';
+import { computeDistance } from '../../utils/geometry';
 import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 import type { Detection } from '../pose/tensorsToDetections';

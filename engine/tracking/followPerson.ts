@@ -1,7 +1,7 @@
 import type { ClipFrame } from './ClipReader';
 import type { PoseSample } from './Track';
-import { computeDistance } from '../math/geometry';
-import { computeMean } from '../math/statistics';
+import { computeDistance } from '../../utils/geometry';
+import { computeMean } from '../../utils/statistics';
 import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 

@@ -1,8 +1,8 @@
 import type { ClipReader } from './ClipReader';
 import { followPerson } from './followPerson';
 import { getSteadySidePx, type PoseSample, type Track } from './Track';
-import { interpolate } from '../math/statistics';
-import { findBracket } from '../math/timeSeries';
+import { interpolate } from '../../utils/statistics';
+import { findBracket } from '../../utils/timeSeries';
 import { interpolatePoint } from '../pose/interpolation';
 import type { Region } from '../pose/Region';
 

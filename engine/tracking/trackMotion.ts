@@ -1,6 +1,6 @@
 import { getLastSample, type PoseSample, type Track } from './Track';
-import { computeDistance } from '../math/geometry';
-import { interpolate } from '../math/statistics';
+import { computeDistance } from '../../utils/geometry';
+import { interpolate } from '../../utils/statistics';
 import type { Region } from '../pose/Region';
 
 // Distances are in region sides, about 2.5 m.

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { readAtomicRecord, writeAtomicFile } from './atomicFile';
 import { INDEX_DIRECTORY } from './kickFiles';
-import { getMergedRow, mergeDays, ROOT_DAY_COUNT } from '../../domain/kickSummary';
+import { getMergedRow, mergeDays, ROOT_DAY_COUNT } from '../../domain/progress/kickSummary';
 import { kickDaySchema, type KickDay } from '../../schemas/kickIndex';
 import type { FileStore } from '../../services/storage/FileStore';
 import { serializeRecord } from '../recordFormat';

@@ -12,8 +12,7 @@ import {
   replaceDay,
   ROOT_DAY_COUNT,
   updateSums,
-} from '../../domain/kickSummary';
-import type { LocalDate } from '../../domain/localDate';
+} from '../../domain/progress/kickSummary';
 import type { DoneKick } from '../../schemas/kick';
 import {
   indexEntrySchema,
@@ -23,6 +22,7 @@ import {
   type KickDay,
 } from '../../schemas/kickIndex';
 import type { Services } from '../../services/Services';
+import type { LocalDate } from '../../utils/localDate';
 import { serializeRecord } from '../recordFormat';
 import {
   createRecordRepository,

@@ -1,17 +1,17 @@
 import { isKickId, KICKS_DIRECTORY, measureKickFiles, readKickRecord } from './kickFiles';
-import { getCheckResult } from '../../domain/getCheckResult';
-import { compareByCreation } from '../../domain/kickStates';
+import { compareByCreation } from '../../domain/kicks/kickStates';
 import {
   EMPTY_KICK_SUMMARY,
   incrementAnalysesCount,
   replaceDay,
   updateSums,
-} from '../../domain/kickSummary';
-import type { LocalDate } from '../../domain/localDate';
+} from '../../domain/progress/kickSummary';
+import { getCheckResult } from '../../domain/scoring/getCheckResult';
 import { isDoneKick, type DoneKick } from '../../schemas/kick';
 import type { IndexEntry, IndexRoot } from '../../schemas/kickIndex';
 import { CHECK_KEYS } from '../../schemas/terms';
 import type { FileStore } from '../../services/storage/FileStore';
+import type { LocalDate } from '../../utils/localDate';
 
 interface BuiltIndex {
   root: IndexRoot;

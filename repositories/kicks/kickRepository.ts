@@ -7,10 +7,10 @@ import {
   writeKickRecord,
 } from './kickFiles';
 import { KickIndex, type StorageServices } from './KickIndex';
-import { countDoneKicks, getMergedRow } from '../../domain/kickSummary';
-import type { LocalDate } from '../../domain/localDate';
+import { countDoneKicks, getMergedRow } from '../../domain/progress/kickSummary';
 import { isDoneKick, type Kick } from '../../schemas/kick';
 import type { IndexEntry, KickSummary } from '../../schemas/kickIndex';
+import type { LocalDate } from '../../utils/localDate';
 
 /** Keeps the kicks' files and their index in step. Calls must not overlap. */
 export interface KickRepository {

@@ -1,6 +1,6 @@
 // A recording's whole record is its file name. Importing one is therefore a single rename, which
 // neither a crash nor a full disk can leave half done.
-import { compareByCreation } from '../../domain/kickStates';
+import { compareByCreation } from '../../domain/kicks/kickStates';
 import { recordingSchema, type Recording } from '../../schemas/kick';
 import type { Services } from '../../services/Services';
 import { DamagedRecordError } from '../recordFormat';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SignInButtons } from './SignInButtons';
-import { SIGN_IN_FACTS } from './signInWording';
 import { FeatureList } from '../../components/FeatureList';
 import { Introduction } from '../../components/Introduction';
+import { SignInButtons } from '../../components/signIn/SignInButtons';
+import { SIGN_IN_FACTS } from '../../components/signIn/signInWording';
 import { Button, Icon, Screen } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { describeDifference } from './checkDifference';
 import { Row, RowGroup, Text } from '../../components/ui';
-import { CHECK_ACCURACY } from '../../domain/checkAccuracy';
-import { CHECK_LABELS } from '../../domain/checkWording';
+import { CHECK_ACCURACY } from '../../domain/scoring/checkAccuracy';
+import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import type { KickAnalysis } from '../../schemas/analysis';
 import { CHECK_KEYS } from '../../schemas/terms';
 

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Comparison } from './Comparison';
+import { KickList } from '../../components/kickList/KickList';
 import { EmptyState, Screen, Spinner } from '../../components/ui';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
-import { KickList } from '../history/KickList';
 
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
   const { kickId } = route.params;

@@ -4,8 +4,8 @@ import { CheckDifferences } from './CheckDifferences';
 import { ComparisonViewer } from './ComparisonViewer';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Button, EmptyState, Row, RowGroup, Spinner, Text } from '../../components/ui';
-import { formatDateTime } from '../../domain/formatTime';
 import { useKickDetails } from '../../hooks/useKickDetails';
+import { formatDateTime } from '../../utils/formatTime';
 
 interface ComparisonProps {
   kickId: string;

@@ -1,5 +1,5 @@
-import { CHECK_ACCURACY } from '../../domain/checkAccuracy';
-import { formatCheckValue } from '../../domain/checkWording';
+import { CHECK_ACCURACY } from '../../domain/scoring/checkAccuracy';
+import { formatCheckValue } from '../../domain/scoring/checkWording';
 import type { CheckKey } from '../../schemas/terms';
 
 const DIRECTION_WORDS: Record<CheckKey, [lower: string, higher: string]> = {

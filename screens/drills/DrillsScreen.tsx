@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, Keyboard, ScrollView, View } from 'react-native';
 
-import { DrillRow } from './DrillRow';
-import { DrillSheet } from './DrillSheet';
 import { SearchField } from './SearchField';
 import { useDrillSearch } from './useDrillSearch';
+import { DrillRow } from '../../components/drills/DrillRow';
+import { DrillSheet } from '../../components/drills/DrillSheet';
 import { PHASE_OPTIONS } from '../../components/phaseOptions';
 import { Button, Card, ChipGroup, EmptyState, Screen } from '../../components/ui';
-import { PHASE_LABELS } from '../../domain/checkWording';
 import type { Drill } from '../../domain/drills/Drill';
 import { describeReps, listRestrictions } from '../../domain/drills/drillWording';
+import { PHASE_LABELS } from '../../domain/scoring/checkWording';
 
 const FILTER_OPTIONS = [{ value: null, label: 'All' }, ...PHASE_OPTIONS];
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { KickList } from './KickList';
+import { KickList } from '../../components/kickList/KickList';
 import { NewKickButton } from '../../components/NewKickButton';
 import { EmptyState, Screen } from '../../components/ui';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { StripDay } from './homeViewModel';
 import { Text } from '../../components/ui';
-import { formatCount } from '../../domain/formatCount';
-import { formatLocalDate } from '../../domain/formatLocalDate';
+import { formatCount } from '../../utils/formatCount';
+import { formatLocalDate } from '../../utils/formatLocalDate';
 
 /** Seven columns must fit a 320-point screen. */
 const MAX_FONT_SCALE = 1.3;

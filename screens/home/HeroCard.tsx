@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { HeroViewModel } from './homeViewModel';
+import { DrillRow } from '../../components/drills/DrillRow';
+import { DrillSheet } from '../../components/drills/DrillSheet';
 import { FieldDrawing } from '../../components/FieldDrawing';
 import { NewKickButton } from '../../components/NewKickButton';
 import { Button, Card, Text } from '../../components/ui';
-import { DrillRow } from '../drills/DrillRow';
-import { DrillSheet } from '../drills/DrillSheet';
 
 export function HeroCard({ hero }: { hero: HeroViewModel }): ReactElement {
   const navigation = useNavigation();

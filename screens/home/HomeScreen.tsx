@@ -9,9 +9,9 @@ import { StreakCard } from './StreakCard';
 import { UnfinishedKickList } from './UnfinishedKickList';
 import { useHomeViewModel } from './useHomeViewModel';
 import { useStartPlan } from './useStartPlan';
+import { SettingsButton } from '../../components/SettingsButton';
 import { Button, Notice, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
-import { SettingsButton } from '../settings/SettingsButton';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();

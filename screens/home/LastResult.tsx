@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { KickRow } from '../../components/kickList/KickRow';
 import { RowGroup, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
-import { KickRow } from '../history/KickRow';
 
 export function LastResult(): ReactElement | null {
   const navigation = useNavigation();

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { CollapsedRowGroup } from './CollapsedRowGroup';
 import { Row } from '../../components/ui';
-import { formatCount } from '../../domain/formatCount';
-import { formatDateTime } from '../../domain/formatTime';
 import { useAppStore } from '../../hooks/useAppContext';
+import { formatCount } from '../../utils/formatCount';
+import { formatDateTime } from '../../utils/formatTime';
 
 export function RecordingList(): ReactElement {
   const navigation = useNavigation();

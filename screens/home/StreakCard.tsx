@@ -6,7 +6,7 @@ import { DayStrip } from './DayStrip';
 import type { StripDay } from './homeViewModel';
 import { Card, Icon, Row, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
-import { usePracticeDays } from '../plan/usePracticeDays';
+import { usePracticeDays } from '../../hooks/usePracticeDays';
 
 export function StreakCard({ streak, days }: { streak: number; days: StripDay[] }): ReactElement {
   const today = useAppStore('device', (state) => state.today);

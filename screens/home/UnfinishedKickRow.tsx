@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Button, Icon, Row, type IconName } from '../../components/ui';
 import type { ColorToken } from '../../constants/colors';
-import { formatDateTime } from '../../domain/formatTime';
 import { useRetryKick } from '../../hooks/useRetryKick';
 import { describeActivity } from '../../state/kicks/describeActivity';
 import type { KickActivity, UnfinishedKick } from '../../state/kicks/KickState';
+import { formatDateTime } from '../../utils/formatTime';
 
 const ACTIVITY_ICONS: Record<KickActivity, { name: IconName; color: ColorToken }> = {
   tracking: { name: 'body-outline', color: 'primary' },

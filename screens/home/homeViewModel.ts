@@ -1,23 +1,23 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import type { KickerCategory } from '../../domain/bands';
-import { CHECK_LABELS } from '../../domain/checkWording';
-import { DAILY_ANALYSIS_LIMIT } from '../../domain/dailyLimit';
 import type { Drill } from '../../domain/drills/Drill';
 import { describeReps } from '../../domain/drills/drillWording';
 import { getDrill } from '../../domain/drills/library';
 import { suggestDrill } from '../../domain/drills/suggestDrill';
-import { formatLocalDate } from '../../domain/formatLocalDate';
-import { addLocalDays, type LocalDate } from '../../domain/localDate';
 import { listWeekDates, type CurrentWeek } from '../../domain/plan/currentWeek';
 import { describeWeekNo } from '../../domain/plan/planWording';
 import { SAFE_WEEKLY_KICK_COUNTS } from '../../domain/plan/volume';
+import type { KickerCategory } from '../../domain/scoring/bands';
+import { CHECK_LABELS } from '../../domain/scoring/checkWording';
+import { DAILY_ANALYSIS_LIMIT } from '../../domain/subscription/dailyLimit';
 import type { KickState } from '../../state/kicks/KickState';
 import {
   selectDoneCount,
   selectRemainingAnalyses,
   selectStreak,
 } from '../../state/kicks/selectors';
+import { formatLocalDate } from '../../utils/formatLocalDate';
+import { addLocalDays, type LocalDate } from '../../utils/localDate';
 
 interface HomeInputs {
   today: LocalDate;

@@ -1,6 +1,6 @@
 import type { LegalDocument } from './LegalDocument';
-import { DAILY_ANALYSIS_LIMIT } from '../../domain/dailyLimit';
-import { GRACE_PERIOD_DAYS } from '../../domain/entitlement';
+import { DAILY_ANALYSIS_LIMIT } from '../../domain/subscription/dailyLimit';
+import { GRACE_PERIOD_DAYS } from '../../domain/subscription/entitlement';
 
 export const TERMS_OF_USE: LegalDocument = {
   summary:

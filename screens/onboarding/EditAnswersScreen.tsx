@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { QuestionInput, type DraftAnswers } from './QuestionInput';
-import { describeAnswers, QUESTION_KEYS, QUESTIONS, type QuestionKey } from './questions';
+import { QuestionInput, type DraftAnswers } from '../../components/questionnaire/QuestionInput';
+import {
+  describeAnswers,
+  QUESTION_KEYS,
+  QUESTIONS,
+  type QuestionKey,
+} from '../../components/questionnaire/questions';
 import { Button, Row, RowGroup, Screen, Sheet, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PreviewWeek } from './PreviewWeek';
-import { describeAnswers } from './questions';
+import { describeAnswers } from '../../components/questionnaire/questions';
+import { SettingsButton } from '../../components/SettingsButton';
 import { Badge, Button, Notice, RowGroup, Screen, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useBackAction } from '../../hooks/useBackAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectPlan } from '../../state/planStore';
-import { SettingsButton } from '../settings/SettingsButton';
 
 const PREVIEW_WEEK_COUNT = 4;
 

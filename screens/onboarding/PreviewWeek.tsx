@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/ui';
-import { PHASE_LABELS } from '../../domain/checkWording';
 import { getDrill } from '../../domain/drills/library';
+import { PHASE_LABELS } from '../../domain/scoring/checkWording';
 import type { PlanWeek } from '../../schemas/plan';
 
 export function PreviewWeek({ week }: { week: PlanWeek }): ReactElement {

@@ -2,10 +2,10 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View, type ScrollView } from 'react-native';
 
-import { QuestionInput, type DraftAnswers } from './QuestionInput';
-import { QUESTION_KEYS, QUESTIONS } from './questions';
 import { StepBar } from './StepBar';
 import { Introduction } from '../../components/Introduction';
+import { QuestionInput, type DraftAnswers } from '../../components/questionnaire/QuestionInput';
+import { QUESTION_KEYS, QUESTIONS } from '../../components/questionnaire/questions';
 import { Button, Screen } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

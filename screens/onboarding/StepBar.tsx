@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { QUESTION_KEYS } from './questions';
+import { QUESTION_KEYS } from '../../components/questionnaire/questions';
 import { Text } from '../../components/ui';
 
 export function StepBar({ stepIndex }: { stepIndex: number }): ReactElement {

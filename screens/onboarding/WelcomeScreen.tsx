@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { TrackedKickDrawing } from './TrackedKickDrawing';
 import { FeatureList, type Feature } from '../../components/FeatureList';
 import { Introduction } from '../../components/Introduction';
+import { SettingsButton } from '../../components/SettingsButton';
 import { Button, Notice, Screen } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { PLAN_WEEK_COUNT } from '../../schemas/plan';
-import { SettingsButton } from '../settings/SettingsButton';
 
 const FEATURES: Feature[] = [
   { icon: 'videocam', text: 'Film one kick from behind' },

@@ -10,16 +10,16 @@ import {
 } from './paywallWording';
 import { useProducts } from './useProducts';
 import { PURCHASE_ERROR_MESSAGE, usePurchase } from './usePurchase';
-import { useRestorePurchases } from './useRestorePurchases';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { FeatureList } from '../../components/FeatureList';
+import { SettingsButton } from '../../components/SettingsButton';
 import { Button, Notice, Screen, Spinner, Text } from '../../components/ui';
 import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useBackAction } from '../../hooks/useBackAction';
+import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Product } from '../../services/billing/BillingService';
-import { SettingsButton } from '../settings/SettingsButton';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const goBack = useBackAction();

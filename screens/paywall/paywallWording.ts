@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
 import type { Feature } from '../../components/FeatureList';
-import { DAILY_ANALYSIS_LIMIT } from '../../domain/dailyLimit';
-import type { EntitlementStatus } from '../../domain/entitlement';
+import { DAILY_ANALYSIS_LIMIT } from '../../domain/subscription/dailyLimit';
+import type { EntitlementStatus } from '../../domain/subscription/entitlement';
 import { PLAN_WEEK_COUNT } from '../../schemas/plan';
 import type { Product } from '../../services/billing/BillingService';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { usePracticeDays } from './usePracticeDays';
 import { VolumeFigures } from './VolumeFigures';
 import { Card, Chip, ProgressBar, Text } from '../../components/ui';
-import { formatLocalDate } from '../../domain/formatLocalDate';
 import { describeDrillVolume, describeWeekNo } from '../../domain/plan/planWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
+import { usePracticeDays } from '../../hooks/usePracticeDays';
 import { PLAN_WEEK_COUNT } from '../../schemas/plan';
+import { formatLocalDate } from '../../utils/formatLocalDate';
 
 export function CurrentWeekCard(): ReactElement {
   const currentWeek = useCurrentWeek();

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { CurrentWeekCard } from './CurrentWeekCard';
 import { PlanActions } from './PlanActions';
 import { WeekRow } from './WeekRow';
+import { DrillSheet } from '../../components/drills/DrillSheet';
 import { Notice, RowGroup, Screen } from '../../components/ui';
 import { getPlanStage } from '../../domain/plan/generateWeeks';
 import type { PlanStage } from '../../domain/plan/weekFocus';
@@ -10,7 +11,6 @@ import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectPlan } from '../../state/planStore';
-import { DrillSheet } from '../drills/DrillSheet';
 
 const STAGE_SECTIONS: { stage: PlanStage; title: string }[] = [
   { stage: 'learn', title: 'Weeks 1–6 · Learn each phase' },

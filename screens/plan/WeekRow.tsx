@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Row, Text } from '../../components/ui';
 import { getDrill } from '../../domain/drills/library';
-import { formatCount } from '../../domain/formatCount';
 import type { PlanWeek } from '../../schemas/plan';
+import { formatCount } from '../../utils/formatCount';
 
 interface WeekRowProps {
   week: PlanWeek;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FigureTiles } from './FigureTiles';
+import { OutcomeSection } from './OutcomeSection';
 import { buildProgressViewModel } from './progressViewModel';
 import { TrendCard } from './TrendCard';
 import { NewKickButton } from '../../components/NewKickButton';
 import { EmptyState, Screen, Section, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
-import { OutcomeSection } from '../outcomes/OutcomeSection';
 
 export function ProgressScreen(): ReactElement {
   const today = useAppStore('device', (state) => state.today);

@@ -4,7 +4,7 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import type { Trend } from './progressViewModel';
 import { Text } from '../../components/ui';
-import { describeValue, formatCheckValue } from '../../domain/checkWording';
+import { describeValue, formatCheckValue } from '../../domain/scoring/checkWording';
 import { useTheme } from '../../hooks/useTheme';
 
 const HEIGHT = 104;

@@ -1,13 +1,13 @@
-import type { Band } from '../../domain/bands';
-import { CHECK_LABELS, CHECK_UNITS, describeValue } from '../../domain/checkWording';
-import { getCheckResult } from '../../domain/getCheckResult';
-import { computeTotals } from '../../domain/kickSummary';
-import type { LocalDate } from '../../domain/localDate';
-import { computeMean } from '../../engine/math/statistics';
+import { computeTotals } from '../../domain/progress/kickSummary';
+import type { Band } from '../../domain/scoring/bands';
+import { CHECK_LABELS, CHECK_UNITS, describeValue } from '../../domain/scoring/checkWording';
+import { getCheckResult } from '../../domain/scoring/getCheckResult';
 import type { CheckResult } from '../../schemas/result';
 import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
 import type { KickData } from '../../state/kicks/KickState';
 import { selectStreak } from '../../state/kicks/selectors';
+import type { LocalDate } from '../../utils/localDate';
+import { computeMean } from '../../utils/statistics';
 
 const MIN_TREND_KICK_COUNT = 2;
 

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { VideoCaption } from '../../components/viewer/VideoCaption';
-import { MAX_CLIP_DURATION_MS } from '../../domain/clipLimits';
-import { formatSeconds } from '../../domain/formatTime';
+import { MAX_CLIP_DURATION_MS } from '../../domain/clips/clipLimits';
 import { useTheme } from '../../hooks/useTheme';
+import { formatSeconds } from '../../utils/formatTime';
 
 const REFRESH_INTERVAL_MS = 250;
 

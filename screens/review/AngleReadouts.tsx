@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Figure, FontScaleLimit, Text } from '../../components/ui';
-import { ANGLE_LABELS } from '../../domain/checkWording';
+import { ANGLE_LABELS } from '../../domain/scoring/checkWording';
 import type { PoseFrame } from '../../schemas/analysis';
 import { ANGLE_KEYS } from '../../schemas/terms';
 

@@ -3,7 +3,7 @@ import { View, type ViewStyle } from 'react-native';
 
 import { computeBandScale, type Span } from './bandScale';
 import { Text } from '../../components/ui';
-import { CHECK_UNITS } from '../../domain/checkWording';
+import { CHECK_UNITS } from '../../domain/scoring/checkWording';
 import type { CheckResult } from '../../schemas/result';
 
 function toStyle({ left, width }: Span): ViewStyle {

@@ -5,7 +5,7 @@ import { BandGauge } from './BandGauge';
 import { DrillLink } from './DrillLink';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Badge, Card, Text } from '../../components/ui';
-import { CHECK_LABELS, describeValue } from '../../domain/checkWording';
+import { CHECK_LABELS, describeValue } from '../../domain/scoring/checkWording';
 import type { CheckResult } from '../../schemas/result';
 
 export function CheckCard({ check }: { check: CheckResult }): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { DrillSheet } from '../../components/drills/DrillSheet';
 import { Button } from '../../components/ui';
 import { findDrill } from '../../domain/drills/library';
-import { DrillSheet } from '../drills/DrillSheet';
 
 export function DrillLink({ drillId }: { drillId: string }): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);

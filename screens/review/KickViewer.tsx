@@ -9,9 +9,9 @@ import { PlaybackControls } from '../../components/viewer/PlaybackControls';
 import { useTimeline } from '../../components/viewer/useTimeline';
 import { useViewportHeight } from '../../components/viewer/useViewportHeight';
 import { VideoCaption } from '../../components/viewer/VideoCaption';
-import { formatSeconds } from '../../domain/formatTime';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { CheckResult } from '../../schemas/result';
+import { formatSeconds } from '../../utils/formatTime';
 
 /** The header, the controls, the angles, and the cue or the status notice. */
 const RESERVED_HEIGHT = 460;

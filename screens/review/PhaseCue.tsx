@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { Text } from '../../components/ui';
-import { CHECK_LABELS, PHASE_LABELS } from '../../domain/checkWording';
+import { CHECK_LABELS, PHASE_LABELS } from '../../domain/scoring/checkWording';
 import type { CheckResult } from '../../schemas/result';
 import type { CheckKey, Phase } from '../../schemas/terms';
 

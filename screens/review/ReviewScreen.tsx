@@ -4,20 +4,20 @@ import { View } from 'react-native';
 import { CameraAngleNotice } from './CameraAngleNotice';
 import { CheckList } from './CheckList';
 import { DeleteKickButton } from './DeleteKickButton';
+import { KickReadouts } from './KickReadouts';
 import { KickStatusNotice } from './KickStatusNotice';
 import { KickViewer } from './KickViewer';
+import { OutcomeCard } from './OutcomeCard';
 import { ScoreCard } from './ScoreCard';
+import { ShareButton } from './ShareButton';
 import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { NewKickButton } from '../../components/NewKickButton';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { EmptyState, Notice, Row, RowGroup, Screen, Spinner } from '../../components/ui';
-import { formatDateTime } from '../../domain/formatTime';
 import { useKickDetails } from '../../hooks/useKickDetails';
 import { useUnfinishedKick } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
-import { OutcomeCard } from '../outcomes/OutcomeCard';
-import { KickReadouts } from '../readouts/KickReadouts';
-import { ShareButton } from '../share/ShareButton';
+import { formatDateTime } from '../../utils/formatTime';
 
 export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactElement {
   const { kickId } = route.params;

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { FeatureList } from '../../components/FeatureList';
+import { SignInButtons } from '../../components/signIn/SignInButtons';
+import { PROVIDER_NAMES, SIGN_IN_FACTS } from '../../components/signIn/signInWording';
 import { Button, ConfirmSheet, Row, RowGroup, Sheet } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { SignInButtons } from '../account/SignInButtons';
-import { PROVIDER_NAMES, SIGN_IN_FACTS } from '../account/signInWording';
 
 export function AccountSettings(): ReactElement {
   const { account, signOut, deleteServerAccount, refreshAccount } = useAppStore(

@@ -4,16 +4,16 @@ import { View } from 'react-native';
 
 import { AccountSettings } from './AccountSettings';
 import { AppearanceSettings } from './AppearanceSettings';
+import { KickDataSettings } from './KickDataSettings';
 import { PrivacySettings } from './PrivacySettings';
+import { ReminderSettings } from './ReminderSettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
+import { describeAnswers } from '../../components/questionnaire/questions';
 import { Row, RowGroup, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { ScreenProps } from '../../navigation/routes';
-import { KickDataSettings } from '../kickData/KickDataSettings';
-import { describeAnswers } from '../onboarding/questions';
-import { ReminderSettings } from '../reminder/ReminderSettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const profile = useAppStore('profile', (state) => state.profile);

@@ -6,7 +6,7 @@ import { describeSubscription } from './describeSubscription';
 import { Icon, Row, RowGroup, Spinner } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useRestorePurchases } from '../paywall/useRestorePurchases';
+import { useRestorePurchases } from '../../hooks/useRestorePurchases';
 
 const STORE_SUBSCRIPTIONS_URL =
   Platform.OS === 'ios'

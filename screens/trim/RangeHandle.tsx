@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createSliderProps } from '../../components/sliderAccessibility';
-import { formatSeconds } from '../../domain/formatTime';
-import type { TrimHandle } from '../../domain/trimRange';
+import type { TrimHandle } from '../../domain/clips/trimRange';
+import { formatSeconds } from '../../utils/formatTime';
 
 export const HANDLE_WIDTH = 16;
 /** Centred on the visible handle. */

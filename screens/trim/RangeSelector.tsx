@@ -7,7 +7,7 @@ import { Playhead } from './Playhead';
 import { HANDLE_TARGET_WIDTH, HANDLE_WIDTH, RangeHandle } from './RangeHandle';
 import type { TrimSelection } from './useTrimSelection';
 import { Icon } from '../../components/ui';
-import { TRIM_HANDLES, type TrimHandle } from '../../domain/trimRange';
+import { TRIM_HANDLES, type TrimHandle } from '../../domain/clips/trimRange';
 
 /** Leaves room for a whole touch target at each end, clear of Android's back swipe. */
 const STRIP_INSET = (HANDLE_WIDTH + HANDLE_TARGET_WIDTH) / 2;

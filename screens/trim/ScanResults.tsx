@@ -5,7 +5,7 @@ import { describeScan } from './trimViewModel';
 import type { KickScan } from './useKickScan';
 import type { TrimSelection } from './useTrimSelection';
 import { ChipGroup, Text } from '../../components/ui';
-import { containsTime } from '../../domain/trimRange';
+import { containsTime } from '../../domain/clips/trimRange';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface ScanResultsProps {

@@ -8,7 +8,7 @@ import { RangeSelector } from './RangeSelector';
 import type { TrimSelection } from './useTrimSelection';
 import { FontScaleLimit, IconButton, MAX_BAR_FONT_SCALE, Text } from '../../components/ui';
 import { ControlledVideo } from '../../components/viewer/ControlledVideo';
-import { formatSeconds } from '../../domain/formatTime';
+import { formatSeconds } from '../../utils/formatTime';
 
 interface TrimEditorProps {
   videoUri: string;

@@ -12,7 +12,7 @@ import { useTrimSelection } from './useTrimSelection';
 import { KickQuestionSheet } from '../../components/kickQuestions/KickQuestionSheet';
 import { needsAnswer } from '../../components/kickQuestions/userAction';
 import { Button, EmptyState, Notice, Screen } from '../../components/ui';
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import { useQueueCapacity } from '../../hooks/useQueueCapacity';
 import type { ScreenProps } from '../../navigation/routes';

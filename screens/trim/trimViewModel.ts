@@ -1,10 +1,10 @@
 import type { KickScan } from './useKickScan';
-import type { TimeRange } from '../../domain/clipLimits';
-import { CLIP_REFUSAL_MESSAGES } from '../../domain/clipRefusal';
-import { formatCount } from '../../domain/formatCount';
-import { containsTime } from '../../domain/trimRange';
+import type { TimeRange } from '../../domain/clips/clipLimits';
+import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
+import { containsTime } from '../../domain/clips/trimRange';
 import { KICK_ERROR_MESSAGES } from '../../state/kicks/describeActivity';
 import type { TrackingOutcome } from '../../state/kicks/KickState';
+import { formatCount } from '../../utils/formatCount';
 
 type ScanResult = Pick<KickScan, 'kicks' | 'status'>;
 

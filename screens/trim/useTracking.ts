@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { TrackingOutcome } from '../../state/kicks/KickState';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import {
   applyProposal,
   createInitialRange,
@@ -8,7 +8,7 @@ import {
   shiftRange,
   TRIM_HANDLES,
   type TrimHandle,
-} from '../../domain/trimRange';
+} from '../../domain/clips/trimRange';
 import type { ScannedKick } from '../../engine/KickEngine';
 
 interface Drag {

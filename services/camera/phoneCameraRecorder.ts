@@ -1,5 +1,5 @@
 import type { CameraRecorder } from './CameraRecorder';
-import { MAX_CLIP_DURATION_MS } from '../../domain/clipLimits';
+import { MAX_CLIP_DURATION_MS } from '../../domain/clips/clipLimits';
 
 const STOP_INTERVAL_MS = 100;
 

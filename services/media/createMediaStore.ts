@@ -1,6 +1,6 @@
 import type { ClipUpload, MediaStore } from './MediaStore';
 import type { PutFile } from './PutFile';
-import { throwIfCancelled } from '../../domain/cancellation';
+import { throwIfCancelled } from '../../utils/cancellation';
 import type { ServerApi } from '../server/ServerApi';
 
 /** An upload may take any time on a weak signal, as long as it makes progress this often. */

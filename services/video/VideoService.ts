@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import type { FrameSource, Size } from '../../engine/FrameSource';
 
 export interface ClipInfo {

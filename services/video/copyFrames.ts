@@ -2,7 +2,7 @@ import { EncodedPacketSink, EncodedVideoPacketSource, Mp4OutputFormat, Output } 
 import type { InputVideoTrack, Target } from 'mediabunny';
 
 import type { FrameRange } from './snapToFrames';
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 
 /** A frame at any common rate, NTSC's included, lasts a whole number of these ticks. */
 const TICKS_PER_SECOND = 120_000;

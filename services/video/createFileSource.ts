@@ -2,7 +2,7 @@ import { File, FileMode } from 'expo-file-system';
 import { CustomSource } from 'mediabunny';
 import type { Source } from 'mediabunny';
 
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 
 /** Reads byte ranges on demand. A `BlobSource` would not do: `File.slice` reads the whole file. */
 export function createFileSource(uri: string): Source {

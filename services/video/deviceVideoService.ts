@@ -10,7 +10,7 @@ import { saveJpeg } from './saveJpeg';
 import { trimClip } from './trimClip';
 import type { VideoService } from './VideoService';
 import { limitFrameSize } from '../../engine/FrameSource';
-import { findNearestIndex } from '../../engine/math/timeSeries';
+import { findNearestIndex } from '../../utils/timeSeries';
 import { deleteIfExists, deleteTemporaryDirectory } from '../storage/fileSystem';
 
 const THUMBNAIL_QUALITY = 0.8;

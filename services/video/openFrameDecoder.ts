@@ -5,7 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { createFileSource } from './createFileSource';
 import { readClipInfo } from './readClipInfo';
 import type { ClipInfo } from './VideoService';
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import type { Size } from '../../engine/FrameSource';
 import { deviceClock } from '../clock/deviceClock';
 

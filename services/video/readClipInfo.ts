@@ -3,8 +3,8 @@ import type { InputVideoTrack, Source } from 'mediabunny';
 
 import { readVideoTrack } from './readVideoTrack';
 import type { ClipInfo } from './VideoService';
-import { MAX_CLIP_DURATION_MS, MIN_TRIM_DURATION_MS } from '../../domain/clipLimits';
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import { MAX_CLIP_DURATION_MS, MIN_TRIM_DURATION_MS } from '../../domain/clips/clipLimits';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 
 /** A camera stops slightly after its time limit, and a photo library shows 60.9 s as "1:00". */
 const MAX_DURATION_TOLERANCE_MS = 1_000;

@@ -1,7 +1,7 @@
 import { Input, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
 import type { InputVideoTrack, Source } from 'mediabunny';
 
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 
 export function createInput(source: Source): Input {
   return new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });

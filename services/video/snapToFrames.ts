@@ -1,6 +1,6 @@
 import type { ContainerInfo } from './readClipInfo';
-import type { TimeRange } from '../../domain/clipLimits';
-import { ClipRefusedError } from '../../domain/clipRefusal';
+import type { TimeRange } from '../../domain/clips/clipLimits';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 
 /** From the start of one frame to the end of another, on a player's clock. */
 export interface FrameRange extends TimeRange {

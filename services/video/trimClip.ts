@@ -10,7 +10,7 @@ import { ENCODED_BITS_PER_SECOND, getEncodedSize } from './encoding';
 import { readClipInfo } from './readClipInfo';
 import { createInput, getVideoTrack } from './readVideoTrack';
 import { snapToFrames, type FrameRange } from './snapToFrames';
-import type { TimeRange } from '../../domain/clipLimits';
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import { deleteIfExists, prepareTemporaryFile } from '../storage/fileSystem';
 
 /** Keeps the frame after the range out despite rounding; under half a frame at 240 fps. */

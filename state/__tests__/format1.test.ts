@@ -1,7 +1,7 @@
 // fixtures/format1.json is what a phone holds in format 1. Never edit it: every release must open it.
 import sample from './fixtures/format1.json';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { computeTotals } from '../../domain/kickSummary';
+import { computeTotals } from '../../domain/progress/kickSummary';
 import { launchApp, waitUntilIdle } from '../kicks/__tests__/support/testApp';
 
 async function launchSample() {

@@ -2,13 +2,13 @@ import { Mutex } from 'async-mutex';
 
 import type { KickContext } from './KickContext';
 import type { KickData } from './KickState';
-import { CancelledError } from '../../domain/cancellation';
-import { transitionKick } from '../../domain/kickStates';
-import { computeTotals } from '../../domain/kickSummary';
-import type { LocalDate } from '../../domain/localDate';
+import { transitionKick } from '../../domain/kicks/kickStates';
+import { computeTotals } from '../../domain/progress/kickSummary';
 import { isKickId, readKickRecord } from '../../repositories/kicks/kickFiles';
 import type { KickRepository } from '../../repositories/kicks/kickRepository';
 import { isDoneKick, type DoneKick, type Kick, type KickErrorCode } from '../../schemas/kick';
+import { CancelledError } from '../../utils/cancellation';
+import type { LocalDate } from '../../utils/localDate';
 
 const RECENT_KICK_COUNT = 7;
 

@@ -1,11 +1,11 @@
-import type { TimeRange } from '../../domain/clipLimits';
-import type { ClipRefusalCode } from '../../domain/clipRefusal';
-import type { LocalDate } from '../../domain/localDate';
+import type { TimeRange } from '../../domain/clips/clipLimits';
+import type { ClipRefusalCode } from '../../domain/clips/clipRefusal';
 import type { StorageUse } from '../../repositories/kicks/kickFiles';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { DoneKick, Kick, KickSpot, Outcome, Recording } from '../../schemas/kick';
 import type { KickSummary } from '../../schemas/kickIndex';
 import type { Foot } from '../../schemas/terms';
+import type { LocalDate } from '../../utils/localDate';
 
 /** What a kick is doing or waiting for: its status, refined by consent and connectivity. */
 export type KickActivity =

@@ -3,8 +3,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { KickContext, KickServices, OtherStores } from './KickContext';
 import type { KickActivity, KickData, UnfinishedKick } from './KickState';
-import { compareByCreation, needsTracking } from '../../domain/kickStates';
-import { EMPTY_KICK_SUMMARY } from '../../domain/kickSummary';
+import { compareByCreation, needsTracking } from '../../domain/kicks/kickStates';
+import { EMPTY_KICK_SUMMARY } from '../../domain/progress/kickSummary';
 import type { Kick } from '../../schemas/kick';
 
 const EMPTY_DATA: KickData = {

@@ -2,8 +2,8 @@ import type { KickContext } from './KickContext';
 import { diagnoseError } from './kickFailure';
 import type { KickRecords } from './KickRecords';
 import { selectQueueCapacity } from './selectors';
-import type { TimeRange } from '../../domain/clipLimits';
-import { createDraftKick, transitionKick } from '../../domain/kickStates';
+import type { TimeRange } from '../../domain/clips/clipLimits';
+import { createDraftKick, transitionKick } from '../../domain/kicks/kickStates';
 import type { Kick } from '../../schemas/kick';
 
 /** Rounding down keeps a range inside its clip, and the frame at its start inside the range. */

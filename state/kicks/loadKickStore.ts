@@ -6,8 +6,8 @@ import { KickRecords } from './KickRecords';
 import type { KickState } from './KickState';
 import { createTrackingActions } from './trackingActions';
 import { startUploadQueue } from './uploadQueue';
-import { needsTracking } from '../../domain/kickStates';
-import { countVideoBytes } from '../../domain/kickSummary';
+import { needsTracking } from '../../domain/kicks/kickStates';
+import { countVideoBytes } from '../../domain/progress/kickSummary';
 import {
   measureKickFiles,
   readPoseFile,

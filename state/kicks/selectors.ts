@@ -1,8 +1,8 @@
 import type { KickState } from './KickState';
-import { countRemainingAnalyses } from '../../domain/dailyLimit';
-import { getAnalysesCount } from '../../domain/kickSummary';
-import type { LocalDate } from '../../domain/localDate';
-import { computeStreak } from '../../domain/streak';
+import { getAnalysesCount } from '../../domain/progress/kickSummary';
+import { computeStreak } from '../../domain/progress/streak';
+import { countRemainingAnalyses } from '../../domain/subscription/dailyLimit';
+import type { LocalDate } from '../../utils/localDate';
 
 type SummaryState = Pick<KickState, 'summary'>;
 

@@ -1,12 +1,12 @@
 import type { KickContext, KickServices } from './KickContext';
 import { KickFailedError } from './kickFailure';
 import type { KickRecords } from './KickRecords';
-import { throwIfCancelled } from '../../domain/cancellation';
-import { isReadyForUpload, transitionKick } from '../../domain/kickStates';
-import { toLocalDate } from '../../domain/localDate';
+import { isReadyForUpload, transitionKick } from '../../domain/kicks/kickStates';
 import { readPoseFile } from '../../repositories/kicks/kickFiles';
 import type { KickResult } from '../../schemas/result';
 import { isServerError, ServerError } from '../../services/server/ServerError';
+import { throwIfCancelled } from '../../utils/cancellation';
+import { toLocalDate } from '../../utils/localDate';
 
 const POLL_INTERVAL_MS = 2_000;
 const MAX_POLL_COUNT = 45;

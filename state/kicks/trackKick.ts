@@ -2,9 +2,8 @@ import type { KickContext } from './KickContext';
 import { diagnoseError, KickFailedError } from './kickFailure';
 import type { KickRecords } from './KickRecords';
 import type { TrackingOutcome } from './KickState';
-import { CancelledError, throwIfCancelled } from '../../domain/cancellation';
-import { ClipRefusedError } from '../../domain/clipRefusal';
-import { isReadyForUpload, transitionKick } from '../../domain/kickStates';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
+import { isReadyForUpload, transitionKick } from '../../domain/kicks/kickStates';
 import type { AnalyzeOptions } from '../../engine/KickEngine';
 import {
   attachKickFile,
@@ -13,6 +12,7 @@ import {
   writePoseFile,
 } from '../../repositories/kicks/kickFiles';
 import { kickMeasurementsSchema, type KickAnalysis } from '../../schemas/analysis';
+import { CancelledError, throwIfCancelled } from '../../utils/cancellation';
 
 /** Large enough for the shared report card. */
 const THUMBNAIL_SIDE_PX = 720;

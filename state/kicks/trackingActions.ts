@@ -5,8 +5,8 @@ import type { KickContext } from './KickContext';
 import type { KickRecords } from './KickRecords';
 import type { KickActivity, KickData, KickState, TrackingOutcome } from './KickState';
 import { trackKick } from './trackKick';
-import { ClipRefusedError } from '../../domain/clipRefusal';
-import { needsTracking, retryFailedKick } from '../../domain/kickStates';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
+import { needsTracking, retryFailedKick } from '../../domain/kicks/kickStates';
 import type { AnalyzeOptions } from '../../engine/KickEngine';
 import { storeRecording } from '../../repositories/kicks/recordingFiles';
 

@@ -3,7 +3,7 @@ import { diagnoseError } from './kickFailure';
 import type { KickRecords } from './KickRecords';
 import type { KickData } from './KickState';
 import { cancelJob, sendKick } from './sendKick';
-import { isReadyForUpload, retryFailedKick } from '../../domain/kickStates';
+import { isReadyForUpload, retryFailedKick } from '../../domain/kicks/kickStates';
 import type { Kick, KickErrorCode } from '../../schemas/kick';
 import { isServerError } from '../../services/server/ServerError';
 

@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import { getFunctionsUrl } from '../../endpoints';
 import { TEST_ADDRESS } from '../../testing/testAddress';
-import { TestClient } from '../testing/TestClient';
+import { TestClient } from '../../testing/TestClient';
 
 test('the upload target is on the host by which the phone reached the function', async () => {
   const functionsUrl = getFunctionsUrl(TEST_ADDRESS);

@@ -1,7 +1,7 @@
 import { getOutcome, setUpTestServer } from '../../../functions/src/__tests__/testServer';
-import { createSampleAnalysis } from '../../functions/testing/sampleKick';
-import { putClip } from '../../functions/testing/TestClient';
+import { createSampleAnalysis } from '../../testing/sampleKick';
 import { TEST_ANSWERS } from '../../testing/testAnswers';
+import { putClip } from '../../testing/TestClient';
 import { FakeServerApi } from '../FakeServerApi';
 
 const server = setUpTestServer();

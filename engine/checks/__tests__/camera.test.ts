@@ -1,6 +1,6 @@
 import { createViewFrames } from './testScene';
-import { DEGREES_PER_RADIAN } from '../../math/geometry';
-import { listTimesMs } from '../../math/timeSeries';
+import { DEGREES_PER_RADIAN } from '../../../utils/geometry';
+import { listTimesMs } from '../../../utils/timeSeries';
 import { CAMERA_DISTANCE, correctPerspective, estimateCamera } from '../camera';
 
 const TIMES_MS = listTimesMs(-900, 300, 33);

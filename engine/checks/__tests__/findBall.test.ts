@@ -7,7 +7,7 @@ import {
   isInEllipse,
   paintFootball,
 } from './testScene';
-import { computeDistance } from '../../math/geometry';
+import { computeDistance } from '../../../utils/geometry';
 import { findBall } from '../findBall';
 import { createKickView } from '../kickView';
 

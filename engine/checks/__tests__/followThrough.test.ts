@@ -1,5 +1,5 @@
 import { createViewFrames } from './testScene';
-import { listTimesMs } from '../../math/timeSeries';
+import { listTimesMs } from '../../../utils/timeSeries';
 import { estimateFollowThroughPeak } from '../followThrough';
 
 const TIMES_MS = listTimesMs(-33, 500, 33);

@@ -1,6 +1,6 @@
-import { countFrames } from '../../../dev/node/countFrames';
+import { countFrames } from '../../../dev/analysis/countFrames';
+import { listTimesMs } from '../../../utils/timeSeries';
 import { FRAME_SIZE, getKickPose, TRUE_EVENTS_MS } from '../../__tests__/scriptedClip';
-import { listTimesMs } from '../../math/timeSeries';
 
 export const GRASS = [70, 120, 50];
 export const BROWN = [125, 60, 30];

@@ -1,4 +1,4 @@
-import { listTimesMs } from '../../math/timeSeries';
+import { listTimesMs } from '../../../utils/timeSeries';
 import { computeKickEvidence, MIN_KICK_EVIDENCE } from '../kickEvidence';
 
 const STRAIGHT_ON_KICK = {

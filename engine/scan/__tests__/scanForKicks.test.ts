@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { CancelledError } from '../../../domain/cancellation';
+import { CancelledError } from '../../../utils/cancellation';
 import {
   createScriptedClip,
   FRAME_SIZE,

@@ -7,7 +7,7 @@ import path from 'node:path';
 import express from 'express';
 
 import { startHttpServer } from '../../../dev/functions/startHttpServer';
-import { TestClient } from '../../../dev/functions/testing/TestClient';
+import { TestClient } from '../../../dev/testing/TestClient';
 import { API_FUNCTION_NAMES } from '../../../schemas/api';
 import packageJson from '../../package.json';
 import { clipStorageSettingsSchema, coachModelSettingsSchema } from '../settings';

@@ -1,7 +1,7 @@
 import { DocumentReference } from 'firebase-admin/firestore';
 
 import { setUpTestServer } from './testServer';
-import { putClip } from '../../../dev/functions/testing/TestClient';
+import { putClip } from '../../../dev/testing/TestClient';
 import { deleteExpiredData } from '../deleteExpiredData';
 import {
   CLEANUP_INTERVAL_MS,

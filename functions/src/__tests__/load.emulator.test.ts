@@ -1,10 +1,10 @@
 import { readdir } from 'node:fs/promises';
 
 import { setUpTestServer } from './testServer';
-import { getClipDirectory } from '../../../dev/emulators/startEmulators';
+import { getClipDirectory } from '../../../dev/commands/startEmulators';
 import { getFunctionsUrl } from '../../../dev/endpoints';
-import { putClip, TestClient } from '../../../dev/functions/testing/TestClient';
 import { TEST_ADDRESS } from '../../../dev/testing/testAddress';
+import { putClip, TestClient } from '../../../dev/testing/TestClient';
 
 const LOAD_TEST_TIMEOUT_MS = 300_000;
 const RETRYABLE_CODES = ['unreachable', 'unavailable'];

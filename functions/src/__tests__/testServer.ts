@@ -1,8 +1,8 @@
-import { signInToEmulator } from '../../../dev/functions/testing/signInToEmulator';
-import { startInProcessFunctions } from '../../../dev/functions/testing/startInProcessFunctions';
-import { TestClient } from '../../../dev/functions/testing/TestClient';
+import { signInToEmulator } from '../../../dev/testing/signInToEmulator';
+import { startInProcessFunctions } from '../../../dev/testing/startInProcessFunctions';
 import { TEST_ADDRESS } from '../../../dev/testing/testAddress';
-import { DAILY_ANALYSIS_LIMIT } from '../../../domain/dailyLimit';
+import { TestClient } from '../../../dev/testing/TestClient';
+import { DAILY_ANALYSIS_LIMIT } from '../../../domain/subscription/dailyLimit';
 
 /** Signs `client` in to the Auth emulator. Resolves with the Firebase user id. */
 export async function signIn(client, providerId) {

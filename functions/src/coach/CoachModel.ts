@@ -1,5 +1,5 @@
-import type { Coaching } from '../../../domain/cues';
-import type { ScoredCheck } from '../../../domain/scoring';
+import type { Coaching } from '../../../domain/scoring/cues';
+import type { ScoredCheck } from '../../../domain/scoring/scoreChecks';
 import type { KickMeasurements } from '../../../schemas/analysis';
 import type { Answers } from '../../../schemas/profile';
 

@@ -1,5 +1,5 @@
 import type { CoachRequest } from './CoachModel';
-import { writeCatalogueCoaching, type Coaching } from '../../../domain/cues';
+import { writeCatalogueCoaching, type Coaching } from '../../../domain/scoring/cues';
 import type { Dependencies } from '../Dependencies';
 import { COACH_TIMEOUT_MS } from '../durations';
 import { summarizeError } from '../logging';

@@ -4,10 +4,10 @@ import {
   CHECK_UNITS,
   describeBand,
   describeValue,
-} from '../../../domain/checkWording';
-import { rankChecks } from '../../../domain/cues';
-import { getCatalogueCue } from '../../../domain/cuesCatalogue';
-import type { Deviation } from '../../../domain/scoring';
+} from '../../../domain/scoring/checkWording';
+import { rankChecks } from '../../../domain/scoring/cues';
+import { getCatalogueCue } from '../../../domain/scoring/cuesCatalogue';
+import type { Deviation } from '../../../domain/scoring/scoreChecks';
 import type { Level } from '../../../schemas/terms';
 
 const AUDIENCES: Record<Level, string> = {

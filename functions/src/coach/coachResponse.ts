@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { CoachResponseError, type CoachRequest } from './CoachModel';
 import { findContentViolation, hasDoubtfulWording } from './contentRules';
 import { findImpliedDeviations } from './impliedDeviations';
-import { rankChecks, writeCues, writeNextFocus, type Coaching } from '../../../domain/cues';
-import type { ScoredCheck } from '../../../domain/scoring';
+import { rankChecks, writeCues, writeNextFocus, type Coaching } from '../../../domain/scoring/cues';
+import type { ScoredCheck } from '../../../domain/scoring/scoreChecks';
 import { CHECK_KEYS, type CheckKey } from '../../../schemas/terms';
 
 // No length limit here: constrained decoding would meet it by cutting a sentence short.

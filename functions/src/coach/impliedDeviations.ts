@@ -1,4 +1,4 @@
-import type { Deviation } from '../../../domain/scoring';
+import type { Deviation } from '../../../domain/scoring/scoreChecks';
 import { CHECK_KEYS, type CheckKey } from '../../../schemas/terms';
 
 type Side = Exclude<Deviation, 'within'>;

@@ -1,8 +1,8 @@
 import { getJobState, isSubmitted } from './job';
 import { createUsageBatch, getOwnedJob, transitionJob, type StoredJob } from './jobStore';
-import { writeCatalogueCoaching } from '../../../domain/cues';
-import { createKickResult } from '../../../domain/kickResult';
-import { scoreChecks } from '../../../domain/scoring';
+import { writeCatalogueCoaching } from '../../../domain/scoring/cues';
+import { createKickResult } from '../../../domain/scoring/kickResult';
+import { scoreChecks } from '../../../domain/scoring/scoreChecks';
 import type { Submission } from '../../../schemas/api';
 import type { KickResult } from '../../../schemas/result';
 import type { Caller } from '../accounts/Caller';

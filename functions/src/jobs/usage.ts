@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAILY_ANALYSIS_LIMIT } from '../../../domain/dailyLimit';
+import { DAILY_ANALYSIS_LIMIT } from '../../../domain/subscription/dailyLimit';
 import { ApiError } from '../ApiError';
 import { DAY_MS, MINUTE_MS, USAGE_RETENTION_MS } from '../durations';
 

@@ -5,8 +5,8 @@ import { Linking, Platform } from 'react-native';
 
 import { pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { ClipRefusedError } from '../../../domain/clipRefusal';
-import { openTrim } from '../../trim/__tests__/openTrim';
+import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
+import { openTrim } from '../../__tests__/openTrim';
 
 jest.mock('expo-image-picker');
 

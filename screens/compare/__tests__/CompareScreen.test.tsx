@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressControl';
-import { openReview } from '../../review/__tests__/openReview';
+import { openReview } from '../../__tests__/openReview';
 
 const OLDER_KICKS = [
   { createdAt: '2027-03-08T09:00', overallScore: 95, measured: { follow_through_height: 120 } },

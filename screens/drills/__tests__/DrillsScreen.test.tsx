@@ -3,9 +3,9 @@ import { Text as SvgText } from 'react-native-svg';
 
 import { openTab, pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { PHASE_LABELS } from '../../../domain/checkWording';
 import { DIAGRAM_CANVAS } from '../../../domain/drills/diagrams/Diagram';
 import { DRILLS, getDrill } from '../../../domain/drills/library';
+import { PHASE_LABELS } from '../../../domain/scoring/checkWording';
 import { PHASES } from '../../../schemas/terms';
 
 async function renderDrills(answers = {}) {

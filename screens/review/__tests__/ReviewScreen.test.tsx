@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openReview } from './openReview';
 import { createTestAnalysis } from '../../../dev/testing/createTestAnalysis';
 import { dragSlider } from '../../../dev/testing/dragSlider';
 import { createdPlayers } from '../../../dev/testing/fakeExpoVideo';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
+import { openReview } from '../../__tests__/openReview';
 
 const getChip = (name) => screen.getByRole('radio', { name });
 

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTrim } from './openTrim';
 import { createdPlayers } from '../../../dev/testing/fakeExpoVideo';
 import { pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { ClipRefusedError } from '../../../domain/clipRefusal';
+import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
+import { openTrim } from '../../__tests__/openTrim';
 
 jest.mock('expo-image-picker');
 

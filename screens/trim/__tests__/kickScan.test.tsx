@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openTrim } from './openTrim';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { openTrim } from '../../__tests__/openTrim';
 
 jest.mock('expo-image-picker');
 

@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, getApps } from 'firebase/app';
 
-import { createEmulatorAuthService } from '../../../dev/auth/createEmulatorAuthService';
+import { createEmulatorAuthService } from '../../../dev/entry/createEmulatorAuthService';
 import { FakeConnectivity } from '../../../dev/standIns/FakeConnectivity';
 import { InMemoryKeyValueStore } from '../../../dev/standIns/InMemoryKeyValueStore';
 import { TEST_ADDRESS } from '../../../dev/testing/testAddress';

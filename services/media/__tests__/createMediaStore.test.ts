@@ -1,4 +1,4 @@
-import { CancelledError } from '../../../domain/cancellation';
+import { CancelledError } from '../../../utils/cancellation';
 import { createMediaStore, STALL_TIMEOUT_MS } from '../createMediaStore';
 
 const CLIP = { uri: 'file:///clip.mp4', target: { url: 'https://clips.test/job', headers: {} } };

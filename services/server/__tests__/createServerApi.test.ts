@@ -1,7 +1,7 @@
 import { json } from 'node:stream/consumers';
 
 import { startHttpServer } from '../../../dev/functions/startHttpServer';
-import { createSampleAnalysis } from '../../../dev/functions/testing/sampleKick';
+import { createSampleAnalysis } from '../../../dev/testing/sampleKick';
 import { TEST_ANSWERS } from '../../../dev/testing/testAnswers';
 import { createServerApi } from '../createServerApi';
 

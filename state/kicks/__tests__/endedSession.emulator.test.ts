@@ -2,7 +2,7 @@ import { deleteApp, getApps } from 'firebase/app';
 import { getAuth, inMemoryPersistence } from 'firebase/auth';
 
 import { installEmulatedApp } from './support/emulatedApp';
-import { createEmulatorAuthService } from '../../../dev/auth/createEmulatorAuthService';
+import { createEmulatorAuthService } from '../../../dev/entry/createEmulatorAuthService';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { TEST_ADDRESS } from '../../../dev/testing/testAddress';
 import { getOutcome, setUpTestServer } from '../../../functions/src/__tests__/testServer';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FAULT_TYPES } from './support/FaultInjector';
 import { COMMAND_TYPES, RANGES_PER_RECORDING, Simulation } from './support/Simulation';
 import { GOOD_OUTCOME, TODAY } from './support/testApp';
-import { getAnalysesCount } from '../../../domain/kickSummary';
+import { getAnalysesCount } from '../../../domain/progress/kickSummary';
 import { buildIndex } from '../../../repositories/kicks/buildIndex';
 
 const RUN_COUNT = Number(process.env.INTERRUPTION_RUN_COUNT ?? 100);

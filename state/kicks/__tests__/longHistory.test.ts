@@ -1,8 +1,8 @@
 import { FaultInjector } from './support/FaultInjector';
 import { installApp, launchApp, TODAY, waitUntilIdle } from './support/testApp';
-import { computeTotals, ROOT_DAY_COUNT } from '../../../domain/kickSummary';
-import { addLocalDays } from '../../../domain/localDate';
+import { computeTotals, ROOT_DAY_COUNT } from '../../../domain/progress/kickSummary';
 import { buildIndex } from '../../../repositories/kicks/buildIndex';
+import { addLocalDays } from '../../../utils/localDate';
 import { selectDoneCount, selectStreak } from '../selectors';
 
 const DAY_COUNT = ROOT_DAY_COUNT + 10;

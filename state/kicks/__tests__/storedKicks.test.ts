@@ -1,6 +1,6 @@
 import { GOOD_OUTCOME, installApp, TODAY } from './support/testApp';
-import { computeTotals } from '../../../domain/kickSummary';
-import { addLocalDays } from '../../../domain/localDate';
+import { computeTotals } from '../../../domain/progress/kickSummary';
+import { addLocalDays } from '../../../utils/localDate';
 
 const THREE_KICKS = [
   { createdAt: '2026-11-01T10:00', overallScore: 80, outcome: GOOD_OUTCOME },

@@ -1,5 +1,5 @@
 import { createGate, installApp, RANGES, TODAY, waitUntilIdle } from './support/testApp';
-import { ClipRefusedError } from '../../../domain/clipRefusal';
+import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
 import { selectRemainingAnalyses } from '../selectors';
 
 test('a tracked kick reaches done with its clip, pose frames and contact thumbnail', async () => {

@@ -1,6 +1,6 @@
 import { installEmulatedApp, waitUntil } from './support/emulatedApp';
 import { TODAY } from './support/testApp';
-import { scoreChecks } from '../../../domain/scoring';
+import { scoreChecks } from '../../../domain/scoring/scoreChecks';
 import { setUpTestServer } from '../../../functions/src/__tests__/testServer';
 import { DAY_MS, JOB_RETENTION_MS } from '../../../functions/src/durations';
 import { ServerError } from '../../../services/server/ServerError';

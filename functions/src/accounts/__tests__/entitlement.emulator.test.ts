@@ -1,4 +1,4 @@
-import { createReceipt } from '../../../../dev/functions/testing/TestClient';
+import { createReceipt } from '../../../../dev/testing/TestClient';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
 import { DAY_MS } from '../../durations';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { openAsBlob, readFileSync } from 'node:fs';
 
-import { putClip } from '../../../../dev/functions/testing/TestClient';
 import { createFetchPutFile } from '../../../../dev/standIns/createFetchPutFile';
+import { putClip } from '../../../../dev/testing/TestClient';
 import { createMediaStore } from '../../../../services/media/createMediaStore';
 import { DOWNLOAD_URL_LIFETIME_MS, MINUTE_MS, UPLOAD_URL_LIFETIME_MS } from '../../durations';
 

@@ -2,7 +2,7 @@ import { CreateBucketCommand, DeleteBucketCommand } from '@aws-sdk/client-s3';
 
 import { testClipStorageContract } from './clipStorageContract';
 import { startHttpServer } from '../../../../dev/functions/startHttpServer';
-import { putClip } from '../../../../dev/functions/testing/TestClient';
+import { putClip } from '../../../../dev/testing/TestClient';
 import { listClipIds } from '../../__tests__/testServer';
 import { clipStorageSettingsSchema, parseSettings } from '../../settings';
 import { createS3Client, createS3ClipStorage } from '../createS3ClipStorage';

@@ -5,8 +5,8 @@ import {
   VALID_RESPONSE,
 } from './mockChatServer';
 import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
-import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
-import { writeCatalogueCoaching } from '../../../../domain/cues';
+import { createScoredChecks } from '../../../../domain/scoring/__tests__/createScoredChecks';
+import { writeCatalogueCoaching } from '../../../../domain/scoring/cues';
 import { CHECK_KEYS } from '../../../../schemas/terms';
 import { coachKick } from '../coachKick';
 

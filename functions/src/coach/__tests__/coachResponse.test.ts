@@ -1,8 +1,8 @@
 import { VALID_RESPONSE } from './mockChatServer';
 import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
-import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
-import { writeCue } from '../../../../domain/cues';
 import { DRILLS } from '../../../../domain/drills/library';
+import { createScoredChecks } from '../../../../domain/scoring/__tests__/createScoredChecks';
+import { writeCue } from '../../../../domain/scoring/cues';
 import { toModelCoaching } from '../coachResponse';
 
 const LOW_BACKSWING = { backswing_height: { deviation: 'low', score: 50 } };

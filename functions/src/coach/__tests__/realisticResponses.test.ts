@@ -3,7 +3,7 @@
 import { VALID_RESPONSE } from './mockChatServer';
 import ordinary from './ordinaryResponses.json';
 import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
-import { createScoredChecks } from '../../../../domain/__tests__/createScoredChecks';
+import { createScoredChecks } from '../../../../domain/scoring/__tests__/createScoredChecks';
 import { toModelCoaching } from '../coachResponse';
 
 const CASES = ordinary.kicks.map(({ checkKey, deviation, summary, nextFocus }, index) => {

@@ -1,8 +1,8 @@
 import { getFunctionsUrl } from '../../../../dev/endpoints';
-import { createSampleAnalysis } from '../../../../dev/functions/testing/sampleKick';
-import { TestClient } from '../../../../dev/functions/testing/TestClient';
+import { createSampleAnalysis } from '../../../../dev/testing/sampleKick';
 import { TEST_ADDRESS } from '../../../../dev/testing/testAddress';
 import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
+import { TestClient } from '../../../../dev/testing/TestClient';
 import { MAX_BODY_BYTE_COUNT, MAX_CLIP_BYTE_COUNT, MAX_FRAME_COUNT } from '../../../../schemas/api';
 import { getOutcome, signIn } from '../../__tests__/testServer';
 

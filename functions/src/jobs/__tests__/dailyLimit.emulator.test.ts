@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createReceipt } from '../../../../dev/functions/testing/TestClient';
+import { createReceipt } from '../../../../dev/testing/TestClient';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
 import { DAY_MS, SCORING_LEASE_MS, SUBMISSION_TIMEOUT_MS } from '../../durations';
 

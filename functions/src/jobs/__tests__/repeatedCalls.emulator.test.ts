@@ -1,4 +1,4 @@
-import { createSampleAnalysis } from '../../../../dev/functions/testing/sampleKick';
+import { createSampleAnalysis } from '../../../../dev/testing/sampleKick';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
 import { DAY_MS, JOB_RETENTION_MS } from '../../durations';
 

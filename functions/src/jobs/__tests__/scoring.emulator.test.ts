@@ -1,7 +1,7 @@
-import { createSampleAnalysis } from '../../../../dev/functions/testing/sampleKick';
-import { CLIP_BYTE_COUNT } from '../../../../dev/functions/testing/TestClient';
+import { createSampleAnalysis } from '../../../../dev/testing/sampleKick';
 import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
-import { getBand } from '../../../../domain/bands';
+import { CLIP_BYTE_COUNT } from '../../../../dev/testing/TestClient';
+import { getBand } from '../../../../domain/scoring/bands';
 import { LEVELS } from '../../../../schemas/terms';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
 import { setUpMockChatServer, VALID_RESPONSE } from '../../coach/__tests__/mockChatServer';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { DAILY_ANALYSIS_LIMIT } from '../../../../domain/dailyLimit';
+import { DAILY_ANALYSIS_LIMIT } from '../../../../domain/subscription/dailyLimit';
 import { DAY_MS, HOUR_MS, USAGE_RETENTION_MS } from '../../durations';
 import { DAILY_ABANDONED_JOB_LIMIT, getCurrentUsage, reserveAnalysis } from '../usage';
 

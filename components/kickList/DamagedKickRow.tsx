@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+
+import { DeleteKickSheet } from '../DeleteKickSheet';
+import { Icon, IconButton, Row } from '../ui';
+
+interface DamagedKickRowProps {
+  kickId: string;
+  subtitle: string;
+}
+
+export function DamagedKickRow({ kickId, subtitle }: DamagedKickRowProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Row
+        title="This kick can’t be opened"
+        subtitle={subtitle}
+        leading={<Icon name="alert-circle-outline" size={24} color="danger" />}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            label="Delete damaged kick"
+            onPress={() => setIsConfirming(true)}
+          />
+        }
+      />
+      <DeleteKickSheet
+        kickId={kickId}
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

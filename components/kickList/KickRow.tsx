@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { KickThumbnail } from './KickThumbnail';
+import type { Kick } from '../../schemas/kick';
+import { formatDateTime } from '../../utils/formatTime';
+import { ScoreBadge } from '../ScoreBadge';
+import { Row, Text } from '../ui';
+
+interface KickRowProps {
+  kick: Kick;
+  kickNumber?: number;
+  subtitle: string;
+  onSelect: (kickId: string) => void;
+}
+
+export function KickRow({ kick, kickNumber, subtitle, onSelect }: KickRowProps): ReactElement {
+  return (
+    <Row
+      title={formatDateTime(kick.createdAt)}
+      subtitle={subtitle}
+      leading={
+        <View>
+          <KickThumbnail path={kick.thumbnailPath} />
+          {kickNumber !== undefined && (
+            <View className="absolute -left-1.5 -top-1.5 rounded-full bg-primary px-1.5">
+              <Text variant="label" color="background">
+                #{kickNumber}
+              </Text>
+            </View>
+          )}
+        </View>
+      }
+      trailing={kick.result && <ScoreBadge score={kick.result.overallScore} />}
+      onPress={() => onSelect(kick.id)}
+    />
+  );
+}

@@ -1,0 +1,133 @@
+// The real models on real video. LiteRT.js is an ES module, so the command runs in its own process.
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { CHECK_ACCURACY } from '../../../domain/scoring/checkAccuracy';
+import { getKickPose } from '../../../engine/__tests__/scriptedClip';
+import { computeDistance } from '../../../utils/geometry';
+import leftTruth from '../../clips/left_foot_kick.truth.json';
+import rightTruth from '../../clips/right_foot_kick.truth.json';
+import { rotateByMetadata, runFfmpeg } from '../../testing/testClips';
+import { getSampleClipPath } from '../sampleClips';
+
+const COMMAND_TIMEOUT_MS = 300_000;
+const FRAME_INTERVAL_MS = 34;
+
+function readSample(name) {
+  return readFileSync(getSampleClipPath(name));
+}
+
+function convertSample(filters, codecArguments = '') {
+  const commandLine = `-i input.mp4 -vf ${filters} ${codecArguments} -preset ultrafast -crf 20`;
+  return runFfmpeg(commandLine, readSample('left_foot_kick'));
+}
+
+function runAnalyzeCommand(clipsByName, options = []) {
+  const directory = mkdtempSync(join(tmpdir(), 'uprights-analyze-'));
+  try {
+    const names = Object.keys(clipsByName);
+    const clipPaths = names.map((name) => join(directory, `${name}.mp4`));
+    names.forEach((name, index) => writeFileSync(clipPaths[index], clipsByName[name]));
+    const command = ['--import', 'tsx', require.resolve('../../commands/analyze.ts')];
+    execFileSync(process.execPath, [
+      ...command,
+      '--output-directory',
+      directory,
+      ...options,
+      ...clipPaths,
+    ]);
+    const readReport = (name) => JSON.parse(readFileSync(join(directory, `${name}.json`), 'utf8'));
+    return Object.fromEntries(names.map((name) => [name, readReport(name)]));
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+describe('one kick a clip', () => {
+  let reports;
+  beforeAll(() => {
+    reports = runAnalyzeCommand({
+      empty: new Uint8Array(0),
+      right: readSample('right_foot_kick'),
+      left: readSample('left_foot_kick'),
+      walk: readSample('no_kick_walk'),
+      'upper body': readSample('upper_body_only'),
+      'rotated à 90° (copy #2)': rotateByMetadata(convertSample('transpose=cclock')),
+      '480p HEVC': convertSample('scale=480:854', '-c:v libx265 -x265-params log-level=none'),
+      mirrored: convertSample('hflip'),
+      'quarter speed': convertSample('scale=360:640,setpts=4*PTS,fps=15'),
+    });
+  }, COMMAND_TIMEOUT_MS);
+
+  describe.each([
+    ['right', rightTruth],
+    ['left', leftTruth],
+  ])('the %s-footed sample', (foot, truth) => {
+    test('has its foot detected', () => {
+      expect(reports[foot]).toMatchObject({ outcome: 'ok', foot });
+    });
+
+    test.each(Object.keys(truth.eventsMs))('has %s within 34 ms', (eventKey) => {
+      const errorMs = Math.abs(reports[foot].eventsMs[eventKey] - truth.eventsMs[eventKey]);
+      expect(errorMs).toBeLessThanOrEqual(FRAME_INTERVAL_MS);
+    });
+  });
+
+  test.each(Object.keys(CHECK_ACCURACY))(
+    'the mean error of %s is under twice its tolerance',
+    (checkKey) => {
+      const rightError = Math.abs(reports.right.measured[checkKey] - rightTruth.checks[checkKey]);
+      const leftError = Math.abs(reports.left.measured[checkKey] - leftTruth.checks[checkKey]);
+      expect((rightError + leftError) / 2).toBeLessThan(2 * CHECK_ACCURACY[checkKey].tolerance);
+    },
+  );
+
+  test('the skeleton is on the kicking ankle at contact', () => {
+    const { tMs, joints } = reports.right.frames.find((frame) => frame.phase === 'contact');
+    const { x, y } = joints.right_ankle;
+    const ankle = { x: x * rightTruth.width, y: y * rightTruth.height };
+    expect(computeDistance(ankle, getKickPose(tMs).right.ankle)).toBeLessThan(15);
+  });
+
+  describe.each(['rotated à 90° (copy #2)', '480p HEVC', 'mirrored'])(
+    'a copy that is %s',
+    (name) => {
+      test('moves contact by at most one frame', () => {
+        const shiftMs = Math.abs(reports[name].eventsMs.contact - reports.left.eventsMs.contact);
+        expect(shiftMs).toBeLessThanOrEqual(FRAME_INTERVAL_MS);
+      });
+
+      test('moves the overall score by at most 3 points', () => {
+        expect(
+          Math.abs(reports[name].overallScore - reports.left.overallScore),
+        ).toBeLessThanOrEqual(3);
+      });
+    },
+  );
+
+  test.each([
+    ['walk', 'no_kick', 'No kick found'],
+    ['upper body', 'body_not_visible', 'Whole body not visible'],
+    ['empty', 'invalid_video', 'empty'],
+    ['quarter speed', 'invalid_video', 'slow motion'],
+  ])('"%s" is refused as %s', (name, outcome, cause) => {
+    expect(reports[name]).toEqual({ outcome, message: expect.stringContaining(cause) });
+  });
+});
+
+test(
+  '--all-kicks reports each kick of a recording at its time in the file',
+  () => {
+    const frameCount = 48;
+    const recording = convertSample(`scale=360:640,loop=loop=1:size=${frameCount},setpts=N/30/TB`);
+    const { kicks } = runAnalyzeCommand({ recording }, ['--all-kicks']).recording;
+    const errorsMs = kicks.map(({ eventsMs }, index) =>
+      Math.abs(eventsMs.contact - (index * frameCount * 1000) / 30 - leftTruth.eventsMs.contact),
+    );
+    expect(errorsMs).toHaveLength(2);
+    expect(Math.max(...errorsMs)).toBeLessThanOrEqual(FRAME_INTERVAL_MS);
+  },
+  COMMAND_TIMEOUT_MS,
+);

@@ -1,0 +1,42 @@
+import { BlobSource } from 'mediabunny';
+
+import { fetchBlob } from './fetchBlob';
+import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
+import { trimBrowserClip } from './trimBrowserClip';
+import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
+import { readClipInfo } from '../../../services/video/readClipInfo';
+import type { VideoService } from '../../../services/video/VideoService';
+import { findNearestIndex } from '../../../utils/timeSeries';
+
+function fetchClip(uri: string): Promise<Blob> {
+  return fetchBlob(uri).catch((cause: unknown) => {
+    throw new ClipRefusedError('damaged_file', { cause });
+  });
+}
+
+export const browserVideoService: VideoService = {
+  readClipInfo: async (uri) => readClipInfo(new BlobSource(await fetchClip(uri))),
+
+  trimClip: async (uri, range) =>
+    URL.createObjectURL(await trimBrowserClip(await fetchClip(uri), range)),
+
+  async createThumbnails(uri, timesMs, maxSidePx) {
+    const source = await openBrowserFrameSource(await fetchClip(uri));
+    const { width, height } = source.frameSize;
+    const scale = Math.min(1, maxSidePx / Math.max(width, height));
+    const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+
+    async function createThumbnail(timeMs: number): Promise<string> {
+      const frame = await source.decodeCanvas(findNearestIndex(source.timestampsMs, timeMs));
+      const { canvas } = drawRegion(frame, { x: 0, y: 0, width, height }, size);
+      return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }));
+    }
+
+    return Promise.all(timesMs.map(createThumbnail)).finally(source.close);
+  },
+
+  openFrameSource: async (uri) => openBrowserFrameSource(await fetchClip(uri)),
+
+  // Object URLs end with the page.
+  removeTemporaryFiles: async () => undefined,
+};

@@ -1,0 +1,55 @@
+import { createTestAnalysis, createTestResult } from '../../../dev/testing/createTestAnalysis';
+import { formatKicksCsv } from '../kickCsv';
+
+function formatRow({ nextFocus = 'Stay tall', outcome = null } = {}) {
+  const measurements = createTestAnalysis();
+  const result = createTestResult({ ...measurements.measured, plant_depth: -4.26 });
+  const csv = formatKicksCsv([
+    {
+      createdAt: new Date('2027-01-07T16:05:09').toISOString(),
+      measurements,
+      outcome,
+      result: { ...result, overallScore: 74, coaching: { nextFocus } },
+    },
+  ]);
+  const [header, row] = csv.split('\r\n');
+  return { header, row };
+}
+
+test('starts with a byte order mark', () => {
+  expect(formatKicksCsv([])).toMatch(/^\uFEFFDate and time,/);
+});
+
+test('puts each value under its heading, with local time and plain numbers', () => {
+  const { header, row } = formatRow({
+    outcome: { result: 'wide_left', distanceYd: 42, hash: 'right' },
+  });
+  const cells = row.split(',');
+  const entries = header
+    .slice(1)
+    .split(',')
+    .map((heading, index) => [heading, cells[index]]);
+
+  expect(Object.fromEntries(entries)).toMatchObject({
+    'Date and time': '2027-01-07 16:05:09',
+    'Overall score': '74',
+    Result: 'Wide left',
+    'Distance (yd)': '42',
+    Hash: 'Right hash',
+    'Plant depth (% of leg)': '-4.3',
+    'Next focus': 'Stay tall',
+  });
+});
+
+test('leaves the cells of an unrecorded outcome empty', () => {
+  expect(formatRow().row).toContain(',74,,,,right,');
+});
+
+test.each([
+  ['Plant, then "snap"', ',"Plant, then ""snap"""'],
+  ['One\nTwo', ',"One\nTwo"'],
+  ['=1+1', ",'=1+1"],
+  ['- Lean less', ",'- Lean less"],
+])('keeps %j as the text of one cell', (nextFocus, expectedEnd) => {
+  expect(formatRow({ nextFocus }).row.slice(-expectedEnd.length)).toBe(expectedEnd);
+});

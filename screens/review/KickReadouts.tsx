@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Row, RowGroup, Text } from '../../components/ui';
+import type { KickMeasurements } from '../../schemas/analysis';
+import { formatSeconds } from '../../utils/formatTime';
+
+export function KickReadouts({
+  readouts,
+}: Pick<KickMeasurements, 'readouts'>): ReactElement | null {
+  const { plantWidthPercent, firstStepToContactMs } = readouts;
+  if (plantWidthPercent === null && firstStepToContactMs === null) return null;
+
+  return (
+    <RowGroup
+      title="Not scored"
+      footnote={
+        firstStepToContactMs === null
+          ? 'To time your approach, start the trim while you are standing still.'
+          : undefined
+      }
+    >
+      {plantWidthPercent !== null && (
+        <Row
+          title="Plant width"
+          subtitle="Plant ankle to ball, as a share of your leg"
+          trailing={<Text variant="heading">{Math.round(plantWidthPercent)}%</Text>}
+        />
+      )}
+      {firstStepToContactMs !== null && (
+        <Row
+          title="Approach time"
+          subtitle="First step to contact"
+          trailing={<Text variant="heading">{formatSeconds(firstStepToContactMs)}</Text>}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+
+import { OverallScore } from '../../components/OverallScore';
+import { getScoreTone } from '../../components/ScoreBadge';
+import { Text } from '../../components/ui';
+import { findNearestFrame } from '../../components/viewer/frameLookup';
+import { PoseViewport } from '../../components/viewer/PoseViewport';
+import { Wordmark } from '../../components/Wordmark';
+import { CHECK_LABELS } from '../../domain/scoring/checkWording';
+import { useServices } from '../../hooks/useAppContext';
+import type { KickAnalysis } from '../../schemas/analysis';
+import type { DoneKick } from '../../schemas/kick';
+import { formatDateTime } from '../../utils/formatTime';
+
+const PICTURE_HEIGHT = 220;
+
+interface ReportCardProps {
+  ref: Ref<View>;
+  kick: DoneKick;
+  analysis: KickAnalysis;
+}
+
+export function ReportCard({ ref, kick, analysis }: ReportCardProps): ReactElement {
+  const { fileStore } = useServices();
+  const { overallScore, checks } = kick.result;
+
+  return (
+    // Android can capture only a view that it has not flattened into its parent.
+    <View ref={ref} collapsable={false} className="gap-3 border border-divider bg-surface p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Wordmark />
+        <Text variant="footnote" color="secondary">
+          {formatDateTime(kick.createdAt)}
+        </Text>
+      </View>
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <PoseViewport
+            label="Your kick at contact"
+            analysis={analysis}
+            frame={findNearestFrame(analysis.frames, analysis.eventsMs.contact)}
+            height={PICTURE_HEIGHT}
+          >
+            {kick.thumbnailPath !== null && (
+              <Image
+                source={{ uri: fileStore.getUri(kick.thumbnailPath) }}
+                cachePolicy="none"
+                style={{ flex: 1 }}
+              />
+            )}
+          </PoseViewport>
+        </View>
+        <View className="flex-1 justify-between">
+          {checks.map(({ checkKey, score, isRoughEstimate }) => (
+            <View key={checkKey} className="flex-row items-center gap-2">
+              <Text variant="footnote" className="flex-1">
+                {CHECK_LABELS[checkKey]}
+                {isRoughEstimate && ' (rough)'}
+              </Text>
+              <Text variant="heading" color={getScoreTone(score)} isTabular>
+                {score}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+      <OverallScore score={overallScore} />
+      <View className="gap-1 border-t border-divider pt-3">
+        <Text variant="label" color="link">
+          Top cue
+        </Text>
+        <Text variant="captionStrong">{checks[0].cue}</Text>
+      </View>
+    </View>
+  );
+}
