@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { ANGLE_KEYS, CHECK_KEYS, EVENT_KEYS, FEET, JOINT_NAMES, PHASES } from './terms';
+import {
+  ANGLE_KEYS,
+  CHECK_KEYS,
+  EVENT_KEYS,
+  EVIDENCE_GAPS,
+  FEET,
+  JOINT_NAMES,
+  PHASES,
+} from './terms';
 
 /** `x` and `y` are fractions of the upright frame; they leave [0, 1] when the joint is outside it. */
 const jointSchema = z.object({
@@ -22,12 +30,23 @@ const poseFrameSchema = z.object({
 });
 export type PoseFrame = z.infer<typeof poseFrameSchema>;
 
+const checkEvidenceSchema = z.object({
+  /** The mean absolute error of this kick's value, in the check's unit. */
+  expectedError: z.number().positive(),
+  gap: z.enum(EVIDENCE_GAPS).nullable(),
+});
+export type CheckEvidence = z.infer<typeof checkEvidenceSchema>;
+
 export const kickMeasurementsSchema = z.object({
+  /** Absent in an analysis by engine version 1. */
+  engineVersion: z.int().positive().optional(),
   foot: z.enum(FEET),
   /** An event can fall between two frames. */
   eventsMs: z.record(z.enum(EVENT_KEYS), z.number().nonnegative()),
   /** Degrees or percent of leg length; docs/measurement.md defines each check. */
   measured: z.record(z.enum(CHECK_KEYS), z.number()),
+  /** Absent in an analysis by engine version 1. */
+  evidence: z.record(z.enum(CHECK_KEYS), checkEvidenceSchema).optional(),
   /** Unscored values; null when the clip does not show what the value needs. */
   readouts: z.object({
     plantWidthPercent: z.number().nullable(),

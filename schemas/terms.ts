@@ -39,6 +39,18 @@ export const CHECK_KEYS = [
 ] as const;
 export type CheckKey = (typeof CHECK_KEYS)[number];
 
+/** Why a clip cannot support a verdict on a check. */
+export const EVIDENCE_GAPS = [
+  'joints_missing',
+  'frames_missing',
+  'ball_missing',
+  'unlike_fitted_kicks',
+] as const;
+export type EvidenceGap = (typeof EVIDENCE_GAPS)[number];
+
+export const VERDICTS = ['low', 'within', 'high', 'unclear'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
 export const ANGLE_KEYS = ['plant_knee', 'kicking_hip', 'kicking_knee', 'trunk_lean'] as const;
 export type AngleKey = (typeof ANGLE_KEYS)[number];
 
