@@ -1,6 +1,7 @@
 import type { FrameSource } from './FrameSource';
 import type { TimeRange } from '../domain/clips/clipLimits';
 import type { KickAnalysis } from '../schemas/analysis';
+import type { MeasuredCamera } from '../schemas/camera';
 import type { Foot } from '../schemas/terms';
 
 export interface AnalyzeOptions {
@@ -9,6 +10,8 @@ export interface AnalyzeOptions {
    * differs from this one means that the clip plainly shows the other foot.
    */
   expectedFoot?: Foot;
+  /** A value that the phone measured replaces the estimate from the picture. */
+  camera?: MeasuredCamera;
   signal?: AbortSignal;
   /** Called with the fraction of the work that is done; it never decreases. */
   onProgress?: (fraction: number) => void;
