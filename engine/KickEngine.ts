@@ -2,9 +2,18 @@ import type { FrameSource } from './FrameSource';
 import type { TimeRange } from '../domain/clips/clipLimits';
 import type { KickAnalysis } from '../schemas/analysis';
 import type { MeasuredCamera } from '../schemas/camera';
+import type { Uprights } from '../schemas/flight';
 import type { Foot } from '../schemas/terms';
 
-export interface AnalyzeOptions {
+/** What the user knows about the goal. Each value replaces an estimate. */
+export interface FlightOptions {
+  /** Between the uprights. The default is the high-school width. */
+  postWidthM?: number;
+  uprights?: Uprights;
+  distanceYd?: number;
+}
+
+export interface AnalyzeOptions extends FlightOptions {
   /**
    * Decides the kicking foot only when the clip does not plainly show it. So a result whose `foot`
    * differs from this one means that the clip plainly shows the other foot.
@@ -12,6 +21,8 @@ export interface AnalyzeOptions {
   expectedFoot?: Foot;
   /** A value that the phone measured replaces the estimate from the picture. */
   camera?: MeasuredCamera;
+  /** Measures a swing with no ball, which is otherwise refused as `no_ball`. */
+  allowsMissingBall?: boolean;
   signal?: AbortSignal;
   /** Called with the fraction of the work that is done; it never decreases. */
   onProgress?: (fraction: number) => void;

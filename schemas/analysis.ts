@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ballTrackSchema, flightSchema } from './flight';
 import {
   ANGLE_KEYS,
   CHECK_KEYS,
@@ -54,6 +55,8 @@ export const kickMeasurementsSchema = z.object({
     /** How far the camera stood from the line of the kick, to either side. */
     cameraAngleDeg: z.number().nonnegative(),
   }),
+  /** Null when the ball was not followed. Absent in an analysis by engine version 1. */
+  flight: flightSchema.nullish(),
 });
 export type KickMeasurements = z.infer<typeof kickMeasurementsSchema>;
 
@@ -61,5 +64,7 @@ export const kickAnalysisSchema = kickMeasurementsSchema.extend({
   frameSize: z.object({ width: z.int().positive(), height: z.int().positive() }),
   /** One pose for each video frame, in time order. */
   frames: z.array(poseFrameSchema).min(1),
+  /** Present exactly when `flight` is. */
+  ballTrack: ballTrackSchema.nullish(),
 });
 export type KickAnalysis = z.infer<typeof kickAnalysisSchema>;

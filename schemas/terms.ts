@@ -51,6 +51,12 @@ export type EvidenceGap = (typeof EVIDENCE_GAPS)[number];
 export const VERDICTS = ['low', 'within', 'high', 'unclear'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
+export const OUTCOME_RESULTS = ['good', 'short', 'wide_left', 'wide_right'] as const;
+export type OutcomeResult = (typeof OUTCOME_RESULTS)[number];
+
+export const POST_WIDTHS = ['high_school', 'college'] as const;
+export type PostWidth = (typeof POST_WIDTHS)[number];
+
 export const ANGLE_KEYS = ['plant_knee', 'kicking_hip', 'kicking_knee', 'trunk_lean'] as const;
 export type AngleKey = (typeof ANGLE_KEYS)[number];
 

@@ -1,6 +1,7 @@
 export const CLIP_REFUSAL_MESSAGES = {
   body_not_visible: 'Whole body not visible — refilm from behind',
   no_kick: 'No kick found — trim to include the plant and the swing',
+  no_ball: 'No ball was kicked',
   slow_motion: 'This video is in slow motion — choose a copy that plays at normal speed',
   empty_file: 'This video file is empty — choose it again or refilm',
   damaged_file: 'This video file is damaged or incomplete — choose it again or refilm',

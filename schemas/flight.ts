@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { measuredCameraSchema } from './camera';
+import { OUTCOME_RESULTS } from './terms';
+
+/** Fractions of the upright frame, from its top-left corner. */
+const framePointSchema = z.object({ x: z.number(), y: z.number() });
+
+/** `tMs` counts from the first displayed frame of the trimmed clip. */
+const timedPointSchema = framePointSchema.extend({ tMs: z.number() });
+export type TimedPoint = z.infer<typeof timedPointSchema>;
+
+/** Where each upright meets the crossbar, in the frame at contact. */
+export const uprightsSchema = z.object({ left: framePointSchema, right: framePointSchema });
+export type Uprights = z.infer<typeof uprightsSchema>;
+
+/** What the video showed, in about 1 KB: enough to draw the tracer and to fit the flight again. */
+export const ballTrackSchema = z.object({
+  /** Where the ball shows in the frame at each time. The first point is its spot, at contact. */
+  path: z.array(timedPointSchema).min(2),
+  /** How far the background has moved since contact, in time order. */
+  cameraShifts: z.array(timedPointSchema).min(1),
+  /** Null when they were neither found nor tapped. */
+  uprights: uprightsSchema.nullable(),
+  scene: z.object({
+    /** Frame width over frame height. */
+    aspectRatio: z.number().positive(),
+    /** The kicker's leg at the ball, as a fraction of the frame's height. */
+    legLength: z.number().positive(),
+    /** False when the spot is inferred from the feet. */
+    isSpotDetected: z.boolean(),
+    /** The camera stage's estimate, and its mean absolute error. */
+    rollDeg: z.number(),
+    rollErrorDeg: z.number().positive(),
+    ...measuredCameraSchema.omit({ rollDeg: true }).shape,
+  }),
+});
+export type BallTrack = z.infer<typeof ballTrackSchema>;
+
+/** A field is null when its error is not bounded. Without uprights, most are. */
+export const flightSchema = z.object({
+  /** At launch, from the line to the middle of the posts; right is positive. */
+  directionDeg: z.number().nullable(),
+  launchAngleDeg: z.number().nullable(),
+  speedMps: z.number().nullable(),
+  /** From the spot to the posts: the user's own figure when there is one. */
+  distanceYd: z.number().nullable(),
+  /** The longest distance at which this flight clears the crossbar, whatever its direction. */
+  goodFromYd: z.number().nullable(),
+  /** In the plane of the posts: `x` right of their middle, `y` above the ground. */
+  crossingM: z.object({ x: z.number(), y: z.number() }).nullable(),
+  result: z.enum(OUTCOME_RESULTS).nullable(),
+});
+export type Flight = z.infer<typeof flightSchema>;
