@@ -36,13 +36,25 @@ export const API_ERROR_STATUSES = {
   daily_limit_reached: 429,
   too_many_attempts: 429,
   unavailable: 503,
+  /** The app store could not confirm the subscription. Wait, then repeat the call. */
+  store_unreachable: 503,
 } as const;
 export type ApiErrorCode = keyof typeof API_ERROR_STATUSES;
+
+const dailyUsageSchema = z.object({
+  /** The caller's local date on the server. */
+  date: z.iso.date(),
+  /** The analyses finished on that date. A refusal also counts the reserved ones. */
+  analysesCount: z.int().nonnegative(),
+});
+export type DailyUsage = z.infer<typeof dailyUsageSchema>;
 
 export const errorResponseSchema = z.object({
   error: z.object({
     code: z.enum(Object.keys(API_ERROR_STATUSES) as ApiErrorCode[]),
     message: z.string(),
+    /** Sent with `daily_limit_reached`. */
+    usage: dailyUsageSchema.optional(),
   }),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
@@ -102,6 +114,9 @@ export const uploadJobSchema = z.object({
   jobId: jobIdSchema,
   /** Null when the server has scored this kick or is scoring it: call `getResult`. */
   target: uploadTargetSchema.nullable(),
+  /** True when an earlier attempt uploaded the clip, so that `submitKick` can follow at once. */
+  hasClip: z.boolean().optional(),
+  usage: dailyUsageSchema.optional(),
 });
 export type UploadJob = z.infer<typeof uploadJobSchema>;
 

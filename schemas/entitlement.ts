@@ -7,5 +7,7 @@ export const entitlementSchema = z.object({
   expiresAt: z.iso.datetime({ offset: true }),
   lastVerifiedAt: z.iso.datetime(),
   receipt: z.string(),
+  /** Set once the clock has passed the grace period, so that setting it back unlocks nothing. */
+  hasGraceEnded: z.boolean().optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;

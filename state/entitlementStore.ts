@@ -10,8 +10,14 @@ import {
 } from '../domain/subscription/entitlement';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { entitlementSchema, type Entitlement } from '../schemas/entitlement';
-import type { PurchaseResult, StoreEntitlement } from '../services/billing/BillingService';
+import {
+  STORE_TIMEOUT_MS,
+  type PurchaseResult,
+  type StoreEntitlement,
+} from '../services/billing/BillingService';
+import { isServerError, ServerError } from '../services/server/ServerError';
 import type { Services } from '../services/Services';
+import { withTimeout } from '../utils/withTimeout';
 
 /** setTimeout overflows at 2^31 ms, about 25 days, which is less than a subscription period. */
 const MAX_TIMER_DELAY_MS = millisecondsInDay;
@@ -25,8 +31,13 @@ export interface EntitlementState {
   isEntitled: boolean;
   purchaseProduct(productId: string): Promise<PurchaseResult['status']>;
   restorePurchases(): Promise<RestoreOutcome>;
-  /** Asks the billing service without prompting the user. Never rejects. */
-  recheckEntitlement(): Promise<void>;
+  /** Asks the billing service without prompting the user. Resolves with false if it is unreachable. */
+  recheckEntitlement(): Promise<boolean>;
+  /**
+   * Makes a server call with the receipt, and again with the store's newest if that is refused.
+   * Rejects with `not_entitled` only when the store agrees, and otherwise with `store_unreachable`.
+   */
+  callWithReceipt<T>(call: (receipt: string) => Promise<T>): Promise<T>;
 }
 
 export type EntitlementStore = StoreApi<EntitlementState>;
@@ -51,6 +62,13 @@ export async function loadEntitlementStore(
     isEntitled: false,
     recheckEntitlement,
 
+    callWithReceipt: (call) =>
+      callWithCachedReceipt(call).catch(async (error) => {
+        if (!isServerError(error, 'not_entitled')) throw error;
+        if (await recheckEntitlement()) return callWithCachedReceipt(call);
+        throw new ServerError('store_unreachable', 'The receipt could not be renewed.');
+      }),
+
     async purchaseProduct(productId) {
       const result = await billing.purchase(productId);
       if (result.status === 'success') await saveEntitlement(result.entitlement);
@@ -69,9 +87,26 @@ export async function loadEntitlementStore(
     },
   }));
 
+  async function callWithCachedReceipt<T>(call: (receipt: string) => Promise<T>): Promise<T> {
+    const { entitlement, isEntitled } = store.getState();
+    if (entitlement && isEntitled) return call(entitlement.receipt);
+    throw new ServerError('not_entitled', 'No subscription is active.');
+  }
+
+  /** The record is only a cache: a failed write must not lock out a user who has paid. */
+  function writeEntitlement(entitlement: Entitlement): Promise<void> {
+    return repository
+      .writeRecord(entitlement)
+      .catch((error) => crashReporter.reportError(error, 'write entitlement'));
+  }
+
   function applyEntitlement(entitlement: Entitlement | null): void {
     const now = clock.getNow();
     const status = getEntitlementStatus(entitlement, now);
+    if (entitlement && status === 'unverified' && !entitlement.hasGraceEnded) {
+      entitlement = { ...entitlement, hasGraceEnded: true };
+      void writeEntitlement(entitlement);
+    }
     store.setState({ entitlement, status, isEntitled: grantsAccess(status) });
 
     clearTimeout(statusTimer);
@@ -80,26 +115,25 @@ export async function loadEntitlementStore(
     statusTimer = setTimeout(recheckEntitlement, Math.min(delayMs, MAX_TIMER_DELAY_MS));
   }
 
-  /** The record is only a cache: a failed write must not lock out a user who has paid. */
   async function saveEntitlement(verified: StoreEntitlement): Promise<void> {
     const entitlement = { ...verified, lastVerifiedAt: clock.getNow().toISOString() };
     applyEntitlement(entitlement);
-    await repository
-      .writeRecord(entitlement)
-      .catch((error) => crashReporter.reportError(error, 'write entitlement'));
+    await writeEntitlement(entitlement);
   }
 
-  async function recheckEntitlement(): Promise<void> {
+  async function recheckEntitlement(): Promise<boolean> {
+    applyEntitlement(store.getState().entitlement);
     const cached = store.getState().entitlement;
-    applyEntitlement(cached);
     try {
-      const verified = await billing.getEntitlement();
+      const verified = await withTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS);
       // A purchase that ended during this request is newer than its response.
-      if (store.getState().entitlement !== cached || stopSignal.aborted) return;
+      if (store.getState().entitlement !== cached || stopSignal.aborted) return true;
       if (verified) await saveEntitlement(verified);
       else if (cached) await saveEntitlement({ ...cached, active: false });
+      return true;
     } catch {
       // The billing service is unreachable: the cached record and the grace period apply.
+      return false;
     }
   }
 

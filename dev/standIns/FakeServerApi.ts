@@ -1,6 +1,7 @@
 import type { KickAnalysis } from '../../schemas/analysis';
 import {
   submissionSchema,
+  type DailyUsage,
   type JobState,
   type UploadJob,
   type UploadRequest,
@@ -18,13 +19,19 @@ export class FakeServerApi implements ServerApi {
   readonly scoredKickIds: string[] = [];
   /** While set, every call rejects with it. */
   errorCode: ServerErrorCode | null = null;
+  /** While set, it is sent with `createUpload` and with a scripted `daily_limit_reached`. */
+  usage?: DailyUsage;
+  /** The jobs whose clip the server holds. The fake sees no upload, so a test adds them. */
+  readonly uploadedJobIds = new Set<string>();
   isAccountDeleted = false;
 
   async createUpload({ kickId }: UploadRequest): Promise<UploadJob> {
     this.throwScriptedError();
-    if (this.jobsById.get(kickId)?.status === 'done') return { jobId: kickId, target: null };
+    const job = { jobId: kickId, usage: this.usage };
+    if (this.jobsById.get(kickId)?.status === 'done') return { ...job, target: null };
     this.jobsById.set(kickId, { status: 'awaiting_submission' });
-    return { jobId: kickId, target: { url: `memory:///clips/${kickId}`, headers: {} } };
+    const target = { url: `memory:///clips/${kickId}`, headers: {} };
+    return { ...job, target, hasClip: this.uploadedJobIds.has(kickId) };
   }
 
   async submitKick(jobId: string, analysis: KickAnalysis, answers: Answers): Promise<void> {
@@ -52,7 +59,9 @@ export class FakeServerApi implements ServerApi {
   }
 
   private throwScriptedError(): void {
-    if (this.errorCode) throw new ServerError(this.errorCode, `Scripted "${this.errorCode}".`);
+    if (!this.errorCode) return;
+    const usage = this.errorCode === 'daily_limit_reached' ? this.usage : undefined;
+    throw new ServerError(this.errorCode, `Scripted "${this.errorCode}".`, { usage });
   }
 
   private getJob(jobId: string): JobState {

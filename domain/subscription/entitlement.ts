@@ -20,6 +20,7 @@ export function getEntitlementStatus(
 ): EntitlementStatus {
   if (!entitlement) return 'none';
   if (!entitlement.active) return 'ended';
+  if (entitlement.hasGraceEnded) return 'unverified';
   if (now.getTime() < Date.parse(entitlement.expiresAt)) return 'active';
   return now.getTime() < getGraceEndMs(entitlement) ? 'grace' : 'unverified';
 }
@@ -30,7 +31,7 @@ export function grantsAccess(status: EntitlementStatus): boolean {
 
 /** Null when time alone will not change the status. */
 export function getMsUntilStatusChange(entitlement: Entitlement | null, now: Date): number | null {
-  if (!entitlement?.active) return null;
+  if (!entitlement?.active || entitlement.hasGraceEnded) return null;
   const delaysMs = [Date.parse(entitlement.expiresAt), getGraceEndMs(entitlement)].map(
     (deadlineMs) => deadlineMs - now.getTime(),
   );

@@ -1,12 +1,14 @@
-import type { ApiErrorCode } from '../../schemas/api';
+import type { ApiErrorCode, DailyUsage } from '../../schemas/api';
 
-/** A refusal whose code and message are sent to the caller. */
+/** A refusal whose code, message and usage are sent to the caller. */
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
+  readonly usage?: DailyUsage;
 
-  constructor(code: ApiErrorCode, message: string) {
+  constructor(code: ApiErrorCode, message: string, usage?: DailyUsage) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
+    this.usage = usage;
   }
 }

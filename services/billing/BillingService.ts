@@ -1,3 +1,6 @@
+/** For the requests that show no store interface: `getProducts` and `getEntitlement`. */
+export const STORE_TIMEOUT_MS = 10_000;
+
 export interface Product {
   id: string;
   period: 'weekly' | 'monthly' | 'annual';

@@ -2,7 +2,13 @@ import type { KickAnalysis } from '../../schemas/analysis';
 import type { JobState, UploadJob, UploadRequest } from '../../schemas/api';
 import type { Answers } from '../../schemas/profile';
 
-export type { JobState, UploadJob, UploadRequest, UploadTarget } from '../../schemas/api';
+export type {
+  DailyUsage,
+  JobState,
+  UploadJob,
+  UploadRequest,
+  UploadTarget,
+} from '../../schemas/api';
 
 /** The Cloud Functions. Every call is safe to repeat, and rejects only with `ServerError`. */
 export interface ServerApi {

@@ -37,9 +37,7 @@ const TIMEOUTS_MS: Record<ApiFunctionName, number> = {
 /** For responses that the hosting platform sends in place of a function. */
 const PLATFORM_ERROR_CODES: Partial<Record<number, ServerErrorCode>> = {
   400: 'invalid_request',
-  408: 'unreachable',
   413: 'too_large',
-  504: 'unreachable',
 };
 
 /** How Firebase Auth rejects the token refresh of an account that is deleted, disabled or revoked. */
@@ -67,8 +65,8 @@ function parseBody<Body>(schema: z.ZodType<Body>, text: string): Body | null {
 }
 
 function toServerError(name: ApiFunctionName, { status, text }: HttpResponse): ServerError {
-  const body = parseBody(errorResponseSchema, text);
-  if (body) return new ServerError(body.error.code, body.error.message);
+  const error = parseBody(errorResponseSchema, text)?.error;
+  if (error) return new ServerError(error.code, error.message, { usage: error.usage });
   const code = PLATFORM_ERROR_CODES[status] ?? 'unavailable';
   return new ServerError(code, `${name} returned HTTP ${status} with an unexpected body.`);
 }

@@ -18,6 +18,7 @@ function toKickErrorCode(code: ServerErrorCode): KickErrorCode {
   switch (code) {
     case 'clip_missing':
     case 'job_not_found':
+    case 'store_unreachable':
     case 'unreachable':
       return 'upload_failed';
     case 'session_ended':

@@ -65,8 +65,8 @@ function validateEnvelope({ method, bodyByteCount }: ApiRequest): void {
   }
 }
 
-function toErrorResponse({ code, message }: ErrorResponse['error']): ApiResponse {
-  return { status: API_ERROR_STATUSES[code], body: { error: { code, message } } };
+function toErrorResponse({ code, message, usage }: ErrorResponse['error']): ApiResponse {
+  return { status: API_ERROR_STATUSES[code], body: { error: { code, message, usage } } };
 }
 
 /** Never rejects: every failure becomes a typed error response. */

@@ -3,14 +3,15 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { isSubmitted, type Job } from './job';
 import { getJobReference, getUsageReference, parseJob } from './jobStore';
 import { runExclusive } from './runExclusive';
-import { getCurrentUsage, reserveAnalysis, usageSchema } from './usage';
-import type { UploadJob, UploadRequest } from '../../../schemas/api';
+import { getCurrentUsage, reserveAnalysis, toDailyUsage, usageSchema, type Usage } from './usage';
+import type { DailyUsage, UploadJob, UploadRequest } from '../../../schemas/api';
 import { saveAccountRecords } from '../accounts/accountStore';
 import type { Caller } from '../accounts/Caller';
 import { ApiError } from '../ApiError';
 import type { Dependencies } from '../Dependencies';
 import { deriveId } from '../deriveId';
 import { JOB_RETENTION_MS, SCORING_LEASE_MS, SUBMISSION_TIMEOUT_MS } from '../durations';
+import { summarizeError } from '../logging';
 import type { Purchase } from '../purchases/PurchaseVerifier';
 
 interface JobParameters extends UploadRequest {
@@ -19,19 +20,37 @@ interface JobParameters extends UploadRequest {
   purchase: Purchase;
 }
 
-async function verifyPurchase(dependencies: Dependencies, receipt: string): Promise<Purchase> {
-  const purchase = await dependencies.purchaseVerifier.verifyReceipt(receipt);
+interface OpenedJob {
+  status: 'new' | 'resumed' | 'submitted';
+  usage: DailyUsage;
+}
+
+/** The caller's or the purchase's, whichever is nearer to the limit. */
+function getGreatestUsage(usages: Usage[]): DailyUsage {
+  return usages
+    .map((usage) => toDailyUsage(usage))
+    .reduce((greatest, usage) => (usage.analysesCount > greatest.analysesCount ? usage : greatest));
+}
+
+async function verifyPurchase(
+  { getNowMs, logger, purchaseVerifier }: Dependencies,
+  receipt: string,
+): Promise<Purchase> {
+  const purchase = await purchaseVerifier.verifyReceipt(receipt).catch((error: unknown) => {
+    logger.error('The purchase verifier failed.', summarizeError(error));
+    throw new ApiError('store_unreachable', 'The receipt could not be verified. Repeat the call.');
+  });
   if (!purchase) throw new ApiError('not_entitled', 'The receipt was not accepted.');
-  if (Date.parse(purchase.expiresAt) > dependencies.getNowMs()) return purchase;
+  if (Date.parse(purchase.expiresAt) > getNowMs()) return purchase;
   throw new ApiError('not_entitled', `The subscription expired at ${purchase.expiresAt}.`);
 }
 
-/** Resolves with the job if it is already submitted; otherwise starts it with a reservation. */
+/** Starts the job with a reservation, unless it is already submitted. */
 async function openJob(
   { firestore, getNowMs }: Dependencies,
   transaction: Transaction,
   { jobId, caller, purchase, clipByteCount, utcOffsetMinutes }: JobParameters,
-): Promise<Job> {
+): Promise<OpenedJob> {
   const usageIds = [caller.usageId, deriveId('purchase', purchase.purchaseId)];
   const [jobSnapshot, callerSnapshot, purchaseSnapshot] = await transaction.getAll(
     getJobReference(firestore, jobId),
@@ -39,14 +58,17 @@ async function openJob(
   );
   const nowMs = getNowMs();
   const storedJob = parseJob(jobSnapshot, nowMs);
-  if (storedJob && isSubmitted(storedJob, nowMs)) return storedJob;
+  const usages = [callerSnapshot, purchaseSnapshot].map((snapshot) =>
+    getCurrentUsage(usageSchema.optional().parse(snapshot.data()), utcOffsetMinutes, nowMs),
+  );
+  const usage = getGreatestUsage(usages);
+  if (storedJob && isSubmitted(storedJob, nowMs)) return { status: 'submitted', usage };
 
   const deadlineMs = nowMs + SUBMISSION_TIMEOUT_MS;
   const reservation = { jobId, endMs: deadlineMs + SCORING_LEASE_MS };
-  const [callerUsage, purchaseUsage] = [callerSnapshot, purchaseSnapshot].map((snapshot) => {
-    const stored = usageSchema.optional().parse(snapshot.data());
-    return reserveAnalysis(getCurrentUsage(stored, utcOffsetMinutes, nowMs), reservation, nowMs);
-  });
+  const [callerUsage, purchaseUsage] = usages.map((stored) =>
+    reserveAnalysis(stored, reservation, nowMs),
+  );
 
   // The caller's usage document remembers what was recorded, so that most kicks skip these writes.
   const entitlementVersion = `${purchase.productId} ${purchase.expiresAt}`;
@@ -66,7 +88,7 @@ async function openJob(
   transaction.set(jobSnapshot.ref, job);
   transaction.set(callerSnapshot.ref, { ...callerUsage, entitlementVersion });
   transaction.set(purchaseSnapshot.ref, purchaseUsage);
-  return job;
+  return { status: storedJob ? 'resumed' : 'new', usage };
 }
 
 export async function createUpload(
@@ -82,11 +104,13 @@ export async function createUpload(
 
   // The limit does not depend on this lock, but dozens of simultaneous transactions on one document
   // abort each other until none commits.
-  const { state } = await runExclusive(purchase.purchaseId, () =>
+  const { status, usage } = await runExclusive(purchase.purchaseId, () =>
     firestore.runTransaction((transaction) =>
       openJob(dependencies, transaction, { ...request, jobId, caller, purchase }),
     ),
   );
-  if (state.status !== 'awaiting_submission') return { jobId, target: null };
-  return { jobId, target: await clipStorage.createUploadTarget(jobId, clipByteCount) };
+  if (status === 'submitted') return { jobId, target: null, usage };
+  const target = await clipStorage.createUploadTarget(jobId, clipByteCount);
+  const hasClip = status === 'resumed' && (await clipStorage.getByteCount(jobId)) === clipByteCount;
+  return { jobId, target, hasClip, usage };
 }

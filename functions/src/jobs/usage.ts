@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DAILY_ANALYSIS_LIMIT } from '../../../domain/subscription/dailyLimit';
+import type { DailyUsage } from '../../../schemas/api';
 import { ApiError } from '../ApiError';
 import { DAY_MS, MINUTE_MS, USAGE_RETENTION_MS } from '../durations';
 
@@ -25,6 +26,13 @@ function getDayEndMs(day: Pick<Usage, 'dayIndex' | 'utcOffsetMinutes'>): number 
 
 function getActiveReservations({ reservations }: Usage, nowMs: number): Usage['reservations'] {
   return Object.fromEntries(Object.entries(reservations).filter(([, endMs]) => endMs > nowMs));
+}
+
+export function toDailyUsage(usage: Usage, reservedCount = 0): DailyUsage {
+  return {
+    date: new Date(usage.dayIndex * DAY_MS).toISOString().slice(0, 10),
+    analysesCount: usage.finishedJobIds.length + reservedCount,
+  };
 }
 
 /** Returns `stored` until its day ends; only a new day takes `utcOffsetMinutes`. */
@@ -59,7 +67,7 @@ export function reserveAnalysis(
   const otherActiveCount = activeJobIds.filter((activeJobId) => activeJobId !== jobId).length;
   if (usage.finishedJobIds.length + otherActiveCount >= DAILY_ANALYSIS_LIMIT) {
     const message = `${DAILY_ANALYSIS_LIMIT} analyses are finished or reserved today.`;
-    throw new ApiError('daily_limit_reached', message);
+    throw new ApiError('daily_limit_reached', message, toDailyUsage(usage, otherActiveCount));
   }
 
   const abandonedCount = Object.keys(usage.reservations).length - activeJobIds.length;

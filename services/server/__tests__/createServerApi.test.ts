@@ -70,7 +70,7 @@ test.each([
   [418, '{"error":{"code":"from_a_later_server","message":""}}', 'unavailable'],
   [400, '<html>Bad Request</html>', 'invalid_request'],
   [413, '<html>Too Large</html>', 'too_large'],
-  [504, 'upstream request timeout', 'unreachable'],
+  [504, 'upstream request timeout', 'unavailable'],
   [200, '<html>Wi-Fi sign-in</html>', 'unavailable'],
   [200, '{"status":"done"}', 'unavailable'],
 ])('HTTP %d with %s rejects as %s', async (status, body, expectedCode) => {

@@ -17,7 +17,7 @@ test.each([
 
 test('an outage of the store is retryable, and does not deny the subscription', async () => {
   server.dependencies.purchaseVerifier = { verifyReceipt: () => Promise.reject(new Error('Down')) };
-  expect(await getOutcome(server.client.uploadKick())).toBe('unavailable');
+  expect(await getOutcome(server.client.uploadKick())).toBe('store_unreachable');
 });
 
 test.each(['apple', 'google'])(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createReceipt } from '../../../../dev/testing/TestClient';
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
-import { DAY_MS, SCORING_LEASE_MS, SUBMISSION_TIMEOUT_MS } from '../../durations';
+import { DAY_MS, MINUTE_MS, SCORING_LEASE_MS, SUBMISSION_TIMEOUT_MS } from '../../durations';
 
 const server = setUpTestServer();
 
@@ -16,6 +16,22 @@ test('of concurrent calls for the last analysis, exactly one succeeds', async ()
   const calls = Array.from({ length: 3 }, () => getOutcome(server.client.analyzeKick()));
   const outcomes = await Promise.all(calls);
   expect(outcomes.sort()).toEqual(['daily_limit_reached', 'daily_limit_reached', 'ok']);
+});
+
+test('after a reinstall, createUpload returns the purchase’s count for the local date', async () => {
+  await setRemainingCount(20);
+  server.client.deviceId = randomUUID();
+  const request = server.client.createRequest();
+  const localTime = new Date(Date.now() + request.utcOffsetMinutes * MINUTE_MS);
+
+  const { usage } = await server.client.api.createUpload(request);
+  expect(usage).toEqual({ date: localTime.toISOString().slice(0, 10), analysesCount: 40 });
+});
+
+test('a refusal returns a count that includes reserved analyses', async () => {
+  await setRemainingCount(1);
+  await server.client.uploadKick();
+  await expect(server.client.uploadKick()).rejects.toMatchObject({ usage: { analysesCount: 60 } });
 });
 
 test('the limit lifts on the next day', async () => {
