@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from './ui';
 import { TONES, type Tone } from './ui/tones';
+import { MIN_GOOD_SCORE } from '../domain/scoring/scoreChecks';
 
-const MIN_GOOD_SCORE = 80;
 const MIN_FAIR_SCORE = 55;
 /** "100" then fits the badge without taking width from the text beside it. */
 const MAX_FONT_SCALE = 1.15;

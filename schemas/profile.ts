@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { FEET, KICK_STYLES, LEVELS, MAIN_ISSUES } from './terms';
+import { FEET, KICK_STYLES, LEVELS, MAIN_ISSUES, POST_WIDTHS } from './terms';
 
 export const MAKE_RANGE_YD = { min: 10, max: 70 } as const;
 export const DAYS_PER_WEEK = { min: 1, max: 7 } as const;
+export const HEIGHT_IN = { min: 42, max: 84 } as const;
+export const TEE_HEIGHTS_IN = [0, 0.5, 1, 2] as const;
 
 export const answersSchema = z.object({
   foot: z.enum(FEET),
@@ -12,13 +14,20 @@ export const answersSchema = z.object({
   makeRangeYd: z.int().min(MAKE_RANGE_YD.min).max(MAKE_RANGE_YD.max),
   mainIssue: z.enum(MAIN_ISSUES),
   daysPerWeek: z.int().min(DAYS_PER_WEEK.min).max(DAYS_PER_WEEK.max),
+  teeHeightIn: z.literal(TEE_HEIGHTS_IN).optional(),
 });
-/** The questionnaire's six answers. */
+/** The questionnaire's six answers, and the tee height from Settings. */
 export type Answers = z.infer<typeof answersSchema>;
 
 export const profileSchema = answersSchema.extend({
   id: z.uuid(),
   uploadConsentAt: z.iso.datetime().nullable(),
   createdAt: z.iso.datetime(),
+  heightIn: z.int().min(HEIGHT_IN.min).max(HEIGHT_IN.max).optional(),
+  /** Absent until the user chooses; `level` then decides. */
+  postWidth: z.enum(POST_WIDTHS).optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
+
+/** The optional fields that Settings edits. */
+export type KickerSetup = Pick<Profile, 'heightIn' | 'teeHeightIn' | 'postWidth'>;

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
-import { CHECK_KEYS } from './terms';
+import { CHECK_KEYS, EVIDENCE_GAPS, VERDICTS } from './terms';
 
 const scoreSchema = z.int().min(0).max(100);
+
+export const unclearReasonSchema = z.enum(['near_edge', ...EVIDENCE_GAPS]);
+export type UnclearReason = z.infer<typeof unclearReasonSchema>;
 
 const checkResultSchema = z.object({
   checkKey: z.enum(CHECK_KEYS),
@@ -10,8 +13,12 @@ const checkResultSchema = z.object({
   measured: z.number(),
   /** The target band, in the unit of `measured`. */
   band: z.object({ min: z.number(), max: z.number() }),
-  /** The measurement error that scoring forgave, in the unit of `measured`. */
+  /** The expected error of `measured`, in its unit. */
   tolerance: z.number().nonnegative(),
+  /** Absent in a result from version 1.0; `getVerdict` reads both kinds. */
+  verdict: z.enum(VERDICTS).optional(),
+  unclearReason: unclearReasonSchema.nullish(),
+  /** True when the check has no verdict. */
   isRoughEstimate: z.boolean(),
   /** The target band in the kicker's words. */
   target: z.string(),

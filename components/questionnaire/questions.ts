@@ -1,9 +1,6 @@
 import type { Answers } from '../../schemas/profile';
 import { formatCount } from '../../utils/formatCount';
 
-export type QuestionKey = keyof Answers;
-type ChoiceQuestionKey = Exclude<QuestionKey, 'makeRangeYd' | 'daysPerWeek'>;
-
 /** In the order in which they are asked. */
 export const QUESTION_KEYS = [
   'foot',
@@ -12,7 +9,9 @@ export const QUESTION_KEYS = [
   'makeRangeYd',
   'mainIssue',
   'daysPerWeek',
-] as const satisfies QuestionKey[];
+] as const satisfies (keyof Answers)[];
+export type QuestionKey = (typeof QUESTION_KEYS)[number];
+type ChoiceQuestionKey = Exclude<QuestionKey, 'makeRangeYd' | 'daysPerWeek'>;
 
 export const QUESTIONS: Record<QuestionKey, { label: string; prompt: string; hint: string }> = {
   foot: {

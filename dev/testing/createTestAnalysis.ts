@@ -2,6 +2,7 @@ import { getBand } from '../../domain/scoring/bands';
 import { writeCatalogueCoaching } from '../../domain/scoring/cues';
 import { createKickResult } from '../../domain/scoring/kickResult';
 import { computeOverallScore, scoreChecks } from '../../domain/scoring/scoreChecks';
+import { TYPICAL_ERRORS } from '../../domain/scoring/typicalErrors';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 import type { Answers } from '../../schemas/profile';
 import type { KickResult } from '../../schemas/result';
@@ -15,6 +16,9 @@ const DEFAULT_ANSWERS: ScoringAnswers = {
   style: 'soccer',
   mainIssue: 'accuracy',
 };
+export const TEST_EVIDENCE = Object.fromEntries(
+  CHECK_KEYS.map((checkKey) => [checkKey, { expectedError: TYPICAL_ERRORS[checkKey], gap: null }]),
+) as NonNullable<KickAnalysis['evidence']>;
 const FRAME_INTERVAL_MS = 200;
 const BISECTION_STEP_COUNT = 14;
 
@@ -70,7 +74,9 @@ export function createMeasured(overallScore: number, variant = 0): Measured {
   let [lowScale, highScale] = [0, 20];
   for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
     const scale = (lowScale + highScale) / 2;
-    const score = computeOverallScore(scoreChecks(offsetFromBands(scale), DEFAULT_ANSWERS));
+    const score = computeOverallScore(
+      scoreChecks({ measured: offsetFromBands(scale), evidence: TEST_EVIDENCE }, DEFAULT_ANSWERS),
+    );
     if (score > overallScore) lowScale = scale;
     else highScale = scale;
   }
@@ -83,6 +89,7 @@ export function createTestAnalysis(overrides: Partial<KickAnalysis> = {}): KickA
     foot: 'right',
     eventsMs: { drive_step: 400, backswing: 600, contact: 800 },
     measured: overrides.measured ?? createMeasured(80),
+    evidence: TEST_EVIDENCE,
     readouts: { plantWidthPercent: 35, firstStepToContactMs: 600, cameraAngleDeg: 5 },
     frameSize: { width: 720, height: 1280 },
     frames: PHASES.map((_, phaseIndex) => createFrame(phaseIndex)),
@@ -91,7 +98,11 @@ export function createTestAnalysis(overrides: Partial<KickAnalysis> = {}): KickA
 }
 
 /** What the server returns when it coaches from the catalogue. */
-export function createTestResult(measured: Measured, answers = DEFAULT_ANSWERS): KickResult {
-  const checks = scoreChecks(measured, answers);
+export function createTestResult(
+  measured: Measured,
+  answers = DEFAULT_ANSWERS,
+  evidence = TEST_EVIDENCE,
+): KickResult {
+  const checks = scoreChecks({ measured, evidence }, answers);
   return createKickResult(checks, answers, writeCatalogueCoaching(checks, answers));
 }

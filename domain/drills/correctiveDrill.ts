@@ -1,5 +1,5 @@
 import type { CheckKey, KickStyle } from '../../schemas/terms';
-import type { Deviation } from '../scoring/scoreChecks';
+import type { Deviation } from '../scoring/verdicts';
 
 type DrillChoice = string | Record<KickStyle, string>;
 

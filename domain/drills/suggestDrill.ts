@@ -2,27 +2,28 @@ import { getCorrectiveDrillId } from './correctiveDrill';
 import type { CheckResult } from '../../schemas/result';
 import { CHECK_KEYS, type CheckKey, type KickStyle } from '../../schemas/terms';
 import { computeMean, findMaxBy } from '../../utils/statistics';
+import { getVerdict, isFault } from '../scoring/verdicts';
 
 interface DrillSuggestion {
   checkKey: CheckKey;
   drillId: string;
 }
 
-function countLostPoints({ score }: CheckResult): number {
-  return 100 - score;
+/** Points lost inside the band or by an unclear check call for no correction. */
+function countLostPoints(result: CheckResult): number {
+  return isFault(getVerdict(result)) ? 100 - result.score : 0;
 }
 
 /**
  * Returns the corrective drill for the check with the lowest mean score in `results`, on the side
- * of the band that lost more points. Null when only rough estimates lost any.
+ * of the band that lost more points. Null when no check has a fault.
  */
 export function suggestDrill(
   results: readonly CheckResult[],
   style: KickStyle,
 ): DrillSuggestion | null {
-  const reliableResults = results.filter(({ isRoughEstimate }) => !isRoughEstimate);
   const resultGroups = CHECK_KEYS.map((checkKey) =>
-    reliableResults.filter((result) => result.checkKey === checkKey),
+    results.filter((result) => result.checkKey === checkKey),
   ).filter((group) => group.some((result) => countLostPoints(result) > 0));
   if (resultGroups.length === 0) return null;
 

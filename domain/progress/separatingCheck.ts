@@ -1,6 +1,6 @@
 import type { CheckSums, OutcomeSummary } from '../../schemas/kickIndex';
 import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
-import { CHECK_ACCURACY } from '../scoring/checkAccuracy';
+import { TYPICAL_ERRORS } from '../scoring/typicalErrors';
 
 /** The fewest makes, and the fewest misses, that are compared. */
 export const MIN_GROUP_SIZE = 8;
@@ -54,7 +54,7 @@ function computeCriticalT(degreesOfFreedom: number): number {
 
 /**
  * The check with the greatest t statistic between makes and misses, among those whose difference
- * exceeds both chance and the check's measurement error. A rough estimate is never named.
+ * exceeds both chance and the check's measurement error.
  */
 export function findSeparatingCheck({ makes, misses }: OutcomeSummary): SeparatingCheck | null {
   const smallerCount = Math.min(makes.kickCount, misses.kickCount);
@@ -64,12 +64,11 @@ export function findSeparatingCheck({ makes, misses }: OutcomeSummary): Separati
   // The smaller group's degrees of freedom are a lower bound on Welch's.
   let thresholdT = computeCriticalT(smallerCount - 1);
   for (const [checkIndex, checkKey] of CHECK_KEYS.entries()) {
-    const { tolerance, isRoughEstimate } = CHECK_ACCURACY[checkKey];
     const make = describeGroup(makes, checkIndex);
     const miss = describeGroup(misses, checkIndex);
     const difference = Math.abs(make.mean - miss.mean);
     const t = difference / computeStandardError(make, miss);
-    if (isRoughEstimate || difference <= tolerance || t <= thresholdT) continue;
+    if (difference <= TYPICAL_ERRORS[checkKey] || t <= thresholdT) continue;
     thresholdT = t;
     separatingCheck = { checkKey, makeMean: make.mean, missMean: miss.mean };
   }

@@ -1,3 +1,4 @@
+import type { Band } from './bands';
 import type { AngleKey, CheckKey, Phase } from '../../schemas/terms';
 
 export const PHASE_LABELS: Record<Phase, string> = {
@@ -38,7 +39,7 @@ export const CHECK_UNITS: Record<CheckKey, '%' | '°'> = {
 /** Kickers name the two sides of these checks instead of using a sign. */
 const DIRECTION_WORDS: Partial<Record<CheckKey, { negative: string; positive: string }>> = {
   plant_depth: { negative: 'behind', positive: 'ahead' },
-  contact_trunk_lean: { negative: 'to the kicking side', positive: 'to the plant side' },
+  contact_trunk_lean: { negative: 'toward the ball', positive: 'away' },
 };
 
 /** Heights over the planted ankle in percent of leg length: the knee is near 50, the hip near 100. */
@@ -51,39 +52,70 @@ const HEIGHT_WORDS = [
   { belowPercent: 155, words: 'Chest high' },
 ];
 
-const LEVEL_WITH_BALL_PERCENT = 5;
+const LEVEL_WITH_BALL_PERCENT = 2;
 
-/** Rounded, with its unit and a true minus sign, such as "−6°". */
-export function formatCheckValue(checkKey: CheckKey, value: number): string {
-  return `${Math.round(value)}${CHECK_UNITS[checkKey]}`.replace('-', '−');
+/** Thigh plus shank, as a fraction of standing height; docs/scoring.md gives the source. */
+const LEG_LENGTH_FRACTION = 0.491;
+
+// With `heightIn`, the kicker's height, each function below gives a length in inches.
+
+/** The whole number that is shown for `value`. */
+export function roundCheckValue(checkKey: CheckKey, value: number, heightIn?: number): number {
+  const isInches = CHECK_UNITS[checkKey] === '%' && heightIn !== undefined;
+  return Math.round(isInches ? (value / 100) * LEG_LENGTH_FRACTION * heightIn : value);
 }
 
-function formatAmount(checkKey: CheckKey, value: number): string {
-  const rounded = Math.round(value);
+/** Adds the unit and a true minus sign to a number from `roundCheckValue`. */
+export function appendCheckUnit(checkKey: CheckKey, rounded: number, heightIn?: number): string {
+  const isInches = CHECK_UNITS[checkKey] === '%' && heightIn !== undefined;
+  return `${rounded}${isInches ? '\u00A0in' : CHECK_UNITS[checkKey]}`.replace('-', '−');
+}
+
+/** Such as "−6°", "14%" or "5 in". */
+export function formatCheckValue(checkKey: CheckKey, value: number, heightIn?: number): string {
+  return appendCheckUnit(checkKey, roundCheckValue(checkKey, value, heightIn), heightIn);
+}
+
+function formatDirectedValue(checkKey: CheckKey, value: number, heightIn?: number): string {
   const directions = DIRECTION_WORDS[checkKey];
-  if (!directions || rounded === 0) return formatCheckValue(checkKey, rounded);
-  const direction = rounded < 0 ? directions.negative : directions.positive;
-  return `${formatCheckValue(checkKey, Math.abs(rounded))} ${direction}`;
+  if (!directions || roundCheckValue(checkKey, value, heightIn) === 0) {
+    return formatCheckValue(checkKey, value, heightIn);
+  }
+  const direction = value < 0 ? directions.negative : directions.positive;
+  return `${formatCheckValue(checkKey, Math.abs(value), heightIn)} ${direction}`;
 }
 
-function describePlantDepth(percent: number): string {
+/** `percent` is of leg length. Such as "14% of your leg" or "5 in". */
+export function describeLength(percent: number, heightIn?: number): string {
+  const amount = formatCheckValue('plant_depth', percent, heightIn);
+  return heightIn === undefined ? `${amount} of your leg` : amount;
+}
+
+function describePlantDepth(percent: number, heightIn?: number): string {
   if (Math.abs(percent) < LEVEL_WITH_BALL_PERCENT) return 'Level with the ball';
   const side = percent < 0 ? 'Behind the ball' : 'Ahead of the ball';
-  return `${side} by ${Math.round(Math.abs(percent))}% of your leg`;
+  return `${side} by ${describeLength(Math.abs(percent), heightIn)}`;
+}
+
+function describeLean(leanDeg: number): string {
+  const rounded = Math.round(leanDeg);
+  if (rounded === 0) return 'Upright';
+  return `${Math.abs(rounded)}° ${rounded < 0 ? 'toward' : 'away from'} the ball`;
 }
 
 /** A measured value in the kicker's words, such as "Hip high (96% of your leg)". */
-export function describeValue(checkKey: CheckKey, value: number): string {
-  if (checkKey === 'plant_depth') return describePlantDepth(value);
-  if (CHECK_UNITS[checkKey] === '°') return formatAmount(checkKey, value);
+export function describeValue(checkKey: CheckKey, value: number, heightIn?: number): string {
+  if (checkKey === 'plant_depth') return describePlantDepth(value, heightIn);
+  if (checkKey === 'contact_trunk_lean') return describeLean(value);
+  if (CHECK_UNITS[checkKey] === '°') return formatCheckValue(checkKey, value);
   const height = HEIGHT_WORDS.find(({ belowPercent }) => value < belowPercent);
-  return `${height?.words ?? 'Shoulder high'} (${formatAmount(checkKey, value)} of your leg)`;
+  return `${height?.words ?? 'Shoulder high'} (${describeLength(value, heightIn)})`;
 }
 
 /** A target band in the kicker's words, such as "12% behind to 5% ahead" or "25–45°". */
-export function describeBand(checkKey: CheckKey, band: { min: number; max: number }): string {
-  const upperBound = formatAmount(checkKey, band.max);
+export function describeBand(checkKey: CheckKey, band: Band, heightIn?: number): string {
+  const upperBound = formatDirectedValue(checkKey, band.max, heightIn);
   return band.min >= 0
-    ? `${Math.round(band.min)}–${upperBound}`
-    : `${formatAmount(checkKey, band.min)} to ${upperBound}`;
+    ? `${roundCheckValue(checkKey, band.min, heightIn)}–${upperBound}`
+    : `${formatDirectedValue(checkKey, band.min, heightIn)} to ${upperBound}`;
 }

@@ -1,9 +1,10 @@
 import { CHECK_LABELS } from './checkWording';
 import { getCatalogueCue } from './cuesCatalogue';
 import type { ScoredCheck } from './scoreChecks';
+import { isFault } from './verdicts';
 import type { Answers } from '../../schemas/profile';
 import type { KickResult } from '../../schemas/result';
-import type { CheckKey, KickStyle, MainIssue } from '../../schemas/terms';
+import type { CheckKey, KickStyle, MainIssue, Verdict } from '../../schemas/terms';
 
 /** All the words that a coach adds to a scored kick. */
 export type Coaching = KickResult['coaching'] & { cues: Record<CheckKey, string> };
@@ -16,28 +17,37 @@ const RELATED_CHECKS: Record<MainIssue, CheckKey[]> = {
   contact: ['plant_knee_flex', 'contact_trunk_lean'],
 };
 
+const VERDICT_RANKS: Record<Verdict, number> = { low: 0, high: 0, within: 1, unclear: 2 };
+
 /**
- * Puts the most useful cue first: the lowest score, and among equals the kicker's main problem.
- * Rough estimates come last whatever they score, because their cue may be measurement error.
+ * Puts the most useful cue first: faults, then checks on target, then unclear ones. Within each
+ * group the lowest score leads, and among equals the kicker's main problem.
  */
 export function rankChecks(checks: readonly ScoredCheck[], mainIssue: MainIssue): ScoredCheck[] {
   const isRelated = ({ checkKey }: ScoredCheck): boolean =>
     RELATED_CHECKS[mainIssue].includes(checkKey);
   return [...checks].sort(
     (first, second) =>
-      Number(first.isRoughEstimate) - Number(second.isRoughEstimate) ||
+      VERDICT_RANKS[first.verdict] - VERDICT_RANKS[second.verdict] ||
       first.score - second.score ||
       Number(isRelated(second)) - Number(isRelated(first)),
   );
 }
 
+/** The one thing to change; undefined when no check is clearly off target. */
+export function findFocusCheck<Check extends { verdict: Verdict }>(
+  rankedChecks: readonly Check[],
+): Check | undefined {
+  return rankedChecks.find(({ verdict }) => isFault(verdict));
+}
+
 /**
  * Every cue opens with the catalogue's instruction, so that the band alone decides which way the
- * kicker is told to change. `explanation` replaces the catalogue's.
+ * kicker is told to change. `explanation` replaces the catalogue's, unless the check is unclear.
  */
 export function writeCue(check: ScoredCheck, style: KickStyle, explanation?: string): string {
   const cue = getCatalogueCue(check, style);
-  const text = explanation ?? cue.explanation;
+  const text = explanation && check.verdict !== 'unclear' ? explanation : cue.explanation;
   return text.startsWith(cue.instruction) ? text : `${cue.instruction} ${text}`;
 }
 
@@ -65,19 +75,15 @@ function listLabels(checks: ScoredCheck[]): string {
 }
 
 function writeSummary(rankedChecks: ScoredCheck[]): string {
-  const offTarget = rankedChecks.filter(({ deviation }) => deviation !== 'within');
-  if (offTarget.length === 0) return 'Every check is on target. Now make this your usual swing.';
-
-  const [topCheck] = offTarget;
-  if (topCheck.isRoughEstimate) {
-    return `On target apart from your ${listLabels(offTarget)}, which the camera can only estimate.`;
+  const onTarget = rankedChecks.filter(({ verdict }) => verdict === 'within');
+  if (onTarget.length === rankedChecks.length) {
+    return 'Every check is on target. Now make this your usual swing.';
   }
-
-  const onTarget = rankedChecks.filter(
-    ({ deviation, isRoughEstimate }) => deviation === 'within' && !isRoughEstimate,
-  );
   const praise = onTarget.length > 0 ? `On target: ${listLabels(onTarget)}. ` : '';
-  return `${praise}You have the most to gain from your ${listLabels([topCheck])}.`;
+  const focusCheck = findFocusCheck(rankedChecks);
+  return focusCheck
+    ? `${praise}You have the most to gain from your ${listLabels([focusCheck])}.`
+    : `${praise}This video shows nothing clear to change.`;
 }
 
 export function writeCatalogueCoaching(

@@ -1,4 +1,6 @@
-import type { Deviation } from './scoreChecks';
+import type { ScoredCheck } from './scoreChecks';
+import type { Deviation } from './verdicts';
+import type { UnclearReason } from '../../schemas/result';
 import type { CheckKey, KickStyle } from '../../schemas/terms';
 
 interface CatalogueCue {
@@ -17,7 +19,7 @@ const CATALOGUE: Record<CheckKey, Record<Deviation, CatalogueEntry>> = {
   plant_depth: {
     low: {
       instruction: 'Plant further forward.',
-      soccer: 'Land your arch beside the ball, so you don’t have to reach for it.',
+      soccer: 'Carry your last step up to the ball, so you don’t have to reach for it.',
       straight_on: 'Land your toe about a shoe’s length from the ball, so you don’t reach for it.',
     },
     within: {
@@ -27,7 +29,7 @@ const CATALOGUE: Record<CheckKey, Record<Deviation, CatalogueEntry>> = {
     },
     high: {
       instruction: 'Plant further back.',
-      soccer: 'Running past the ball traps it under you. Land your arch beside it.',
+      soccer: 'Running past the ball traps it under you. End your last step sooner.',
       straight_on: 'Leave about a shoe’s length to the ball, so your toe meets it on the way up.',
     },
   },
@@ -90,7 +92,7 @@ const CATALOGUE: Record<CheckKey, Record<Deviation, CatalogueEntry>> = {
     },
     within: {
       instruction: 'Keep that posture at contact.',
-      soccer: 'Your lean makes room for the leg and leaves you balanced.',
+      soccer: 'A tall chest over your plant leg leaves you balanced.',
       straight_on: 'With your shoulders over your hips, your leg swings straight.',
     },
     high: {
@@ -118,10 +120,35 @@ const CATALOGUE: Record<CheckKey, Record<Deviation, CatalogueEntry>> = {
   },
 };
 
+/** These say why a check has no verdict, and neither praise nor correct the swing. */
+const UNCLEAR_CUES: Record<UnclearReason, CatalogueCue> = {
+  near_edge: {
+    instruction: 'Too close to call.',
+    explanation: 'The camera can’t tell if this was just inside the target or just outside.',
+  },
+  joints_missing: {
+    instruction: 'Part of you was hard to see.',
+    explanation: 'Film in good light, with your whole body in view.',
+  },
+  frames_missing: {
+    instruction: 'The video missed this moment.',
+    explanation: 'Film at normal speed, and keep the whole swing in the trim.',
+  },
+  ball_missing: {
+    instruction: 'No ball was seen.',
+    explanation: 'This check is measured from the ball.',
+  },
+  unlike_fitted_kicks: {
+    instruction: 'The camera couldn’t read this one.',
+    explanation: 'It reads a kick best from straight behind, with the phone held still.',
+  },
+};
+
 export function getCatalogueCue(
-  { checkKey, deviation }: { checkKey: CheckKey; deviation: Deviation },
+  { checkKey, verdict, unclearReason }: Pick<ScoredCheck, 'checkKey' | 'verdict' | 'unclearReason'>,
   style: KickStyle,
 ): CatalogueCue {
-  const entry = CATALOGUE[checkKey][deviation];
+  if (verdict === 'unclear') return UNCLEAR_CUES[unclearReason ?? 'near_edge'];
+  const entry = CATALOGUE[checkKey][verdict];
   return { instruction: entry.instruction, explanation: entry[style] };
 }

@@ -1,8 +1,11 @@
-import { getBand, type Band, type KickerCategory } from './bands';
-import { CHECK_ACCURACY } from './checkAccuracy';
-import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
-
-export type Deviation = 'low' | 'within' | 'high';
+import { computeExcess, getBand, type Band, type KickerCategory } from './bands';
+import { getCheckEvidence } from './checkEvidence';
+import verdictMargin from './verdictMargin.json';
+import { judgeValue } from './verdicts';
+import type { KickMeasurements } from '../../schemas/analysis';
+import type { UnclearReason } from '../../schemas/result';
+import { CHECK_KEYS, type CheckKey, type Verdict } from '../../schemas/terms';
+import { computeMean } from '../../utils/statistics';
 
 export interface ScoredCheck {
   checkKey: CheckKey;
@@ -10,63 +13,63 @@ export interface ScoredCheck {
   score: number;
   measured: number;
   band: Band;
-  tolerance: number;
-  isRoughEstimate: boolean;
-  /** Where `measured` lies against the band widened by `tolerance`. */
-  deviation: Deviation;
+  /** The mean absolute error of `measured`. */
+  expectedError: number;
+  verdict: Verdict;
+  /** Null unless `verdict` is `unclear`. */
+  unclearReason: UnclearReason | null;
 }
 
 const MAX_SCORE = 100;
+const BAND_EDGE_SCORE = 85;
+/** The lowest overall score that is shown as good. A kick with two faults cannot reach it. */
+export const MIN_GOOD_SCORE = 90;
 
-/**
- * The distance beyond the band and the tolerance at which a check scores 0, in its unit. The less a
- * check repeats between copies of one video, the longer the distance.
- */
+/** The distance outside the band at which a check scores 0, in its unit. */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
-  plant_depth: 55,
-  plant_knee_flex: 45,
-  hip_rotation: 30,
-  backswing_height: 50,
-  contact_trunk_lean: 13,
-  follow_through_height: 130,
+  plant_depth: 18,
+  plant_knee_flex: 14,
+  hip_rotation: 11,
+  backswing_height: 15,
+  contact_trunk_lean: 7,
+  follow_through_height: 32,
 };
 
-/** Negative below the band, positive above it, and 0 within `tolerance` of it. */
-function computeExcess(measured: number, band: Band, tolerance: number): number {
-  if (measured < band.min - tolerance) return measured - (band.min - tolerance);
-  if (measured > band.max + tolerance) return measured - (band.max + tolerance);
-  return 0;
-}
+/** Measurements without evidence have twice the error, so each miss costs half as much. */
+const NO_EVIDENCE_DISTANCE_SCALE = 2;
 
-function toDeviation(excess: number): Deviation {
-  if (excess === 0) return 'within';
-  return excess < 0 ? 'low' : 'high';
+/** A parabola from the middle of the band to its edge, then a straight line to 0. */
+function scoreValue(value: number, band: Band, zeroScoreDistance: number): number {
+  const distance = Math.abs(computeExcess(value, band));
+  if (distance > 0) return BAND_EDGE_SCORE * Math.max(0, 1 - distance / zeroScoreDistance);
+  const offsetFraction = (2 * value - band.min - band.max) / (band.max - band.min);
+  return MAX_SCORE - (MAX_SCORE - BAND_EDGE_SCORE) * offsetFraction ** 2;
 }
 
 /** Returns the six checks in the order of `CHECK_KEYS`. */
 export function scoreChecks(
-  measured: Record<CheckKey, number>,
+  measurements: Pick<KickMeasurements, 'measured' | 'evidence'>,
   category: KickerCategory,
 ): ScoredCheck[] {
+  const distanceScale = measurements.evidence ? 1 : NO_EVIDENCE_DISTANCE_SCALE;
   return CHECK_KEYS.map((checkKey) => {
+    const measured = measurements.measured[checkKey];
     const band = getBand(checkKey, category);
-    const { tolerance, isRoughEstimate } = CHECK_ACCURACY[checkKey];
-    const excess = computeExcess(measured[checkKey], band, tolerance);
-    const lostFraction = Math.min(1, Math.abs(excess) / ZERO_SCORE_DISTANCES[checkKey]);
+    const { expectedError, gap } = getCheckEvidence(measurements, checkKey);
+    const margin = verdictMargin.errorFraction * expectedError;
+    const verdict = gap ? 'unclear' : judgeValue(measured, band, margin);
     return {
       checkKey,
-      // Rounded down, so that only a check with no deviation scores 100.
-      score: MAX_SCORE - Math.ceil(MAX_SCORE * lostFraction),
-      measured: measured[checkKey],
+      score: Math.round(scoreValue(measured, band, distanceScale * ZERO_SCORE_DISTANCES[checkKey])),
+      measured,
       band,
-      tolerance,
-      isRoughEstimate,
-      deviation: toDeviation(excess),
+      expectedError,
+      verdict,
+      unclearReason: verdict === 'unclear' ? (gap ?? 'near_edge') : null,
     };
   });
 }
 
 export function computeOverallScore(scoredChecks: readonly Pick<ScoredCheck, 'score'>[]): number {
-  const scoreSum = scoredChecks.reduce((sum, { score }) => sum + score, 0);
-  return Math.round(scoreSum / scoredChecks.length);
+  return Math.round(computeMean(scoredChecks.map(({ score }) => score)));
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { describeDifference } from './checkDifference';
 import { Row, RowGroup, Text } from '../../components/ui';
-import { CHECK_ACCURACY } from '../../domain/scoring/checkAccuracy';
 import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import type { KickAnalysis } from '../../schemas/analysis';
 import { CHECK_KEYS } from '../../schemas/terms';
@@ -21,12 +20,11 @@ export function CheckDifferences({ analysis, reference }: CheckDifferencesProps)
           analysis.measured[checkKey],
           reference.measured[checkKey],
         );
-        const caveat = CHECK_ACCURACY[checkKey].isRoughEstimate ? ' (rough estimate)' : '';
         return (
           <Row
             key={checkKey}
             title={CHECK_LABELS[checkKey]}
-            subtitle={direction ? `This kick: ${direction}${caveat}` : 'Too close to tell apart'}
+            subtitle={direction ? `This kick: ${direction}` : 'Too close to tell apart'}
             trailing={
               <Text variant="heading" color={direction ? 'primary' : 'secondary'} isTabular>
                 {amount}

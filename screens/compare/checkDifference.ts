@@ -1,5 +1,5 @@
-import { CHECK_ACCURACY } from '../../domain/scoring/checkAccuracy';
 import { formatCheckValue } from '../../domain/scoring/checkWording';
+import { TYPICAL_ERRORS } from '../../domain/scoring/typicalErrors';
 import type { CheckKey } from '../../schemas/terms';
 
 const DIRECTION_WORDS: Record<CheckKey, [lower: string, higher: string]> = {
@@ -26,7 +26,7 @@ export function describeDifference(
   // Rounded first, so that it is the difference of the numbers that the two reviews show.
   const difference = Math.round(value) - Math.round(referenceValue);
   // The errors of two independent measurements add in quadrature.
-  const isMeasurable = Math.abs(difference) > Math.SQRT2 * CHECK_ACCURACY[checkKey].tolerance;
+  const isMeasurable = Math.abs(difference) > Math.SQRT2 * TYPICAL_ERRORS[checkKey];
   return {
     amount: `${difference > 0 ? '+' : ''}${formatCheckValue(checkKey, difference)}`,
     direction: isMeasurable ? DIRECTION_WORDS[checkKey][difference > 0 ? 1 : 0] : null,

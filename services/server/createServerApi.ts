@@ -73,11 +73,11 @@ function toServerError(name: ApiFunctionName, { status, text }: HttpResponse): S
 
 /** Leaves out interpolated frames, which follow from the others, and a profile's other fields. */
 function minimizeSubmission({ jobId, analysis, answers }: Submission): Submission {
-  const { foot, level, style, makeRangeYd, mainIssue, daysPerWeek } = answers;
+  const { foot, level, style, makeRangeYd, mainIssue, daysPerWeek, teeHeightIn } = answers;
   return {
     jobId,
     analysis: { ...analysis, frames: analysis.frames.filter((frame) => !frame.isInterpolated) },
-    answers: { foot, level, style, makeRangeYd, mainIssue, daysPerWeek },
+    answers: { foot, level, style, makeRangeYd, mainIssue, daysPerWeek, teeHeightIn },
   };
 }
 

@@ -4,7 +4,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { CHECK_ACCURACY } from '../../../domain/scoring/checkAccuracy';
+import { TYPICAL_ERRORS } from '../../../domain/scoring/typicalErrors';
 import { getKickPose } from '../../../engine/__tests__/scriptedClip';
 import { computeDistance } from '../../../utils/geometry';
 import leftTruth from '../../clips/left_foot_kick.truth.json';
@@ -75,12 +75,12 @@ describe('one kick a clip', () => {
     });
   });
 
-  test.each(Object.keys(CHECK_ACCURACY))(
-    'the mean error of %s is under twice its tolerance',
+  test.each(Object.keys(TYPICAL_ERRORS))(
+    'the mean error of %s is under twice its typical error',
     (checkKey) => {
       const rightError = Math.abs(reports.right.measured[checkKey] - rightTruth.checks[checkKey]);
       const leftError = Math.abs(reports.left.measured[checkKey] - leftTruth.checks[checkKey]);
-      expect((rightError + leftError) / 2).toBeLessThan(2 * CHECK_ACCURACY[checkKey].tolerance);
+      expect((rightError + leftError) / 2).toBeLessThan(2 * TYPICAL_ERRORS[checkKey]);
     },
   );
 

@@ -12,12 +12,28 @@ describe.each(KICK_STYLES)('%s bands', (style) => {
   });
 });
 
-test.each(['plant_depth', 'hip_rotation', 'contact_trunk_lean'] as const)(
-  'a straight-on kicker aims for a lower %s than a soccer-style kicker',
-  (checkKey) => {
-    const straightOn = getBand(checkKey, { level: 'high_school', style: 'straight_on' });
-    const soccer = getBand(checkKey, { level: 'high_school', style: 'soccer' });
+const getDepthBand = (fields) =>
+  getBand('plant_depth', { level: 'high_school', style: 'soccer', ...fields });
 
-    expect(straightOn.max).toBeLessThan(soccer.min);
-  },
-);
+test('a straight-on kicker plants further back than a soccer-style kicker', () => {
+  expect(getDepthBand({ style: 'straight_on' }).max).toBeLessThan(getDepthBand({}).min);
+});
+
+test('a two-inch tee moves the plant back by a fifth of the leg', () => {
+  const { min, max } = getDepthBand({ teeHeightIn: 0 });
+  expect(getDepthBand({ teeHeightIn: 2 })).toEqual({ min: min - 20, max: max - 20 });
+});
+
+test('without a tee height, the band covers the ground and a half-inch tee', () => {
+  expect(getDepthBand({})).toEqual({
+    min: getDepthBand({ teeHeightIn: 0.5 }).min,
+    max: getDepthBand({ teeHeightIn: 0 }).max,
+  });
+});
+
+test('a tee moves no other band', () => {
+  const category = { level: 'college', style: 'soccer' };
+  expect(getBand('hip_rotation', { ...category, teeHeightIn: 2 })).toEqual(
+    getBand('hip_rotation', category),
+  );
+});

@@ -9,8 +9,10 @@ import { createKickResult } from '../kickResult';
 import { scoreChecks } from '../scoreChecks';
 
 const ANSWERS = { style: 'soccer', mainIssue: 'accuracy' };
-const ROUGH_HIP_FAULT = { hip_rotation: { deviation: 'low', score: 5, isRoughEstimate: true } };
-const LOW_FINISH = { follow_through_height: { deviation: 'low', score: 70 } };
+const UNCLEAR_HIP = {
+  hip_rotation: { verdict: 'unclear', score: 5, unclearReason: 'joints_missing' },
+};
+const LOW_FINISH = { follow_through_height: { verdict: 'low', score: 70 } };
 
 function getRankedKeys(overrides, mainIssue = 'accuracy') {
   return rankChecks(createScoredChecks(overrides), mainIssue).map(({ checkKey }) => checkKey);
@@ -26,25 +28,36 @@ test('the lowest score ranks first', () => {
 });
 
 test('the main problem decides between equal scores', () => {
-  const overrides = { ...LOW_FINISH, plant_depth: { score: 70 } };
+  const overrides = { ...LOW_FINISH, plant_depth: { verdict: 'low', score: 70 } };
   expect(getRankedKeys(overrides, 'accuracy')[0]).toBe('plant_depth');
   expect(getRankedKeys(overrides, 'distance')[0]).toBe('follow_through_height');
 });
 
-test('a rough estimate ranks last, even as the only fault', () => {
-  expect(getRankedKeys(ROUGH_HIP_FAULT).at(-1)).toBe('hip_rotation');
+test('an unclear check ranks last, even with the lowest score', () => {
+  expect(getRankedKeys(UNCLEAR_HIP).at(-1)).toBe('hip_rotation');
 });
 
-test('the summary and the next focus name the worst reliable check', () => {
-  const { summary, nextFocus } = writeCoaching({ ...ROUGH_HIP_FAULT, ...LOW_FINISH });
+test('the summary and the next focus name the worst fault', () => {
+  const { summary, nextFocus } = writeCoaching({ ...UNCLEAR_HIP, ...LOW_FINISH });
   expect(summary).toContain('most to gain from your follow-through height');
   expect(nextFocus).toMatch(/^Finish higher\./);
 });
 
-test('when only a rough estimate is off target, the kicker is asked to change nothing', () => {
-  const { summary, nextFocus } = writeCoaching(ROUGH_HIP_FAULT);
-  expect(summary).toContain('can only estimate');
+test('when only an unclear check scores badly, the kicker is asked to change nothing', () => {
+  const { summary, nextFocus } = writeCoaching(UNCLEAR_HIP);
+  expect(summary).toContain('nothing clear to change');
   expect(nextFocus).toMatch(/^Keep /);
+});
+
+test('the summary does not name an unclear check', () => {
+  expect(writeCoaching(UNCLEAR_HIP).summary).not.toContain('hip turn');
+});
+
+test('the cue of an unclear check gives the reason, and ignores the explanation passed in', () => {
+  const check = { checkKey: 'plant_depth', verdict: 'unclear', unclearReason: 'ball_missing' };
+  expect(writeCue(check, 'soccer', 'Great plant.')).toBe(
+    'No ball was seen. This check is measured from the ball.',
+  );
 });
 
 test('a kick with no fault is told so', () => {
@@ -53,8 +66,8 @@ test('a kick with no fault is told so', () => {
 
 test('each check, side and style has a cue of its own', () => {
   const cues = CHECK_KEYS.flatMap((checkKey) =>
-    ['low', 'within', 'high'].flatMap((deviation) =>
-      KICK_STYLES.map((style) => writeCue({ checkKey, deviation }, style)),
+    ['low', 'within', 'high'].flatMap((verdict) =>
+      KICK_STYLES.map((style) => writeCue({ checkKey, verdict }, style)),
     ),
   );
   expect(new Set(cues).size).toBe(36);
@@ -70,7 +83,7 @@ test('any measurements give a valid result whose drills exist', () => {
       mainIssue: fc.constantFrom(...MAIN_ISSUES),
     }),
     (measured, answers) => {
-      const checks = scoreChecks(measured, answers);
+      const checks = scoreChecks({ measured }, answers);
       const result = createKickResult(checks, answers, writeCatalogueCoaching(checks, answers));
 
       expect(kickResultSchema.parse(result)).toEqual(result);

@@ -7,8 +7,7 @@ import {
 } from '../../../domain/scoring/checkWording';
 import { rankChecks } from '../../../domain/scoring/cues';
 import { getCatalogueCue } from '../../../domain/scoring/cuesCatalogue';
-import type { Deviation } from '../../../domain/scoring/scoreChecks';
-import type { Level } from '../../../schemas/terms';
+import type { Level, Verdict } from '../../../schemas/terms';
 
 const AUDIENCES: Record<Level, string> = {
   youth: 'a child: use short, warm sentences, everyday words and one simple image',
@@ -17,17 +16,18 @@ const AUDIENCES: Record<Level, string> = {
   adult: 'an adult amateur: be plain and practical',
 };
 
-const VERDICTS: Record<Deviation, string> = {
+const VERDICTS: Record<Verdict, string> = {
   low: 'below the target',
   within: 'on target',
   high: 'above the target',
+  unclear: 'unclear',
 };
 
 export function writeSystemPrompt(level: Level): string {
   return `You coach American-football field-goal kickers. You are speaking to ${AUDIENCES[level]}.
 
 You get a video of one kick, filmed from behind, and its measurements as JSON. Each check's verdict \
-is final, even where the video seems to differ. A rough estimate may be measurement error.
+is final, even where the video seems to differ. Give an unclear check neither praise nor a correction.
 
 Reply in English with one JSON object:
 - "cues": for each check's key, one sentence of at most 25 words on how to carry out that check's \
@@ -58,10 +58,9 @@ export function describeKick({ answers, checks, eventsMs }: CoachRequest): strin
       key: check.checkKey,
       name: CHECK_LABELS[check.checkKey],
       measured: describeValue(check.checkKey, check.measured),
-      measurementError: `±${check.tolerance}${CHECK_UNITS[check.checkKey]}`,
-      isRoughEstimate: check.isRoughEstimate,
+      measurementError: `±${Math.round(check.expectedError)}${CHECK_UNITS[check.checkKey]}`,
       target: describeBand(check.checkKey, check.band),
-      verdict: VERDICTS[check.deviation],
+      verdict: VERDICTS[check.verdict],
       instruction: getCatalogueCue(check, answers.style).instruction,
     })),
   });

@@ -33,7 +33,7 @@ function keepValidSentences(
   const isValid = (sentence: string): boolean =>
     !hasDoubtfulWording(sentence) &&
     findImpliedDeviations(sentence, subject.checkKey).every(({ checkKey, deviation }) =>
-      allowedChecks.some((check) => check.checkKey === checkKey && check.deviation === deviation),
+      allowedChecks.some((check) => check.checkKey === checkKey && check.verdict === deviation),
     );
 
   const sentences = text.split(/(?<=[.!?]["”]?)\s+/);

@@ -1,4 +1,4 @@
-import type { Deviation } from '../../../domain/scoring/scoreChecks';
+import type { Deviation } from '../../../domain/scoring/verdicts';
 import { CHECK_KEYS, type CheckKey } from '../../../schemas/terms';
 
 type Side = Exclude<Deviation, 'within'>;

@@ -40,7 +40,7 @@ async function scoreJob(
     throw new ApiError('clip_missing', `Job ${job.id} has no clip of ${job.clipByteCount} bytes.`);
   }
 
-  const checks = scoreChecks(analysis.measured, answers);
+  const checks = scoreChecks(analysis, answers);
   // One counted analysis pays for one model call.
   const coaching = job.isAlreadyCounted
     ? writeCatalogueCoaching(checks, answers)

@@ -39,7 +39,7 @@ async function expectOneKickCountedAndPaidOnce() {
 test('a kick gets the scores of its measurements', async () => {
   const { result, measurements } = await app.sendKick();
 
-  const checks = scoreChecks(measurements.measured, app.stores.profile.getState().profile);
+  const checks = scoreChecks(measurements, app.stores.profile.getState().profile);
   for (const { checkKey, score } of checks) {
     expect(result.checks).toContainEqual(expect.objectContaining({ checkKey, score }));
   }

@@ -14,7 +14,7 @@ const REQUEST = {
   clipUrl: 'https://clips.test/job-1?signature=abc',
   answers: { ...TEST_ANSWERS, level: 'youth' },
   eventsMs: { drive_step: 500, backswing: 570, contact: 640 },
-  checks: createScoredChecks({ plant_knee_flex: { deviation: 'low', score: 60, measured: 3 } }),
+  checks: createScoredChecks({ plant_knee_flex: { verdict: 'low', score: 60, measured: 3 } }),
 };
 const CATALOGUE_COACHING = writeCatalogueCoaching(REQUEST.checks, REQUEST.answers);
 

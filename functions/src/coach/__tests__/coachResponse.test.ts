@@ -5,7 +5,7 @@ import { createScoredChecks } from '../../../../domain/scoring/__tests__/createS
 import { writeCue } from '../../../../domain/scoring/cues';
 import { toModelCoaching } from '../coachResponse';
 
-const LOW_BACKSWING = { backswing_height: { deviation: 'low', score: 50 } };
+const LOW_BACKSWING = { backswing_height: { verdict: 'low', score: 50 } };
 
 function createCoaching(fields, checkOverrides = LOW_BACKSWING) {
   const response = {
@@ -26,8 +26,8 @@ function getVerdict(fields, checkOverrides) {
   }
 }
 
-function isCueShown(checkKey, deviation, cue) {
-  const { cues } = createCoaching({ cues: { [checkKey]: cue } }, { [checkKey]: { deviation } });
+function isCueShown(checkKey, verdict, cue) {
+  const { cues } = createCoaching({ cues: { [checkKey]: cue } }, { [checkKey]: { verdict } });
   return cues[checkKey].endsWith(cue);
 }
 
@@ -95,12 +95,12 @@ test.each([
   'Warm up with Flamingo Hops.',
   'This change will add range.',
 ])('the catalogue replaces the cue "%s"', (cue) => {
-  const expectedCue = writeCue({ checkKey: 'plant_depth', deviation: 'within' }, 'soccer');
+  const expectedCue = writeCue({ checkKey: 'plant_depth', verdict: 'within' }, 'soccer');
   expect(createCoaching({ cues: { plant_depth: cue } }).cues.plant_depth).toBe(expectedCue);
 });
 
-test('the catalogue replaces a next focus on a rough estimate', () => {
-  const hipRotation = { deviation: 'low', score: 10, isRoughEstimate: true };
+test('the catalogue replaces a next focus on an unclear check', () => {
+  const hipRotation = { verdict: 'unclear', score: 10 };
   const checkOverrides = { ...LOW_BACKSWING, hip_rotation: hipRotation };
   const { nextFocus } = createCoaching({ nextFocus: 'Turn your hips more.' }, checkOverrides);
   expect(nextFocus).toBe(

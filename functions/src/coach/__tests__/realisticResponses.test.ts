@@ -7,10 +7,10 @@ import { createScoredChecks } from '../../../../domain/scoring/__tests__/createS
 import { toModelCoaching } from '../coachResponse';
 
 const CASES = ordinary.kicks.map(({ checkKey, deviation, summary, nextFocus }, index) => {
-  const checks = createScoredChecks({ [checkKey]: { deviation, score: 60 } });
+  const checks = createScoredChecks({ [checkKey]: { verdict: deviation, score: 60 } });
   const cues = Object.fromEntries(
     checks.map((check) => {
-      const texts = ordinary.cues[check.checkKey][check.deviation];
+      const texts = ordinary.cues[check.checkKey][check.verdict];
       return [check.checkKey, texts[index % texts.length]];
     }),
   );
