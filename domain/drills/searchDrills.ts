@@ -1,11 +1,17 @@
 import type { Drill } from './Drill';
-import { DRILLS } from './library';
-import type { Phase } from '../../schemas/terms';
+import { listRestrictions } from './drillWording';
+import { DRILLS, getDrill } from './library';
+import { SEARCH_TOPICS } from './searchTopics';
+import { KICK_STYLES, type KickStyle, type Phase } from '../../schemas/terms';
 import { PHASE_LABELS } from '../scoring/checkWording';
 
 const COMBINING_MARKS_AND_APOSTROPHES = /[\u0300-\u036f]|['`´‘’]/g;
 /** White space, ASCII punctuation and Unicode's General Punctuation block (dashes, quotes). */
 const SEPARATORS = /[\s!-/:-@[-`{-~\u2000-\u206f]+/;
+const STYLE_PATTERNS: Record<KickStyle, RegExp> = {
+  soccer: /\bsoccer/,
+  straight_on: /\bstraight ?on\b/,
+};
 
 function splitIntoWords(text: string): string[] {
   return text
@@ -29,21 +35,39 @@ function matchesTerms(fields: readonly string[], terms: string[]): boolean {
   return terms.every(matchesTerm) || matchesTerm(terms.join(''));
 }
 
-function listTextFields(drill: Drill): string[] {
+function listNameFields({ name }: Drill): string[] {
+  return [name];
+}
+
+function listTopicFields({ id }: Drill): string[] {
+  return SEARCH_TOPICS.flatMap(({ phrases, drillIds }) => (drillIds.includes(id) ? phrases : []));
+}
+
+function listAllFields(drill: Drill): string[] {
   const { name, phase, purpose, equipment, steps, commonMistake } = drill;
-  return [name, PHASE_LABELS[phase], purpose, ...equipment, ...steps, commonMistake];
+  const textFields = [name, PHASE_LABELS[phase], purpose, ...equipment, ...steps, commonMistake];
+  return [...textFields, ...listRestrictions(drill), ...listTopicFields(drill)];
+}
+
+/** The drills of each topic that has `terms` as a whole phrase. */
+function findTopicDrills(terms: string[]): Drill[] {
+  return SEARCH_TOPICS.filter(({ phrases }) =>
+    phrases.some((phrase) => splitIntoWords(phrase).join('') === terms.join('')),
+  ).flatMap(({ drillIds }) => drillIds.map(getDrill));
 }
 
 /**
- * Returns the drills of `phase` (null for all) that hold every word of `query`, with matches in
- * the name first. Case, accents, punctuation and extra spaces are ignored.
+ * Returns the drills of `phase` (null for all) that match every word of `query`, the most relevant
+ * first. A style in `query` excludes the other style's drills. Case, accents, punctuation and extra
+ * spaces are ignored.
  */
 export function searchDrills(query: string, phase: Phase | null): Drill[] {
   const terms = splitIntoWords(query);
-  const candidates = DRILLS.filter((drill) => phase === null || drill.phase === phase);
-  const nameMatches = candidates.filter(({ name }) => matchesTerms([name], terms));
-  const otherMatches = candidates.filter(
-    (drill) => !nameMatches.includes(drill) && matchesTerms(listTextFields(drill), terms),
+  const styles = KICK_STYLES.filter((style) => STYLE_PATTERNS[style].test(terms.join(' ')));
+  const fieldMatches = [listNameFields, listTopicFields, listAllFields].flatMap((listFields) =>
+    DRILLS.filter((drill) => matchesTerms(listFields(drill), terms)),
   );
-  return [...nameMatches, ...otherMatches];
+  return [...new Set([...findTopicDrills(terms), ...fieldMatches])]
+    .filter((drill) => phase === null || drill.phase === phase)
+    .filter((drill) => styles.every((style) => drill.styles.includes(style)));
 }

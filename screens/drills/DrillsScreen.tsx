@@ -66,7 +66,7 @@ export function DrillsScreen(): ReactElement {
           <EmptyState
             icon="search"
             title="No drills match"
-            message="Try another phase, or search for a word such as “plant”, “hips” or “target”."
+            message="Try another phase, or search for a check or a miss, such as “plant depth” or “wide left”."
           >
             <Button variant="outlined" label="Show all drills" onPress={clearFilters} />
           </EmptyState>

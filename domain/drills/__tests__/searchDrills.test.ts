@@ -1,5 +1,14 @@
+import { CHOICES } from '../../../components/questionnaire/questions';
+import { TEST_ANSWERS } from '../../../dev/testing/testAnswers';
+import { CHECK_KEYS, FEET, KICK_STYLES, MAIN_ISSUES } from '../../../schemas/terms';
+import { RESULT_LABELS } from '../../kicks/outcomeWording';
+import { generateWeeks } from '../../plan/generateWeeks';
+import { ANGLE_LABELS, CHECK_LABELS } from '../../scoring/checkWording';
+import { getCorrectiveDrillId } from '../correctiveDrill';
 import { DRILLS } from '../library';
 import { searchDrills } from '../searchDrills';
+import { SEARCH_TOPICS } from '../searchTopics';
+import { getMissType, USUAL_CAUSES } from '../usualCauses';
 
 function searchIds(query, phase = null) {
   return searchDrills(query, phase).map(({ id }) => id);
@@ -53,4 +62,63 @@ test('a query in another script matches nothing', () => {
 
 test('the phase narrows a query', () => {
   expect(searchIds('fence', 'drive_step')).toEqual(['firm_plant_leg']);
+});
+
+test.each(CHECK_KEYS)('the label of %s lists its corrective drills first', (checkKey) => {
+  const expectedIds = new Set(
+    KICK_STYLES.flatMap((style) => [
+      getCorrectiveDrillId(checkKey, 'low', style),
+      getCorrectiveDrillId(checkKey, 'high', style),
+    ]),
+  );
+  const firstIds = searchIds(CHECK_LABELS[checkKey]).slice(0, expectedIds.size);
+  expect(new Set(firstIds)).toEqual(expectedIds);
+});
+
+test.each(Object.values(ANGLE_LABELS))('the angle label %j finds drills', (label) => {
+  expect(searchIds(label)).not.toEqual([]);
+});
+
+describe.each([
+  ['soccer', 'soccer'],
+  [CHOICES.style.soccer.label, 'soccer'],
+  [CHOICES.style.straight_on.label, 'straight_on'],
+  ['straight on', 'straight_on'],
+])('the style query %j', (query, style) => {
+  test('lists that style’s own drills first', () => {
+    const expectedDrills = DRILLS.filter(({ styles }) => styles.join() === style);
+    expect(searchDrills(query, null).slice(0, expectedDrills.length)).toEqual(expectedDrills);
+  });
+
+  test('excludes the other style’s drills, also beside another word', () => {
+    const drills = searchDrills(`${query} hips`, null);
+    expect(drills).not.toEqual([]);
+    expect(drills.filter(({ styles }) => !styles.includes(style))).toEqual([]);
+  });
+});
+
+describe.each(MAIN_ISSUES)('the main problem %s', (mainIssue) => {
+  test.each(['label', 'description'])('finds its week 1 drill first by its %s', (field) => {
+    const [firstWeek] = generateWeeks({ ...TEST_ANSWERS, style: 'soccer', mainIssue });
+    expect(searchIds(CHOICES.mainIssue[mainIssue][field])[0]).toBe(firstWeek.drillId);
+  });
+});
+
+test.each(['wide_left', 'wide_right', 'short'])(
+  'the label of %s finds the drills for its usual causes, for each foot and style',
+  (result) => {
+    const expectedIds = FEET.flatMap((foot) =>
+      Object.values(USUAL_CAUSES[getMissType(result, foot)]).flat(),
+    ).map(({ drillId }) => drillId);
+    expect(searchIds(RESULT_LABELS[result])).toEqual(expect.arrayContaining(expectedIds));
+  },
+);
+
+test('a partly typed topic finds its drills', () => {
+  expect(searchIds('accur').sort()).toEqual(searchIds('accuracy').sort());
+});
+
+test('every topic names only drills of the library', () => {
+  const topicDrillIds = SEARCH_TOPICS.flatMap(({ drillIds }) => drillIds);
+  expect(DRILLS.map(({ id }) => id)).toEqual(expect.arrayContaining(topicDrillIds));
 });

@@ -33,6 +33,12 @@ test('typing filters the list', async () => {
   expect(screen.queryByText('Three back, two over')).toBeNull();
 });
 
+test('searching for a miss lists the drills that correct it', async () => {
+  await renderDrills();
+  typeQuery('wide left');
+  expect(await screen.findByText('Kicks down a yard line')).toBeVisible();
+});
+
 test('a search without results offers to show every drill', async () => {
   await renderDrills();
   await selectOption('Contact');
