@@ -63,7 +63,11 @@ test('the reminder is turned on and timed in Settings', async ({ page }) => {
   await launchApp(page, { user: 'subscriber' });
   await pressButton(page, 'Settings');
   await page.getByRole('switch', { name: 'Practice reminder' }).click();
-  await pressButton(page, /^Reminder time/);
-  await page.getByRole('radio', { name: '5:30 PM' }).click();
-  await expect(page.getByRole('button', { name: /^Reminder time/ })).toContainText('5:30 PM');
+  const scheduled = page.waitForEvent('console', (message) => message.text().includes('"hour":17'));
+  await page.getByLabel('Reminder time').fill('17:35');
+  await scheduled;
+
+  await launchApp(page);
+  await pressButton(page, 'Settings');
+  await expect(page.getByLabel('Reminder time')).toHaveValue('17:35');
 });

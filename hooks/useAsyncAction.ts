@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useAppStore, useServices } from './useAppContext';
+import { useFailureHandler } from './useFailureHandler';
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Never rejects. A call is ignored while the previous one runs, as on a double tap. */
@@ -13,8 +13,7 @@ export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   failureMessage: string,
 ): AsyncAction<Args> {
-  const { crashReporter } = useServices();
-  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const handleFailure = useFailureHandler(failureMessage);
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the state above is rendered.
   const isRunningRef = useRef(false);
@@ -26,8 +25,7 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      crashReporter.reportError(error, failureMessage);
-      showToast(failureMessage, 'danger');
+      handleFailure(error);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

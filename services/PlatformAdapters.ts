@@ -5,6 +5,7 @@ import type { ReminderService } from './reminders/ReminderService';
 import type { SharingService } from './sharing/SharingService';
 import type { FileStore } from './storage/FileStore';
 import type { KeyValueStore } from './storage/KeyValueStore';
+import type { TimePicker } from './timePicker/TimePicker';
 import type { VideoService } from './video/VideoService';
 import type { InferenceRuntime } from '../engine/InferenceRuntime';
 
@@ -19,5 +20,6 @@ export interface PlatformAdapters {
   /** The keychain or keystore. A key holds only letters, digits, ".", "-" and "_". */
   secureStore: KeyValueStore;
   sharing: SharingService;
+  timePicker: TimePicker;
   video: VideoService;
 }

@@ -10,6 +10,7 @@ import type { ServerApi } from './server/ServerApi';
 import type { SharingService } from './sharing/SharingService';
 import type { FileStore } from './storage/FileStore';
 import type { KeyValueStore } from './storage/KeyValueStore';
+import type { TimePicker } from './timePicker/TimePicker';
 import type { VideoService } from './video/VideoService';
 import type { KickEngine } from '../engine/KickEngine';
 
@@ -29,5 +30,6 @@ export interface Services {
   reminders: ReminderService;
   server: ServerApi;
   sharing: SharingService;
+  timePicker: TimePicker;
   video: VideoService;
 }

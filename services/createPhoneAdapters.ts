@@ -8,6 +8,7 @@ import { deviceReminders } from './reminders/deviceReminders';
 import { deviceSharing } from './sharing/deviceSharing';
 import { deviceFileStore } from './storage/deviceFileStore';
 import { deviceSecureStore } from './storage/deviceSecureStore';
+import { deviceTimePicker } from './timePicker/deviceTimePicker';
 import { deviceVideoService } from './video/deviceVideoService';
 
 export function createPhoneAdapters(): PlatformAdapters {
@@ -20,6 +21,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     reminders: deviceReminders,
     secureStore: deviceSecureStore,
     sharing: deviceSharing,
+    timePicker: deviceTimePicker,
     video: deviceVideoService,
   };
 }

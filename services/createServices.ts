@@ -21,6 +21,7 @@ export function createServices(adapters: PlatformAdapters, entryServices: EntryS
     mediaStore: createMediaStore({ putFile: adapters.putFile, server: entryServices.server }),
     reminders: adapters.reminders,
     sharing: adapters.sharing,
+    timePicker: adapters.timePicker,
     video: adapters.video,
   };
 }

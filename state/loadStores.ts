@@ -35,7 +35,7 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
     loadEntitlementStore(services, { device }, stopSignal),
     loadPreferencesStore(services),
     loadProfileStore(services),
-    loadReminderStore(services),
+    loadReminderStore(services, stopSignal),
   ]);
   const [kicks, plan] = await Promise.all([
     loadKickStore(services, { account, device, entitlement, profile, toasts }, stopSignal),

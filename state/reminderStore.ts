@@ -13,19 +13,29 @@ const NOTIFICATION_TEXT = {
 export interface ReminderState {
   /** Null until the user first turns the reminder on. */
   reminder: Reminder | null;
+  /** True after the reminder was refused or turned off because notifications are not permitted. */
+  isPermissionDenied: boolean;
   /**
-   * Schedules or cancels the notifications, and stores `reminder`. When permission is denied or
-   * the call rejects, the previous reminder stands.
+   * Schedules and stores the reminder that `update` returns. Calls are queued, and each `update`
+   * receives the result of the one before. When the call rejects, the previous reminder stands.
    */
-  saveReminder(reminder: Reminder): Promise<'saved' | 'permission_denied'>;
+  updateReminder(update: (reminder: Reminder | null) => Reminder): Promise<void>;
 }
 
+/** Checks the notification permission at launch and on each resume, until `stopSignal` aborts. */
 export async function loadReminderStore(
-  services: RecordServices & Pick<Services, 'reminders'>,
+  services: RecordServices & Pick<Services, 'clock' | 'reminders'>,
+  stopSignal: AbortSignal,
 ): Promise<StoreApi<ReminderState>> {
   const repository = createRecordRepository(services, 'reminder', reminderSchema);
   const { record } = await repository.readRecord();
   const writeMutex = new Mutex();
+
+  const store = createStore<ReminderState>((_set, get) => ({
+    reminder: record,
+    isPermissionDenied: false,
+    updateReminder: (update) => writeMutex.runExclusive(() => saveReminder(update(get().reminder))),
+  }));
 
   /** Resolves with false when permission is denied. */
   async function applySchedule(reminder: Reminder | null): Promise<boolean> {
@@ -38,20 +48,35 @@ export async function loadReminderStore(
     return (await services.reminders.scheduleReminder(schedule)) === 'scheduled';
   }
 
-  return createStore<ReminderState>((set, get) => ({
-    reminder: record,
+  async function saveReminder(reminder: Reminder): Promise<void> {
+    if (!(await applySchedule(reminder))) return handleDeniedPermission();
+    try {
+      await repository.writeRecord(reminder);
+    } catch (error) {
+      await applySchedule(store.getState().reminder);
+      throw error;
+    }
+    store.setState({ reminder, isPermissionDenied: false });
+  }
 
-    saveReminder: (reminder) =>
-      writeMutex.runExclusive(async () => {
-        if (!(await applySchedule(reminder))) return 'permission_denied';
-        try {
-          await repository.writeRecord(reminder);
-        } catch (error) {
-          await applySchedule(get().reminder);
-          throw error;
-        }
-        set({ reminder });
-        return 'saved';
-      }),
-  }));
+  async function handleDeniedPermission(): Promise<void> {
+    const { reminder } = store.getState();
+    if (reminder?.isEnabled) await saveReminder({ ...reminder, isEnabled: false });
+    store.setState({ isPermissionDenied: true });
+  }
+
+  async function checkPermission(): Promise<void> {
+    if (await services.reminders.hasPermission()) store.setState({ isPermissionDenied: false });
+    else if (store.getState().reminder?.isEnabled) await handleDeniedPermission();
+  }
+
+  function queuePermissionCheck(): void {
+    writeMutex
+      .runExclusive(checkPermission)
+      .catch((error) => services.crashReporter.reportError(error, 'check reminder permission'));
+  }
+
+  queuePermissionCheck();
+  stopSignal.addEventListener('abort', services.clock.subscribeToResume(queuePermissionCheck));
+  return store;
 }

@@ -8,6 +8,7 @@ import { FakeConnectivity } from '../standIns/FakeConnectivity';
 import { FakeKickEngine } from '../standIns/FakeKickEngine';
 import { FakeReminderService } from '../standIns/FakeReminderService';
 import { FakeServerApi } from '../standIns/FakeServerApi';
+import { FakeTimePicker } from '../standIns/FakeTimePicker';
 import { FakeVideoService } from '../standIns/FakeVideoService';
 import { InMemoryCrashReporter } from '../standIns/InMemoryCrashReporter';
 import { InMemoryFileStore } from '../standIns/InMemoryFileStore';
@@ -28,6 +29,7 @@ export interface TestServices extends Services {
   reminders: FakeReminderService;
   server: FakeServerApi;
   sharing: InMemorySharingService;
+  timePicker: FakeTimePicker;
   video: FakeVideoService;
 }
 
@@ -57,6 +59,7 @@ export function createTestServices(): TestServices {
     reminders: new FakeReminderService(),
     server: new FakeServerApi(),
     sharing: new InMemorySharingService(),
+    timePicker: new FakeTimePicker(),
     video: new FakeVideoService(fileStore),
   };
 }

@@ -20,7 +20,7 @@ const WEEKDAY_NAMES = [
 
 export function ReminderSettings(): ReactElement {
   const { colors } = useTheme();
-  const { reminder, isPermissionDenied, updateReminder, toggleWeekday } = useReminder();
+  const { reminder, isPermissionDenied, changeReminder, toggleWeekday } = useReminder();
 
   return (
     <>
@@ -34,7 +34,7 @@ export function ReminderSettings(): ReactElement {
               // Switch does not translate `aria-label` for the native view.
               accessibilityLabel="Practice reminder"
               value={reminder.isEnabled}
-              onValueChange={(isEnabled) => updateReminder({ isEnabled })}
+              onValueChange={(isEnabled) => changeReminder({ isEnabled })}
               trackColor={{ false: colors.outline, true: colors.accent }}
               thumbColor={colors['on-accent']}
               hitSlop={12}
@@ -56,7 +56,7 @@ export function ReminderSettings(): ReactElement {
             ))}
           </View>
         )}
-        {reminder.isEnabled && <ReminderTimeRow time={reminder} onChange={updateReminder} />}
+        {reminder.isEnabled && <ReminderTimeRow timeOfDay={reminder} onChange={changeReminder} />}
       </RowGroup>
       {isPermissionDenied && <PermissionNotice permission="notifications" />}
     </>

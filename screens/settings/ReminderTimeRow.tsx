@@ -1,59 +1,48 @@
 import { format } from 'date-fns/format';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ChipGroup, Row, Sheet } from '../../components/ui';
+import { Row } from '../../components/ui';
+import { useServices } from '../../hooks/useAppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTheme } from '../../hooks/useTheme';
 import type { Reminder } from '../../schemas/plan';
+
+const TITLE = 'Reminder time';
 
 type TimeOfDay = Pick<Reminder, 'hour' | 'minute'>;
 
-const FIRST_HOUR = 6;
-const LAST_HOUR = 20;
-
-const TIME_OPTIONS = Array.from(
-  { length: LAST_HOUR - FIRST_HOUR + 1 },
-  (_, index) => FIRST_HOUR + index,
-).flatMap((hour) => [0, 30].map((minute) => ({ hour, minute })));
-
-function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
-  return format(new Date(2000, 0, 1, hour, minute), 'p');
-}
-
 interface ReminderTimeRowProps {
-  time: TimeOfDay;
-  onChange: (time: TimeOfDay) => void;
+  timeOfDay: TimeOfDay;
+  onChange: (timeOfDay: TimeOfDay) => void;
 }
 
-export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+export function ReminderTimeRow({ timeOfDay, onChange }: ReminderTimeRowProps): ReactElement {
+  const { timePicker } = useServices();
+  const { scheme } = useTheme();
+  const time = new Date(2000, 0, 1, timeOfDay.hour, timeOfDay.minute);
 
-  function selectTime(option: TimeOfDay): void {
-    setIsSheetVisible(false);
-    onChange(option);
+  function changeTime(newTime: Date | null): void {
+    if (newTime) onChange({ hour: newTime.getHours(), minute: newTime.getMinutes() });
   }
 
-  return (
-    <>
-      <Row
-        icon="time-outline"
-        title="Reminder time"
-        subtitle={formatTimeOfDay(time)}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <Sheet
-        isVisible={isSheetVisible}
-        title="Reminder time"
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <ChipGroup
-          label="Reminder time"
-          options={TIME_OPTIONS.map((value) => ({ value, label: formatTimeOfDay(value) }))}
-          selectedValue={TIME_OPTIONS.find(
-            ({ hour, minute }) => hour === time.hour && minute === time.minute,
-          )}
-          onSelect={selectTime}
-          chipClassName="min-w-[88px] grow"
+  const openDialog = useAsyncAction(async () => {
+    if (timePicker.kind === 'dialog') changeTime(await timePicker.pickTime(time));
+  }, 'The time picker couldn’t be opened. Try again.');
+
+  return timePicker.kind === 'dialog' ? (
+    <Row icon="time-outline" title={TITLE} subtitle={format(time, 'p')} onPress={openDialog.run} />
+  ) : (
+    <Row
+      icon="time-outline"
+      title={TITLE}
+      trailing={
+        <timePicker.TimeField
+          label={TITLE}
+          time={time}
+          colorScheme={scheme}
+          onChange={changeTime}
         />
-      </Sheet>
-    </>
+      }
+    />
   );
 }

@@ -1,8 +1,6 @@
-import { useState } from 'react';
-
-import { createDefaultReminder } from '../../domain/plan/defaultReminder';
+import { createDefaultReminder, toggleReminderWeekday } from '../../domain/plan/reminder';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFailureHandler } from '../../hooks/useFailureHandler';
 import type { Reminder } from '../../schemas/plan';
 
 /** Settings can open before the questionnaire is answered. */
@@ -10,31 +8,28 @@ const DEFAULT_DAYS_PER_WEEK = 3;
 
 interface ReminderControls {
   reminder: Reminder;
-  /** True when the last change was refused because notifications are off. */
   isPermissionDenied: boolean;
-  updateReminder: (changes: Partial<Reminder>) => Promise<void>;
-  /** Clearing the only selected day turns the reminder off. */
-  toggleWeekday: (weekday: number) => Promise<void>;
+  changeReminder: (changes: Partial<Reminder>) => void;
+  toggleWeekday: (weekday: number) => void;
 }
 
 export function useReminder(): ReminderControls {
   const daysPerWeek = useAppStore('profile', (state) => state.profile?.daysPerWeek);
-  const storedReminder = useAppStore('reminder', (state) => state.reminder);
-  const saveReminder = useAppStore('reminder', (state) => state.saveReminder);
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
-  const reminder = storedReminder ?? createDefaultReminder(daysPerWeek ?? DEFAULT_DAYS_PER_WEEK);
+  const { reminder, isPermissionDenied, updateReminder } = useAppStore(
+    'reminder',
+    (state) => state,
+  );
+  const handleFailure = useFailureHandler('Your reminder couldn’t be saved. Try again.');
+  const defaultReminder = createDefaultReminder(daysPerWeek ?? DEFAULT_DAYS_PER_WEEK);
 
-  const { run: updateReminder } = useAsyncAction(async (changes: Partial<Reminder>) => {
-    const outcome = await saveReminder({ ...reminder, ...changes });
-    setIsPermissionDenied(outcome === 'permission_denied');
-  }, 'Your reminder couldn’t be saved. Try again.');
-
-  function toggleWeekday(weekday: number): Promise<void> {
-    const weekdays = reminder.weekdays.includes(weekday)
-      ? reminder.weekdays.filter((otherWeekday) => otherWeekday !== weekday)
-      : [...reminder.weekdays, weekday].sort();
-    return updateReminder(weekdays.length > 0 ? { weekdays } : { isEnabled: false });
+  function queueUpdate(update: (current: Reminder) => Reminder): void {
+    updateReminder((current) => update(current ?? defaultReminder)).catch(handleFailure);
   }
 
-  return { reminder, isPermissionDenied, updateReminder, toggleWeekday };
+  return {
+    reminder: reminder ?? defaultReminder,
+    isPermissionDenied,
+    changeReminder: (changes) => queueUpdate((current) => ({ ...current, ...changes })),
+    toggleWeekday: (weekday) => queueUpdate((current) => toggleReminderWeekday(current, weekday)),
+  };
 }

@@ -4,16 +4,26 @@ import type { ReminderService } from './ReminderService';
 
 const CHANNEL_ID = 'practice-reminders';
 
+async function hasPermission(): Promise<boolean> {
+  // From Android 13, `status` reflects the app's notification switch and `granted` does not.
+  const { status } = await Notifications.getPermissionsAsync();
+  // Android also lets the user block one channel. On iOS `channel` is null.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return status === 'granted' && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
 /** The reminder is the app's only notification, so cancelling it cancels all. */
 export const deviceReminders: ReminderService = {
+  hasPermission,
+
   async scheduleReminder({ weekdays, hour, minute, title, body }) {
     // Android 13 shows its permission prompt only once a channel exists. iOS ignores the call.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: 'Practice reminders',
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-    const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) return 'permission_denied';
+    await Notifications.requestPermissionsAsync();
+    if (!(await hasPermission())) return 'permission_denied';
 
     await Notifications.cancelAllScheduledNotificationsAsync();
     for (const weekday of weekdays) {

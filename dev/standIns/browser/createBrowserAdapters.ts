@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { browserCameraRecorder } from './browserCameraRecorder';
 import { browserSharing } from './browserSharing';
+import { BrowserTimeField } from './BrowserTimeField';
 import { browserVideoService } from './browserVideoService';
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserInferenceRuntime } from './createBrowserInferenceRuntime';
@@ -20,6 +21,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     inferenceRuntime: createBrowserInferenceRuntime(),
     putFile: createFetchPutFile(fetchBlob),
     reminders: {
+      hasPermission: async () => true,
       async scheduleReminder(reminder) {
         console.info('Reminder scheduled:', JSON.stringify(reminder));
         return 'scheduled';
@@ -28,6 +30,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     },
     secureStore: AsyncStorage,
     sharing: browserSharing,
+    timePicker: { kind: 'field', TimeField: BrowserTimeField },
     video: browserVideoService,
   };
 }

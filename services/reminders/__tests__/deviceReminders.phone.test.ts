@@ -1,15 +1,17 @@
 import { deviceReminders } from '../deviceReminders';
 
-const mockSystem = { channelIds: [], triggers: [], isAllowed: true };
+const mockSystem = {};
 
 // As on Android 13, where the permission prompt does not appear until a channel exists.
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
   setNotificationChannelAsync: async (channelId) => mockSystem.channelIds.push(channelId),
-  requestPermissionsAsync: async () => ({
-    granted: mockSystem.isAllowed && mockSystem.channelIds.length > 0,
-  }),
+  requestPermissionsAsync: async () => {
+    if (mockSystem.isAllowed && mockSystem.channelIds.length > 0) mockSystem.status = 'granted';
+  },
+  getPermissionsAsync: async () => ({ status: mockSystem.status }),
+  getNotificationChannelAsync: async () => mockSystem.channel,
   cancelAllScheduledNotificationsAsync: async () => void (mockSystem.triggers = []),
   scheduleNotificationAsync: async ({ trigger }) => mockSystem.triggers.push(trigger),
 }));
@@ -19,7 +21,13 @@ const scheduleOn = (weekdays) =>
 
 describe('deviceReminders', () => {
   beforeEach(() => {
-    Object.assign(mockSystem, { channelIds: [], triggers: [], isAllowed: true });
+    Object.assign(mockSystem, {
+      channelIds: [],
+      triggers: [],
+      isAllowed: true,
+      status: 'undetermined',
+      channel: null,
+    });
   });
 
   test("schedules Sunday and Saturday as the library's weekdays 1 and 7", async () => {
@@ -40,6 +48,18 @@ describe('deviceReminders', () => {
     mockSystem.isAllowed = false;
     expect(await scheduleOn([1])).toBe('permission_denied');
     expect(mockSystem.triggers).toEqual([]);
+  });
+
+  test('has no permission once it is withdrawn', async () => {
+    await scheduleOn([1]);
+    mockSystem.status = 'denied';
+    expect(await deviceReminders.hasPermission()).toBe(false);
+  });
+
+  test('has no permission while its Android channel is blocked', async () => {
+    await scheduleOn([1]);
+    mockSystem.channel = { importance: 2 };
+    expect(await deviceReminders.hasPermission()).toBe(false);
   });
 
   test('cancels every weekday', async () => {
