@@ -33,6 +33,11 @@ export class FakeVideoService implements VideoService {
     return this.writeOutput(`${this.fileStore.readUri(uri)} from ${startMs} to ${endMs} ms`);
   }
 
+  /** The text is unchanged, so a test can tell the range that a stored clip holds. */
+  async compressClip(uri: string): Promise<string> {
+    return this.writeOutput(this.fileStore.readUri(uri));
+  }
+
   async createThumbnails(uri: string, timesMs: number[], maxSidePx: number): Promise<string[]> {
     this.fileStore.readUri(uri);
     return Promise.all(
@@ -46,6 +51,10 @@ export class FakeVideoService implements VideoService {
       decodeFrame: () => Promise.reject(new Error('FakeVideoService has no pixels to decode.')),
       close() {},
     };
+  }
+
+  removeTemporaryFile(uri: string): Promise<void> {
+    return this.fileStore.removePath(uri.slice(this.fileStore.getUri('').length));
   }
 
   removeTemporaryFiles(): Promise<void> {

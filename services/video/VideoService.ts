@@ -15,12 +15,19 @@ export interface VideoService {
   readClipInfo(uri: string): Promise<ClipInfo>;
   /**
    * Writes exactly `range` to a temporary MP4 file without the recording's sound, location or
-   * other tags, and resolves with its URI.
+   * other tags, and resolves with its URI. The quality is high enough for analysis.
    */
   trimClip(uri: string, range: TimeRange): Promise<string>;
+  /**
+   * Writes a small copy of a trim, for storage and upload, to a temporary MP4 file and resolves
+   * with its URI. The copy has the trim's frame times and aspect ratio.
+   */
+  compressClip(uri: string): Promise<string>;
   /** Writes the frame nearest each time to a temporary JPEG file, and resolves with the URIs. */
   createThumbnails(uri: string, timesMs: number[], maxSidePx: number): Promise<string[]>;
   openFrameSource(uri: string): Promise<FrameSource>;
+  /** Removes a trim, thumbnail or recorded video that was not stored. It may be missing. */
+  removeTemporaryFile(uri: string): Promise<void>;
   /** Removes the trims, thumbnails and picked videos that were not stored. Call it only at launch. */
   removeTemporaryFiles(): Promise<void>;
 }

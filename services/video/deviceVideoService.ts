@@ -1,7 +1,8 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { cleanFiles } from 'react-native-video-trim';
 
+import { compressClip } from './compressClip';
 import { createFileSource } from './createFileSource';
 import { openFrameDecoder } from './openFrameDecoder';
 import { readClipInfo } from './readClipInfo';
@@ -22,6 +23,8 @@ export const deviceVideoService: VideoService = {
   readClipInfo: async (uri) => readClipInfo(createFileSource(uri)),
 
   trimClip,
+
+  compressClip,
 
   async createThumbnails(uri, timesMs, maxSidePx) {
     const maxSize = { width: maxSidePx, height: maxSidePx };
@@ -56,6 +59,8 @@ export const deviceVideoService: VideoService = {
       close: decoder.close,
     };
   },
+
+  removeTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
 
   async removeTemporaryFiles() {
     deleteTemporaryDirectory();

@@ -1,9 +1,10 @@
 import { BlobSource } from 'mediabunny';
 
+import { encodeBrowserClip } from './encodeBrowserClip';
 import { fetchBlob } from './fetchBlob';
 import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
-import { trimBrowserClip } from './trimBrowserClip';
 import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
+import { getStoredEncoding, getTrimEncoding } from '../../../services/video/encoding';
 import { readClipInfo } from '../../../services/video/readClipInfo';
 import type { VideoService } from '../../../services/video/VideoService';
 import { findNearestIndex } from '../../../utils/timeSeries';
@@ -18,7 +19,10 @@ export const browserVideoService: VideoService = {
   readClipInfo: async (uri) => readClipInfo(new BlobSource(await fetchClip(uri))),
 
   trimClip: async (uri, range) =>
-    URL.createObjectURL(await trimBrowserClip(await fetchClip(uri), range)),
+    URL.createObjectURL(await encodeBrowserClip(await fetchClip(uri), getTrimEncoding, range)),
+
+  compressClip: async (uri) =>
+    URL.createObjectURL(await encodeBrowserClip(await fetchClip(uri), getStoredEncoding)),
 
   async createThumbnails(uri, timesMs, maxSidePx) {
     const source = await openBrowserFrameSource(await fetchClip(uri));
@@ -36,6 +40,8 @@ export const browserVideoService: VideoService = {
   },
 
   openFrameSource: async (uri) => openBrowserFrameSource(await fetchClip(uri)),
+
+  removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
 
   // Object URLs end with the page.
   removeTemporaryFiles: async () => undefined,

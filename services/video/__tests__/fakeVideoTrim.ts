@@ -1,5 +1,6 @@
 // react-native-video-trim, with the FFmpeg commands, file names and result forms of its Swift and
-// Kotlin source. x264 replaces the hardware encoders, which write no B-frames.
+// Kotlin source. x264 replaces the hardware encoders, which write no B-frames and take FFmpeg's
+// default key frame interval.
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -26,12 +27,13 @@ export function trim(uri, { startTime, endTime }) {
   );
 }
 
-export const compress = jest.fn((uri, { width, height, bitrate }) => {
+export const compress = jest.fn((uri, { width, height, bitrate, frameRate }) => {
   const commandArguments = [
     `-i input.mp4 -vf scale=${width}:${height} -pix_fmt yuv420p`,
     nativeState.hasHardwareEncoder
-      ? `-preset superfast -bf 0 -b:v ${bitrate}`
+      ? `-preset superfast -bf 0 -g 12 -b:v ${bitrate}`
       : '-c:v mpeg4 -q:v 3',
+    frameRate ? `-r ${frameRate}` : '',
     Platform.OS === 'android' ? '-fps_mode vfr' : '',
   ];
   return runCommand(uri, Paths.cache, commandArguments.join(' '));

@@ -89,6 +89,22 @@ describe('trimClip', () => {
     expect(Math.max(...errorsMs)).toBeCloseTo(Platform.OS === 'ios' ? 20 : 0);
   });
 
+  test.each([90, 100, 200])('adds no frames to a jittery clip at %s fps', async (frameRate) => {
+    const jitteryClip = createTestClip({
+      frameRate,
+      filter: `settb=1/90000,setpts=PTS+0.2*random(0)/${frameRate}/TB`,
+      outputArguments: '-fps_mode passthrough -enc_time_base 1/90000',
+    });
+    const output = await trimToBytes(jitteryClip, { startMs: 0, endMs: 999 });
+    expect(readFrameNumbers(output)).toEqual(listNumbers(0, frameRate - 1));
+  });
+
+  test('passes a frame rate only on iOS', async () => {
+    await trimToFile(clip);
+    const [[, { frameRate }]] = compress.mock.calls;
+    expect(frameRate).toEqual(Platform.OS === 'ios' ? expect.closeTo(30) : undefined);
+  });
+
   test('scales a large rotated recording down, upright', async () => {
     const output = await trimToFile(rotateByMetadata(createTestClip({ size: '3840x100' })));
     const { frameSize } = await readClipInfo(createFileSource(output.uri));
@@ -98,7 +114,7 @@ describe('trimClip', () => {
   test('encodes at 12 Mbit/s whatever the bit rate of the recording', async () => {
     await trimToFile(clip);
     expect(compress.mock.calls).toEqual([
-      [expect.any(String), { width: 64, height: 48, bitrate: 12_000_000 }],
+      [expect.any(String), expect.objectContaining({ width: 64, height: 48, bitrate: 12_000_000 })],
     ]);
   });
 
