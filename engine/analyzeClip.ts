@@ -1,3 +1,6 @@
+import { createCamera } from './camera/createCamera';
+import { createCameraTracker } from './camera/createCameraTracker';
+import { levelKick } from './camera/levelKick';
 import { measureChecks } from './checks/measureChecks';
 import type { FrameSource } from './FrameSource';
 import { getFrameBudget, listSparseFrames } from './kick/framePlan';
@@ -16,17 +19,20 @@ const USUAL_REFINED_FRAME_COUNT = 20;
 export async function analyzeClip(
   poseEstimator: PoseEstimator,
   frameSource: FrameSource,
-  { expectedFoot, signal, onProgress }: AnalyzeOptions = {},
+  { expectedFoot, camera: measuredCamera, signal, onProgress }: AnalyzeOptions = {},
 ): Promise<KickAnalysis> {
   const { frameSize, timestampsMs } = frameSource;
   const plannedCount = listSparseFrames(timestampsMs).length + USUAL_REFINED_FRAME_COUNT;
+  const cameraTracker = createCameraTracker(frameSize, measuredCamera);
   const clip = createClipReader(frameSource, poseEstimator, {
     frameBudget: getFrameBudget(timestampsMs),
     signal,
+    observeFrame: cameraTracker.observeFrame,
     onFrameRead: (readCount) => onProgress?.(readCount / Math.max(plannedCount, readCount + 2)),
   });
   const kick = await trackKick(clip, expectedFoot);
-  const checks = await measureChecks(kick, frameSource);
+  const camera = createCamera(cameraTracker.getEstimate(), kick.eventsMs.contact);
+  const checks = await measureChecks(levelKick(kick, camera), frameSource);
   throwIfCancelled(signal);
   const measurements = { foot: kick.foot, eventsMs: kick.eventsMs, ...checks };
   const frames = buildPoseFrames(kick, timestampsMs, listPhases(measurements, timestampsMs));

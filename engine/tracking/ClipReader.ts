@@ -20,6 +20,8 @@ export interface ClipReader extends Pick<FrameSource, 'frameSize' | 'timestampsM
 interface ClipReaderOptions {
   frameBudget: number;
   signal?: AbortSignal;
+  /** Called with each frame after its visit, before it is released. */
+  observeFrame?: (frame: DecodedFrame, tMs: number) => Promise<void>;
   onFrameRead?: (readCount: number) => void;
 }
 
@@ -30,7 +32,7 @@ function yieldToEventLoop(): Promise<void> {
 export function createClipReader(
   frameSource: FrameSource,
   poseEstimator: PoseEstimator,
-  { frameBudget, signal, onFrameRead }: ClipReaderOptions,
+  { frameBudget, signal, observeFrame, onFrameRead }: ClipReaderOptions,
 ): ClipReader {
   const { frameSize, timestampsMs } = frameSource;
   let readCount = 0;
@@ -46,7 +48,9 @@ export function createClipReader(
         // The next iteration throws a failure; until then it must not count as unhandled.
         prefetchedFrame?.catch(() => {});
         const tMs = timestampsMs[frameIndex];
-        const visit = visitFrame({ frameIndex, tMs, ...poseEstimator(frame, frameSize) });
+        const visit = visitFrame({ frameIndex, tMs, ...poseEstimator(frame, frameSize) }).then(() =>
+          observeFrame?.(frame, tMs),
+        );
         await Promise.all([visit, yieldToEventLoop()]).finally(() => frame.release());
         readCount += 1;
         onFrameRead?.(readCount);

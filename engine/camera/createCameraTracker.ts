@@ -1,0 +1,86 @@
+import { alignImages, createPyramid, type ImagePyramid } from './alignImages';
+import type { CameraEstimate, FrameShift, Roll } from './Camera';
+import { estimateRoll } from './estimateRoll';
+import { readGrayFrame } from './GrayImage';
+import type { MeasuredCamera } from '../../schemas/camera';
+import { computeDistance } from '../../utils/geometry';
+import { computeWeightedMean } from '../../utils/statistics';
+import type { DecodedFrame, Size } from '../FrameSource';
+
+export interface CameraTracker {
+  /** Takes frames in any order, each within a fraction of a second of an earlier one. */
+  observeFrame(frame: DecodedFrame, tMs: number): Promise<void>;
+  /** At least one frame must have been observed. */
+  getEstimate(): CameraEstimate;
+}
+
+interface AlignedFrame extends FrameShift {
+  pyramid: ImagePyramid;
+}
+
+const ALIGNMENT_SIDE_PX = 160;
+/** In pixels of the aligned image. Between two frames that differ by less, none is aligned. */
+const MAX_STILL_SHIFT_PX = 1;
+
+const ROLL_SIDE_PX = 640;
+const SENSOR_ROLL_ERROR_DEG = 0.4;
+/** Until the roll is this certain, it is estimated again in later frames. */
+const MAX_CERTAIN_ERROR_DEG = 0.6;
+const MAX_ROLL_FRAME_COUNT = 3;
+/** Long enough for the kicker, whose legs make false edges, to have moved. */
+const ROLL_INTERVAL_MS = 500;
+
+/** The frames show the same background, so their errors do not average out. */
+function combineRolls(rolls: Roll[]): Roll {
+  const weights = rolls.map(({ rollErrorDeg }) => rollErrorDeg ** -2);
+  const anglesDeg = rolls.map((roll) => roll.rollDeg);
+  const rollDeg = computeWeightedMean(anglesDeg, weights);
+  const errorsDeg = rolls.map((roll) => Math.hypot(roll.rollErrorDeg, roll.rollDeg - rollDeg));
+  return { rollDeg, rollErrorDeg: computeWeightedMean(errorsDeg, weights) };
+}
+
+export function createCameraTracker(
+  frameSize: Size,
+  { rollDeg }: MeasuredCamera = {},
+): CameraTracker {
+  const scale = Math.max(frameSize.width, frameSize.height) / ALIGNMENT_SIDE_PX;
+  const rolls = rollDeg === undefined ? [] : [{ rollDeg, rollErrorDeg: SENSOR_ROLL_ERROR_DEG }];
+  /** In time order. */
+  const alignedFrames: AlignedFrame[] = [];
+
+  function isRollDue(tMs: number): boolean {
+    if (rolls.length === 0) return true;
+    return (
+      rolls.length < MAX_ROLL_FRAME_COUNT &&
+      tMs >= rolls.length * ROLL_INTERVAL_MS &&
+      combineRolls(rolls).rollErrorDeg > MAX_CERTAIN_ERROR_DEG
+    );
+  }
+
+  async function alignFrame(frame: DecodedFrame, tMs: number): Promise<void> {
+    const index = alignedFrames.filter((other) => other.tMs < tMs).length;
+    const [previous, next] = [alignedFrames[index - 1], alignedFrames[index]];
+    if (next?.tMs === tMs) return;
+    if (previous && next && computeDistance(previous, next) < MAX_STILL_SHIFT_PX * scale) return;
+
+    const pyramid = createPyramid(await readGrayFrame(frame, frameSize, ALIGNMENT_SIDE_PX));
+    const reference = previous ?? next ?? { x: 0, y: 0, pyramid };
+    const shift = alignImages(reference.pyramid, pyramid);
+    const [x, y] = [reference.x + scale * shift.x, reference.y + scale * shift.y];
+    alignedFrames.splice(index, 0, { tMs, x, y, pyramid });
+  }
+
+  return {
+    async observeFrame(frame, tMs) {
+      if (isRollDue(tMs)) {
+        rolls.push(estimateRoll(await readGrayFrame(frame, frameSize, ROLL_SIDE_PX)));
+      }
+      await alignFrame(frame, tMs);
+    },
+    getEstimate: () => ({
+      frameSize,
+      roll: combineRolls(rolls),
+      shifts: alignedFrames.map(({ tMs, x, y }) => ({ tMs, x, y })),
+    }),
+  };
+}
