@@ -2,6 +2,9 @@
 const SPECIAL_SUFFIXES = '\\.(phone|emulator|storage|release)\\.test\\.ts$';
 const modulePathIgnorePatterns = ['/\\.expo/', '<rootDir>/functions/lib/'];
 
+/** Packages that publish only ES modules. */
+const MODULE_PACKAGES = ['ml-levenberg-marquardt', 'is-any-array'];
+
 /** Packages that publish untranspiled source. */
 const SOURCE_PACKAGES = [
   '(jest-)?react-native',
@@ -11,13 +14,15 @@ const SOURCE_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'mediabunny',
+  ...MODULE_PACKAGES,
 ];
 
 function createNodeProject(displayName, options) {
   return {
     displayName,
     testEnvironment: 'node',
-    transform: { '\\.ts$': '@swc/jest' },
+    transform: { '\\.[jt]s$': '@swc/jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${MODULE_PACKAGES.join('|')})`],
     modulePathIgnorePatterns,
     ...options,
   };

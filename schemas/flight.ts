@@ -25,10 +25,8 @@ export const ballTrackSchema = z.object({
   scene: z.object({
     /** Frame width over frame height. */
     aspectRatio: z.number().positive(),
-    /** The kicker's leg at the ball, as a fraction of the frame's height. */
-    legLength: z.number().positive(),
-    /** False when the spot is inferred from the feet. */
-    isSpotDetected: z.boolean(),
+    /** The metres that the frame's height spans at the spot, judged from the kicker's size. */
+    spotScaleM: z.number().positive(),
     /** The camera stage's estimate, and its mean absolute error. */
     rollDeg: z.number(),
     rollErrorDeg: z.number().positive(),

@@ -12,7 +12,7 @@ const TRACK: BallTrack = {
     { tMs: 2000, x: 0, y: 0.25 },
   ],
   uprights: null,
-  scene: { aspectRatio: 0.56, legLength: 0.15, isSpotDetected: true, rollDeg: 0, rollErrorDeg: 1 },
+  scene: { aspectRatio: 0.56, spotScaleM: 6, rollDeg: 0, rollErrorDeg: 1 },
 };
 
 const listHeights = (tMs: number) => listTracerPoints(TRACK, tMs).map(({ y }) => y);

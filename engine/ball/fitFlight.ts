@@ -1,0 +1,158 @@
+import { advanceBall } from './ballistics';
+import { createFlightScene, type FlightScene, type SceneParameters } from './flightScene';
+import { solveLeastSquares, type Gaussian, type Solution } from './leastSquares';
+import { convertToContactFrame } from '../../domain/flight/tracer';
+import type { BallTrack } from '../../schemas/flight';
+import { computeDistance, computeMidpoint, type Point } from '../../utils/geometry';
+import { computeMean } from '../../utils/statistics';
+
+export interface Goal {
+  postWidthM: number;
+  distanceM?: number;
+}
+
+export interface FlightFit extends Solution<keyof SceneParameters> {
+  /** Of the path and the uprights, in standard deviations: 1 or less when the model explains them. */
+  rmsResidual: number;
+}
+
+interface BallObservation extends Point {
+  sinceContactS: number;
+  cameraShift: number;
+}
+
+/** In the image coordinates of `FlightScene`. */
+interface Observations {
+  spot: Point;
+  path: BallObservation[];
+  /** The crossbar's left and right ends, or none. */
+  corners: Point[];
+}
+
+// What field goals and the people who film them are like. These expose a zoomed lens.
+const CAMERA_HEIGHT_M: Gaussian = { mean: 1, deviation: 0.6 };
+const LOG_CAMERA_DISTANCE_M: Gaussian = { mean: Math.log(5.5), deviation: 0.3 };
+const LOG_GOAL_DISTANCE_M: Gaussian = { mean: Math.log(30), deviation: 0.3 };
+const LAUNCH_ANGLE_DEG: Gaussian = { mean: 35, deviation: 7 };
+const TYPICAL_GOAL_SCALE_M = 45;
+
+/** Relative. From a hash mark the posts look up to 6% further away than they are. */
+const KNOWN_DISTANCE_DEVIATION = 0.03;
+const MEASURED_PITCH_DEVIATION_DEG = 1;
+const IMAGE_DEVIATION = 0.0012;
+/** The ball is not round, and a hand-held lens does not stay at the origin. */
+const BALL_DEVIATION_M = 0.035;
+/** A turn of the camera moves the edges of the frame further than its centre. */
+const DEVIATION_PER_SHIFT = 0.05;
+const SPOT_DEVIATION_M = 0.1;
+
+function computeZScore(value: number, { mean, deviation }: Gaussian): number {
+  return (value - mean) / deviation;
+}
+
+function listObservations(track: BallTrack): Observations {
+  const convertPoint = ({ x, y }: Point): Point => ({
+    x: (x - 0.5) * track.scene.aspectRatio,
+    y: 0.5 - y,
+  });
+  const [spot, ...path] = track.path.map((point) => {
+    const steadyPoint = convertPoint(convertToContactFrame(track, point, point.tMs));
+    return {
+      ...steadyPoint,
+      sinceContactS: (point.tMs - track.path[0].tMs) / 1000,
+      cameraShift: computeDistance(steadyPoint, convertPoint(point)),
+    };
+  });
+  const corners = Object.values(track.uprights ?? {}).map(convertPoint);
+  return { spot, path, corners: corners.sort((a, b) => a.x - b.x) };
+}
+
+function createPriors(
+  { spotScaleM, rollDeg, rollErrorDeg }: BallTrack['scene'],
+  { spot, corners: [left, right] }: Observations,
+  { postWidthM }: Goal,
+  logFocalLength: Gaussian,
+): Record<keyof SceneParameters, Gaussian> {
+  const goalScaleM = left ? postWidthM / computeDistance(left, right) : TYPICAL_GOAL_SCALE_M;
+  return {
+    logFocalLength,
+    horizonY: { mean: spot.y + CAMERA_HEIGHT_M.mean / spotScaleM, deviation: 0.5 },
+    rollDeg: { mean: rollDeg, deviation: 2 * rollErrorDeg },
+    spotX: { mean: spot.x, deviation: SPOT_DEVIATION_M / spotScaleM },
+    spotY: { mean: spot.y, deviation: SPOT_DEVIATION_M / spotScaleM },
+    logSpotScale: { mean: Math.log(spotScaleM), deviation: 0.15 },
+    goalX: { mean: left ? computeMidpoint(left, right).x : 0, deviation: 0.5 },
+    logGoalScale: { mean: Math.log(goalScaleM), deviation: 1 },
+    velocityX: { mean: 0, deviation: 8 },
+    velocityY: { mean: 13, deviation: 8 },
+    depthRatePerS: { mean: 3, deviation: 3 },
+    launchLeadS: { mean: 0, deviation: 0.04 },
+    logDragPerM: { mean: Math.log(0.012), deviation: 0.4 },
+    liftPerM: { mean: 0, deviation: 0.001 },
+    tailwindMps: { mean: 0, deviation: 2.5 },
+    sideAccelerationMps2: { mean: 0, deviation: 0.8 },
+  };
+}
+
+function listPathResiduals(scene: FlightScene, path: BallObservation[], leadS: number): number[] {
+  const residuals: number[] = [];
+  let state = scene.launch;
+  let previousS = -leadS;
+  path.forEach(({ x, y, sinceContactS, cameraShift }) => {
+    state = advanceBall(state, scene.air, sinceContactS - previousS);
+    previousS = sinceContactS;
+    const expected = scene.projectPoint(state.position);
+    const deviation = Math.hypot(
+      IMAGE_DEVIATION,
+      (BALL_DEVIATION_M * scene.focalLength) / state.position.z,
+      DEVIATION_PER_SHIFT * cameraShift,
+    );
+    residuals.push((expected.x - x) / deviation, (expected.y - y) / deviation);
+  });
+  return residuals;
+}
+
+function listCornerResiduals(scene: FlightScene, corners: Point[], { postWidthM }: Goal): number[] {
+  const { goalCenter, goalBearingRad } = scene;
+  return corners.flatMap(({ x, y }, index) => {
+    const offsetM = (index - 0.5) * postWidthM;
+    const expected = scene.projectPoint({
+      x: goalCenter.x + offsetM * Math.cos(goalBearingRad),
+      y: goalCenter.y,
+      z: goalCenter.z - offsetM * Math.sin(goalBearingRad),
+    });
+    return [(expected.x - x) / IMAGE_DEVIATION, (expected.y - y) / IMAGE_DEVIATION];
+  });
+}
+
+function listSceneResiduals(scene: FlightScene, { distanceM }: Goal, pitchDeg?: number): number[] {
+  const logGoalDistanceM =
+    distanceM === undefined
+      ? LOG_GOAL_DISTANCE_M
+      : { mean: Math.log(distanceM), deviation: KNOWN_DISTANCE_DEVIATION };
+  return [
+    computeZScore(-scene.groundY, CAMERA_HEIGHT_M),
+    computeZScore(Math.log(scene.launch.position.z), LOG_CAMERA_DISTANCE_M),
+    computeZScore(Math.log(scene.goalDistanceM), logGoalDistanceM),
+    computeZScore(scene.launchAngleDeg, LAUNCH_ANGLE_DEG),
+    pitchDeg === undefined ? 0 : (scene.pitchDeg - pitchDeg) / MEASURED_PITCH_DEVIATION_DEG,
+  ];
+}
+
+/** Fits the camera and the flight together. `logFocalLength` is in frame heights. */
+export function fitFlight(track: BallTrack, goal: Goal, logFocalLength: Gaussian): FlightFit {
+  const observations = listObservations(track);
+  const listImageResiduals = (scene: FlightScene, { launchLeadS }: SceneParameters): number[] =>
+    listPathResiduals(scene, observations.path, launchLeadS).concat(
+      listCornerResiduals(scene, observations.corners, goal),
+    );
+  const priors = createPriors(track.scene, observations, goal, logFocalLength);
+  const solution = solveLeastSquares(priors, (parameters) => {
+    const scene = createFlightScene(parameters);
+    return listImageResiduals(scene, parameters).concat(
+      listSceneResiduals(scene, goal, track.scene.pitchDeg),
+    );
+  });
+  const residuals = listImageResiduals(createFlightScene(solution.values), solution.values);
+  return { ...solution, rmsResidual: Math.sqrt(computeMean(residuals.map((r) => r * r))) };
+}
