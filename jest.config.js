@@ -14,6 +14,7 @@ const SOURCE_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'mediabunny',
+  'd3-',
   ...MODULE_PACKAGES,
 ];
 
