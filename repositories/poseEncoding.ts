@@ -9,8 +9,8 @@ import { ANGLE_KEYS, JOINT_NAMES, PHASES } from '../schemas/terms';
 /** Rounding to this moves a joint by under half a pixel of a 1920-pixel frame. */
 const POSITION_SCALE = 2000;
 const CONFIDENCE_SCALE = 100;
-/** A null phase, or an absent angle. */
-const ABSENT = -1;
+/** A null phase, or an absent angle: outside the range of both. */
+const ABSENT = 999;
 
 const ANGLES_OFFSET = 3;
 const JOINTS_OFFSET = ANGLES_OFFSET + ANGLE_KEYS.length;

@@ -5,6 +5,7 @@ import { decodePoseFrames, encodedPoseFramesSchema, encodePoseFrames } from '../
 
 const createRecord = (keys, value) => Object.fromEntries(keys.map((key) => [key, value]));
 const position = fc.double({ min: -2, max: 3, noNaN: true });
+const angleDeg = fc.integer({ min: -180, max: 180 });
 const joint = fc.record({
   x: position,
   y: position,
@@ -14,7 +15,7 @@ const poseFrame = fc.record({
   tMs: fc.nat(10_000),
   phase: fc.constantFrom(...PHASES, null),
   isInterpolated: fc.boolean(),
-  angles: fc.record(createRecord(ANGLE_KEYS, fc.nat(180)), { requiredKeys: [] }),
+  angles: fc.record(createRecord(ANGLE_KEYS, angleDeg), { requiredKeys: [] }),
   joints: fc.record(createRecord(JOINT_NAMES, joint)),
 });
 
