@@ -10,6 +10,7 @@ import { useAppStore } from '../hooks/useAppContext';
 import { useTheme } from '../hooks/useTheme';
 import { AccountChoiceScreen } from '../screens/account/AccountChoiceScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
+import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import { EditAnswersScreen } from '../screens/onboarding/EditAnswersScreen';
 import { PlanPreviewScreen } from '../screens/onboarding/PlanPreviewScreen';
 import { QuestionnaireScreen } from '../screens/onboarding/QuestionnaireScreen';
@@ -96,6 +97,7 @@ export function RootNavigator(): ReactElement {
           {hasProfile && <Stack.Screen name="EditAnswers" component={EditAnswersScreen} />}
           <Stack.Screen name="Privacy" component={LegalScreen} />
           <Stack.Screen name="Terms" component={LegalScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

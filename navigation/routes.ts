@@ -22,6 +22,7 @@ export type StackParamList = {
   EditAnswers: undefined;
   Privacy: undefined;
   Terms: undefined;
+  Licences: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Plan: undefined;

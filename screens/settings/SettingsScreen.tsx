@@ -9,7 +9,7 @@ import { PrivacySettings } from './PrivacySettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
 import { describeAnswers } from '../../components/questionnaire/questions';
-import { Row, RowGroup, Screen, Text } from '../../components/ui';
+import { Button, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { useAppStore } from '../../hooks/useAppContext';
@@ -47,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             Version {nativeApplicationVersion}
           </Text>
         )}
+        <Button variant="text" label="Licences" onPress={() => navigation.navigate('Licences')} />
       </View>
     </Screen>
   );
