@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Text } from './ui';
+import { Icon, Text, useDoubleTapGuard } from './ui';
 
 interface ChoiceCardProps {
   label: string;
@@ -26,10 +26,10 @@ export function ChoiceCard({
   onPress,
   className = '',
 }: ChoiceCardProps): ReactElement {
-  function handlePress(): void {
+  const handlePress = useDoubleTapGuard(() => {
     void Haptics.selectionAsync();
     onPress();
-  }
+  });
 
   return (
     <Pressable

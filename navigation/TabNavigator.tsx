@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabParamList } from './routes';
+import { TabButton } from './TabButton';
 import { useTheme } from '../hooks/useTheme';
 import { DrillsScreen } from '../screens/drills/DrillsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
@@ -39,6 +40,7 @@ export function TabNavigator(): ReactElement {
           backgroundColor: colors.surface,
           borderTopColor: colors.divider,
         },
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarIcon: ({ focused, color }) => {
           const icon = TAB_ICONS[route.name];
           return (

@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import type { ColorToken } from '../../constants/colors';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -49,10 +50,10 @@ export function Button({
     icon && <Icon name={icon} size={isFilled ? 22 : 20} color={color} />
   );
 
-  function handlePress(): void {
+  const handlePress = useDoubleTapGuard(() => {
     if (isFilled) void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     onPress();
-  }
+  });
 
   return (
     <Pressable

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { Text } from './Text';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ChipProps {
   label: string;
@@ -26,10 +27,10 @@ export function Chip({
   role = 'radio',
   className = '',
 }: ChipProps): ReactElement {
-  function handlePress(): void {
+  const handlePress = useDoubleTapGuard(() => {
     void Haptics.selectionAsync();
     onPress();
-  }
+  });
 
   return (
     <Pressable

@@ -4,6 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const ROW_CLASS_NAME = 'min-h-16 flex-row items-center gap-3 px-4 py-3';
 /** Between a thumbnail and a score, a word such as "backswing" needs this much screen at each scale. */
@@ -33,6 +34,7 @@ export function Row({
   isDisabled = false,
 }: RowProps): ReactElement {
   const { width } = useWindowDimensions();
+  const handlePress = useDoubleTapGuard(() => onPress?.());
   const enabledColor = isDestructive ? 'danger' : 'primary';
   const color = isDisabled ? 'secondary' : enabledColor;
   const content = (
@@ -57,7 +59,7 @@ export function Row({
     <Pressable
       role="button"
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={`${ROW_CLASS_NAME} active:bg-muted`}
     >
       {content}

@@ -8,6 +8,7 @@ import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useTheme } from '../../hooks/useTheme';
 import { ToastOverlay } from '../ToastOverlay';
 import { Footer } from './Footer';
@@ -31,6 +32,7 @@ function SheetContent({
   children,
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const handleBackdropPress = useDoubleTapGuard(() => onClose());
   return (
     <View className="flex-1 bg-scrim">
       <Pressable
@@ -38,7 +40,7 @@ function SheetContent({
         focusable={false}
         className="grow"
         style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT }}
-        onPress={() => onClose()}
+        onPress={handleBackdropPress}
       />
       <View
         className="shrink rounded-t-card border-t border-divider bg-background"

@@ -20,3 +20,4 @@ export { Spinner } from './Spinner';
 export { Text } from './Text';
 export { ThemeScope } from './ThemeScope';
 export type { Tone } from './tones';
+export { useDoubleTapGuard } from './useDoubleTapGuard';

@@ -20,11 +20,18 @@ export async function launchApp(page: Page, scenario: Scenario = {}, path = '/')
   await page.waitForFunction(() => window.uprights !== undefined, null, { timeout: 240_000 });
 }
 
+/** The app ignores a tap that follows another at the same position within 400 ms. */
+export async function waitOutDoubleTap(page: Page) {
+  await page.waitForTimeout(400);
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
+  await waitOutDoubleTap(page);
   await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function openTab(page: Page, name: 'Home' | 'History' | 'Progress' | 'Drills') {
+  await waitOutDoubleTap(page);
   await page.getByRole('tab', { name }).click();
 }
 

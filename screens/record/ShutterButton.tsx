@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useDoubleTapGuard } from '../../components/ui';
+
 interface ShutterButtonProps {
   label: string;
   /** Shows the stop square in place of the record circle. */
@@ -15,12 +17,13 @@ export function ShutterButton({
   isDisabled = false,
   onPress,
 }: ShutterButtonProps): ReactElement {
+  const handlePress = useDoubleTapGuard(() => onPress());
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className="h-20 w-20 items-center justify-center self-center rounded-full border-4 border-primary active:opacity-70"
     >
       <View
