@@ -2,27 +2,51 @@
 import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 import { findGoogleServicesFiles } from './config/crashReporting';
-import { createAppConfig } from './config/createAppConfig';
-import { parseReleaseEnvironment } from './config/releaseEnvironment';
+import { createAppConfig, type BuildProperties } from './config/createAppConfig';
+import { loadEnvironmentFile } from './config/loadEnvironmentFile';
+import {
+  parseApplicationId,
+  parseReleaseEnvironment,
+  pickReleaseVariables,
+} from './config/releaseEnvironment';
+
+const CRASHLYTICS_BUILD_PROPERTIES: BuildProperties = {
+  ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] },
+};
 
 /** `staticConfig` is app.json, which holds the EAS project ID once there is one. */
 export default function createReleaseConfig({ config: staticConfig }: ConfigContext): ExpoConfig {
-  const environment = parseReleaseEnvironment(process.env);
-  const config = createAppConfig({ name: 'Uprights', applicationId: environment.APPLICATION_ID });
-  return addCrashlytics({
+  loadEnvironmentFile();
+  const environment = pickReleaseVariables(process.env);
+  const googleServicesFiles = findGoogleServicesFiles();
+  const sharedConfig = createAppConfig({
+    name: 'Uprights',
+    applicationId: parseApplicationId(environment),
+    buildProperties: googleServicesFiles ? CRASHLYTICS_BUILD_PROPERTIES : {},
+  });
+  const config = requireSettings({
     ...staticConfig,
-    ...config,
+    ...sharedConfig,
     // Without this scheme, Metro's QR code opens only the development build.
-    plugins: [...(config.plugins ?? []), ['expo-dev-client', { addGeneratedScheme: false }]],
+    plugins: [...(sharedConfig.plugins ?? []), ['expo-dev-client', { addGeneratedScheme: false }]],
     extra: { ...staticConfig.extra, environment },
   });
+  return googleServicesFiles ? addCrashlytics(config, googleServicesFiles) : config;
 }
 
-function addCrashlytics(config: ExpoConfig): ExpoConfig {
-  const files = findGoogleServicesFiles();
-  if (!files) return config;
+/** Fails at prebuild, not sooner: EAS CLI reads the configuration before it fetches the settings. */
+function requireSettings(config: ExpoConfig): ExpoConfig {
+  function checkSettings<ModConfig>(modConfig: ModConfig): ModConfig {
+    parseReleaseEnvironment(config.extra?.environment);
+    return modConfig;
+  }
+  return withAndroidManifest(withInfoPlist(config, checkSettings), checkSettings);
+}
+
+function addCrashlytics(config: ExpoConfig, files: { ios: string; android: string }): ExpoConfig {
   return {
     ...config,
     ios: { ...config.ios, googleServicesFile: files.ios },
@@ -32,10 +56,6 @@ function addCrashlytics(config: ExpoConfig): ExpoConfig {
       // Firebase's Swift package needs dynamic frameworks, and TensorFlow Lite is a static one.
       ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
-      [
-        'expo-build-properties',
-        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-      ],
     ],
   };
 }

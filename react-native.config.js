@@ -1,10 +1,6 @@
-const fs = require('node:fs');
-const path = require('node:path');
-
 const { findGoogleServicesFiles, WITHOUT_CRASHLYTICS } = require('./config/crashReporting');
+const { loadEnvironmentFile } = require('./config/loadEnvironmentFile');
 
-// Gradle and CocoaPods load this file without the Expo CLI, which otherwise reads the settings.
-const environmentPath = path.join(__dirname, '.env');
-if (fs.existsSync(environmentPath)) process.loadEnvFile(environmentPath);
+loadEnvironmentFile();
 
 module.exports = findGoogleServicesFiles() ? {} : WITHOUT_CRASHLYTICS;

@@ -21,11 +21,26 @@ const releaseEnvironmentSchema = z.object({
   APPLE_SERVICE_ID: textSchema,
 });
 
-/** Returns only the release's own variables. Throws an error that names each invalid one. */
+/** The release's own variables, unchecked. */
+export function pickReleaseVariables(variables: Record<string, string | undefined>): object {
+  const names = Object.keys(releaseEnvironmentSchema.shape);
+  return Object.fromEntries(names.map((name) => [name, variables[name]]));
+}
+
+export function parseApplicationId(variables: unknown): string {
+  const schema = releaseEnvironmentSchema.pick({ APPLICATION_ID: true });
+  return parseVariables(schema, variables).APPLICATION_ID;
+}
+
 export function parseReleaseEnvironment(
   variables: unknown,
 ): z.infer<typeof releaseEnvironmentSchema> {
-  const result = releaseEnvironmentSchema.safeParse(variables);
+  return parseVariables(releaseEnvironmentSchema, variables);
+}
+
+/** Throws an error that names each invalid variable. */
+function parseVariables<Settings>(schema: z.ZodType<Settings>, variables: unknown): Settings {
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
   throw new Error(['Invalid release settings (see .env.example):', ...lines].join('\n'));

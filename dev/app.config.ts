@@ -5,12 +5,13 @@ import type { ExpoConfig } from 'expo/config';
 
 import { createAppConfig } from '../config/createAppConfig';
 
+// Metro and the emulators speak plain HTTP on the local network.
 const config = createAppConfig({
   name: 'Uprights Dev',
   applicationId: 'app.uprights.kicker.dev',
+  buildProperties: { android: { usesCleartextTraffic: true } },
 });
 
-// Metro and the emulators speak plain HTTP on the local network.
 export default {
   ...config,
   platforms: ['ios', 'android', 'web'],
@@ -21,8 +22,4 @@ export default {
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
     },
   },
-  plugins: [
-    ...(config.plugins ?? []),
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
-  ],
 } satisfies ExpoConfig;

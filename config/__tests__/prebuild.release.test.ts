@@ -11,10 +11,12 @@ import {
   RELEASE_ENVIRONMENT,
   removeTemporaryDirectories,
   runPrebuild,
+  runTool,
 } from './releaseProject';
 import { dependencies } from '../../package.json';
 
 const APPLICATION_ID = 'app.uprights.kicker';
+const APP_DELEGATE_PATH = 'ios/Uprights/AppDelegate.swift';
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const MIN_SDK_PROPERTY = 'android.minSdkVersion=29';
 
@@ -71,8 +73,30 @@ describe('the release project', () => {
     });
   });
 
-  test('asks iOS for no microphone, location, Face ID or background mode', () => {
-    const isUnneeded = (key) => /Microphone|Location|FaceID|BackgroundModes/.test(key);
+  test('has the purpose texts that its linked libraries require', () => {
+    expect(infoPlist).toMatchObject({
+      NSMicrophoneUsageDescription: expect.stringContaining('without sound'),
+      NSMotionUsageDescription: expect.stringContaining('level'),
+    });
+  });
+
+  test('adopts the scene life cycle', () => {
+    expect(infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+    expect(readText(directory, APP_DELEGATE_PATH)).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test("includes AsyncStorage in an iPhone's backup", () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+
+  test("raises Android's limit on AsyncStorage", () => {
+    expect(readText(directory, 'android/gradle.properties')).toContain(
+      'AsyncStorage_db_size_in_MB=512',
+    );
+  });
+
+  test('asks iOS for no location, Face ID or background mode', () => {
+    const isUnneeded = (key) => /Location|FaceID|BackgroundModes/.test(key);
     expect(Object.keys(infoPlist).filter(isUnneeded)).toEqual([]);
   });
 
@@ -132,12 +156,40 @@ test('a release with one Google services file fails and names the other', () => 
   expect(() => runPrebuild(directory, RELEASE_ENVIRONMENT)).toThrow(/Missing: .*google-services/);
 });
 
-test('a release with both Google services files starts Crashlytics', () => {
-  const directory = copyProject();
-  addGoogleServicesFiles(directory);
-  runPrebuild(directory, RELEASE_ENVIRONMENT);
-  expect(readText(directory, 'ios/Uprights/AppDelegate.swift')).toContain('FirebaseApp.configure');
-  expect(readText(directory, 'android/app/build.gradle')).toContain('firebase.crashlytics');
+describe('a release with both Google services files', () => {
+  let directory;
+
+  beforeAll(() => {
+    directory = copyProject();
+    addGoogleServicesFiles(directory);
+    runPrebuild(directory, RELEASE_ENVIRONMENT);
+  });
+
+  test('starts Crashlytics', () => {
+    expect(readText(directory, APP_DELEGATE_PATH)).toContain('FirebaseApp.configure');
+    expect(readText(directory, 'android/app/build.gradle')).toContain('firebase.crashlytics');
+  });
+
+  test('links the Firebase modules statically', () => {
+    expect(JSON.parse(readText(directory, 'ios/Podfile.properties.json'))).toMatchObject({
+      'ios.useFrameworks': 'static',
+      'ios.forceStaticLinking': '["RNFBApp","RNFBCrashlytics"]',
+    });
+  });
+});
+
+describe('the configuration as EAS CLI reads it, with EXPO_NO_DOTENV', () => {
+  const readConfig = (directory) => JSON.parse(runTool(directory, ['expo', 'config', '--json']));
+
+  test('loads before any setting has been fetched', () => {
+    expect(readConfig(copyProject()).slug).toBe('uprights');
+  });
+
+  test('has the settings in .env', () => {
+    const directory = copyProject();
+    fs.writeFileSync(path.join(directory, '.env'), 'APPLICATION_ID=test.uprights.other');
+    expect(readConfig(directory).ios.bundleIdentifier).toBe('test.uprights.other');
+  });
 });
 
 describe('the development project, built with no settings', () => {

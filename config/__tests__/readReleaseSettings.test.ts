@@ -2,15 +2,16 @@ import Constants from 'expo-constants';
 
 import { RELEASE_ENVIRONMENT } from './releaseProject';
 import { readReleaseSettings } from '../readReleaseSettings';
-import { parseReleaseEnvironment } from '../releaseEnvironment';
+import { parseReleaseEnvironment, pickReleaseVariables } from '../releaseEnvironment';
 
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 
+const pickWith = (variables) => pickReleaseVariables({ ...RELEASE_ENVIRONMENT, ...variables });
 const parseWith = (variables) => parseReleaseEnvironment({ ...RELEASE_ENVIRONMENT, ...variables });
 
 describe('release settings', () => {
   test('reach the app as they were set at build time', () => {
-    Constants.expoConfig.extra = { environment: parseWith({ FUNCTIONS_URL: ' https://a.test/ ' }) };
+    Constants.expoConfig.extra = { environment: pickWith({ FUNCTIONS_URL: ' https://a.test/ ' }) };
     expect(readReleaseSettings()).toEqual({
       firebase: { apiKey: 'test-key', projectId: 'uprights-test' },
       functionsUrl: 'https://a.test',
@@ -23,7 +24,7 @@ describe('release settings', () => {
   });
 
   test("leave out the build machine's other variables", () => {
-    expect(parseWith({ NPM_TOKEN: 'secret' })).not.toHaveProperty('NPM_TOKEN');
+    expect(pickWith({ NPM_TOKEN: 'secret' })).not.toHaveProperty('NPM_TOKEN');
   });
 
   test.each(Object.keys(RELEASE_ENVIRONMENT))('name a missing or blank %s', (name) => {

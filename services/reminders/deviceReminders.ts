@@ -4,6 +4,17 @@ import type { ReminderService } from './ReminderService';
 
 const CHANNEL_ID = 'practice-reminders';
 
+// Without a handler, a reminder that falls due while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 async function hasPermission(): Promise<boolean> {
   // From Android 13, `status` reflects the app's notification switch and `granted` does not.
   const { status } = await Notifications.getPermissionsAsync();

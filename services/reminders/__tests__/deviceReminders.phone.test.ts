@@ -1,3 +1,5 @@
+import { setNotificationHandler } from 'expo-notifications';
+
 import { deviceReminders } from '../deviceReminders';
 
 const mockSystem = {};
@@ -6,6 +8,7 @@ const mockSystem = {};
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { WEEKLY: 'weekly' },
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: async (channelId) => mockSystem.channelIds.push(channelId),
   requestPermissionsAsync: async () => {
     if (mockSystem.isAllowed && mockSystem.channelIds.length > 0) mockSystem.status = 'granted';
@@ -60,6 +63,14 @@ describe('deviceReminders', () => {
     await scheduleOn([1]);
     mockSystem.channel = { importance: 2 };
     expect(await deviceReminders.hasPermission()).toBe(false);
+  });
+
+  test('shows a reminder while the app is open', async () => {
+    const [[{ handleNotification }]] = setNotificationHandler.mock.calls;
+    expect(await handleNotification()).toMatchObject({
+      shouldShowBanner: true,
+      shouldShowList: true,
+    });
   });
 
   test('cancels every weekday', async () => {
