@@ -1,0 +1,14 @@
+/** As `Map.groupBy`, which Node 20 lacks. Groups are in the order of their first items. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item, index: number) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  items.forEach((item, index) => {
+    const key = getKey(item, index);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  });
+  return groups;
+}
