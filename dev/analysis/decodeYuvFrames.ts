@@ -2,39 +2,77 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { getYuvByteCount } from './readYuvRegion';
-import type { Size } from '../../engine/FrameSource';
+import { ClipRefusedError } from '../../domain/clips/clipRefusal';
+import { limitFrameSize } from '../../engine/FrameSource';
+import type { ContainerInfo } from '../../services/video/readClipInfo';
 
-/** Yields every upright frame from `firstFrameIndex` on, as planar YUV 4:2:0 of `frameSize`. */
-export async function* decodeYuvFrames(
+interface DecodeOptions {
+  firstFrameIndex?: number;
+  /** Yields the frame that is displayed at each tick of this rate, instead of every frame. */
+  framesPerSecond?: number;
+}
+
+/** A demuxer seeks by decode time, and can land on a key frame that is displayed too late. */
+const SEEK_MARGIN_SECONDS = 0.5;
+
+function listFfmpegArguments(
   clipPath: string,
-  frameSize: Size,
-  firstFrameIndex: number,
-): AsyncGenerator<Uint8Array, void> {
-  // Counting frames is exact for any timing; a seek by time is not when the tracks start apart.
-  const filters = `trim=start_frame=${firstFrameIndex},scale=${frameSize.width}:${frameSize.height}`;
-  const commandArguments = [
-    ['-nostdin', '-threads', '1', '-i', `file:${clipPath}`],
-    ['-map', '0:v:0', '-vf', filters, '-fps_mode', 'passthrough'],
+  { frameSize, timestampsMs, firstFrameMs, videoTrackIndex }: ContainerInfo,
+  { firstFrameIndex = 0, framesPerSecond }: DecodeOptions,
+): string[] {
+  const { width, height } = limitFrameSize(frameSize);
+  const inputOptions = ['-nostdin', '-v', 'error', '-threads', '1'];
+  const filters = [`scale=${width}:${height}`];
+  if (framesPerSecond) filters.unshift('setpts=PTS-STARTPTS', `fps=${framesPerSecond}:round=up`);
+  if (firstFrameIndex > 0) {
+    const boundaryMs = (timestampsMs[firstFrameIndex - 1] + timestampsMs[firstFrameIndex]) / 2;
+    const startSeconds = (firstFrameMs + boundaryMs) / 1000;
+    // These flags keep the track's own timestamps. By default the earliest track would start at 0.
+    inputOptions.push('-copyts', '-noaccurate_seek', '-seek_timestamp', '1');
+    inputOptions.push('-ss', Math.max(0, startSeconds - SEEK_MARGIN_SECONDS).toFixed(6));
+    filters.unshift(`trim=start=${startSeconds.toFixed(6)}`);
+  }
+  return [
+    [...inputOptions, '-i', `file:${clipPath}`],
+    ['-map', `0:V:${videoTrackIndex}`, '-vf', filters.join(','), '-fps_mode', 'passthrough'],
     ['-c:v', 'rawvideo', '-pix_fmt', 'yuv420p'],
     // The queue of the fifo muxer lets FFmpeg decode ahead while inference blocks this process.
     ['-f', 'fifo', '-fifo_format', 'rawvideo', 'pipe:1'],
-  ];
-  const ffmpeg = spawn('ffmpeg', commandArguments.flat(), { stdio: ['ignore', 'pipe', 'ignore'] });
+  ].flat();
+}
+
+/**
+ * Yields upright frames as planar YUV 4:2:0, at the size that `limitFrameSize` gives. After the
+ * last one, it throws `ClipRefusedError` if FFmpeg has reported an error.
+ */
+export async function* decodeYuvFrames(
+  clipPath: string,
+  clipInfo: ContainerInfo,
+  options: DecodeOptions = {},
+): AsyncGenerator<Uint8Array, void> {
+  const ffmpeg = spawn('ffmpeg', listFfmpegArguments(clipPath, clipInfo, options));
+  let hasError = false;
+  let hasFrame = false;
+  ffmpeg.stderr.on('data', () => (hasError = true));
   try {
     await once(ffmpeg, 'spawn');
-    let frame = Buffer.allocUnsafe(getYuvByteCount(frameSize));
+    const closed = once(ffmpeg, 'close');
+    let frame = Buffer.allocUnsafe(getYuvByteCount(limitFrameSize(clipInfo.frameSize)));
     let frameOffset = 0;
     for await (const chunk of ffmpeg.stdout as AsyncIterable<Buffer>) {
-      for (let chunkOffset = 0; chunkOffset < chunk.length;) {
+      for (let chunkOffset = 0; chunkOffset < chunk.length; ) {
         const copiedCount = chunk.copy(frame, frameOffset, chunkOffset);
         chunkOffset += copiedCount;
         frameOffset += copiedCount;
         if (frameOffset < frame.length) continue;
+        hasFrame = true;
         yield frame;
         frame = Buffer.allocUnsafe(frame.length);
         frameOffset = 0;
       }
     }
+    await closed;
+    if (hasError) throw new ClipRefusedError(hasFrame ? 'damaged_file' : 'undecodable');
   } finally {
     ffmpeg.kill('SIGKILL');
   }

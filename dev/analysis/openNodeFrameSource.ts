@@ -1,36 +1,39 @@
 import { FilePathSource } from 'mediabunny';
 
 import { decodeYuvFrames } from './decodeYuvFrames';
-import { getYuvByteCount, readYuvRegion } from './readYuvRegion';
+import { createYuvFrame, getYuvByteCount } from './readYuvRegion';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import { limitFrameSize, type FrameSource } from '../../engine/FrameSource';
-import { readClipInfo } from '../../services/video/readClipInfo';
+import { readClipInfo, type ContainerInfo } from '../../services/video/readClipInfo';
 
 /** FFmpeg only decodes forwards, so the latest frames are kept for the engine's next pass. */
 const FRAME_CACHE_BYTES = 256 * 1024 * 1024;
+/** To skip more frames than this, a seek is faster than decoding them. */
+const MAX_SKIPPED_FRAME_COUNT = 120;
 
 /** Needs `ffmpeg` on PATH. Calls to `decodeFrame` must not overlap. */
-export async function openNodeFrameSource(clipPath: string): Promise<FrameSource> {
-  const clipInfo = await readClipInfo(new FilePathSource(clipPath));
+export function createNodeFrameSource(clipPath: string, clipInfo: ContainerInfo): FrameSource {
   const frameSize = limitFrameSize(clipInfo.frameSize);
   const cacheCapacity = Math.floor(FRAME_CACHE_BYTES / getYuvByteCount(frameSize));
   const cachedFrames = new Map<number, Uint8Array>();
-  let decoder = decodeYuvFrames(clipPath, frameSize, 0);
+  let decoder = decodeYuvFrames(clipPath, clipInfo);
   let nextFrameIndex = 0;
 
   async function readYuvFrame(frameIndex: number): Promise<Uint8Array> {
+    if (frameIndex < 0) throw new ClipRefusedError('undecodable');
     const cachedFrame = cachedFrames.get(frameIndex);
     if (cachedFrame) return cachedFrame;
-    if (frameIndex < nextFrameIndex) {
+    if (frameIndex < nextFrameIndex || frameIndex > nextFrameIndex + MAX_SKIPPED_FRAME_COUNT) {
       await decoder.return();
-      cachedFrames.clear();
-      decoder = decodeYuvFrames(clipPath, frameSize, frameIndex);
+      decoder = decodeYuvFrames(clipPath, clipInfo, { firstFrameIndex: frameIndex });
       nextFrameIndex = frameIndex;
     }
     for (;;) {
       const { done, value: frame } = await decoder.next();
-      if (done) throw new ClipRefusedError(nextFrameIndex === 0 ? 'undecodable' : 'damaged_file');
-      cachedFrames.delete(nextFrameIndex - cacheCapacity);
+      // An edit list can hide the last frames of the index. A player holds the one before them.
+      if (done) return readYuvFrame(nextFrameIndex - 1);
+      const [oldestIndex] = cachedFrames.keys();
+      if (cachedFrames.size >= cacheCapacity) cachedFrames.delete(oldestIndex);
       cachedFrames.set(nextFrameIndex++, frame);
       if (nextFrameIndex > frameIndex) return frame;
     }
@@ -39,16 +42,14 @@ export async function openNodeFrameSource(clipPath: string): Promise<FrameSource
   return {
     frameSize,
     timestampsMs: clipInfo.timestampsMs,
-    async decodeFrame(frameIndex) {
-      const frame = await readYuvFrame(frameIndex);
-      return {
-        readRegion: async (region, size) => readYuvRegion(frame, frameSize, region, size),
-        release() {},
-      };
-    },
+    decodeFrame: async (frameIndex) => createYuvFrame(await readYuvFrame(frameIndex), frameSize),
     close() {
       cachedFrames.clear();
       void decoder.return();
     },
   };
+}
+
+export async function openNodeFrameSource(clipPath: string): Promise<FrameSource> {
+  return createNodeFrameSource(clipPath, await readClipInfo(new FilePathSource(clipPath)));
 }

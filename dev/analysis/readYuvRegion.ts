@@ -1,12 +1,17 @@
-import type { PixelImage, PixelRect, Size } from '../../engine/FrameSource';
+import type { DecodedFrame, PixelImage, PixelRect, Size } from '../../engine/FrameSource';
 import { clamp } from '../../utils/clamp';
 
 /** For each output sample, `tapCount` source indices and weights that sum to 1. */
 interface Filter {
   tapCount: number;
+  /** Every source index is a multiple of this. */
+  stride: number;
   indices: Int32Array;
   weights: Float32Array;
 }
+
+/** Along one axis. A stronger reduction skips source samples, down to this many for each output. */
+const MIN_SAMPLES_PER_OUTPUT = 2.5;
 
 function getChromaSize({ width, height }: Size): Size {
   return { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
@@ -20,28 +25,31 @@ export function getYuvByteCount(frameSize: Size): number {
 /** A triangle filter: bilinear when it enlarges, and widened to average when it shrinks. */
 function createFilter(start: number, length: number, limit: number, outputCount: number): Filter {
   const step = length / outputCount;
-  const radius = Math.max(1, step);
+  const stride = Math.max(1, Math.floor(step / MIN_SAMPLES_PER_OUTPUT));
+  const lastSample = Math.floor((limit - 1) / stride);
+  const radius = Math.max(1, step / stride);
   const tapCount = Math.ceil(2 * radius);
   const indices = new Int32Array(outputCount * tapCount);
   const weights = new Float32Array(outputCount * tapCount);
   for (let output = 0; output < outputCount; output++) {
-    const center = start + (output + 0.5) * step - 0.5;
+    const center = (start + (output + 0.5) * step - 0.5) / stride;
     const first = Math.floor(center - radius) + 1;
     const offset = output * tapCount;
     let weightSum = 0;
     for (let tap = 0; tap < tapCount; tap++) {
-      indices[offset + tap] = clamp(first + tap, 0, limit - 1);
+      indices[offset + tap] = stride * clamp(first + tap, 0, lastSample);
       weights[offset + tap] = Math.max(0, radius - Math.abs(first + tap - center));
       weightSum += weights[offset + tap];
     }
     for (let tap = 0; tap < tapCount; tap++) weights[offset + tap] /= weightSum;
   }
-  return { tapCount, indices, weights };
+  return { tapCount, stride, indices, weights };
 }
 
 function resizePlane(plane: Uint8Array, size: Size, rect: PixelRect, output: Size): Float32Array {
   const columns = createFilter(rect.x, rect.width, size.width, output.width);
   const rows = createFilter(rect.y, rect.height, size.height, output.height);
+  const { stride } = columns;
   const firstX = columns.indices[0];
   const lastX = columns.indices[columns.indices.length - 1];
   const line = new Float32Array(size.width);
@@ -51,7 +59,7 @@ function resizePlane(plane: Uint8Array, size: Size, rect: PixelRect, output: Siz
     for (let tap = y * rows.tapCount; tap < (y + 1) * rows.tapCount; tap++) {
       const rowStart = rows.indices[tap] * size.width;
       const weight = rows.weights[tap];
-      for (let x = firstX; x <= lastX; x++) line[x] += weight * plane[rowStart + x];
+      for (let x = firstX; x <= lastX; x += stride) line[x] += weight * plane[rowStart + x];
     }
     for (let x = 0; x < output.width; x++) {
       let sum = 0;
@@ -91,4 +99,11 @@ export function readYuvRegion(
     pixels[4 * index + 3] = 255;
   }
   return { ...outputSize, pixels: new Uint8Array(pixels.buffer), channelOrder: 'RGBA' };
+}
+
+export function createYuvFrame(frame: Uint8Array, frameSize: Size): DecodedFrame {
+  return {
+    readRegion: async (region, outputSize) => readYuvRegion(frame, frameSize, region, outputSize),
+    release() {},
+  };
 }

@@ -16,15 +16,18 @@ const TRUNCATION_TOLERANCE_MS = 300;
 export interface ContainerInfo extends ClipInfo {
   /** The first displayed frame's time on a player's clock. An edit list can put it above 0. */
   firstFrameMs: number;
+  /** Of the default video track, among the file's video tracks. */
+  videoTrackIndex: number;
 }
 
 /** Reads the container's index, without the frames' bytes, and closes `source`. */
-export function readClipInfo(source: Source): Promise<ContainerInfo> {
+export function readClipInfo(source: Source, maxDurationMs = MAX_CLIP_DURATION_MS): Promise<ContainerInfo> {
   return readVideoTrack(source, async (track) => {
     const startMs = Math.max(0, await track.getFirstTimestamp()) * 1000;
-    const endMs = await readEndMs(track);
+    const endMs = (await track.computeDuration()) * 1000;
+    await checkCompleteness(track);
     // Checked before the frames are listed, so that a long file is refused at once.
-    checkDuration(endMs - startMs);
+    checkDuration(endMs - startMs, maxDurationMs);
     const frameTimesMs = await listFrameTimesMs(track);
     const firstFrameMs = frameTimesMs[0];
     return {
@@ -32,23 +35,26 @@ export function readClipInfo(source: Source): Promise<ContainerInfo> {
       frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
       firstFrameMs,
+      videoTrackIndex: track.number - 1,
     };
   });
 }
 
 /** `computeDuration` counts only frames whose bytes are in the file; the header counts all. */
-async function readEndMs(track: InputVideoTrack): Promise<number> {
-  const endMs = (await track.computeDuration()) * 1000;
+async function checkCompleteness(track: InputVideoTrack): Promise<void> {
+  // Matroska declares one duration, that of its longest track.
+  const endMs = (await track.input.computeDuration()) * 1000;
   const declaredEndMs = ((await track.getDurationFromMetadata()) ?? 0) * 1000;
-  if (declaredEndMs - endMs > TRUNCATION_TOLERANCE_MS) throw new ClipRefusedError('damaged_file');
-  return endMs;
+  // Some muxers count the duration from 0, and others from the first frame.
+  const toleranceMs = TRUNCATION_TOLERANCE_MS + Math.abs(await track.getFirstTimestamp()) * 1000;
+  if (declaredEndMs - endMs > toleranceMs) throw new ClipRefusedError('damaged_file');
 }
 
-function checkDuration(durationMs: number): void {
+function checkDuration(durationMs: number, maxDurationMs: number): void {
   if (durationMs < MIN_TRIM_DURATION_MS - MIN_DURATION_TOLERANCE_MS) {
     throw new ClipRefusedError('too_short');
   }
-  if (durationMs > MAX_CLIP_DURATION_MS + MAX_DURATION_TOLERANCE_MS) {
+  if (durationMs > maxDurationMs + MAX_DURATION_TOLERANCE_MS) {
     throw new ClipRefusedError('too_long');
   }
 }
