@@ -1,9 +1,12 @@
-import type { FrameSource } from './FrameSource';
-import type { TimeRange } from '../domain/clips/clipLimits';
+import type { FrameSource, Size } from './FrameSource';
+import type { LiveDetector } from './scan/LiveDetector';
+import type { ScannedKick } from './scan/ScannedKick';
 import type { KickAnalysis } from '../schemas/analysis';
 import type { MeasuredCamera } from '../schemas/camera';
 import type { Uprights } from '../schemas/flight';
-import type { Foot } from '../schemas/terms';
+import type { Foot, KickStyle } from '../schemas/terms';
+
+export type { ScannedKick };
 
 /** What the user knows about the goal. Each value replaces an estimate. */
 export interface FlightOptions {
@@ -19,6 +22,8 @@ export interface AnalyzeOptions extends FlightOptions {
    * differs from this one means that the clip plainly shows the other foot.
    */
   expectedFoot?: Foot;
+  /** The default is `soccer`. */
+  style?: KickStyle;
   /** A value that the phone measured replaces the estimate from the picture. */
   camera?: MeasuredCamera;
   /** Measures a swing with no ball, which is otherwise refused as `no_ball`. */
@@ -26,13 +31,6 @@ export interface AnalyzeOptions extends FlightOptions {
   signal?: AbortSignal;
   /** Called with the fraction of the work that is done; it never decreases. */
   onProgress?: (fraction: number) => void;
-}
-
-export interface ScannedKick {
-  /** Approximate: the scan sees only a few frames a second. */
-  contactMs: number;
-  /** A valid trim that holds this kick. */
-  range: TimeRange;
 }
 
 export interface ScanOptions {
@@ -51,4 +49,6 @@ export interface KickEngine {
   analyzeClip(frameSource: FrameSource, options?: AnalyzeOptions): Promise<KickAnalysis>;
   /** Finds each kick in an untrimmed recording. */
   scanForKicks(frameSource: FrameSource, options?: ScanOptions): Promise<ScannedKick[]>;
+  /** The detector does not wait for the calls above: it shares the models with them in turns. */
+  createLiveDetector(frameSize: Size): LiveDetector;
 }

@@ -3,16 +3,30 @@ import { Mutex } from 'async-mutex';
 import { analyzeClip } from './analyzeClip';
 import type { InferenceRuntime } from './InferenceRuntime';
 import type { KickEngine } from './KickEngine';
-import { createPoseEstimator } from './pose/createPoseEstimator';
+import { createPoseEstimator, type PoseEstimator } from './pose/createPoseEstimator';
+import { createLiveDetector } from './scan/createLiveDetector';
 import { scanForKicks } from './scan/scanForKicks';
 
+/** Live detection runs during an analysis, and they share the models and input tensors. */
+function serializeCalls(poseEstimator: PoseEstimator): PoseEstimator {
+  const mutex = new Mutex();
+  return (frame, frameSize) => {
+    const { detectPeople, estimatePose } = poseEstimator(frame, frameSize);
+    return {
+      detectPeople: (region) => mutex.runExclusive(() => detectPeople(region)),
+      estimatePose: (region) => mutex.runExclusive(() => estimatePose(region)),
+    };
+  };
+}
+
 export function createKickEngine(runtime: InferenceRuntime): KickEngine {
-  const poseEstimator = createPoseEstimator(runtime);
+  const poseEstimator = serializeCalls(createPoseEstimator(runtime));
   const mutex = new Mutex();
   return {
     analyzeClip: (frameSource, options) =>
       mutex.runExclusive(() => analyzeClip(poseEstimator, frameSource, options)),
     scanForKicks: (frameSource, options) =>
       mutex.runExclusive(() => scanForKicks(poseEstimator, frameSource, options)),
+    createLiveDetector: (frameSize) => createLiveDetector(poseEstimator, frameSize),
   };
 }

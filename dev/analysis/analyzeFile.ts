@@ -1,19 +1,30 @@
+import { FilePathSource } from 'mediabunny';
+
+import { detectLiveKicks } from './detectLiveKicks';
 import {
   createRefusalReport,
   createScoredReport,
   type KickReport,
   type RefusalReport,
 } from './kickReport';
-import { openNodeFrameSource } from './openNodeFrameSource';
+import { createNodeFrameSource, openNodeFrameSource } from './openNodeFrameSource';
 import { sliceFrameSource } from './sliceFrameSource';
 import type { TimeRange } from '../../domain/clips/clipLimits';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
+import { isDoubtfulKick } from '../../domain/clips/isDoubtfulKick';
 import type { FrameSource } from '../../engine/FrameSource';
 import type { AnalyzeOptions, KickEngine } from '../../engine/KickEngine';
+import { readClipInfo } from '../../services/video/readClipInfo';
 
 /** A file that cannot be read has the refusal's fields beside an empty list. */
 export interface AllKicksReport extends Partial<RefusalReport> {
   kicks: KickReport[];
+  /** In a practice: the refused movements whose footage the app would keep. */
+  doubtfulKicks?: (RefusalReport & { contactMs: number })[];
+}
+
+interface PracticeOptions extends AnalyzeOptions {
+  framesPerSecond?: number;
 }
 
 const WHOLE_CLIP: TimeRange = { startMs: 0, endMs: Infinity };
@@ -21,6 +32,10 @@ const WHOLE_CLIP: TimeRange = { startMs: 0, endMs: Infinity };
 function reportRefusal(error: unknown): RefusalReport {
   if (error instanceof ClipRefusedError) return createRefusalReport(error);
   throw error;
+}
+
+function reportUnreadableFile(error: unknown): AllKicksReport {
+  return { kicks: [], ...reportRefusal(error) };
 }
 
 async function readClip<Report>(
@@ -38,7 +53,11 @@ async function analyzeRange(
   options: AnalyzeOptions,
 ): Promise<KickReport> {
   const slice = sliceFrameSource(frameSource, range);
-  return createScoredReport(await engine.analyzeClip(slice, options), slice.offsetMs);
+  return createScoredReport(
+    await engine.analyzeClip(slice, options),
+    slice.offsetMs,
+    options.style,
+  );
 }
 
 export function analyzeFile(
@@ -62,5 +81,38 @@ export function analyzeAllKicks(
       reports.push(await analyzeRange(engine, frameSource, range, options).catch(reportRefusal));
     }
     return { kicks: reports.filter(({ outcome }) => outcome === 'ok') };
-  }).catch((error) => ({ kicks: [], ...reportRefusal(error) }));
+  }).catch(reportUnreadableFile);
+}
+
+async function playPractice(
+  engine: KickEngine,
+  clipPath: string,
+  { framesPerSecond, onProgress, ...options }: PracticeOptions,
+): Promise<AllKicksReport> {
+  const clipInfo = await readClipInfo(new FilePathSource(clipPath), Infinity);
+  const kicks: KickReport[] = [];
+  const doubtfulKicks: AllKicksReport['doubtfulKicks'] = [];
+  for await (const kick of detectLiveKicks(engine, clipPath, clipInfo, framesPerSecond)) {
+    const frameSource = createNodeFrameSource(clipPath, clipInfo);
+    try {
+      kicks.push(await analyzeRange(engine, frameSource, kick.range, options));
+    } catch (error) {
+      if (!(error instanceof ClipRefusedError)) throw error;
+      const report = { ...createRefusalReport(error), contactMs: kick.contactMs };
+      if (isDoubtfulKick(kick, error.code)) doubtfulKicks.push(report);
+    } finally {
+      frameSource.close();
+    }
+    onProgress?.(kick.range.endMs / clipInfo.durationMs);
+  }
+  return { kicks, doubtfulKicks };
+}
+
+/** As a hands-free practice does, on a file of any length: detects live, then analyses each trim. */
+export function analyzePractice(
+  engine: KickEngine,
+  clipPath: string,
+  options: PracticeOptions = {},
+): Promise<AllKicksReport> {
+  return playPractice(engine, clipPath, options).catch(reportUnreadableFile);
 }

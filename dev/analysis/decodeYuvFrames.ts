@@ -60,7 +60,7 @@ export async function* decodeYuvFrames(
     let frame = Buffer.allocUnsafe(getYuvByteCount(limitFrameSize(clipInfo.frameSize)));
     let frameOffset = 0;
     for await (const chunk of ffmpeg.stdout as AsyncIterable<Buffer>) {
-      for (let chunkOffset = 0; chunkOffset < chunk.length; ) {
+      for (let chunkOffset = 0; chunkOffset < chunk.length;) {
         const copiedCount = chunk.copy(frame, frameOffset, chunkOffset);
         chunkOffset += copiedCount;
         frameOffset += copiedCount;

@@ -1,4 +1,4 @@
-import type { ClipRefusedError } from '../../domain/clips/clipRefusal';
+import type { ClipRefusalCode, ClipRefusedError } from '../../domain/clips/clipRefusal';
 import {
   computeOverallScore,
   scoreChecks,
@@ -19,6 +19,15 @@ export interface RefusalReport {
 }
 
 export type KickReport = ScoredKickReport | RefusalReport;
+
+const REFUSAL_OUTCOMES: Partial<Record<ClipRefusalCode, RefusalReport['outcome']>> = {
+  body_not_visible: 'body_not_visible',
+  no_kick: 'no_kick',
+  no_ball: 'no_kick',
+  front_view: 'no_kick',
+  side_view: 'no_kick',
+  punt: 'no_kick',
+};
 
 /** Scores a high-school kicker. `offsetMs` is the time in the file at which `analysis` starts. */
 export function createScoredReport(
@@ -46,8 +55,7 @@ export function createScoredReport(
 }
 
 export function createRefusalReport({ code, message }: ClipRefusedError): RefusalReport {
-  const outcome = code === 'no_kick' || code === 'body_not_visible' ? code : 'invalid_video';
-  return { outcome, message };
+  return { outcome: REFUSAL_OUTCOMES[code] ?? 'invalid_video', message };
 }
 
 export function formatReport(report: KickReport): string {

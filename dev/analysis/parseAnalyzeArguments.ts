@@ -2,17 +2,29 @@ import { existsSync } from 'node:fs';
 import { parse, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { FEET, type Foot } from '../../schemas/terms';
+import { FEET, KICK_STYLES, type Foot, type KickStyle } from '../../schemas/terms';
 
 export interface AnalyzeArguments {
   outputDirectory: string;
   foot: Foot | undefined;
-  isAllKicks: boolean;
+  style: KickStyle;
+  mode: 'one_kick' | 'all_kicks' | 'practice';
   clipPaths: string[];
 }
 
 export const ANALYZE_USAGE =
-  'Usage: npm run analyze -- --output-directory DIR [--foot left|right] [--all-kicks] CLIP...';
+  'Usage: npm run analyze -- --output-directory DIR [--foot left|right] ' +
+  '[--style soccer|straight_on] [--all-kicks | --practice] CLIP...';
+
+function parseChoice<Choice extends string>(
+  name: string,
+  text: string,
+  choices: readonly Choice[],
+): Choice {
+  const choice = choices.find((other) => other === text.toLowerCase().replace('-', '_'));
+  if (!choice) throw new Error(`--${name} must be ${choices.join(' or ')}, not "${text}".`);
+  return choice;
+}
 
 /** Resolves paths against `baseDirectory`. Throws an error that names the invalid argument. */
 export function parseAnalyzeArguments(args: string[], baseDirectory: string): AnalyzeArguments {
@@ -22,12 +34,17 @@ export function parseAnalyzeArguments(args: string[], baseDirectory: string): An
     options: {
       'output-directory': { type: 'string' },
       foot: { type: 'string' },
+      style: { type: 'string', default: 'soccer' },
       'all-kicks': { type: 'boolean', default: false },
+      practice: { type: 'boolean', default: false },
     },
   });
   if (!values['output-directory']) throw new Error('--output-directory is required.');
-  const foot = FEET.find((name) => name === values.foot?.toLowerCase());
-  if (values.foot && !foot) throw new Error(`--foot must be left or right, not "${values.foot}".`);
+  const foot = values.foot ? parseChoice('foot', values.foot, FEET) : undefined;
+  const style = parseChoice('style', values.style, KICK_STYLES);
+  if (values['all-kicks'] && values.practice)
+    throw new Error('--all-kicks and --practice exclude each other.');
+  const mode = values.practice ? 'practice' : values['all-kicks'] ? 'all_kicks' : 'one_kick';
 
   const clipPaths = positionals.map((path) => resolve(baseDirectory, path));
   if (clipPaths.length === 0) throw new Error('At least one clip is required.');
@@ -38,5 +55,5 @@ export function parseAnalyzeArguments(args: string[], baseDirectory: string): An
   if (repeatedName) throw new Error(`Two clips would both be written to ${repeatedName}.json.`);
 
   const outputDirectory = resolve(baseDirectory, values['output-directory']);
-  return { outputDirectory, foot, isAllKicks: values['all-kicks'], clipPaths };
+  return { outputDirectory, foot, style, mode, clipPaths };
 }

@@ -2,7 +2,12 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 
 import { createKickEngine } from '../../engine/createKickEngine';
-import { analyzeAllKicks, analyzeFile, type AllKicksReport } from '../analysis/analyzeFile';
+import {
+  analyzeAllKicks,
+  analyzeFile,
+  analyzePractice,
+  type AllKicksReport,
+} from '../analysis/analyzeFile';
 import { formatReport } from '../analysis/kickReport';
 import { loadNodeRuntime } from '../analysis/loadNodeRuntime';
 import {
@@ -10,6 +15,8 @@ import {
   parseAnalyzeArguments,
   type AnalyzeArguments,
 } from '../analysis/parseAnalyzeArguments';
+
+const ANALYZERS = { one_kick: analyzeFile, all_kicks: analyzeAllKicks, practice: analyzePractice };
 
 function readArguments(): AnalyzeArguments {
   try {
@@ -27,21 +34,23 @@ function showStatus(text: string): void {
   process.stderr.write(`\r${text}`);
 }
 
-function formatAllKicks({ kicks, outcome, message }: AllKicksReport): string {
+function formatAllKicks({ kicks, doubtfulKicks = [], outcome, message }: AllKicksReport): string {
   if (outcome) return `${outcome}: ${message}`;
-  return [`${kicks.length} found`, ...kicks.map(formatReport)].join('; ');
+  const doubts = doubtfulKicks.map((kick) => `doubtful at ${kick.contactMs} ms: ${kick.message}`);
+  return [`${kicks.length} found`, ...kicks.map(formatReport), ...doubts].join('; ');
 }
 
 async function runAnalyzeCommand(): Promise<void> {
-  const { outputDirectory, foot, isAllKicks, clipPaths } = readArguments();
+  const { outputDirectory, foot, style, mode, clipPaths } = readArguments();
   await mkdir(outputDirectory, { recursive: true });
   const engine = createKickEngine(await loadNodeRuntime());
 
   for (const [index, clipPath] of clipPaths.entries()) {
     const { base, name } = parse(clipPath);
     const label = `[${index + 1}/${clipPaths.length}] ${base}`;
-    const report = await (isAllKicks ? analyzeAllKicks : analyzeFile)(engine, clipPath, {
+    const report = await ANALYZERS[mode](engine, clipPath, {
       expectedFoot: foot,
+      style,
       onProgress: (fraction) => showStatus(`${label} ${Math.round(100 * fraction)}%`),
     });
     await writeFile(join(outputDirectory, `${name}.json`), JSON.stringify(report));

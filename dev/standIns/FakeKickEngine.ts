@@ -1,6 +1,7 @@
 import { waitForGate } from './waitForGate';
 import type { FrameSource } from '../../engine/FrameSource';
 import type { AnalyzeOptions, KickEngine, ScannedKick, ScanOptions } from '../../engine/KickEngine';
+import type { LiveDetector, LiveKick, LiveUpdate } from '../../engine/scan/LiveDetector';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { Foot } from '../../schemas/terms';
 import { throwIfCancelled } from '../../utils/cancellation';
@@ -8,6 +9,10 @@ import { createTestAnalysis } from '../testing/createTestAnalysis';
 
 /** For unit tests only: it reads no frame. */
 export class FakeKickEngine implements KickEngine {
+  /** Each is reported, and removed, once a live frame reaches the end of its range. */
+  liveKicks: LiveKick[] = [];
+  /** What a live detector reports outside the ranges of `liveKicks`. */
+  liveState: Omit<LiveUpdate, 'kicks'> = { activity: 'person_in_view', framing: 'whole_body' };
   analysis = createTestAnalysis();
   scannedKicks: ScannedKick[] = [];
   /** The foot that every clip plainly shows; null leaves it to `expectedFoot`. */
@@ -16,6 +21,20 @@ export class FakeKickEngine implements KickEngine {
   error: Error | null = null;
   /** `analyzeClip` waits for this halfway through. */
   gate: Promise<void> = Promise.resolve();
+
+  createLiveDetector(): LiveDetector {
+    return {
+      processFrame: async (frame, tMs) => {
+        frame.release();
+        const kicks = this.liveKicks.filter(({ range }) => range.endMs <= tMs);
+        this.liveKicks = this.liveKicks.filter((kick) => !kicks.includes(kick));
+        const isKicking = this.liveKicks.some(({ range }) => range.startMs <= tMs);
+        const { activity, framing } = this.liveState;
+        return { kicks, activity: isKicking ? 'kicking' : activity, framing };
+      },
+      finish: async () => this.liveKicks.splice(0),
+    };
+  }
 
   async analyzeClip(_: FrameSource, options: AnalyzeOptions = {}): Promise<KickAnalysis> {
     options.onProgress?.(0.5);

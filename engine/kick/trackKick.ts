@@ -1,5 +1,5 @@
 import { assignSides } from './assignSides';
-import { isFullBody, isSwingVisible, MIN_FULL_BODY_FRACTION } from './bodyVisibility';
+import { isSwingVisible } from './bodyVisibility';
 import { examineCandidate, type Examination } from './examineCandidate';
 import {
   findCandidates,
@@ -7,16 +7,15 @@ import {
   MIN_KICK_INTERVAL_MS,
   type KickCandidate,
 } from './findCandidates';
-import { listGapFrames, listSparseFrames, MEASURING_WINDOWS, SCREENING_WINDOWS } from './framePlan';
+import { listGapFrames, MEASURING_WINDOWS, SCREENING_WINDOWS } from './framePlan';
 import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import { hasSlowedKick, isSlowed } from './slowMotion';
 import type { TrackedKick } from './TrackedKick';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import type { Foot } from '../../schemas/terms';
 import type { ClipReader } from '../tracking/ClipReader';
-import { createPeopleTracker } from '../tracking/createPeopleTracker';
 import { refineTrack } from '../tracking/refineTrack';
-import type { Track } from '../tracking/Track';
+import { trackPeople } from '../tracking/trackPeople';
 
 const MAX_CANDIDATE_COUNT = 3;
 /** Lower than `MIN_KICK_EVIDENCE`: the screening frames can miss the bottom of the arc. */
@@ -24,21 +23,6 @@ const MIN_SCREENING_EVIDENCE = 0;
 /** With fewer frames left in the budget, the swing could not be measured. */
 const MIN_EXAMINATION_FRAME_COUNT = 14;
 const MAX_GAP_FRAME_COUNT = 8;
-
-/** The sparse pass. It stops as soon as too many frames lack a full body. */
-async function trackPeople(clip: ClipReader): Promise<Track[]> {
-  const frameIndices = listSparseFrames(clip.timestampsMs);
-  const tracker = createPeopleTracker(clip.frameSize);
-  let possibleCount = frameIndices.length;
-  await clip.readFrames(frameIndices, async (frame) => {
-    const samples = await tracker.trackFrame(frame);
-    if (!samples.some((sample) => isFullBody(sample, clip.frameSize))) possibleCount -= 1;
-    if (possibleCount / frameIndices.length < MIN_FULL_BODY_FRACTION) {
-      throw new ClipRefusedError('body_not_visible');
-    }
-  });
-  return tracker.tracks;
-}
 
 /** A practice swing matches as well as a kick, and comes before it. */
 function preferLastKick(candidates: KickCandidate[]): KickCandidate[] {
@@ -67,19 +51,20 @@ async function confirmKick(
 /** Finds the kick in a trimmed clip, or rejects with `ClipRefusedError`. */
 export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
   const { frameSize, timestampsMs } = clip;
-  const tracks = await trackPeople(clip);
+  const { tracks, isBodyVisible } = await trackPeople(clip);
   for (const candidate of preferLastKick(findCandidates(tracks)).slice(0, MAX_CANDIDATE_COUNT)) {
     if (clip.getRemainingCount() < MIN_EXAMINATION_FRAME_COUNT) break;
     const kick = await confirmKick(clip, candidate, expectedFoot);
     if (!kick) continue;
     const { track, match, eventsMs } = kick;
     if (isSlowed(kick)) throw new ClipRefusedError('slow_motion');
-    if (!isSwingVisible(track, eventsMs.contact, frameSize))
+    if (!isBodyVisible(eventsMs.contact) || !isSwingVisible(track, eventsMs.contact, frameSize))
       throw new ClipRefusedError('body_not_visible');
 
     const gapFrames = listGapFrames(timestampsMs, track, eventsMs.contact);
     await refineTrack(clip, track, gapFrames.slice(0, MAX_GAP_FRAME_COUNT), match.foot === 'left');
     return { foot: match.foot, eventsMs, frameSize, frames: assignSides(track, match) };
   }
+  if (!isBodyVisible(Infinity)) throw new ClipRefusedError('body_not_visible');
   throw new ClipRefusedError((await hasSlowedKick(clip, tracks)) ? 'slow_motion' : 'no_kick');
 }

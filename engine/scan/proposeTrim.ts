@@ -1,37 +1,38 @@
 import { MIN_TRIM_DURATION_MS, type TimeRange } from '../../domain/clips/clipLimits';
 import { clamp } from '../../utils/clamp';
-import type { FrameSource } from '../FrameSource';
+import type { Size } from '../FrameSource';
 import { isFullBody } from '../kick/bodyVisibility';
 import type { KickCandidate } from '../kick/findCandidates';
-import type { ScannedKick } from '../KickEngine';
 import { getLastSample } from '../tracking/Track';
 
-/** From the stance to the landing, and under 3 s in all, which has the smallest frame budget. */
-const MAX_LEAD_MS = 2100;
-const MAX_TAIL_MS = 800;
+interface TrimLimits {
+  /** Infinite where there is no such kick. */
+  previousContactMs: number;
+  nextContactMs: number;
+  clipEndMs: number;
+}
+
+/** From the stance to contact. */
+export const MAX_LEAD_MS = 2100;
+/** From contact until the ball has reached the uprights. */
+export const MAX_TAIL_MS = 2500;
 const MIN_MARGIN_MS = MIN_TRIM_DURATION_MS / 2;
 
-/** A valid trim around a kick, kept to where the kicker is in view and clear of the kick before. */
+/** A valid trim of one kick and its flight, which starts once the whole kicker is in view. */
 export function proposeTrim(
-  { track, match }: KickCandidate,
-  previousKick: ScannedKick | undefined,
-  { frameSize, timestampsMs }: Pick<FrameSource, 'frameSize' | 'timestampsMs'>,
+  { track, match: { contactMs } }: KickCandidate,
+  frameSize: Size,
+  limits: TrimLimits,
 ): TimeRange {
-  const { contactMs } = match;
   const entries = track.filter(
     ({ tMs }, index) =>
       index === 0 || (tMs < contactMs && !isFullBody(track[index - 1], frameSize)),
   );
-  const earliestMs = Math.max(
-    getLastSample(entries).tMs,
-    previousKick ? previousKick.contactMs + MIN_MARGIN_MS : 0,
-  );
+  const earliestMs = Math.max(getLastSample(entries).tMs, limits.previousContactMs + MIN_MARGIN_MS);
+  const latestMs = limits.nextContactMs - MIN_MARGIN_MS;
   const leadMs = clamp(contactMs - earliestMs, MIN_MARGIN_MS, MAX_LEAD_MS);
-  const tailMs = clamp(getLastSample(track).tMs - contactMs, MIN_MARGIN_MS, MAX_TAIL_MS);
-  const clipEndMs = Math.max(
-    Math.floor(timestampsMs[timestampsMs.length - 1]),
-    MIN_TRIM_DURATION_MS,
-  );
+  const tailMs = clamp(latestMs - contactMs, MIN_MARGIN_MS, MAX_TAIL_MS);
+  const clipEndMs = Math.max(Math.floor(limits.clipEndMs), MIN_TRIM_DURATION_MS);
   const startMs = clamp(Math.floor(contactMs - leadMs), 0, clipEndMs - MIN_TRIM_DURATION_MS);
   return {
     startMs,

@@ -1,18 +1,25 @@
-import { proposeTrim } from './proposeTrim';
-import { selectKicks } from './selectKicks';
+import { createKickSelector } from './createKickSelector';
+import type { ScannedKick } from './ScannedKick';
 import type { FrameSource } from '../FrameSource';
-import { MIN_KICK_INTERVAL_MS } from '../kick/findCandidates';
-import { listSparseFrames } from '../kick/framePlan';
-import type { ScannedKick, ScanOptions } from '../KickEngine';
+import { examineCandidate } from '../kick/examineCandidate';
+import { isCertain, type KickCandidate } from '../kick/findCandidates';
+import { listSparseFrames, SCREENING_WINDOWS } from '../kick/framePlan';
+import { MIN_KICK_EVIDENCE } from '../kick/kickEvidence';
+import type { ScanOptions } from '../KickEngine';
 import type { PoseEstimator } from '../pose/createPoseEstimator';
 import { createClipReader, type ClipReader } from '../tracking/ClipReader';
 import { createPeopleTracker } from '../tracking/createPeopleTracker';
 
-/** The sparse pass takes five of these; the rest settle doubtful candidates. */
-const FRAMES_PER_SECOND = 6;
-const CHUNK_FRAME_COUNT = 10;
-/** A candidate is judged once the scan is this far past it. */
-const LOOKAHEAD_MS = 1000;
+/** Beside the sparse pass's five, these frames settle doubtful candidates. */
+const DENSE_FRAMES_PER_SECOND = 1;
+const MIN_DENSE_FRAME_COUNT = 8;
+const CHUNK_FRAME_COUNT = 5;
+
+async function confirmKick(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
+  if (isCertain(candidate)) return true;
+  const { evidence } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
+  return evidence >= MIN_KICK_EVIDENCE;
+}
 
 export async function scanForKicks(
   poseEstimator: PoseEstimator,
@@ -24,30 +31,27 @@ export async function scanForKicks(
   const sparseFrames = listSparseFrames(timestampsMs);
   const createReader = (frameBudget: number): ClipReader =>
     createClipReader(frameSource, poseEstimator, { frameBudget, signal });
-  const totalBudget = Math.floor((FRAMES_PER_SECOND * durationMs) / 1000);
   const sparseReader = createReader(sparseFrames.length);
-  const denseReader = createReader(totalBudget - sparseFrames.length);
+  const denseReader = createReader(
+    Math.max(MIN_DENSE_FRAME_COUNT, Math.floor((DENSE_FRAMES_PER_SECOND * durationMs) / 1000)),
+  );
   const tracker = createPeopleTracker(frameSize);
+  const selector = createKickSelector(tracker, frameSize, (candidate) =>
+    confirmKick(denseReader, candidate),
+  );
 
   const kicks: ScannedKick[] = [];
-  let startMs = 0;
+  let trackedEndMs = 0;
   while (sparseFrames.length > 0) {
     await sparseReader.readFrames(sparseFrames.splice(0, CHUNK_FRAME_COUNT), async (frame) => {
       await tracker.trackFrame(frame);
+      trackedEndMs = frame.tMs;
       onProgress?.(frame.tMs / durationMs);
     });
-    const endMs = sparseFrames.length > 0 ? timestampsMs[sparseFrames[0]] - LOOKAHEAD_MS : Infinity;
-    const candidates = await selectKicks(denseReader, tracker.tracks, { startMs, endMs });
-    startMs = endMs;
-    for (const candidate of candidates) {
-      const contactMs = Math.round(candidate.match.contactMs);
-      const kick = {
-        contactMs,
-        range: proposeTrim(candidate, kicks[kicks.length - 1], frameSource),
-      };
-      kicks.push(kick);
-      onKickFound?.(kick);
-      startMs = Math.max(startMs, contactMs + MIN_KICK_INTERVAL_MS);
+    const selectedKicks = await selector.selectKicks(trackedEndMs, sparseFrames.length === 0);
+    for (const { contactMs, range } of selectedKicks) {
+      kicks.push({ contactMs, range });
+      onKickFound?.({ contactMs, range });
     }
   }
   return kicks;

@@ -1,4 +1,5 @@
 import type { ClipFrame } from './ClipReader';
+import { UNKNOWN_MOTION, type FrameMotion } from './createMotionDetector';
 import { findPeople, isPartOf, isSamePerson } from './findPeople';
 import { followPerson } from './followPerson';
 import { listSearchRegions } from './searchRegions';
@@ -7,10 +8,14 @@ import { canContinue, isMoving, predictRegion } from './trackMotion';
 import type { Size } from '../FrameSource';
 import type { Region } from '../pose/Region';
 
-interface PeopleTracker {
+export interface PeopleTracker {
   readonly tracks: Track[];
-  /** Extends the tracks by a frame that is later than the last, and resolves with who is in it. */
-  trackFrame(frame: ClipFrame): Promise<PoseSample[]>;
+  /**
+   * Extends the tracks by a frame that is later than the last, and resolves with who is in it. The
+   * models run only where `motion` shows a change.
+   */
+  trackFrame(frame: ClipFrame, motion?: FrameMotion): Promise<PoseSample[]>;
+  discardSamplesBefore(tMs: number): void;
 }
 
 const MAX_PERSON_COUNT = 4;
@@ -19,7 +24,7 @@ const MAX_DETECTIONS_TRIED = 4;
 const MIN_REGION_SIDE = 0.15;
 /** A track starts on a sample of this quality, and ends `TRACK_TIMEOUT_MS` after its last one. */
 const CONFIRMED_QUALITY = 0.42;
-const TRACK_TIMEOUT_MS = 700;
+export const TRACK_TIMEOUT_MS = 700;
 /** How often the detector looks for newcomers while the main person moves, and stands still. */
 const MOVING_SEARCH_INTERVAL_MS = 950;
 const STILL_SEARCH_INTERVAL_MS = 350;
@@ -87,9 +92,20 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     );
   }
 
-  async function searchFrame(frame: ClipFrame, activeTracks: Track[]): Promise<void> {
-    lastSearchMs = frame.tMs;
-    const people = await findPeople(frame, searches[searchCount++ % searches.length]);
+  async function searchFrame(
+    frame: ClipFrame,
+    motion: FrameMotion,
+    activeTracks: Track[],
+  ): Promise<void> {
+    // A person changes the picture both where they were and where they are.
+    const bodyRegions = seenTracks
+      .filter(isFollowed)
+      .flatMap((track) => track.slice(-2).map(({ region }) => region));
+    const searchRegions = searches[searchCount++ % searches.length].filter((region) =>
+      motion.hasNewcomer(region, bodyRegions),
+    );
+    if (searchRegions.length > 0) lastSearchMs = frame.tMs;
+    const people = await findPeople(frame, searchRegions);
     for (const region of people.filter(isNewcomer).slice(0, MAX_DETECTIONS_TRIED)) {
       if (!isNewcomer(region)) continue;
       let sample = await followPerson(frame, region);
@@ -105,24 +121,34 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     return tMs - lastSearchMs >= intervalMs;
   }
 
-  async function trackFrame(frame: ClipFrame): Promise<PoseSample[]> {
+  async function trackFrame(frame: ClipFrame, motion = UNKNOWN_MOTION): Promise<PoseSample[]> {
+    const previousTracks = seenTracks;
     seenTracks = [];
     const activeTracks = tracks
       .filter((track) => isActive(track, frame))
       .sort((a, b) => computePriority(b) - computePriority(a));
     for (const track of activeTracks.slice(0, MAX_PERSON_COUNT)) {
-      const sample = await followPerson(frame, predictRegion(track, frame.tMs));
+      const lastSample = getLastSample(track);
+      const isStill = previousTracks.includes(track) && !motion.hasPersonMoved(lastSample.region);
+      const sample = isStill
+        ? { ...lastSample, frameIndex: frame.frameIndex, tMs: frame.tMs }
+        : await followPerson(frame, predictRegion(track, frame.tMs));
       if (sample) addSample(sample, [track]);
     }
 
-    if (isSearchDue(frame, activeTracks[0])) await searchFrame(frame, activeTracks);
+    if (isSearchDue(frame, activeTracks[0])) await searchFrame(frame, motion, activeTracks);
     const maxSearchCount = emptyFrameCount < FULL_SEARCH_FRAME_COUNT ? searches.length : 1;
     for (let count = 1; count < maxSearchCount && seenTracks.length === 0; count++) {
-      await searchFrame(frame, activeTracks);
+      await searchFrame(frame, motion, activeTracks);
     }
     emptyFrameCount = seenTracks.length === 0 ? emptyFrameCount + 1 : 0;
     return seenTracks.map(getLastSample);
   }
 
-  return { tracks, trackFrame };
+  function discardSamplesBefore(startMs: number): void {
+    for (const track of tracks) track.splice(0, track.filter(({ tMs }) => tMs < startMs).length);
+    tracks.splice(0, tracks.length, ...tracks.filter((track) => track.length > 0));
+  }
+
+  return { tracks, trackFrame, discardSamplesBefore };
 }

@@ -1,4 +1,4 @@
-import type { ClipReader } from './ClipReader';
+import type { ClipFrame, ClipReader } from './ClipReader';
 import { followPerson } from './followPerson';
 import { getSteadySidePx, type PoseSample, type Track } from './Track';
 import { interpolate } from '../../utils/statistics';
@@ -22,6 +22,16 @@ function putSample(track: Track, sample: PoseSample): void {
   track.splice(index, track[index]?.frameIndex === sample.frameIndex ? 1 : 0, sample);
 }
 
+/** Adds a frame that lies between the samples of `track`, or just outside them. */
+export async function insertFrame(
+  track: Track,
+  frame: ClipFrame,
+  isMirrored: boolean,
+): Promise<void> {
+  const sample = await followPerson(frame, { ...getRegionAt(track, frame.tMs), isMirrored });
+  if (sample) putSample(track, sample);
+}
+
 /** Adds to `track` the frames of `frameIndices` that it lacks, as far as the frame budget goes. */
 export async function refineTrack(
   clip: ClipReader,
@@ -33,8 +43,7 @@ export async function refineTrack(
     (index) =>
       !track.some((sample) => sample.frameIndex === index && sample.isMirrored === isMirrored),
   );
-  await clip.readFrames(missingFrames.slice(0, clip.getRemainingCount()), async (frame) => {
-    const sample = await followPerson(frame, { ...getRegionAt(track, frame.tMs), isMirrored });
-    if (sample) putSample(track, sample);
-  });
+  await clip.readFrames(missingFrames.slice(0, clip.getRemainingCount()), (frame) =>
+    insertFrame(track, frame, isMirrored),
+  );
 }

@@ -21,7 +21,10 @@ export interface ContainerInfo extends ClipInfo {
 }
 
 /** Reads the container's index, without the frames' bytes, and closes `source`. */
-export function readClipInfo(source: Source, maxDurationMs = MAX_CLIP_DURATION_MS): Promise<ContainerInfo> {
+export function readClipInfo(
+  source: Source,
+  maxDurationMs = MAX_CLIP_DURATION_MS,
+): Promise<ContainerInfo> {
   return readVideoTrack(source, async (track) => {
     const startMs = Math.max(0, await track.getFirstTimestamp()) * 1000;
     const endMs = (await track.computeDuration()) * 1000;

@@ -13,12 +13,20 @@ test('paths resolve against the base directory', () => {
   expect(parseCommandLine('--output-directory out --foot Left no_kick_walk.mp4')).toEqual({
     outputDirectory: join(dirname(CLIP_PATH), 'out'),
     foot: 'left',
-    isAllKicks: false,
+    style: 'soccer',
+    mode: 'one_kick',
     clipPaths: [CLIP_PATH],
   });
 });
 
+test('--style and --practice are read', () => {
+  const commandLine = '--output-directory out --style straight-on --practice no_kick_walk.mp4';
+  expect(parseCommandLine(commandLine)).toMatchObject({ style: 'straight_on', mode: 'practice' });
+});
+
 test.each([
+  ['--output-directory out --style rugby no_kick_walk.mp4', 'soccer or straight_on'],
+  ['--output-directory out --all-kicks --practice no_kick_walk.mp4', 'exclude each other'],
   ['no_kick_walk.mp4', '--output-directory is required'],
   ['--output-directory out', 'At least one clip'],
   ['--output-directory out --foot both no_kick_walk.mp4', 'not "both"'],

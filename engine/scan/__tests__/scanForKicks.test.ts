@@ -70,7 +70,7 @@ test('an aborted scan decodes no further', async () => {
   expect(counts.decoded).toBeLessThan(30);
 });
 
-test('a proposed trim lasts 1 to 3 s, lies inside the clip and holds contact', () => {
+test('a proposed trim lasts 1 to 5 s, lies inside the clip and holds contact', () => {
   const fractionArbitrary = fc.double({ min: 0, max: 1, noNaN: true });
   const fractionsArbitrary = fc.array(fractionArbitrary, { minLength: 3, maxLength: 3 });
   const property = fc.property(
@@ -85,12 +85,16 @@ test('a proposed trim lasts 1 to 3 s, lies inside the clip and holds contact', (
         pose: getKickPose(0),
         region: { sidePx: 600 },
       }));
-      const clip = { frameSize: FRAME_SIZE, timestampsMs: [0, durationMs] };
-      const { startMs, endMs } = proposeTrim({ track, match: { contactMs } }, undefined, clip);
+      const limits = {
+        previousContactMs: -Infinity,
+        nextContactMs: Infinity,
+        clipEndMs: durationMs,
+      };
+      const { startMs, endMs } = proposeTrim({ track, match: { contactMs } }, FRAME_SIZE, limits);
       const timesMs = [0, startMs, contactMs, endMs, durationMs];
       expect(timesMs).toEqual([...timesMs].sort((a, b) => a - b));
       expect(endMs - startMs).toBeGreaterThanOrEqual(1000);
-      expect(endMs - startMs).toBeLessThanOrEqual(3000);
+      expect(endMs - startMs).toBeLessThanOrEqual(5000);
     },
   );
   fc.assert(property, { seed: 1 });

@@ -54,6 +54,20 @@ describe('readClipInfo', () => {
     expect(durationMs).toBeCloseTo(durationSeconds * 1000);
   });
 
+  const createLongSoundMatroska = () =>
+    runFfmpeg('-i input.mp4 -f lavfi -i sine=duration=5 -c:v copy -c:a aac -f matroska', clip);
+
+  test('accepts Matroska whose sound outlasts its picture', async () => {
+    expect((await readInfo(createLongSoundMatroska())).timestampsMs).toHaveLength(60);
+  });
+
+  test('accepts a late picture whose declared duration counts from 0', async () => {
+    const bytes = Buffer.from(runFfmpeg('-itsoffset 10 -i input.mp4 -c copy', clip));
+    const timeScaleOffset = bytes.indexOf('mdhd') + 16;
+    bytes.writeUInt32BE(12 * bytes.readUInt32BE(timeScaleOffset), timeScaleOffset + 4);
+    expect(await readInfo(new Uint8Array(bytes))).toMatchObject({ durationMs: 2000 });
+  });
+
   const truncateBytes = (bytes) => bytes.slice(0, -200);
 
   test.each([
@@ -67,6 +81,7 @@ describe('readClipInfo', () => {
       () =>
         truncateBytes(truncateBytes(runFfmpeg('-i input.mp4 -c copy -movflags faststart', clip))),
     ],
+    ['truncated Matroska', 'damaged_file', () => createLongSoundMatroska().slice(0, 20_000)],
     ['a sound file', 'no_video_track', () => runFfmpeg('-f lavfi -i sine=duration=2')],
     ['a 0.5 s clip', 'too_short', () => createTestClip({ durationSeconds: 0.5 })],
     ['a 62 s clip', 'too_long', () => createTestClip({ durationSeconds: 62, frameRate: 2 })],

@@ -1,0 +1,111 @@
+import { MAX_LEAD_MS, MAX_TAIL_MS, proposeTrim } from './proposeTrim';
+import type { ScannedKick } from './ScannedKick';
+import { selectBetween } from '../../utils/timeSeries';
+import type { Size } from '../FrameSource';
+import { isSwingVisible } from '../kick/bodyVisibility';
+import {
+  findCandidates,
+  isCertain,
+  MIN_KICK_INTERVAL_MS,
+  type KickCandidate,
+} from '../kick/findCandidates';
+import { computePoseFeatures } from '../kick/poseFeatures';
+import type { PeopleTracker } from '../tracking/createPeopleTracker';
+
+interface SelectedKick extends ScannedKick {
+  candidate: KickCandidate;
+}
+
+export interface KickSelector {
+  /** The kicks, in time order, whose trims the tracker has passed since the previous call. */
+  selectKicks(trackedEndMs: number, isLastCall: boolean): Promise<SelectedKick[]>;
+  /** Whether the previous call saw a candidate that it was too early to select. */
+  hasPendingCandidate(): boolean;
+}
+
+/** A weaker candidate this near a rejected one is the next stride of the same run. */
+const STRIDE_MS = 450;
+/** In leg lengths. From behind, a straight-on kicker's feet are never this far apart. */
+const STRIDE_WIDTH = 1.1;
+const MIN_CANDIDATE_SCORE = 2;
+/** Strides seldom reach this template score. */
+const MIN_LIKELY_SCORE = 7;
+/** Calls overlap by this much, since a candidate's contact time varies from one to the next. */
+const OVERLAP_MS = 200;
+
+export function isLikely({ match }: KickCandidate): boolean {
+  return match.score >= MIN_LIKELY_SCORE;
+}
+
+function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: number): boolean {
+  return others.some((other) => Math.abs(other.match.contactMs - match.contactMs) < rangeMs);
+}
+
+/** A run across the frame fits the straight-on template. */
+function isSidewaysRun({ track, match }: KickCandidate): boolean {
+  const samples = selectBetween(track, match.contactMs - STRIDE_MS, match.contactMs + STRIDE_MS);
+  return (
+    match.style === 'straight_on' &&
+    samples.some((sample) => computePoseFeatures(sample, match.foot).ankleSeparation > STRIDE_WIDTH)
+  );
+}
+
+/**
+ * The kick detection of both the scan and a live practice. It discards the samples that it no
+ * longer needs, so `tracker` holds a few seconds at most.
+ */
+export function createKickSelector(
+  tracker: PeopleTracker,
+  frameSize: Size,
+  confirmKick: (candidate: KickCandidate) => Promise<boolean>,
+): KickSelector {
+  let startMs = 0;
+  let previousContactMs = -Infinity;
+  let rejected: KickCandidate[] = [];
+  let pending: KickCandidate[] = [];
+
+  function isPlausible(candidate: KickCandidate): boolean {
+    const { score, contactMs } = candidate.match;
+    return (
+      score >= MIN_CANDIDATE_SCORE &&
+      contactMs >= Math.max(startMs, previousContactMs + MIN_KICK_INTERVAL_MS) &&
+      isSwingVisible(candidate.track, contactMs, frameSize) &&
+      !isSidewaysRun(candidate)
+    );
+  }
+
+  async function confirmCandidates(endMs: number): Promise<KickCandidate[]> {
+    const confirmed: KickCandidate[] = [];
+    rejected = rejected.filter(({ match }) => match.contactMs >= startMs - STRIDE_MS);
+    pending = [];
+    // The likeliest comes first, so that a kick rules out its own approach strides.
+    for (const candidate of findCandidates(tracker.tracks).filter(isPlausible)) {
+      if (isNear(candidate, [...confirmed, ...pending], MIN_KICK_INTERVAL_MS)) continue;
+      if (!isCertain(candidate) && isNear(candidate, rejected, STRIDE_MS)) continue;
+      if (candidate.match.contactMs >= endMs) pending.push(candidate);
+      else ((await confirmKick(candidate)) ? confirmed : rejected).push(candidate);
+    }
+    return confirmed.sort((a, b) => a.match.contactMs - b.match.contactMs);
+  }
+
+  async function selectKicks(trackedEndMs: number, isLastCall: boolean): Promise<SelectedKick[]> {
+    const endMs = isLastCall ? trackedEndMs : trackedEndMs - MAX_TAIL_MS;
+    const confirmed = await confirmCandidates(endMs);
+    const contactTimesMs = [...confirmed, ...pending.filter(isLikely)].map(
+      ({ match }) => match.contactMs,
+    );
+    const kicks = confirmed.map((candidate) => {
+      const { contactMs } = candidate.match;
+      const nextContactMs = Math.min(...contactTimesMs.filter((tMs) => tMs > contactMs));
+      const limits = { previousContactMs, nextContactMs, clipEndMs: trackedEndMs };
+      previousContactMs = contactMs;
+      const range = proposeTrim(candidate, frameSize, limits);
+      return { candidate, contactMs: Math.round(contactMs), range };
+    });
+    startMs = endMs - OVERLAP_MS;
+    tracker.discardSamplesBefore(startMs - MAX_LEAD_MS - STRIDE_MS);
+    return kicks;
+  }
+
+  return { selectKicks, hasPendingCandidate: () => pending.length > 0 };
+}

@@ -1,0 +1,98 @@
+import { createKickSelector, isLikely } from './createKickSelector';
+import { judgeFraming } from './judgeFraming';
+import type { LiveDetector, LiveKick, LiveUpdate } from './LiveDetector';
+import { selectBetween } from '../../utils/timeSeries';
+import type { DecodedFrame, Size } from '../FrameSource';
+import { matchTemplate } from '../kick/matchTemplate';
+import type { PoseEstimator } from '../pose/createPoseEstimator';
+import type { ClipFrame } from '../tracking/ClipReader';
+import { createMotionDetector, UNKNOWN_MOTION } from '../tracking/createMotionDetector';
+import { createPeopleTracker, TRACK_TIMEOUT_MS } from '../tracking/createPeopleTracker';
+import { insertFrame } from '../tracking/refineTrack';
+import type { PoseSample, Track } from '../tracking/Track';
+
+interface LiveFrame extends ClipFrame {
+  image: DecodedFrame;
+}
+
+/** While nobody swings, frames are tracked at most this far apart: every second one of five. */
+const MAX_IDLE_INTERVAL_MS = 450;
+/** The span of the kick template, each way from contact. */
+const SWING_RADIUS_MS = 480;
+const SWING_SEARCH_STEP_MS = 60;
+const MIN_SWING_SCORE = 1.5;
+
+/** Whether the latest poses of `track` fit some moment of a kick. */
+function isSwinging(track: Track, tMs: number): boolean {
+  const [startMs, endMs] = [tMs - SWING_RADIUS_MS, tMs + SWING_RADIUS_MS];
+  const samples = selectBetween(track, startMs, endMs);
+  const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
+  return matchTemplate(samples, search).some(({ score }) => score >= MIN_SWING_SCORE);
+}
+
+/** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
+export function createLiveDetector(poseEstimator: PoseEstimator, frameSize: Size): LiveDetector {
+  const tracker = createPeopleTracker(frameSize);
+  // A camera offers no frames between these, so the analysis of the recording confirms the kick.
+  const selector = createKickSelector(tracker, frameSize, async () => true);
+  const detectMotion = createMotionDetector(frameSize);
+  let frameCount = 0;
+  let previousFrameMs = -Infinity;
+  let trackedEndMs = -Infinity;
+  let samples: PoseSample[] = [];
+  let swingingTracks: Track[] = [];
+  /** It is tracked after all if the next frame shows a swing. */
+  let skippedFrame: LiveFrame | undefined;
+
+  function releaseSkippedFrame(): void {
+    skippedFrame?.image.release();
+    skippedFrame = undefined;
+  }
+
+  async function trackFrame(frame: LiveFrame): Promise<void> {
+    const motion = await detectMotion(frame.image);
+    // After a gap the tracks have ended, so people who stand still must be found again.
+    const isAfterGap = frame.tMs - trackedEndMs >= TRACK_TIMEOUT_MS;
+    trackedEndMs = frame.tMs;
+    samples = await tracker.trackFrame(frame, isAfterGap ? UNKNOWN_MOTION : motion);
+    swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs));
+    if (!skippedFrame) return;
+    for (const track of swingingTracks) await insertFrame(track, skippedFrame, false);
+  }
+
+  async function selectKicks(isLastCall: boolean): Promise<LiveKick[]> {
+    const kicks = await selector.selectKicks(previousFrameMs, isLastCall);
+    return kicks.map(({ candidate, ...kick }) => ({ ...kick, isLikely: isLikely(candidate) }));
+  }
+
+  function createUpdate(kicks: LiveKick[]): LiveUpdate {
+    const isKicking = swingingTracks.length > 0 || selector.hasPendingCandidate();
+    const presence = samples.length > 0 ? 'person_in_view' : 'idle';
+    const framing = judgeFraming(samples, frameSize);
+    return { kicks, activity: isKicking ? 'kicking' : presence, framing };
+  }
+
+  return {
+    async processFrame(image, tMs) {
+      const frame = { image, tMs, frameIndex: frameCount++, ...poseEstimator(image, frameSize) };
+      const nextFrameMs = tMs + (tMs - previousFrameMs);
+      previousFrameMs = tMs;
+      const isIdle = swingingTracks.length === 0;
+      if (isIdle && !skippedFrame && nextFrameMs - trackedEndMs <= MAX_IDLE_INTERVAL_MS) {
+        skippedFrame = frame;
+        return createUpdate([]);
+      }
+      try {
+        await trackFrame(frame);
+      } finally {
+        image.release();
+        releaseSkippedFrame();
+      }
+      return createUpdate(await selectKicks(false));
+    },
+    finish() {
+      releaseSkippedFrame();
+      return selectKicks(true);
+    },
+  };
+}
