@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { KeepAwake } from './KeepAwake';
 import { OFFLINE_MESSAGE } from './OfflineStrip';
+import { listUnfinishedKicks } from '../domain/kicks/kickLists';
+import { needsTracking } from '../domain/kicks/kickStates';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppStore } from '../hooks/useAppContext';
 
@@ -10,7 +12,8 @@ export function AppEffects(): ReactElement | null {
   useAnnouncement(useAppStore('toasts', (state) => state.toast?.message ?? null));
   useAnnouncement(useAppStore('device', (state) => (state.isOnline ? null : OFFLINE_MESSAGE)));
   const isTracking = useAppStore('kicks', (state) =>
-    state.unfinishedKicks.some(({ activity }) => activity === 'tracking'),
+    listUnfinishedKicks(state.days).some(needsTracking),
   );
-  return isTracking ? <KeepAwake /> : null;
+  const isScanning = useAppStore('scans', (state) => state.scans.length > 0);
+  return isTracking || isScanning ? <KeepAwake /> : null;
 }

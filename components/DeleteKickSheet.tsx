@@ -16,11 +16,11 @@ export function DeleteKickSheet({
   onConfirm,
   ...sheetProps
 }: DeleteKickSheetProps): ReactElement {
-  const deleteKick = useAppStore('kicks', (state) => state.deleteKick);
+  const deleteKicks = useAppStore('kicks', (state) => state.deleteKicks);
 
   function handleConfirm(): Promise<void> {
     onConfirm?.();
-    return deleteKick(kickId);
+    return deleteKicks([kickId]);
   }
 
   return (

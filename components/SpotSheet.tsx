@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { DistanceInput } from './DistanceInput';
 import { Button, ChipGroup, Sheet } from './ui';
@@ -8,29 +8,42 @@ import { HASHES, type KickSpot } from '../schemas/kick';
 interface SpotSheetProps {
   isVisible: boolean;
   spot: KickSpot;
-  onChange: (spot: KickSpot) => void;
-  /** Every way to close the sheet keeps the change. */
+  /** Only Done saves. Every other way to close the sheet drops the change. */
+  onSave: (spot: KickSpot) => void;
   onClose: () => void;
 }
 
-export function SpotSheet({ isVisible, spot, onChange, onClose }: SpotSheetProps): ReactElement {
+export function SpotSheet({ isVisible, spot, onSave, onClose }: SpotSheetProps): ReactElement {
+  const [changes, setChanges] = useState<Partial<KickSpot>>({});
+  const editedSpot = { ...spot, ...changes };
+
+  function closeSheet(): void {
+    setChanges({});
+    onClose();
+  }
+
+  function saveSpot(): void {
+    onSave(editedSpot);
+    closeSheet();
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
       title="Where did you kick from?"
-      onClose={onClose}
-      footer={<Button label="Done" icon="checkmark" onPress={onClose} />}
+      onClose={closeSheet}
+      footer={<Button label="Done" icon="checkmark" onPress={saveSpot} />}
     >
       <DistanceInput
         label="Distance"
-        distanceYd={spot.distanceYd}
-        onChange={(distanceYd) => onChange({ ...spot, distanceYd })}
+        distanceYd={editedSpot.distanceYd}
+        onChange={(distanceYd) => setChanges({ ...changes, distanceYd })}
       />
       <ChipGroup
         label="Hash"
         options={HASHES.map((hash) => ({ value: hash, label: HASH_LABELS[hash] }))}
-        selectedValue={spot.hash}
-        onSelect={(hash) => onChange({ ...spot, hash })}
+        selectedValue={editedSpot.hash}
+        onSelect={(hash) => setChanges({ ...changes, hash })}
         chipClassName="grow"
       />
     </Sheet>

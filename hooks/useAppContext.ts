@@ -21,6 +21,11 @@ export function useServices(): Services {
   return useAppContext().services;
 }
 
+/** For the functions of `state/` that span several stores. It subscribes to nothing. */
+export function useStores(): Stores {
+  return useAppContext().stores;
+}
+
 /** `selector` must return a stable value; wrap one that builds an object in `useShallow`. */
 export function useAppStore<Name extends keyof Stores, Selection>(
   name: Name,

@@ -5,7 +5,7 @@ export type ImportOutcome = { recordingId: string } | { refusalCode: ClipRefusal
 
 /** Returns a function that stores a recorded or picked file, or names why the file is refused. */
 export function useImportRecording(): (uri: string) => Promise<ImportOutcome> {
-  const importRecording = useAppStore('kicks', (state) => state.importRecording);
+  const importRecording = useAppStore('recordings', (state) => state.importRecording);
   return async (uri) => {
     try {
       return { recordingId: (await importRecording(uri)).id };

@@ -1,55 +1,31 @@
-import { useEffect, useState } from 'react';
-
-import { useAppStore, useServices } from './useAppContext';
-import { useUnfinishedKick } from './useUnfinishedKick';
+import { useAppStore } from './useAppContext';
+import { useKickFile } from './useKickFile';
+import { useKick } from './useKicks';
+import { findVideoUri, readPoseFile, readResultFile } from '../repositories/kickFiles';
 import type { KickAnalysis } from '../schemas/analysis';
 import type { Kick } from '../schemas/kick';
+import type { KickResult } from '../schemas/result';
 
-interface KickFiles {
+export interface KickDetails {
+  kick: Kick;
   /** Null before tracking succeeds, and when the pose file cannot be read. */
   analysis: KickAnalysis | null;
+  /** `kick.scores` with the coaching text. Null before scoring, and when its file cannot be read. */
+  result: KickResult | null;
   /** Null when the video has been removed or is missing. */
   videoUri: string | null;
 }
 
-export interface KickDetails extends KickFiles {
-  kick: Kick;
-}
-
-/** A kick with its files. `unavailable` means that its record is deleted or damaged. */
+/** A kick with its files. `unavailable` means that its row is deleted or damaged. */
 export function useKickDetails(kickId: string): KickDetails | 'loading' | 'unavailable' {
-  const { fileStore, crashReporter } = useServices();
-  const kick = useAppStore('kicks', (state) => state.kicksById[kickId]);
-  const loadKick = useAppStore('kicks', (state) => state.loadKick);
-  const loadAnalysis = useAppStore('kicks', (state) => state.loadAnalysis);
-  const isTracking = useUnfinishedKick(kickId)?.activity === 'tracking';
-  const [loaded, setLoaded] = useState<{ kickId: string; files: KickFiles } | null>(null);
+  const kick = useKick(kickId);
+  const isHistoryLoaded = useAppStore('kicks', (state) => state.isHistoryLoaded);
+  // The result does not count as loading, so that its arrival leaves an open review in place.
+  const result = useKickFile(readResultFile, kick?.scores ? kickId : null) ?? null;
+  const analysis = useKickFile(readPoseFile, kick?.measurements ? kickId : null);
+  const videoUri = useKickFile(findVideoUri, kick?.videoByteCount ? kickId : null);
 
-  // Tracking writes the files, so they are read again when it ends.
-  useEffect(() => {
-    function reportFailure(error: unknown): null {
-      crashReporter.reportError(error, 'open a kick');
-      return null;
-    }
-    async function findVideoUri(): Promise<string | null> {
-      const videoPath = (await loadKick(kickId))?.videoPath;
-      return videoPath && (await fileStore.getByteCount(videoPath))
-        ? fileStore.getUri(videoPath)
-        : null;
-    }
-
-    let isCurrent = true;
-    void Promise.all([
-      loadAnalysis(kickId).catch(reportFailure),
-      findVideoUri().catch(reportFailure),
-    ]).then(
-      ([analysis, videoUri]) => isCurrent && setLoaded({ kickId, files: { analysis, videoUri } }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [kickId, isTracking, loadKick, loadAnalysis, fileStore, crashReporter]);
-
-  if (loaded?.kickId !== kickId) return 'loading';
-  return kick ? { kick, ...loaded.files } : 'unavailable';
+  if (!kick) return isHistoryLoaded ? 'unavailable' : 'loading';
+  if (analysis === undefined || videoUri === undefined) return 'loading';
+  return { kick, analysis, result, videoUri };
 }

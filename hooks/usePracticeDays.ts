@@ -1,6 +1,7 @@
 import { useAppStore } from './useAppContext';
 import { useAsyncAction } from './useAsyncAction';
 import { useCurrentWeek } from './useCurrentWeek';
+import { useKicker } from './useKicker';
 import { describePracticeCount } from '../domain/plan/planWording';
 import type { LocalDate } from '../utils/localDate';
 
@@ -13,8 +14,8 @@ interface PracticeDays {
 
 export function usePracticeDays(): PracticeDays {
   const currentWeek = useCurrentWeek();
-  const practiceDates = useAppStore('plan', (state) => state.practiceDates);
-  const setPracticed = useAppStore('plan', (state) => state.setPracticed);
+  const { practiceDates } = useKicker();
+  const setPracticed = useAppStore('kickers', (state) => state.setPracticed);
   const isPracticed = (date: LocalDate): boolean => practiceDates.includes(date);
   const toggle = useAsyncAction(
     (date: LocalDate) => setPracticed(date, !isPracticed(date)),

@@ -78,7 +78,7 @@ function renderStageScreens(stage: AccessStage, isEntitled: boolean): ReactEleme
 export function RootNavigator(): ReactElement {
   const { scheme } = useTheme();
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
-  const hasProfile = useAppStore('profile', (state) => state.profile !== null);
+  const hasProfile = useAppStore('kickers', (state) => state.kickers.length > 0);
   const [hadProfileAtLaunch] = useState(hasProfile);
   const hasEverSubscribed = useAppStore('entitlement', (state) => state.entitlement !== null);
   const isEntitled = useAppStore('entitlement', (state) => state.isEntitled);

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
 /** The storage format that this release writes. docs/storage.md describes it. */
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
-const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), record: z.unknown() });
+/** A record whose schema did not change keeps the version in which it was written. */
+const envelopeSchema = z.object({
+  formatVersion: z.int().min(1).max(FORMAT_VERSION),
+  record: z.unknown(),
+});
 
 /** A stored record does not parse. The stored text must be kept as it is. */
 export class DamagedRecordError extends Error {

@@ -41,7 +41,7 @@ export const API_ERROR_STATUSES = {
 } as const;
 export type ApiErrorCode = keyof typeof API_ERROR_STATUSES;
 
-const dailyUsageSchema = z.object({
+export const dailyUsageSchema = z.object({
   /** The caller's local date on the server. */
   date: z.iso.date(),
   /** The analyses finished on that date. A refusal also counts the reserved ones. */

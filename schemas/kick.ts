@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { kickMeasurementsSchema } from './analysis';
-import { MAKE_RANGE_YD } from './profile';
-import { kickResultSchema, type KickResult } from './result';
-import { CHECK_KEYS } from './terms';
+import { measuredCameraSchema } from './camera';
+import { kickerAnswersSchema, MAKE_RANGE_YD } from './profile';
+import { kickResultSchema } from './result';
+import { CHECK_KEYS, FEET, OUTCOME_RESULTS } from './terms';
 
 const KICK_STATUSES = ['draft', 'tracking', 'uploading', 'scoring', 'done', 'failed'] as const;
 export type KickStatus = (typeof KICK_STATUSES)[number];
@@ -16,18 +17,10 @@ const KICK_ERROR_CODES = [
   'pose_data_missing',
   'upload_failed',
   'scoring_failed',
-  'unauthenticated',
-  'not_entitled',
-  'daily_limit_reached',
-  'too_many_attempts',
   'too_large',
   'invalid_request',
-  'unavailable',
 ] as const;
 export type KickErrorCode = (typeof KICK_ERROR_CODES)[number];
-
-export const OUTCOME_RESULTS = ['good', 'short', 'wide_left', 'wide_right'] as const;
-export type OutcomeResult = (typeof OUTCOME_RESULTS)[number];
 
 /** As the kicker sees them, facing the goal posts. */
 export const HASHES = ['left', 'middle', 'right'] as const;
@@ -40,57 +33,81 @@ export const kickSpotSchema = z.object({
 });
 export type KickSpot = z.infer<typeof kickSpotSchema>;
 
-export const outcomeSchema = kickSpotSchema.extend({ result: z.enum(OUTCOME_RESULTS) });
-export type Outcome = z.infer<typeof outcomeSchema>;
-
-/** An untrimmed video, recorded or picked. */
-export const recordingSchema = z.object({
-  id: z.uuid(),
+/** The local date and time are stored, so that a change of time zone moves nothing. */
+export const timestampSchema = z.object({
   createdAt: z.iso.datetime(),
-  videoPath: z.string(),
-  durationMs: z.number().positive(),
-  frameSize: z.object({ width: z.int().positive(), height: z.int().positive() }),
+  localDate: z.iso.date(),
+  localTime: z.iso.time(),
 });
-export type Recording = z.infer<typeof recordingSchema>;
 
-export const kickSchema = z
-  .object({
+/** Who was filmed, when and how. A kick copies this from its recording. */
+export const filmingSchema = timestampSchema.extend({
+  kickerId: z.string(),
+  answers: kickerAnswersSchema,
+  spot: kickSpotSchema.nullable(),
+  practiceId: z.string().optional(),
+  camera: measuredCameraSchema.optional(),
+});
+export type Filming = z.infer<typeof filmingSchema>;
+
+const checkScoreSchema = kickResultSchema.shape.checks.element.omit({
+  target: true,
+  cue: true,
+  drillId: true,
+});
+export type CheckScore = z.infer<typeof checkScoreSchema>;
+
+/** The numbers of a `KickResult`, without its text. */
+export const kickScoresSchema = kickResultSchema.pick({ overallScore: true }).extend({
+  checks: z.array(checkScoreSchema).length(CHECK_KEYS.length),
+});
+export type KickScores = z.infer<typeof kickScoresSchema>;
+
+/** A kick's row. Its clip, thumbnail, poses and coaching text are files. */
+export const kickSchema = filmingSchema
+  .extend({
     id: z.uuid(),
-    createdAt: z.iso.datetime(),
-    /** The local date at `createdAt`. It is stored so that travel moves no kick to another day. */
-    localDate: z.iso.date(),
     status: z.enum(KICK_STATUSES),
     errorCode: z.enum(KICK_ERROR_CODES).nullable(),
     /** The recording that the trim refers to. It may have been removed. */
-    recordingId: z.uuid(),
+    recordingId: z.string(),
     trimStartMs: z.int().nonnegative(),
     trimEndMs: z.int().positive(),
-    /** The trimmed clip. Null before it is written, and after the user removes old videos. */
-    videoPath: z.string().nullable(),
-    /** The contact frame. */
-    thumbnailPath: z.string().nullable(),
-    /** Null until tracking succeeds. The pose frames are in a file of their own. */
+    /** 0 before tracking succeeds, and after the user removes old videos. */
+    videoByteCount: z.int().nonnegative(),
+    /** The poses and the thumbnail. */
+    dataByteCount: z.int().nonnegative(),
+    /** Null until tracking succeeds. */
     measurements: kickMeasurementsSchema.nullable(),
-    /** True while the clip shows another foot than the profile's and the user has not chosen. */
-    needsFootConfirmation: z.boolean(),
+    /**
+     * The foot that kicked, which differs from `measurements.foot` in a mirrored video. Null until
+     * tracking finds the foot of `answers`, or the user chooses.
+     */
+    foot: z.enum(FEET).nullable(),
+    /** The server's job, once it has the clip. */
     remoteJobId: z.string().nullable(),
-    result: kickResultSchema.nullable(),
-    /** The local date on which `result` arrived: the day whose limit the kick counts against. */
-    scoredDate: z.iso.date().nullable(),
-    /** Null unless the user recorded where the ball went. */
-    outcome: outcomeSchema.nullable(),
+    scores: kickScoresSchema.nullable(),
+    /** The local date on which `scores` arrived: the day whose limit the kick counts against. */
+    scoredDate: z.string().nullable(),
+    /** Where the ball went. */
+    outcome: z.enum(OUTCOME_RESULTS).nullable(),
+    /** `user` also when the user has cleared `outcome`. Detection never replaces that. */
+    outcomeSource: z.enum(['detected', 'user']).nullable(),
   })
   .refine(
-    ({ status, result, scoredDate }) =>
-      status !== 'done' ||
-      (scoredDate !== null &&
-        new Set(result?.checks.map((check) => check.checkKey)).size === CHECK_KEYS.length),
-    'A done kick needs scoredDate and a result for every check.',
+    ({ status, measurements, scores, scoredDate }) =>
+      status !== 'done' || (measurements !== null && scores !== null && scoredDate !== null),
+    'A done kick needs measurements, scores and scoredDate.',
   );
 export type Kick = z.infer<typeof kickSchema>;
 
-export type DoneKick = Kick & { status: 'done'; result: KickResult; scoredDate: string };
+export type DoneKick = Kick & {
+  status: 'done';
+  measurements: NonNullable<Kick['measurements']>;
+  scores: KickScores;
+  scoredDate: string;
+};
 
-export function isDoneKick(kick: Kick | null | undefined): kick is DoneKick {
-  return kick?.status === 'done';
+export function isDoneKick(kick: Kick): kick is DoneKick {
+  return kick.status === 'done';
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { answersSchema } from './profile';
 import { PHASES } from './terms';
 
 export const PLAN_WEEK_COUNT = 12;
@@ -27,14 +26,10 @@ const planWeekSchema = z.object({
 export type PlanWeek = z.infer<typeof planWeekSchema>;
 
 export const planSchema = z.object({
-  id: z.uuid(),
-  profileId: z.uuid(),
   /** The local date on which week 1 of the first round begins. */
   startDate: z.iso.date(),
   /** False while the plan is only a preview; starting it resets `startDate`. */
   isStarted: z.boolean(),
-  /** The answers that `weeks` was generated from. */
-  answers: answersSchema,
   weeks: z.array(planWeekSchema).length(PLAN_WEEK_COUNT),
 });
 export type Plan = z.infer<typeof planSchema>;

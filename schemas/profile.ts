@@ -19,15 +19,13 @@ export const answersSchema = z.object({
 /** The questionnaire's six answers, and the tee height from Settings. */
 export type Answers = z.infer<typeof answersSchema>;
 
-export const profileSchema = answersSchema.extend({
-  id: z.uuid(),
-  uploadConsentAt: z.iso.datetime().nullable(),
-  createdAt: z.iso.datetime(),
+/** Adds the fields that never leave the phone. */
+export const kickerAnswersSchema = answersSchema.extend({
   heightIn: z.int().min(HEIGHT_IN.min).max(HEIGHT_IN.max).optional(),
   /** Absent until the user chooses; `level` then decides. */
   postWidth: z.enum(POST_WIDTHS).optional(),
 });
-export type Profile = z.infer<typeof profileSchema>;
+export type KickerAnswers = z.infer<typeof kickerAnswersSchema>;
 
 /** The optional fields that Settings edits. */
-export type KickerSetup = Pick<Profile, 'heightIn' | 'teeHeightIn' | 'postWidth'>;
+export type KickerSetup = Pick<KickerAnswers, 'heightIn' | 'teeHeightIn' | 'postWidth'>;

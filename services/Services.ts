@@ -9,7 +9,7 @@ import type { ReminderService } from './reminders/ReminderService';
 import type { ServerApi } from './server/ServerApi';
 import type { SharingService } from './sharing/SharingService';
 import type { FileStore } from './storage/FileStore';
-import type { KeyValueStore } from './storage/KeyValueStore';
+import type { ListableKeyValueStore } from './storage/KeyValueStore';
 import type { TimePicker } from './timePicker/TimePicker';
 import type { VideoService } from './video/VideoService';
 import type { KickEngine } from '../engine/KickEngine';
@@ -25,7 +25,7 @@ export interface Services {
   createUuid: () => string;
   engine: KickEngine;
   fileStore: FileStore;
-  keyValueStore: KeyValueStore;
+  keyValueStore: ListableKeyValueStore;
   mediaStore: MediaStore;
   reminders: ReminderService;
   server: ServerApi;

@@ -3,43 +3,68 @@ import type { StoreApi } from 'zustand/vanilla';
 import { loadAccountStore, type AccountState } from './accountStore';
 import { createDeviceStore, type DeviceState } from './deviceStore';
 import { loadEntitlementStore, type EntitlementState } from './entitlementStore';
-import type { KickState } from './kicks/KickState';
-import { loadKickStore } from './kicks/loadKickStore';
-import { loadPlanStore, type PlanState } from './planStore';
+import { loadKickerStore, type KickerState } from './kickerStore';
+import { loadKickStore, type KickState } from './kickStore';
 import { loadPreferencesStore, type PreferencesState } from './preferencesStore';
-import { loadProfileStore, type ProfileState } from './profileStore';
+import { loadRecordingStore, type RecordingState } from './recordingStore';
 import { loadReminderStore, type ReminderState } from './reminderStore';
+import { startRecordingCleanup } from './removal';
 import { createToastStore, type ToastState } from './toastStore';
+import { createScanQueue, type ScanState } from './tracking/scanQueue';
+import { createTrackingQueue, type TrackingState } from './tracking/trackingQueue';
+import { startUploadQueue, type UploadState } from './upload/uploadQueue';
+import { migrateStorage } from '../repositories/migration/migrateStorage';
 import type { Services } from '../services/Services';
 
 export interface StoreStates {
   account: AccountState;
   device: DeviceState;
   entitlement: EntitlementState;
+  kickers: KickerState;
   kicks: KickState;
-  plan: PlanState;
   preferences: PreferencesState;
-  profile: ProfileState;
+  recordings: RecordingState;
   reminder: ReminderState;
+  scans: ScanState;
   toasts: ToastState;
+  tracking: TrackingState;
+  uploads: UploadState;
 }
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
 
 /** Reads stored state without waiting for the network. Background work ends with `stopSignal`. */
 export async function loadStores(services: Services, stopSignal: AbortSignal): Promise<Stores> {
+  await migrateStorage(services);
   const device = createDeviceStore(services, stopSignal);
   const toasts = createToastStore();
-  const [account, entitlement, preferences, profile, reminder] = await Promise.all([
+  const [account, entitlement, kickers, kicks, preferences, reminder] = await Promise.all([
     loadAccountStore(services),
     loadEntitlementStore(services, { device }, stopSignal),
+    loadKickerStore(services),
+    loadKickStore(services, stopSignal),
     loadPreferencesStore(services),
-    loadProfileStore(services),
     loadReminderStore(services, stopSignal),
+    services.video
+      .removeTemporaryFiles()
+      .catch((error) => services.crashReporter.reportError(error, 'remove temporary files')),
   ]);
-  const [kicks, plan] = await Promise.all([
-    loadKickStore(services, { account, device, entitlement, profile, toasts }, stopSignal),
-    loadPlanStore(services, { device, profile }, stopSignal),
-  ]);
-  return { account, device, entitlement, kicks, plan, preferences, profile, reminder, toasts };
+  const recordings = await loadRecordingStore(services, kickers);
+  const stores = {
+    account,
+    device,
+    entitlement,
+    kickers,
+    kicks,
+    preferences,
+    recordings,
+    reminder,
+    toasts,
+  };
+
+  const uploads = await startUploadQueue({ services, ...stores }, stopSignal);
+  const scans = createScanQueue(services, recordings);
+  const tracking = createTrackingQueue({ services, kicks, recordings, scans, uploads });
+  startRecordingCleanup(services, { ...stores, tracking });
+  return { ...stores, scans, tracking, uploads };
 }

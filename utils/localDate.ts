@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar day in the phone's time zone, as YYYY-MM-DD. String order is date order. */
@@ -8,6 +9,23 @@ export type LocalDate = string;
 
 export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: 'date' });
+}
+
+/** An instant, with the date and time that the phone's clock showed for it. */
+export interface Timestamp {
+  /** ISO 8601, in UTC. */
+  createdAt: string;
+  localDate: LocalDate;
+  /** HH:MM:SS. */
+  localTime: string;
+}
+
+export function createTimestamp(instant: Date): Timestamp {
+  return {
+    createdAt: instant.toISOString(),
+    localDate: toLocalDate(instant),
+    localTime: lightFormat(instant, 'HH:mm:ss'),
+  };
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {

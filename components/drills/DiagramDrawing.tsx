@@ -11,7 +11,7 @@ import {
   SpotMark,
 } from './marks';
 import { DIAGRAM_CANVAS, type Diagram } from '../../domain/drills/diagrams/Diagram';
-import { useAppStore } from '../../hooks/useAppContext';
+import { useKicker } from '../../hooks/useKicker';
 import { useTheme } from '../../hooks/useTheme';
 
 const { width, height, groundY } = DIAGRAM_CANVAS;
@@ -28,7 +28,7 @@ export const DiagramDrawing = memo(function DiagramDrawing({
   isThumbnail = false,
 }: DiagramDrawingProps): ReactElement {
   const { colors } = useTheme();
-  const isMirrored = useAppStore('profile', (state) => state.profile?.foot === 'left');
+  const isMirrored = useKicker().answers.foot === 'left';
 
   return (
     <Svg

@@ -17,11 +17,11 @@ interface KickRowProps {
 export function KickRow({ kick, kickNumber, subtitle, onSelect }: KickRowProps): ReactElement {
   return (
     <Row
-      title={formatDateTime(kick.createdAt)}
+      title={formatDateTime(kick)}
       subtitle={subtitle}
       leading={
         <View>
-          <KickThumbnail path={kick.thumbnailPath} />
+          <KickThumbnail kick={kick} />
           {kickNumber !== undefined && (
             <View className="absolute -left-1.5 -top-1.5 rounded-full bg-primary px-1.5">
               <Text variant="label" color="background">
@@ -31,7 +31,7 @@ export function KickRow({ kick, kickNumber, subtitle, onSelect }: KickRowProps):
           )}
         </View>
       }
-      trailing={kick.result && <ScoreBadge score={kick.result.overallScore} />}
+      trailing={kick.scores && <ScoreBadge score={kick.scores.overallScore} />}
       onPress={() => onSelect(kick.id)}
     />
   );

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
+import { getKickPath } from '../../repositories/kickFiles';
+import type { Kick } from '../../schemas/kick';
 import { Icon } from '../ui';
 
 /** The icon shows through when there is no image, or its file is missing. */
-export function KickThumbnail({ path }: { path: string | null }): ReactElement {
+export function KickThumbnail({ kick }: { kick: Kick }): ReactElement {
   const { fileStore } = useServices();
   return (
     <View
@@ -14,9 +16,9 @@ export function KickThumbnail({ path }: { path: string | null }): ReactElement {
       className="h-16 w-14 items-center justify-center overflow-hidden rounded-xl bg-muted"
     >
       <Icon name="american-football-outline" color="secondary" />
-      {path !== null && (
+      {kick.measurements && (
         <Image
-          source={fileStore.getUri(path)}
+          source={fileStore.getUri(getKickPath(kick.id, 'thumbnail'))}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

@@ -1,9 +1,11 @@
+import { describeActivity } from '../../domain/kicks/activityWording';
+import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
+import { listDoneKicks } from '../../domain/kicks/kickLists';
 import { RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import { CHECK_LABELS } from '../../domain/scoring/checkWording';
-import { isDoneKick, type DoneKick, type Kick } from '../../schemas/kick';
-import { describeActivity } from '../../state/kicks/describeActivity';
-import type { KickData } from '../../state/kicks/KickState';
-import { selectDoneCount } from '../../state/kicks/selectors';
+import { getVerdict, isFault } from '../../domain/scoring/verdicts';
+import type { DoneKick, Kick } from '../../schemas/kick';
+import type { KickDay } from '../../schemas/kickDay';
 import { formatCount } from '../../utils/formatCount';
 import { formatLocalDate } from '../../utils/formatLocalDate';
 import { addLocalDays, type LocalDate } from '../../utils/localDate';
@@ -11,7 +13,12 @@ import { addLocalDays, type LocalDate } from '../../utils/localDate';
 /** More than fills the tallest phone. */
 export const HISTORY_PAGE_SIZE = 20;
 
-type HistoryInputs = Pick<KickData, 'historyKickIds' | 'kicksById' | 'summary' | 'unfinishedKicks'>;
+interface HistoryInputs {
+  days: readonly KickDay[];
+  /** How many done kicks to list. */
+  kickCount: number;
+  today: LocalDate;
+}
 
 interface HistoryItem {
   id: string;
@@ -36,10 +43,11 @@ function describeDay(date: LocalDate, today: LocalDate): string {
   return formatLocalDate(date, isThisYear ? 'EEEE, MMM d' : 'EEE, MMM d, yyyy');
 }
 
-function describeKick({ outcome, result }: DoneKick): string {
-  if (outcome) return `${RESULT_LABELS[outcome.result]} from ${outcome.distanceYd}\u00A0yd`;
-  const [topCheck] = result.checks;
-  if (topCheck.score === 100) return 'Form on target';
+function describeKick({ outcome, spot, scores }: DoneKick): string {
+  if (outcome && spot) return `${RESULT_LABELS[outcome]} from ${spot.distanceYd}\u00A0yd`;
+  if (outcome) return RESULT_LABELS[outcome];
+  const topCheck = scores.checks.find((check) => isFault(getVerdict(check)));
+  if (!topCheck) return 'Nothing clear to change';
   return `Work on ${CHECK_LABELS[topCheck.checkKey].toLowerCase()}`;
 }
 
@@ -47,37 +55,44 @@ function createSection(title: string, data: HistoryItem[]): HistorySection {
   return { key: title, title, countLabel: formatCount(data.length, 'kick'), data };
 }
 
-/** The loaded done kicks by day, newest first. */
-export function buildDaySections(inputs: HistoryInputs, today: LocalDate): HistorySection[] {
-  const sectionsByDate = new Map<LocalDate, HistorySection>();
-  for (const kick of inputs.historyKickIds.map((id) => inputs.kicksById[id]).filter(isDoneKick)) {
-    const date = kick.localDate;
-    const doneCount = selectDoneCount(inputs, date);
-    const section = sectionsByDate.get(date) ?? {
+/** The newest done kicks, by day. */
+export function buildDaySections({ days, kickCount, today }: HistoryInputs): HistorySection[] {
+  const sections: HistorySection[] = [];
+  let remainingCount = kickCount;
+  for (const { date, kicks } of days) {
+    if (remainingCount <= 0) break;
+    const doneKicks = listDoneKicks(kicks);
+    sections.push({
       key: date,
       title: describeDay(date, today),
-      countLabel: formatCount(doneCount, 'kick'),
-      data: [],
-    };
-    const kickNumber = doneCount - section.data.length;
-    section.data.push({ id: kick.id, kick, subtitle: describeKick(kick), kickNumber });
-    sectionsByDate.set(date, section);
+      countLabel: formatCount(doneKicks.length, 'kick'),
+      data: doneKicks.slice(0, remainingCount).map((kick, index) => ({
+        id: kick.id,
+        kick,
+        subtitle: describeKick(kick),
+        kickNumber: doneKicks.length - index,
+      })),
+    });
+    remainingCount -= doneKicks.length;
   }
-  return [...sectionsByDate.values()];
+  return sections;
 }
 
-export function buildHistorySections(inputs: HistoryInputs, today: LocalDate): HistorySection[] {
-  const unfinishedItems = inputs.unfinishedKicks.map((unfinished) => ({
+export function buildHistorySections(
+  inputs: HistoryInputs,
+  unfinishedKicks: readonly UnfinishedKick[],
+): HistorySection[] {
+  const unfinishedItems = unfinishedKicks.map((unfinished) => ({
     id: unfinished.kick.id,
     kick: unfinished.kick,
     subtitle: describeActivity(unfinished),
   }));
-  const damagedItems = inputs.historyKickIds
-    .filter((id) => !inputs.kicksById[id])
-    .map((id) => ({ id, kick: null, subtitle: 'Your other kicks are not affected.' }));
+  const damagedItems = inputs.days
+    .flatMap((day) => day.damagedKicks)
+    .map(({ id }) => ({ id, kick: null, subtitle: 'Your other kicks are not affected.' }));
   return [
     createSection('Not scored yet', unfinishedItems.reverse()),
     createSection('Damaged', damagedItems),
-    ...buildDaySections(inputs, today),
+    ...buildDaySections(inputs),
   ].filter(({ data }) => data.length > 0);
 }

@@ -1,5 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo, useState } from 'react';
 
 import {
   buildDaySections,
@@ -7,7 +6,10 @@ import {
   HISTORY_PAGE_SIZE,
   type HistorySection,
 } from './historyViewModel';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { listDoneKicks, listKicks } from '../../domain/kicks/kickLists';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useKickDays } from '../../hooks/useKicks';
+import { useUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 
 interface KickSections {
   sections: HistorySection[];
@@ -17,39 +19,25 @@ interface KickSections {
 
 /** With `excludedKickId`, lists only the other done kicks. */
 export function useKickSections(excludedKickId: string | undefined): KickSections {
-  const { crashReporter } = useServices();
   const today = useAppStore('device', (state) => state.today);
-  const loadHistory = useAppStore('kicks', (state) => state.loadHistory);
-  const hasMore = useAppStore('kicks', (state) => state.hasMoreHistory);
-  const inputs = useAppStore(
-    'kicks',
-    useShallow(({ historyKickIds, kicksById, summary, unfinishedKicks }) => ({
-      historyKickIds,
-      kicksById,
-      summary,
-      unfinishedKicks,
-    })),
-  );
-  const [requestedCount, setRequestedCount] = useState(HISTORY_PAGE_SIZE);
-
-  useEffect(() => {
-    loadHistory(requestedCount).catch((error) => crashReporter.reportError(error, 'load history'));
-  }, [loadHistory, requestedCount, crashReporter]);
+  const days = useKickDays();
+  const unfinishedKicks = useUnfinishedKicks();
+  const [kickCount, setKickCount] = useState(HISTORY_PAGE_SIZE);
+  const hasMore = kickCount < listDoneKicks(listKicks(days)).length;
 
   const sections = useMemo(() => {
-    if (excludedKickId === undefined) return buildHistorySections(inputs, today);
-    return buildDaySections(inputs, today)
+    const inputs = { days, kickCount, today };
+    if (excludedKickId === undefined) return buildHistorySections(inputs, unfinishedKicks);
+    return buildDaySections(inputs)
       .map((section) => ({
         ...section,
         data: section.data.filter(({ id }) => id !== excludedKickId),
       }))
       .filter(({ data }) => data.length > 0);
-  }, [inputs, today, excludedKickId]);
+  }, [days, kickCount, today, unfinishedKicks, excludedKickId]);
 
   function loadNextPage(): void {
-    const loadedCount = inputs.historyKickIds.length;
-    if (hasMore && loadedCount >= requestedCount)
-      setRequestedCount(loadedCount + HISTORY_PAGE_SIZE);
+    if (hasMore) setKickCount(kickCount + HISTORY_PAGE_SIZE);
   }
 
   return { sections, hasMore, loadNextPage };

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { needsGuardian, type ConsentRequest } from '../../domain/kicks/consent';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { formatCount } from '../../utils/formatCount';
 import { FeatureList, type Feature } from '../FeatureList';
 import { Button, Notice } from '../ui';
 
@@ -21,18 +23,17 @@ const FACTS: Feature[] = [
   },
 ];
 
-function useNeedsGuardian(): boolean {
-  return useAppStore(
-    'profile',
-    ({ profile }) => profile?.level === 'youth' || profile?.level === 'high_school',
-  );
-}
-
-export function ConsentQuestion(): ReactElement {
-  const needsGuardian = useNeedsGuardian();
+export function ConsentQuestion({ request }: { request: ConsentRequest }): ReactElement {
   return (
     <>
-      {needsGuardian && (
+      {request.otherKickCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`This includes ${formatCount(request.otherKickCount, 'other kick')} that you haven’t sent`}
+          message="To keep a kick back, delete it from Home first."
+        />
+      )}
+      {needsGuardian(request.level) && (
         <Notice
           tone="accent"
           icon="people"
@@ -45,17 +46,23 @@ export function ConsentQuestion(): ReactElement {
   );
 }
 
-export function ConsentAnswers({ onDecline }: { onDecline: () => void }): ReactElement {
-  const needsGuardian = useNeedsGuardian();
-  const setUploadConsent = useAppStore('profile', (state) => state.setUploadConsent);
+interface ConsentAnswersProps {
+  request: ConsentRequest;
+  onDecline: () => void;
+}
+
+export function ConsentAnswers({ request, onDecline }: ConsentAnswersProps): ReactElement {
+  const setConsent = useAppStore('kickers', (state) => state.setConsent);
   const agree = useAsyncAction(
-    () => setUploadConsent(true),
+    () => setConsent(request.kickerId, request.level),
     'Your consent couldn’t be saved. Try again.',
   );
   return (
     <>
       <Button
-        label={needsGuardian ? 'Parent or guardian: agree and send' : 'Agree and send'}
+        label={
+          needsGuardian(request.level) ? 'Parent or guardian: agree and send' : 'Agree and send'
+        }
         isBusy={agree.isRunning}
         onPress={agree.run}
       />

@@ -27,9 +27,9 @@ interface FootAnswersProps {
 }
 
 export function FootAnswers({ observedFoot, kickIds }: FootAnswersProps): ReactElement {
-  const confirmFoot = useAppStore('kicks', (state) => state.confirmFoot);
+  const updateKick = useAppStore('kicks', (state) => state.updateKick);
   const confirm = useAsyncAction(async (foot: Foot) => {
-    for (const kickId of kickIds) await confirmFoot(kickId, foot);
+    for (const kickId of kickIds) await updateKick(kickId, () => ({ foot }));
   }, 'Your answer couldn’t be saved. Try again.');
   const profileFoot = OTHER_FOOT[observedFoot];
 

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ConsentAnswers, ConsentQuestion } from './ConsentQuestion';
 import { FootAnswers, FootQuestion } from './FootQuestion';
-import type { UnfinishedKick } from '../../state/kicks/KickState';
+import { createConsentRequest } from '../../domain/kicks/consent';
+import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
+import { listUnfinishedKicks } from '../../domain/kicks/kickLists';
+import { useAppStore } from '../../hooks/useAppContext';
 import { Sheet } from '../ui';
 
 interface KickQuestionSheetProps {
@@ -17,6 +20,10 @@ export function KickQuestionSheet({
   waitingKicks,
   onDecline,
 }: KickQuestionSheetProps): ReactElement {
+  const kickers = useAppStore('kickers', (state) => state.kickers);
+  const unfinishedKicks = useAppStore('kicks', (state) => listUnfinishedKicks(state.days));
+  const askedKicks = waitingKicks.map(({ kick }) => kick);
+  const request = createConsentRequest(askedKicks, unfinishedKicks, kickers);
   const footKicks = waitingKicks.filter(({ activity }) => activity === 'needs_foot');
   const observedFoot = footKicks[0]?.kick.measurements?.foot;
 
@@ -35,11 +42,11 @@ export function KickQuestionSheet({
   ) : (
     <Sheet
       isVisible
-      title="Send your kick for scoring?"
+      title={`Send ${request.kickCount > 1 ? `${request.kickCount} kicks` : 'your kick'} for scoring?`}
       onClose={onDecline}
-      footer={<ConsentAnswers onDecline={onDecline} />}
+      footer={<ConsentAnswers request={request} onDecline={onDecline} />}
     >
-      <ConsentQuestion />
+      <ConsentQuestion request={request} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { UnfinishedKick } from '../../state/kicks/KickState';
+import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
 
 export function needsAnswer({ activity }: UnfinishedKick): boolean {
   return activity === 'needs_foot' || activity === 'needs_consent';

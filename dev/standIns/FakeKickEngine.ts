@@ -21,6 +21,8 @@ export class FakeKickEngine implements KickEngine {
   error: Error | null = null;
   /** `analyzeClip` waits for this halfway through. */
   gate: Promise<void> = Promise.resolve();
+  /** `scanForKicks` waits for this before its last kick. */
+  scanGate: Promise<void> = Promise.resolve();
 
   createLiveDetector(): LiveDetector {
     return {
@@ -46,7 +48,9 @@ export class FakeKickEngine implements KickEngine {
 
   async scanForKicks(_: FrameSource, options: ScanOptions = {}): Promise<ScannedKick[]> {
     throwIfCancelled(options.signal);
-    this.scannedKicks.forEach((kick) => options.onKickFound?.(kick));
+    this.scannedKicks.slice(0, -1).forEach((kick) => options.onKickFound?.(kick));
+    await waitForGate(this.scanGate, options.signal);
+    this.scannedKicks.slice(-1).forEach((kick) => options.onKickFound?.(kick));
     options.onProgress?.(1);
     return this.scannedKicks;
   }

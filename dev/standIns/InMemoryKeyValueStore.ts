@@ -1,7 +1,11 @@
-import type { KeyValueStore } from '../../services/storage/KeyValueStore';
+import type { ListableKeyValueStore } from '../../services/storage/KeyValueStore';
 
-export class InMemoryKeyValueStore implements KeyValueStore {
+export class InMemoryKeyValueStore implements ListableKeyValueStore {
   readonly entries = new Map<string, string>();
+
+  async getAllKeys(): Promise<string[]> {
+    return [...this.entries.keys()];
+  }
 
   async getItem(key: string): Promise<string | null> {
     return this.entries.get(key) ?? null;

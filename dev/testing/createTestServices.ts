@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Services } from '../../services/Services';
 import { FakeAuthService } from '../standIns/FakeAuthService';
 import { FakeBillingService } from '../standIns/FakeBillingService';
@@ -34,12 +32,12 @@ export interface TestServices extends Services {
 }
 
 /** A new installation on in-memory stand-ins, for unit and component tests. */
-export function createTestServices(): TestServices {
+export function createTestServices(createUuid = (): string => crypto.randomUUID()): TestServices {
   const fileStore = new InMemoryFileStore();
   const device = {
     clock: new FakeClock(),
     connectivity: new FakeConnectivity(),
-    createUuid: (): string => randomUUID(),
+    createUuid,
     keyValueStore: new InMemoryKeyValueStore(),
   };
   return {

@@ -2,6 +2,7 @@ import { seedKicks, type KickSpec } from './seedKicks';
 import { TEST_ANSWERS } from './testAnswers';
 import type { Answers } from '../../schemas/profile';
 import type { Services } from '../../services/Services';
+import { selectKicker } from '../../state/kickerStore';
 import { loadStores } from '../../state/loadStores';
 import type { FakeClock } from '../standIns/FakeClock';
 import type { FakeConnectivity } from '../standIns/FakeConnectivity';
@@ -20,25 +21,32 @@ export interface Scenario {
 
 type ScenarioServices = Services & { clock: FakeClock; connectivity: FakeConnectivity };
 
+/** Resolves with the kicker's id. */
 async function createUser(
   services: Services,
   { user, answers, hasConsent }: Scenario,
-): Promise<void> {
+): Promise<string> {
   const controller = new AbortController();
-  const { profile, entitlement, account } = await loadStores(services, controller.signal);
-  await profile.getState().saveAnswers({ ...TEST_ANSWERS, ...answers });
-  if (hasConsent) await profile.getState().setUploadConsent(true);
+  const { kickers, entitlement, account } = await loadStores(services, controller.signal);
+  const { addKicker, saveAnswers, setConsent, activeKickerId } = kickers.getState();
+  await (activeKickerId ? saveAnswers : addKicker)({ ...TEST_ANSWERS, ...answers });
+  const kicker = selectKicker(kickers.getState());
+  if (hasConsent) await setConsent(kicker.id, kicker.answers.level);
   if (user === 'subscriber') {
     await entitlement.getState().purchaseProduct('uprights.monthly');
     await account.getState().continueAsGuest();
   }
   controller.abort();
+  return kicker.id;
 }
 
 /** Writes the scenario through the app's own stores. Call it before the app loads. */
 export async function applyScenario(services: ScenarioServices, scenario: Scenario): Promise<void> {
   if (scenario.now) services.clock.setNow(new Date(scenario.now));
-  if (scenario.user) await createUser(services, scenario);
-  if (scenario.kicks) await seedKicks(services, scenario.kicks);
+  const kickerId = scenario.user && (await createUser(services, scenario));
+  await seedKicks(
+    services,
+    scenario.kicks?.map((spec) => ({ kickerId, answers: scenario.answers, ...spec })) ?? [],
+  );
   if (scenario.isOnline !== undefined) services.connectivity.setOnline(scenario.isOnline);
 }

@@ -1,13 +1,31 @@
 import { createMeasured, createTestAnalysis, createTestResult } from './createTestAnalysis';
+import { TEST_ANSWERS } from './testAnswers';
+import { upsertKick } from '../../domain/kicks/kickDays';
 import { createDraftKick } from '../../domain/kicks/kickStates';
-import { attachKickFile, writePoseFile } from '../../repositories/kicks/kickFiles';
-import type { StorageServices } from '../../repositories/kicks/KickIndex';
-import { openKickRepository } from '../../repositories/kicks/kickRepository';
+import { readDay, writeDay, type DayServices } from '../../repositories/dayRepository';
+import {
+  attachKickFile,
+  measureKickFiles,
+  writePoseFile,
+  writeResultFile,
+} from '../../repositories/kickFiles';
 import { kickMeasurementsSchema, type KickAnalysis } from '../../schemas/analysis';
-import type { Kick, KickErrorCode, KickStatus, Outcome } from '../../schemas/kick';
+import {
+  kickScoresSchema,
+  kickSpotSchema,
+  type Kick,
+  type KickErrorCode,
+  type KickSpot,
+  type KickStatus,
+} from '../../schemas/kick';
+import type { KickDay } from '../../schemas/kickDay';
+import type { KickerAnswers } from '../../schemas/profile';
+import type { KickResult } from '../../schemas/result';
+import type { OutcomeResult } from '../../schemas/terms';
 import type { Services } from '../../services/Services';
+import { createTimestamp, type LocalDate } from '../../utils/localDate';
 
-type SeedServices = StorageServices & Pick<Services, 'createUuid'>;
+type SeedServices = DayServices & Pick<Services, 'fileStore'>;
 
 const TRIM = { startMs: 0, endMs: 2_000 };
 
@@ -18,53 +36,89 @@ export interface KickSpec {
   overallScore?: number;
   /** Defaults to `done`. A done kick counts against the limit of the day of `createdAt`. */
   status?: KickStatus;
-  /** For a failed kick; defaults to `unavailable`. */
+  /** For a failed kick; defaults to `storage_full`, which only Retry ends. */
   errorCode?: KickErrorCode;
   /** This file and the thumbnail are moved into the kick's directory. */
   videoUri?: string;
   thumbnailUri?: string;
   measured?: Partial<KickAnalysis['measured']>;
   analysis?: KickAnalysis;
-  outcome?: Outcome;
+  outcome?: KickSpot & { result: OutcomeResult };
+  /** Changes to `TEST_ANSWERS`. The kick is scored under them. */
+  answers?: Partial<KickerAnswers>;
+  kickerId?: string;
+  practiceId?: string;
 }
 
-async function createKick(services: SeedServices, spec: KickSpec, index: number): Promise<Kick> {
-  const { fileStore, createUuid } = services;
-  const { status = 'done', errorCode = 'unavailable', overallScore, videoUri, thumbnailUri } = spec;
-  const id = createUuid();
-  const createdAt = new Date(spec.createdAt);
-  const draft = createDraftKick({ id, createdAt, recordingId: createUuid(), range: TRIM });
-  const baseScore = overallScore ?? (spec.measured ? 100 : 80);
-  const measured = { ...createMeasured(baseScore, index), ...spec.measured };
-  const analysis = spec.analysis ?? createTestAnalysis({ measured });
-  const result = createTestResult(analysis.measured);
+export interface TestKick {
+  kick: Kick;
+  analysis: KickAnalysis;
+  result: KickResult;
+}
 
-  await writePoseFile(fileStore, id, analysis);
-  return {
-    ...draft,
+/** A tracked kick's row, and the contents of its files. `variant` varies the measurements. */
+export function createTestKick(spec: KickSpec, id: string, variant = 0): TestKick {
+  const {
+    status = 'done',
+    errorCode = 'storage_full',
+    kickerId = '',
+    overallScore,
+    outcome,
+  } = spec;
+  const answers = { ...TEST_ANSWERS, ...spec.answers };
+  const recording = {
+    ...createTimestamp(new Date(spec.createdAt)),
+    id,
+    kickerId,
+    answers,
+    practiceId: spec.practiceId,
+    spot: outcome ? kickSpotSchema.parse(outcome) : null,
+  };
+  const baseScore = overallScore ?? (spec.measured ? 100 : 80);
+  const analysis =
+    spec.analysis ??
+    createTestAnalysis({ measured: { ...createMeasured(baseScore, variant), ...spec.measured } });
+  const result = createTestResult(analysis.measured, answers);
+  result.overallScore = overallScore ?? result.overallScore;
+
+  const kick: Kick = {
+    ...createDraftKick(id, recording, TRIM),
     status,
     errorCode: status === 'failed' ? errorCode : null,
-    videoPath: videoUri ? await attachKickFile(fileStore, id, 'video', videoUri) : null,
-    thumbnailPath: thumbnailUri
-      ? await attachKickFile(fileStore, id, 'thumbnail', thumbnailUri)
-      : null,
     measurements: kickMeasurementsSchema.parse(analysis),
-    outcome: spec.outcome ?? null,
+    foot: analysis.foot,
+    ...(outcome && { outcome: outcome.result, outcomeSource: 'user' }),
     ...(status === 'done' && {
-      result: { ...result, overallScore: overallScore ?? result.overallScore },
-      scoredDate: draft.localDate,
+      scores: kickScoresSchema.parse(result),
+      scoredDate: recording.localDate,
     }),
   };
+  return { kick, analysis, result };
 }
 
-/** Stores tracked kicks through the real repository. Call it before the stores load. */
+async function writeKickFiles(
+  { createUuid, fileStore }: SeedServices,
+  spec: KickSpec,
+  index: number,
+): Promise<Kick> {
+  const { kick, analysis, result } = createTestKick(spec, createUuid(), index);
+  await writePoseFile(fileStore, kick.id, analysis);
+  if (kick.scores) await writeResultFile(fileStore, kick.id, result);
+  if (spec.videoUri) await attachKickFile(fileStore, kick.id, 'video', spec.videoUri);
+  if (spec.thumbnailUri) await attachKickFile(fileStore, kick.id, 'thumbnail', spec.thumbnailUri);
+  return { ...kick, ...(await measureKickFiles(fileStore, kick.id)) };
+}
+
+/** Stores tracked kicks through the real repositories. Call it before the stores load. */
 export async function seedKicks(services: SeedServices, specs: KickSpec[]): Promise<Kick[]> {
-  const repository = await openKickRepository(services);
   const kicks: Kick[] = [];
+  const daysByDate = new Map<LocalDate, KickDay>();
   for (const [index, spec] of specs.entries()) {
-    const kick = await createKick(services, spec, index);
-    await repository.saveKick(kick);
+    const kick = await writeKickFiles(services, spec, index);
+    const day = daysByDate.get(kick.localDate) ?? (await readDay(services, kick.localDate));
+    daysByDate.set(day.date, upsertKick(day, kick));
     kicks.push(kick);
   }
+  for (const day of daysByDate.values()) await writeDay(services, day);
   return kicks;
 }

@@ -1,5 +1,5 @@
 import { getCorrectiveDrillId } from './correctiveDrill';
-import type { CheckResult } from '../../schemas/result';
+import type { CheckScore } from '../../schemas/kick';
 import { CHECK_KEYS, type CheckKey, type KickStyle } from '../../schemas/terms';
 import { computeMean, findMaxBy } from '../../utils/statistics';
 import { getVerdict, isFault } from '../scoring/verdicts';
@@ -10,7 +10,7 @@ interface DrillSuggestion {
 }
 
 /** Points lost inside the band or by an unclear check call for no correction. */
-function countLostPoints(result: CheckResult): number {
+function countLostPoints(result: CheckScore): number {
   return isFault(getVerdict(result)) ? 100 - result.score : 0;
 }
 
@@ -19,7 +19,7 @@ function countLostPoints(result: CheckResult): number {
  * of the band that lost more points. Null when no check has a fault.
  */
 export function suggestDrill(
-  results: readonly CheckResult[],
+  results: readonly CheckScore[],
   style: KickStyle,
 ): DrillSuggestion | null {
   const resultGroups = CHECK_KEYS.map((checkKey) =>

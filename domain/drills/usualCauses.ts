@@ -1,5 +1,4 @@
-import type { OutcomeResult } from '../../schemas/kick';
-import type { Foot, KickStyle } from '../../schemas/terms';
+import type { OutcomeResult, Foot, KickStyle } from '../../schemas/terms';
 
 export type MissResult = Exclude<OutcomeResult, 'good'>;
 

@@ -1,13 +1,12 @@
-import { format } from 'date-fns/format';
-
 import { HASH_LABELS, RESULT_LABELS } from './outcomeWording';
 import type { DoneKick } from '../../schemas/kick';
 import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
 import { CHECK_LABELS, CHECK_UNITS } from '../scoring/checkWording';
 import { getCheckResult } from '../scoring/getCheckResult';
 
+type CsvKick = DoneKick & { nextFocus: string | undefined };
 type Cell = string | number | null | undefined;
-type Column = [heading: string, getCell: (kick: DoneKick) => Cell];
+type Column = [heading: string, getCell: (kick: CsvKick) => Cell];
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -18,23 +17,23 @@ function createCheckColumns(checkKey: CheckKey): Column[] {
   return [
     [
       `${label} (${UNIT_NAMES[CHECK_UNITS[checkKey]]})`,
-      ({ result }) => getCheckResult(result, checkKey).measured,
+      ({ scores }) => getCheckResult(scores, checkKey).measured,
     ],
-    [`${label} score`, ({ result }) => getCheckResult(result, checkKey).score],
+    [`${label} score`, ({ scores }) => getCheckResult(scores, checkKey).score],
   ];
 }
 
 const COLUMNS: Column[] = [
-  ['Date and time', ({ createdAt }) => format(createdAt, 'yyyy-MM-dd HH:mm:ss')],
-  ['Overall score', ({ result }) => result.overallScore],
-  ['Result', ({ outcome }) => outcome && RESULT_LABELS[outcome.result]],
-  ['Distance (yd)', ({ outcome }) => outcome?.distanceYd],
-  ['Hash', ({ outcome }) => outcome && HASH_LABELS[outcome.hash]],
-  ['Foot', ({ measurements }) => measurements?.foot],
+  ['Date and time', ({ localDate, localTime }) => `${localDate} ${localTime}`],
+  ['Overall score', ({ scores }) => scores.overallScore],
+  ['Result', ({ outcome }) => outcome && RESULT_LABELS[outcome]],
+  ['Distance (yd)', ({ spot }) => spot?.distanceYd],
+  ['Hash', ({ spot }) => spot && HASH_LABELS[spot.hash]],
+  ['Foot', ({ foot }) => foot],
   ...CHECK_KEYS.flatMap(createCheckColumns),
-  ['Plant width (% of leg)', ({ measurements }) => measurements?.readouts.plantWidthPercent],
-  ['First step to contact (ms)', ({ measurements }) => measurements?.readouts.firstStepToContactMs],
-  ['Next focus', ({ result }) => result.coaching.nextFocus],
+  ['Plant width (% of leg)', ({ measurements }) => measurements.readouts.plantWidthPercent],
+  ['First step to contact (ms)', ({ measurements }) => measurements.readouts.firstStepToContactMs],
+  ['Next focus', ({ nextFocus }) => nextFocus],
 ];
 
 function formatCell(cell: Cell): string {
@@ -44,11 +43,14 @@ function formatCell(cell: Cell): string {
   return /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
-/** RFC 4180, with one row for each kick. Times are in the phone's time zone. */
-export function formatKicksCsv(kicks: readonly DoneKick[]): string {
-  const rows = [
-    COLUMNS.map(([heading]) => heading),
-    ...kicks.map((kick) => COLUMNS.map(([, getCell]) => getCell(kick))),
-  ];
-  return BYTE_ORDER_MARK + rows.map((row) => `${row.map(formatCell).join(',')}\r\n`).join('');
+/** RFC 4180. */
+function formatLine(cells: Cell[]): string {
+  return `${cells.map(formatCell).join(',')}\r\n`;
+}
+
+export const CSV_HEADER = BYTE_ORDER_MARK + formatLine(COLUMNS.map(([heading]) => heading));
+
+/** The time is the local time at which the kick was filmed. */
+export function formatCsvRow(kick: CsvKick): string {
+  return formatLine(COLUMNS.map(([, getCell]) => getCell(kick)));
 }

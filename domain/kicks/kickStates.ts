@@ -1,5 +1,6 @@
-import type { Kick, KickStatus } from '../../schemas/kick';
-import { toLocalDate } from '../../utils/localDate';
+import { kickMeasurementsSchema, type KickMeasurements } from '../../schemas/analysis';
+import { filmingSchema, type Filming, type Kick, type KickStatus } from '../../schemas/kick';
+import type { Recording } from '../../schemas/recording';
 import type { TimeRange } from '../clips/clipLimits';
 
 type KickEvent =
@@ -16,7 +17,7 @@ type KickEvent =
 const TRANSITIONS: Record<KickStatus, Partial<Record<KickEvent, KickStatus>>> = {
   draft: { confirm_trim: 'tracking', fail: 'failed' },
   tracking: { clear_for_upload: 'uploading', fail: 'failed' },
-  uploading: { accept_upload: 'scoring', fail: 'failed' },
+  uploading: { accept_upload: 'scoring', expire_job: 'uploading', fail: 'failed' },
   scoring: { receive_result: 'done', expire_job: 'uploading', fail: 'failed' },
   failed: { retry_tracking: 'tracking', retry_upload: 'uploading' },
   done: {},
@@ -33,41 +34,45 @@ export function transitionKick(
   return { ...kick, errorCode: null, ...changes, status };
 }
 
-interface DraftParameters {
-  id: string;
-  createdAt: Date;
-  recordingId: string;
-  range: TimeRange;
-}
-
-export function createDraftKick({ id, createdAt, recordingId, range }: DraftParameters): Kick {
+/** Rounding down keeps the trim inside its clip, and the frame at its start inside the trim. */
+export function createDraftKick(
+  id: string,
+  recording: Filming & Pick<Recording, 'id'>,
+  range: TimeRange,
+): Kick {
   return {
+    ...filmingSchema.parse(recording),
     id,
-    createdAt: createdAt.toISOString(),
-    localDate: toLocalDate(createdAt),
     status: 'draft',
     errorCode: null,
-    recordingId,
-    trimStartMs: range.startMs,
-    trimEndMs: range.endMs,
-    videoPath: null,
-    thumbnailPath: null,
+    recordingId: recording.id,
+    trimStartMs: Math.floor(range.startMs),
+    trimEndMs: Math.floor(range.endMs),
+    videoByteCount: 0,
+    dataByteCount: 0,
     measurements: null,
-    needsFootConfirmation: false,
+    foot: null,
     remoteJobId: null,
-    result: null,
+    scores: null,
     scoredDate: null,
     outcome: null,
+    outcomeSource: null,
+  };
+}
+
+/** What the user has said about the foot and the outcome stands. */
+export function applyAnalysis(kick: Kick, analysis: KickMeasurements): Kick {
+  const outcome = analysis.flight?.result ?? null;
+  return {
+    ...kick,
+    measurements: kickMeasurementsSchema.parse(analysis),
+    foot: kick.foot ?? (analysis.foot === kick.answers.foot ? analysis.foot : null),
+    ...(kick.outcomeSource !== 'user' && { outcome, outcomeSource: outcome && 'detected' }),
   };
 }
 
 export function needsTracking({ status, measurements }: Kick): boolean {
   return status === 'draft' || (status === 'tracking' && measurements === null);
-}
-
-/** True for a tracked kick that lacks nothing but consent. */
-export function isReadyForUpload(kick: Kick): boolean {
-  return kick.status === 'tracking' && !needsTracking(kick) && !kick.needsFootConfirmation;
 }
 
 /** Returns any other kick than a failed one unchanged, so that a second tap does nothing. */
@@ -78,11 +83,7 @@ export function retryFailedKick(kick: Kick): Kick {
     : transitionKick(kick, 'retry_tracking', { measurements: null });
 }
 
-/** Orders kicks or index entries oldest first. */
-export function compareByCreation(
-  a: Pick<Kick, 'id' | 'createdAt'>,
-  b: Pick<Kick, 'id' | 'createdAt'>,
-): number {
-  if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1;
-  return a.createdAt < b.createdAt ? -1 : 1;
+/** For a launch. Tracking resumes only on Retry, so that a clip cannot crash every launch. */
+export function failInterruptedKick(kick: Kick): Kick {
+  return needsTracking(kick) ? transitionKick(kick, 'fail', { errorCode: 'interrupted' }) : kick;
 }

@@ -1,4 +1,5 @@
-import type { Hash, KickSpot, OutcomeResult } from '../../schemas/kick';
+import type { Hash, KickSpot } from '../../schemas/kick';
+import type { OutcomeResult } from '../../schemas/terms';
 
 export const RESULT_LABELS: Record<OutcomeResult, string> = {
   good: 'Good',

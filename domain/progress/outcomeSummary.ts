@@ -1,8 +1,7 @@
-import { OUTCOME_RESULTS, type Outcome, type OutcomeResult } from '../../schemas/kick';
-import type { CheckSums, FieldZone, IndexEntry, OutcomeSummary } from '../../schemas/kickIndex';
-import { CHECK_KEYS } from '../../schemas/terms';
+import type { Hash, Kick } from '../../schemas/kick';
+import { OUTCOME_RESULTS, type CheckKey, type OutcomeResult } from '../../schemas/terms';
 
-/** The ranges that box scores use. Stored zones refer to `minDistanceYd`. */
+/** The ranges that box scores use. */
 export const DISTANCE_RANGES = [
   { minDistanceYd: 10, label: '10–19' },
   { minDistanceYd: 20, label: '20–29' },
@@ -11,17 +10,19 @@ export const DISTANCE_RANGES = [
   { minDistanceYd: 50, label: '50+' },
 ] as const;
 
-/** 1 adds a kick to an aggregate, and -1 subtracts it. */
-export type Sign = 1 | -1;
+export interface FieldZone {
+  minDistanceYd: number;
+  hash: Hash;
+  resultCounts: Record<OutcomeResult, number>;
+}
 
-const ZERO_VALUES = CHECK_KEYS.map(() => 0);
-const EMPTY_SUMS: CheckSums = { kickCount: 0, sums: ZERO_VALUES, squareSums: ZERO_VALUES };
-
-export const EMPTY_OUTCOME_SUMMARY: OutcomeSummary = {
-  zones: [],
-  makes: EMPTY_SUMS,
-  misses: EMPTY_SUMS,
-};
+export interface OutcomeSummary {
+  /** Only zones with an attempt. */
+  zones: FieldZone[];
+  /** The measured values of each make, and of each miss. */
+  makes: Record<CheckKey, number>[];
+  misses: Record<CheckKey, number>[];
+}
 
 export function countResults(zones: readonly FieldZone[], result: OutcomeResult): number {
   return zones.reduce((count, zone) => count + zone.resultCounts[result], 0);
@@ -31,43 +32,30 @@ export function countAttempts(zones: readonly FieldZone[]): number {
   return OUTCOME_RESULTS.reduce((count, result) => count + countResults(zones, result), 0);
 }
 
-function updateZones(zones: FieldZone[], outcome: Outcome, sign: Sign): FieldZone[] {
-  const { distanceYd, hash, result } = outcome;
-  const minDistanceYd = Math.max(
-    ...DISTANCE_RANGES.map((range) => range.minDistanceYd).filter((min) => min <= distanceYd),
-  );
-  const previous = zones.find((zone) => zone.minDistanceYd === minDistanceYd && zone.hash === hash);
-  const resultCounts = {
-    good: 0,
-    wide_left: 0,
-    wide_right: 0,
-    short: 0,
-    ...previous?.resultCounts,
-  };
-  resultCounts[result] += sign;
-  return [...zones, { minDistanceYd, hash, resultCounts }]
-    .filter((zone) => zone !== previous && countAttempts([zone]) > 0)
-    .sort((a, b) => a.minDistanceYd - b.minDistanceYd || (a.hash < b.hash ? -1 : 1));
-}
-
-function updateSums(group: CheckSums, values: number[], sign: Sign): CheckSums {
-  return {
-    kickCount: group.kickCount + sign,
-    sums: group.sums.map((sum, index) => sum + sign * values[index]),
-    squareSums: group.squareSums.map((sum, index) => sum + sign * values[index] ** 2),
-  };
-}
-
-export function updateOutcomeSummary(
-  summary: OutcomeSummary,
-  { outcome, measuredTenths }: Pick<IndexEntry, 'outcome' | 'measuredTenths'>,
-  sign: Sign,
+export function summarizeOutcomes(
+  kicks: readonly Pick<Kick, 'spot' | 'outcome' | 'measurements'>[],
 ): OutcomeSummary {
-  if (!outcome) return summary;
-  const groupKey = outcome.result === 'good' ? 'makes' : 'misses';
-  return {
-    ...summary,
-    zones: updateZones(summary.zones, outcome, sign),
-    [groupKey]: updateSums(summary[groupKey], measuredTenths, sign),
-  };
+  const summary: OutcomeSummary = { zones: [], makes: [], misses: [] };
+  for (const { spot, outcome, measurements } of kicks) {
+    if (!outcome) continue;
+    if (measurements) summary[outcome === 'good' ? 'makes' : 'misses'].push(measurements.measured);
+    if (!spot) continue;
+    const { distanceYd, hash } = spot;
+    const minDistanceYd = Math.max(
+      ...DISTANCE_RANGES.map((range) => range.minDistanceYd).filter((min) => min <= distanceYd),
+    );
+    let zone = summary.zones.find(
+      (other) => other.minDistanceYd === minDistanceYd && other.hash === hash,
+    );
+    if (!zone) {
+      zone = {
+        minDistanceYd,
+        hash,
+        resultCounts: { good: 0, wide_left: 0, wide_right: 0, short: 0 },
+      };
+      summary.zones.push(zone);
+    }
+    zone.resultCounts[outcome] += 1;
+  }
+  return summary;
 }

@@ -1,5 +1,6 @@
-import type { CheckSums, OutcomeSummary } from '../../schemas/kickIndex';
+import type { OutcomeSummary } from './outcomeSummary';
 import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
+import { computeMean } from '../../utils/statistics';
 import { TYPICAL_ERRORS } from '../scoring/typicalErrors';
 
 /** The fewest makes, and the fewest misses, that are compared. */
@@ -20,11 +21,11 @@ interface GroupStatistics {
   variance: number;
 }
 
-function describeGroup(group: CheckSums, checkIndex: number): GroupStatistics {
-  const count = group.kickCount;
-  const sum = group.sums[checkIndex] / 10;
-  const variance = (group.squareSums[checkIndex] / 100 - sum ** 2 / count) / (count - 1);
-  return { count, mean: sum / count, variance: Math.max(0, variance) };
+function describeGroup(group: OutcomeSummary['makes'], checkKey: CheckKey): GroupStatistics {
+  const values = group.map((measured) => measured[checkKey]);
+  const mean = computeMean(values);
+  const squareSum = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);
+  return { count: values.length, mean, variance: squareSum / (values.length - 1) };
 }
 
 /**
@@ -57,15 +58,15 @@ function computeCriticalT(degreesOfFreedom: number): number {
  * exceeds both chance and the check's measurement error.
  */
 export function findSeparatingCheck({ makes, misses }: OutcomeSummary): SeparatingCheck | null {
-  const smallerCount = Math.min(makes.kickCount, misses.kickCount);
+  const smallerCount = Math.min(makes.length, misses.length);
   if (smallerCount < MIN_GROUP_SIZE) return null;
 
   let separatingCheck: SeparatingCheck | null = null;
   // The smaller group's degrees of freedom are a lower bound on Welch's.
   let thresholdT = computeCriticalT(smallerCount - 1);
-  for (const [checkIndex, checkKey] of CHECK_KEYS.entries()) {
-    const make = describeGroup(makes, checkIndex);
-    const miss = describeGroup(misses, checkIndex);
+  for (const checkKey of CHECK_KEYS) {
+    const make = describeGroup(makes, checkKey);
+    const miss = describeGroup(misses, checkKey);
     const difference = Math.abs(make.mean - miss.mean);
     const t = difference / computeStandardError(make, miss);
     if (difference <= TYPICAL_ERRORS[checkKey] || t <= thresholdT) continue;

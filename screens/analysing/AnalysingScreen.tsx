@@ -3,16 +3,17 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Screen, Spinner, Text } from '../../components/ui';
+import { describeActivity } from '../../domain/kicks/activityWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useUnfinishedKick } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
-import { describeActivity } from '../../state/kicks/describeActivity';
+import { selectUploadFraction } from '../../state/upload/uploadQueue';
 
 /** Opens the review when the score arrives, and also when the kick has to wait or has failed. */
 export function AnalysingScreen({ navigation, route }: ScreenProps<'Analysing'>): ReactElement {
   const { kickId } = route.params;
   const unfinishedKick = useUnfinishedKick(kickId);
-  const uploadFraction = useAppStore('kicks', (state) => state.progressByKickId[kickId]);
+  const uploadFraction = useAppStore('uploads', (state) => selectUploadFraction(state, kickId));
   const isDone = unfinishedKick === undefined;
   const isUnderWay =
     unfinishedKick?.activity === 'uploading' || unfinishedKick?.activity === 'scoring';

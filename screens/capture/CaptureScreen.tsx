@@ -8,16 +8,17 @@ import { Button, Notice, Screen, Text } from '../../components/ui';
 import { SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { MAX_CLIP_DURATION_MS } from '../../domain/clips/clipLimits';
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
+import { ACTIVITY_WORDING } from '../../domain/kicks/activityWording';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDailyCount } from '../../hooks/useDailyCount';
 import { useImportRecording } from '../../hooks/useImportRecording';
-import { useQueueCapacity } from '../../hooks/useQueueCapacity';
 import type { ScreenProps } from '../../navigation/routes';
-import { KICK_ERROR_MESSAGES } from '../../state/kicks/describeActivity';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactElement {
   const refusalCode = route.params?.refusalCode;
   const [deniedPermission, setDeniedPermission] = useState<Permission | null>(null);
-  const isAtLimit = useQueueCapacity() === 0;
+  const { analysesLeftCount, queueCapacity } = useDailyCount();
+  const isAtLimit = queueCapacity === 0;
   const importRecording = useImportRecording();
 
   function showPermissionResult(permission: Permission, isGranted: boolean): void {
@@ -69,8 +70,12 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       {isAtLimit && (
         <Notice
           tone="warning"
-          title={KICK_ERROR_MESSAGES.daily_limit_reached}
-          message="Kicks that are waiting count too. You can analyse more after midnight."
+          title={
+            analysesLeftCount === 0
+              ? ACTIVITY_WORDING.daily_limit_reached.title
+              : 'Waiting kicks will use the rest of today’s analyses'
+          }
+          message="You can analyse more after midnight."
         />
       )}
       {refusalCode && (
@@ -81,7 +86,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
         />
       )}
       {deniedPermission && <PermissionNotice permission={deniedPermission} />}
-      <FilmingGuide />
+      <FilmingGuide isAfterRefusal={refusalCode !== undefined} />
       <Text variant="caption" color="secondary">
         Videos can be up to {MAX_CLIP_DURATION_MS / 1000} seconds long. {SCOPE_DISCLAIMER}
       </Text>

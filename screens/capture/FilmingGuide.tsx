@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { FilmingDiagram } from './FilmingDiagram';
 import { FeatureList, type Feature } from '../../components/FeatureList';
-import { Card, Text } from '../../components/ui';
+import { Card, Icon, Row, RowGroup, Text } from '../../components/ui';
+import { useKicks } from '../../hooks/useKicks';
 
 const TIPS: Feature[] = [
   {
@@ -19,7 +20,24 @@ const TIPS: Feature[] = [
   },
 ];
 
-export function FilmingGuide(): ReactElement {
+/** Open until the kicker has filmed a kick that could be tracked, and again after a refusal. */
+export function FilmingGuide({ isAfterRefusal }: { isAfterRefusal: boolean }): ReactElement {
+  const hasTrackedKick = useKicks().some(({ measurements }) => measurements !== null);
+  const [isOpened, setIsOpened] = useState(false);
+
+  if (hasTrackedKick && !isAfterRefusal && !isOpened) {
+    return (
+      <RowGroup>
+        <Row
+          icon="phone-portrait-outline"
+          title="Where to put the phone"
+          subtitle="Behind the ball, with your whole body in view"
+          trailing={<Icon name="chevron-down" size={20} color="secondary" />}
+          onPress={() => setIsOpened(true)}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card className="gap-4">
       <Text role="heading" variant="heading">

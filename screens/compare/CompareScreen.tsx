@@ -1,29 +1,21 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Comparison } from './Comparison';
 import { KickList } from '../../components/kickList/KickList';
 import { EmptyState, Screen, Spinner } from '../../components/ui';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { findBestKick, listDoneKicks } from '../../domain/kicks/kickLists';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useKicks } from '../../hooks/useKicks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): ReactElement {
   const { kickId } = route.params;
-  const { crashReporter } = useServices();
-  const findBestKickId = useAppStore('kicks', (state) => state.findBestKickId);
-  /** Undefined while it loads. */
-  const [bestKickId, setBestKickId] = useState<string | null>();
+  const isHistoryLoaded = useAppStore('kicks', (state) => state.isHistoryLoaded);
+  const bestKickId = findBestKick(listDoneKicks(useKicks()).filter(({ id }) => id !== kickId))?.id;
   const [chosenKickId, setChosenKickId] = useState<string | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
   const referenceKickId = chosenKickId ?? bestKickId;
-
-  useEffect(() => {
-    findBestKickId(kickId).then(setBestKickId, (error: unknown) => {
-      crashReporter.reportError(error, 'find the best kick');
-      setBestKickId(null);
-      setIsChoosing(true);
-    });
-  }, [kickId, findBestKickId, crashReporter]);
 
   usePreventRemove(isChoosing, () => setIsChoosing(false));
 
@@ -41,15 +33,15 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
   }
   return (
     <Screen title="Compare" onBack={navigation.goBack}>
-      {referenceKickId === undefined && <Spinner label="Finding your best kick" />}
-      {referenceKickId === null && (
+      {!isHistoryLoaded && <Spinner label="Finding your best kick" />}
+      {isHistoryLoaded && referenceKickId === undefined && (
         <EmptyState
           icon="git-compare-outline"
           title="Nothing to compare with yet"
           message="Analyse another kick to see the two side by side."
         />
       )}
-      {typeof referenceKickId === 'string' && (
+      {isHistoryLoaded && referenceKickId !== undefined && (
         <Comparison
           kickId={kickId}
           referenceKickId={referenceKickId}

@@ -43,8 +43,8 @@ export function Comparison({
     );
   }
 
-  const referenceScore = reference.kick.result?.overallScore;
-  const isNewBest = (details.kick.result?.overallScore ?? 0) > (referenceScore ?? 0);
+  const referenceScore = reference.kick.scores?.overallScore;
+  const isNewBest = (details.kick.scores?.overallScore ?? 0) > (referenceScore ?? 0);
   const bestLabel = isNewBest ? 'Next best' : 'Personal best';
   const referenceLabel = isBestOther ? bestLabel : 'Other kick';
   return (
@@ -53,7 +53,7 @@ export function Comparison({
         <Row
           leading={referenceScore !== undefined && <ScoreBadge score={referenceScore} />}
           title={referenceLabel}
-          subtitle={formatDateTime(reference.kick.createdAt)}
+          subtitle={formatDateTime(reference.kick)}
           trailing={
             <Text variant="strong" color="link" maxFontSizeMultiplier={1}>
               Change

@@ -9,13 +9,15 @@ import { StreakCard } from './StreakCard';
 import { UnfinishedKickList } from './UnfinishedKickList';
 import { useHomeViewModel } from './useHomeViewModel';
 import { useStartPlan } from './useStartPlan';
+import { WaitingNotice } from './WaitingNotice';
 import { SettingsButton } from '../../components/SettingsButton';
 import { Button, Notice, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
-  const { dateLabel, hero, streak, stripDays, volumeMessage, isNewRound } = useHomeViewModel();
+  const { dateLabel, hero, streak, backlogMessage, stripDays, volumeMessage, isNewRound } =
+    useHomeViewModel();
   useStartPlan();
 
   return (
@@ -30,7 +32,8 @@ export function HomeScreen(): ReactElement {
         <SettingsButton />
       </View>
       <HeroCard hero={hero} />
-      <UnfinishedKickList />
+      <WaitingNotice />
+      {backlogMessage !== null && <UnfinishedKickList footnote={backlogMessage} />}
       {volumeMessage !== null && (
         <Notice
           tone="warning"

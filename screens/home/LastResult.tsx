@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 
 import { KickRow } from '../../components/kickList/KickRow';
 import { RowGroup, Text } from '../../components/ui';
+import { listRecentKicks } from '../../domain/kicks/kickLists';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useKickFile } from '../../hooks/useKickFile';
+import { useKicks } from '../../hooks/useKicks';
+import { readResultFile } from '../../repositories/kickFiles';
 
 export function LastResult(): ReactElement | null {
   const navigation = useNavigation();
-  const kick = useAppStore('kicks', (state) => state.recentDoneKicks.at(0));
+  const today = useAppStore('device', (state) => state.today);
+  const kick = listRecentKicks(useKicks(), today).at(0);
+  const result = useKickFile(readResultFile, kick?.id ?? null);
   if (!kick) return null;
 
   return (
@@ -17,9 +23,11 @@ export function LastResult(): ReactElement | null {
         subtitle="Open the review"
         onSelect={(kickId) => navigation.navigate('Review', { kickId })}
       />
-      <Text variant="caption" className="px-4 py-3">
-        {kick.result.coaching.nextFocus}
-      </Text>
+      {result && (
+        <Text variant="caption" className="px-4 py-3">
+          {result.coaching.nextFocus}
+        </Text>
+      )}
     </RowGroup>
   );
 }

@@ -1,27 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { CollapsedRowGroup } from './CollapsedRowGroup';
-import { Row } from '../../components/ui';
+import { buildRecordingRow } from './recordingViewModel';
+import { DiscardRecordingSheet } from '../../components/DiscardRecordingSheet';
+import { Button, Row } from '../../components/ui';
+import { findKicker } from '../../domain/kicks/kickLists';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useKicker } from '../../hooks/useKicker';
 import { formatCount } from '../../utils/formatCount';
 import { formatDateTime } from '../../utils/formatTime';
 
 export function RecordingList(): ReactElement {
   const navigation = useNavigation();
-  const recordings = useAppStore('kicks', (state) => state.recordings);
+  const kicker = useKicker();
+  const kickers = useAppStore('kickers', (state) => state.kickers);
+  const days = useAppStore('kicks', (state) => state.days);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const rows = useAppStore('recordings', (state) => state.recordings)
+    .filter(({ kickerId }) => findKicker(kickers, kickerId) === kicker)
+    .map((recording) => buildRecordingRow(recording, days));
+  const finishedRecordings = rows.filter((row) => row.isFinished).map((row) => row.recording);
 
   return (
-    <CollapsedRowGroup title="Saved recordings">
-      {recordings.map(({ id, createdAt, durationMs }) => (
-        <Row
-          key={id}
-          icon="film-outline"
-          title={`Video · ${formatDateTime(createdAt)}`}
-          subtitle={`${formatCount(Math.round(durationMs / 1000), 'second')} · Ready to trim`}
-          onPress={() => navigation.navigate('Trim', { recordingId: id })}
+    <>
+      <CollapsedRowGroup title="Saved recordings">
+        {rows.map(({ recording, subtitle }) => (
+          <Row
+            key={recording.id}
+            icon="film-outline"
+            title={`Video · ${formatDateTime(recording)}`}
+            subtitle={subtitle}
+            onPress={() => navigation.navigate('Trim', { recordingId: recording.id })}
+          />
+        ))}
+      </CollapsedRowGroup>
+      {finishedRecordings.length > 0 && (
+        <Button
+          variant="text"
+          label={`Discard ${formatCount(finishedRecordings.length, 'video')} with no kicks left`}
+          onPress={() => setIsDiscarding(true)}
         />
-      ))}
-    </CollapsedRowGroup>
+      )}
+      <DiscardRecordingSheet
+        recordings={finishedRecordings}
+        isVisible={isDiscarding}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </>
   );
 }

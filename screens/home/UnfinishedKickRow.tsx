@@ -4,16 +4,17 @@ import { View } from 'react-native';
 
 import { Button, Icon, Row, type IconName } from '../../components/ui';
 import type { ColorToken } from '../../constants/colors';
+import { describeActivity } from '../../domain/kicks/activityWording';
+import type { KickActivity, UnfinishedKick } from '../../domain/kicks/kickActivity';
 import { useRetryKick } from '../../hooks/useRetryKick';
-import { describeActivity } from '../../state/kicks/describeActivity';
-import type { KickActivity, UnfinishedKick } from '../../state/kicks/KickState';
 import { formatDateTime } from '../../utils/formatTime';
 
-const ACTIVITY_ICONS: Record<KickActivity, { name: IconName; color: ColorToken }> = {
+const WAITING_ICON = { name: 'cloud-offline-outline', color: 'warning' } as const;
+const ACTIVITY_ICONS: Partial<Record<KickActivity, { name: IconName; color: ColorToken }>> = {
   tracking: { name: 'body-outline', color: 'primary' },
   needs_foot: { name: 'footsteps-outline', color: 'warning' },
   needs_consent: { name: 'lock-closed-outline', color: 'warning' },
-  waiting_for_connection: { name: 'cloud-offline-outline', color: 'warning' },
+  daily_limit_reached: { name: 'moon-outline', color: 'warning' },
   uploading: { name: 'cloud-upload-outline', color: 'primary' },
   scoring: { name: 'hourglass-outline', color: 'primary' },
   failed: { name: 'alert-circle-outline', color: 'danger' },
@@ -26,9 +27,9 @@ export function UnfinishedKickRow({ kick, activity }: UnfinishedKick): ReactElem
   return (
     <View>
       <Row
-        title={`Kick · ${formatDateTime(kick.createdAt)}`}
+        title={`Kick · ${formatDateTime(kick)}`}
         subtitle={describeActivity({ kick, activity })}
-        leading={<Icon size={24} {...ACTIVITY_ICONS[activity]} />}
+        leading={<Icon size={24} {...(ACTIVITY_ICONS[activity] ?? WAITING_ICON)} />}
         onPress={() => navigation.navigate('Review', { kickId: kick.id })}
       />
       {activity === 'failed' && (

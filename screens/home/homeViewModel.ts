@@ -1,21 +1,24 @@
 import { daysInWeek } from 'date-fns/constants';
 
+import { describeBacklog } from './describeBacklog';
 import type { Drill } from '../../domain/drills/Drill';
 import { describeReps } from '../../domain/drills/drillWording';
 import { getDrill } from '../../domain/drills/library';
 import { suggestDrill } from '../../domain/drills/suggestDrill';
+import {
+  listDoneKicks,
+  listKicks,
+  listRecentKicks,
+  listUnfinishedKicks,
+} from '../../domain/kicks/kickLists';
 import { listWeekDates, type CurrentWeek } from '../../domain/plan/currentWeek';
 import { describeWeekNo } from '../../domain/plan/planWording';
 import { SAFE_WEEKLY_KICK_COUNTS } from '../../domain/plan/volume';
+import { computeStreak } from '../../domain/progress/streak';
 import type { KickerCategory } from '../../domain/scoring/bands';
 import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import { DAILY_ANALYSIS_LIMIT } from '../../domain/subscription/dailyLimit';
-import type { KickState } from '../../state/kicks/KickState';
-import {
-  selectDoneCount,
-  selectRemainingAnalyses,
-  selectStreak,
-} from '../../state/kicks/selectors';
+import type { KickDay } from '../../schemas/kickDay';
 import { formatLocalDate } from '../../utils/formatLocalDate';
 import { addLocalDays, type LocalDate } from '../../utils/localDate';
 
@@ -23,7 +26,9 @@ interface HomeInputs {
   today: LocalDate;
   category: KickerCategory;
   currentWeek: CurrentWeek;
-  kicks: Pick<KickState, 'summary' | 'recentDoneKicks' | 'unfinishedKicks'>;
+  /** The active kicker's. */
+  days: readonly KickDay[];
+  analysesLeftCount: number;
 }
 
 export interface StripDay {
@@ -44,6 +49,8 @@ export interface HomeViewModel {
   dateLabel: string;
   hero: HeroViewModel;
   streak: number;
+  /** Null when every kick is scored. */
+  backlogMessage: string | null;
   /** The last seven days, ending with today. */
   stripDays: StripDay[];
   /** Null while the last seven days are within the safe count. */
@@ -51,10 +58,12 @@ export interface HomeViewModel {
   isNewRound: boolean;
 }
 
-function listDrills({ category, currentWeek, kicks }: HomeInputs): HeroViewModel['drills'] {
+function listDrills({ category, currentWeek, days, today }: HomeInputs): HeroViewModel['drills'] {
   const drill = getDrill(currentWeek.week.drillId);
   const subtitle = `This week’s drill · ${describeReps(drill)}`;
-  const checkResults = kicks.recentDoneKicks.flatMap(({ result }) => result.checks);
+  const checkResults = listRecentKicks(listKicks(days), today).flatMap(
+    ({ scores }) => scores.checks,
+  );
   const suggestion = suggestDrill(checkResults, category.style);
   if (!suggestion) return [{ drill, subtitle }];
 
@@ -67,22 +76,28 @@ function listDrills({ category, currentWeek, kicks }: HomeInputs): HeroViewModel
 }
 
 /** A kick that waits for its score has loaded the leg too, so it counts. */
-function describeExcessVolume({ category, kicks }: HomeInputs, days: StripDay[]): string | null {
-  const unfinishedCount = kicks.unfinishedKicks.filter(
-    ({ kick }) => kick.localDate >= days[0].date,
+function describeExcessVolume(
+  { category, days }: HomeInputs,
+  stripDays: StripDay[],
+): string | null {
+  const unfinishedCount = listUnfinishedKicks(days).filter(
+    ({ localDate }) => localDate >= stripDays[0].date,
   ).length;
-  const kickCount = days.reduce((sum, { doneCount }) => sum + doneCount, unfinishedCount);
+  const kickCount = stripDays.reduce((sum, { doneCount }) => sum + doneCount, unfinishedCount);
   const safeCount = SAFE_WEEKLY_KICK_COUNTS[category.level];
   if (kickCount <= safeCount) return null;
   return `That’s ${kickCount} kicks in seven days, past the ${safeCount} a week suggested for your level. Take a day off, or do your drill without a ball.`;
 }
 
 export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
-  const { today, currentWeek, kicks } = inputs;
-  const remainingCount = selectRemainingAnalyses(kicks, today);
+  const { today, currentWeek, days, analysesLeftCount } = inputs;
+  const kicks = listKicks(days);
+  const waitingCount = listUnfinishedKicks(days).length;
+  const streak = computeStreak(listDoneKicks(kicks), today);
+  const finalStreak = waitingCount > 0 ? computeStreak(kicks, today) : streak;
   const stripDays = listWeekDates(addLocalDays(today, 1 - daysInWeek)).map((date) => ({
     date,
-    doneCount: selectDoneCount(kicks, date),
+    doneCount: listDoneKicks(days.find((day) => day.date === date)?.kicks ?? []).length,
   }));
 
   return {
@@ -90,11 +105,12 @@ export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
     hero: {
       weekLabel: describeWeekNo(currentWeek),
       focusTitle: currentWeek.week.focusTitle,
-      remainingLabel: `${remainingCount} of ${DAILY_ANALYSIS_LIMIT} left`,
-      isLimitReached: remainingCount === 0,
+      remainingLabel: `${analysesLeftCount} of ${DAILY_ANALYSIS_LIMIT} left`,
+      isLimitReached: analysesLeftCount === 0,
       drills: listDrills(inputs),
     },
-    streak: selectStreak(kicks, today),
+    streak,
+    backlogMessage: describeBacklog({ waitingCount, analysesLeftCount, streak, finalStreak }),
     stripDays,
     volumeMessage: describeExcessVolume(inputs, stripDays),
     isNewRound: currentWeek.roundNo > 1 && currentWeek.week.weekNo === 1,

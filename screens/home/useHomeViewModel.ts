@@ -1,21 +1,16 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { buildHomeViewModel, type HomeViewModel } from './homeViewModel';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
-import { selectPlan } from '../../state/planStore';
+import { useDailyCount } from '../../hooks/useDailyCount';
+import { useKicker } from '../../hooks/useKicker';
+import { useKickDays } from '../../hooks/useKicks';
 
 export function useHomeViewModel(): HomeViewModel {
-  const today = useAppStore('device', (state) => state.today);
-  const category = useAppStore('plan', (state) => selectPlan(state).answers);
-  const currentWeek = useCurrentWeek();
-  const kicks = useAppStore(
-    'kicks',
-    useShallow(({ summary, recentDoneKicks, unfinishedKicks }) => ({
-      summary,
-      recentDoneKicks,
-      unfinishedKicks,
-    })),
-  );
-  return buildHomeViewModel({ today, category, currentWeek, kicks });
+  return buildHomeViewModel({
+    today: useAppStore('device', (state) => state.today),
+    category: useKicker().answers,
+    currentWeek: useCurrentWeek(),
+    days: useKickDays(),
+    analysesLeftCount: useDailyCount().analysesLeftCount,
+  });
 }

@@ -10,13 +10,13 @@ import {
 import { Button, Row, RowGroup, Screen, Sheet, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useKicker } from '../../hooks/useKicker';
 import type { ScreenProps } from '../../navigation/routes';
 import { answersSchema } from '../../schemas/profile';
-import { selectPlan } from '../../state/planStore';
 
 export function EditAnswersScreen({ navigation }: ScreenProps<'EditAnswers'>): ReactElement {
-  const { answers } = useAppStore('plan', selectPlan);
-  const saveAnswers = useAppStore('profile', (state) => state.saveAnswers);
+  const { answers } = useKicker();
+  const saveAnswers = useAppStore('kickers', (state) => state.saveAnswers);
   const showToast = useAppStore('toasts', (state) => state.showToast);
   const [questionKey, setQuestionKey] = useState<QuestionKey>(QUESTION_KEYS[0]);
   const [draft, setDraft] = useState<DraftAnswers>(answers);

@@ -5,15 +5,15 @@ import { PreviewWeek } from './PreviewWeek';
 import { describeAnswers } from '../../components/questionnaire/questions';
 import { SettingsButton } from '../../components/SettingsButton';
 import { Badge, Button, Notice, RowGroup, Screen, Text } from '../../components/ui';
-import { useAppStore } from '../../hooks/useAppContext';
 import { useBackAction } from '../../hooks/useBackAction';
+import { useKicker } from '../../hooks/useKicker';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectPlan } from '../../state/planStore';
 
 const PREVIEW_WEEK_COUNT = 4;
 
 export function PlanPreviewScreen({ navigation }: ScreenProps<'PlanPreview'>): ReactElement {
-  const { answers, weeks } = useAppStore('plan', selectPlan);
+  const { answers, plan } = useKicker();
+  const { weeks } = plan;
   const goBack = useBackAction();
   const { level, style, daysPerWeek, mainIssue } = describeAnswers(answers);
 

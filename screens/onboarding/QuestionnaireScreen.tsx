@@ -15,14 +15,14 @@ import { answersSchema } from '../../schemas/profile';
 const INITIAL_DRAFT: DraftAnswers = { makeRangeYd: 30 };
 
 export function QuestionnaireScreen({ navigation }: ScreenProps<'Questionnaire'>): ReactElement {
-  const saveAnswers = useAppStore('profile', (state) => state.saveAnswers);
+  const addKicker = useAppStore('kickers', (state) => state.addKicker);
   const [draft, setDraft] = useState(INITIAL_DRAFT);
   const [stepIndex, setStepIndex] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const questionKey = QUESTION_KEYS[stepIndex];
   const isLastStep = stepIndex === QUESTION_KEYS.length - 1;
   const submission = useAsyncAction(
-    () => saveAnswers(answersSchema.parse(draft)),
+    () => addKicker(answersSchema.parse(draft)),
     'Your answers couldn’t be saved. Free up some space and try again.',
   );
 

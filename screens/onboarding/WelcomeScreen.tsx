@@ -19,7 +19,7 @@ const FEATURES: Feature[] = [
 ];
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const isProfileDamaged = useAppStore('profile', (state) => state.isDamaged);
+  const isProfileDamaged = useAppStore('kickers', (state) => state.isDamaged);
 
   return (
     <Screen

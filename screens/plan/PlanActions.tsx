@@ -6,7 +6,7 @@ import { useAppStore } from '../../hooks/useAppContext';
 
 export function PlanActions(): ReactElement {
   const navigation = useNavigation();
-  const startPlan = useAppStore('plan', (state) => state.startPlan);
+  const startPlan = useAppStore('kickers', (state) => state.startPlan);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (

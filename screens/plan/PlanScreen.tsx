@@ -7,10 +7,9 @@ import { DrillSheet } from '../../components/drills/DrillSheet';
 import { Notice, RowGroup, Screen } from '../../components/ui';
 import { getPlanStage } from '../../domain/plan/generateWeeks';
 import type { PlanStage } from '../../domain/plan/weekFocus';
-import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
+import { useKicker } from '../../hooks/useKicker';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectPlan } from '../../state/planStore';
 
 const STAGE_SECTIONS: { stage: PlanStage; title: string }[] = [
   { stage: 'learn', title: 'Weeks 1–6 · Learn each phase' },
@@ -18,7 +17,7 @@ const STAGE_SECTIONS: { stage: PlanStage; title: string }[] = [
 ];
 
 export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
-  const { weeks } = useAppStore('plan', selectPlan);
+  const { weeks } = useKicker().plan;
   const currentWeek = useCurrentWeek();
   const [openDrillId, setOpenDrillId] = useState<string | null>(null);
 

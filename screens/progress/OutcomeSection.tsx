@@ -5,7 +5,7 @@ import { FieldChart } from './FieldChart';
 import { MakeRateBar } from './MakeRateBar';
 import { buildOutcomesViewModel } from './outcomesViewModel';
 import { Card, Figure, Notice, Section, Text } from '../../components/ui';
-import type { OutcomeSummary } from '../../schemas/kickIndex';
+import type { OutcomeSummary } from '../../domain/progress/outcomeSummary';
 import { formatCount } from '../../utils/formatCount';
 
 const TITLE = 'Makes and misses';

@@ -7,13 +7,14 @@ import { buildProgressViewModel } from './progressViewModel';
 import { TrendCard } from './TrendCard';
 import { NewKickButton } from '../../components/NewKickButton';
 import { EmptyState, Screen, Section, Text } from '../../components/ui';
+import { summarizeOutcomes } from '../../domain/progress/outcomeSummary';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useKicks } from '../../hooks/useKicks';
 
 export function ProgressScreen(): ReactElement {
   const today = useAppStore('device', (state) => state.today);
-  const summary = useAppStore('kicks', (state) => state.summary);
-  const recentDoneKicks = useAppStore('kicks', (state) => state.recentDoneKicks);
-  const { figures, trends } = buildProgressViewModel({ summary, recentDoneKicks }, today);
+  const kicks = useKicks();
+  const { figures, trends } = buildProgressViewModel(kicks, today);
 
   return (
     <Screen title="Progress">
@@ -24,7 +25,7 @@ export function ProgressScreen(): ReactElement {
         </EmptyState>
       ) : (
         <>
-          <Section title={`Last ${recentDoneKicks.length} kicks`}>
+          <Section title={`Last ${trends[0].values.length} kicks`}>
             <Text variant="caption" color="secondary">
               Green is your target, with a paler margin for measurement error. Consistency is how
               much you vary from kick to kick: smaller is steadier.
@@ -35,7 +36,7 @@ export function ProgressScreen(): ReactElement {
               ))}
             </View>
           </Section>
-          <OutcomeSection outcomes={summary.outcomes} />
+          <OutcomeSection outcomes={summarizeOutcomes(kicks)} />
         </>
       )}
     </Screen>

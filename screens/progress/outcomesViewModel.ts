@@ -1,9 +1,14 @@
 import { HASH_LABELS, RESULT_LABELS } from '../../domain/kicks/outcomeWording';
-import { countAttempts, countResults, DISTANCE_RANGES } from '../../domain/progress/outcomeSummary';
+import {
+  countAttempts,
+  countResults,
+  DISTANCE_RANGES,
+  type FieldZone,
+  type OutcomeSummary,
+} from '../../domain/progress/outcomeSummary';
 import { findSeparatingCheck, MIN_GROUP_SIZE } from '../../domain/progress/separatingCheck';
 import { CHECK_LABELS, describeValue } from '../../domain/scoring/checkWording';
 import { HASHES } from '../../schemas/kick';
-import type { FieldZone, OutcomeSummary } from '../../schemas/kickIndex';
 
 export interface MakeRate {
   label: string;
@@ -48,8 +53,8 @@ function describeComparison(outcomes: OutcomeSummary): OutcomesViewModel['compar
   return {
     title: 'What separates your makes from your misses?',
     message:
-      Math.min(makes.kickCount, misses.kickCount) < MIN_GROUP_SIZE
-        ? `It takes at least ${MIN_GROUP_SIZE} makes and ${MIN_GROUP_SIZE} misses to tell. You have ${makes.kickCount} and ${misses.kickCount}.`
+      Math.min(makes.length, misses.length) < MIN_GROUP_SIZE
+        ? `It takes at least ${MIN_GROUP_SIZE} makes and ${MIN_GROUP_SIZE} misses to tell. You have ${makes.length} and ${misses.length}.`
         : 'Nothing yet: no check differs by more than chance and measurement error.',
     isConclusive: false,
   };

@@ -1,11 +1,16 @@
-import { computeTotals } from '../../domain/progress/kickSummary';
+import { listDoneKicks, listRecentKicks } from '../../domain/kicks/kickLists';
+import { computeStreak } from '../../domain/progress/streak';
+import { computeTotals } from '../../domain/progress/totals';
 import type { Band } from '../../domain/scoring/bands';
-import { CHECK_LABELS, CHECK_UNITS, describeValue } from '../../domain/scoring/checkWording';
+import {
+  CHECK_LABELS,
+  CHECK_UNITS,
+  describeBand,
+  describeValue,
+} from '../../domain/scoring/checkWording';
 import { getCheckResult } from '../../domain/scoring/getCheckResult';
-import type { CheckResult } from '../../schemas/result';
+import type { CheckScore, Kick } from '../../schemas/kick';
 import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
-import type { KickData } from '../../state/kicks/KickState';
-import { selectStreak } from '../../state/kicks/selectors';
 import type { LocalDate } from '../../utils/localDate';
 import { computeMean } from '../../utils/statistics';
 
@@ -46,8 +51,8 @@ function computeStandardDeviation(values: number[]): number {
 }
 
 /** `checks` are one check's results, newest first. */
-function buildTrend(checks: CheckResult[]): Trend {
-  const [{ checkKey, band, tolerance, isRoughEstimate, score, measured, target }] = checks;
+function buildTrend(checks: CheckScore[]): Trend {
+  const [{ checkKey, band, tolerance, isRoughEstimate, score, measured }] = checks;
   const values = checks.map((check) => check.measured).reverse();
   return {
     checkKey,
@@ -58,20 +63,20 @@ function buildTrend(checks: CheckResult[]): Trend {
     isRoughEstimate,
     latestScore: score,
     latestLabel: describeValue(checkKey, measured),
-    targetLabel: target,
+    targetLabel: describeBand(checkKey, band),
     consistencyLabel: `±${Math.round(computeStandardDeviation(values))}${CHECK_UNITS[checkKey]}`,
   };
 }
 
 export function buildProgressViewModel(
-  kicks: Pick<KickData, 'summary' | 'recentDoneKicks'>,
+  kicks: readonly Kick[],
   today: LocalDate,
 ): ProgressViewModel {
-  const { kickCount, averageScore, bestScore } = computeTotals(kicks.summary);
-  const results = kicks.recentDoneKicks.map((kick) => kick.result);
+  const { kickCount, averageScore, bestScore } = computeTotals(listDoneKicks(kicks));
+  const results = listRecentKicks(kicks, today).map((kick) => kick.scores);
   return {
     figures: [
-      { label: 'Day streak', value: selectStreak(kicks, today) },
+      { label: 'Day streak', value: computeStreak(listDoneKicks(kicks), today) },
       { label: 'Total kicks', value: kickCount },
       { label: 'Average score', value: averageScore },
       { label: 'Best score', value: bestScore },

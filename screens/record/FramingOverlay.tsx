@@ -4,7 +4,7 @@ import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { VideoCaption } from '../../components/viewer/VideoCaption';
 import { VIDEO_COLORS } from '../../constants/colors';
-import { useAppStore } from '../../hooks/useAppContext';
+import { useKicker } from '../../hooks/useKicker';
 
 const CORNERS = 'M10 40V10H40M160 10H190V40M190 260V290H160M40 290H10V260';
 const BODY_OUTLINE =
@@ -12,7 +12,7 @@ const BODY_OUTLINE =
 
 /** Outlines a kicker and the ball over the camera preview. `children` sit at the bottom. */
 export function FramingOverlay({ children }: { children: ReactNode }): ReactElement {
-  const isLeftFooted = useAppStore('profile', (state) => state.profile?.foot === 'left');
+  const isLeftFooted = useKicker().answers.foot === 'left';
   return (
     <View className="absolute inset-0 gap-2 p-3">
       <View className="flex-row justify-center">

@@ -3,37 +3,30 @@ import { View } from 'react-native';
 
 import { SpotSheet } from '../../components/SpotSheet';
 import { Button, Card, ChipGroup, Text } from '../../components/ui';
+import { suggestSpot } from '../../domain/kicks/kickLists';
 import { describeSpot, RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { OUTCOME_RESULTS, type KickSpot, type Outcome } from '../../schemas/kick';
-
-/** An extra point below the professional game. */
-const DEFAULT_SPOT: KickSpot = { distanceYd: 20, hash: 'middle' };
+import { useKicks } from '../../hooks/useKicks';
+import type { Kick } from '../../schemas/kick';
+import { OUTCOME_RESULTS, type OutcomeResult } from '../../schemas/terms';
 
 /** One optional tap records the result; a tap on the selected result clears it. */
-export function OutcomeCard({ kickId }: { kickId: string }): ReactElement {
-  const outcome = useAppStore('kicks', (state) => state.kicksById[kickId]?.outcome);
-  const lastSpot = useAppStore('kicks', (state) => state.lastSpot);
-  const setOutcome = useAppStore('kicks', (state) => state.setOutcome);
-  const [editedSpot, setEditedSpot] = useState<KickSpot | null>(null);
+export function OutcomeCard({ kick }: { kick: Kick }): ReactElement {
+  const updateKick = useAppStore('kicks', (state) => state.updateKick);
+  const spot = suggestSpot(useKicks(), kick);
   const [isEditingSpot, setIsEditingSpot] = useState(false);
-  const spot = outcome ?? editedSpot ?? lastSpot ?? DEFAULT_SPOT;
   const save = useAsyncAction(
-    (nextOutcome: Outcome | null) => setOutcome(kickId, nextOutcome),
+    (changes: Partial<Kick>) => updateKick(kick.id, () => changes),
     'The result couldn’t be saved. Free up some space and try again.',
   );
 
-  function openSpotSheet(): void {
-    setEditedSpot(spot);
-    setIsEditingSpot(true);
-  }
-
-  function closeSpotSheet(): void {
-    setIsEditingSpot(false);
-    if (outcome && editedSpot !== outcome) {
-      void save.run({ ...outcome, ...editedSpot, result: outcome.result });
-    }
+  function toggleOutcome(outcome: OutcomeResult): void {
+    void save.run({
+      spot,
+      outcome: outcome === kick.outcome ? null : outcome,
+      outcomeSource: 'user',
+    });
   }
 
   return (
@@ -53,8 +46,8 @@ export function OutcomeCard({ kickId }: { kickId: string }): ReactElement {
             value: result,
             label: RESULT_LABELS[result],
           }))}
-          selectedValue={outcome?.result}
-          onSelect={(result) => save.run(result === outcome?.result ? null : { ...spot, result })}
+          selectedValue={kick.outcome ?? undefined}
+          onSelect={toggleOutcome}
           chipClassName="grow basis-2/5"
         />
       </View>
@@ -66,14 +59,14 @@ export function OutcomeCard({ kickId }: { kickId: string }): ReactElement {
           variant="text"
           label="Change"
           accessibilityLabel="Change distance and hash"
-          onPress={openSpotSheet}
+          onPress={() => setIsEditingSpot(true)}
         />
       </View>
       <SpotSheet
         isVisible={isEditingSpot}
-        spot={editedSpot ?? spot}
-        onChange={setEditedSpot}
-        onClose={closeSpotSheet}
+        spot={spot}
+        onSave={(editedSpot) => save.run({ spot: editedSpot })}
+        onClose={() => setIsEditingSpot(false)}
       />
     </Card>
   );

@@ -10,21 +10,24 @@ import { PoseViewport } from '../../components/viewer/PoseViewport';
 import { Wordmark } from '../../components/Wordmark';
 import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import { useServices } from '../../hooks/useAppContext';
+import { getKickPath } from '../../repositories/kickFiles';
 import type { KickAnalysis } from '../../schemas/analysis';
-import type { DoneKick } from '../../schemas/kick';
+import type { Kick } from '../../schemas/kick';
+import type { KickResult } from '../../schemas/result';
 import { formatDateTime } from '../../utils/formatTime';
 
 const PICTURE_HEIGHT = 220;
 
 interface ReportCardProps {
   ref: Ref<View>;
-  kick: DoneKick;
+  kick: Kick;
+  result: KickResult;
   analysis: KickAnalysis;
 }
 
-export function ReportCard({ ref, kick, analysis }: ReportCardProps): ReactElement {
+export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): ReactElement {
   const { fileStore } = useServices();
-  const { overallScore, checks } = kick.result;
+  const { overallScore, checks } = result;
 
   return (
     // Android can capture only a view that it has not flattened into its parent.
@@ -32,7 +35,7 @@ export function ReportCard({ ref, kick, analysis }: ReportCardProps): ReactEleme
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Wordmark />
         <Text variant="footnote" color="secondary">
-          {formatDateTime(kick.createdAt)}
+          {formatDateTime(kick)}
         </Text>
       </View>
       <View className="flex-row gap-3">
@@ -43,13 +46,11 @@ export function ReportCard({ ref, kick, analysis }: ReportCardProps): ReactEleme
             frame={findNearestFrame(analysis.frames, analysis.eventsMs.contact)}
             height={PICTURE_HEIGHT}
           >
-            {kick.thumbnailPath !== null && (
-              <Image
-                source={{ uri: fileStore.getUri(kick.thumbnailPath) }}
-                cachePolicy="none"
-                style={{ flex: 1 }}
-              />
-            )}
+            <Image
+              source={{ uri: fileStore.getUri(getKickPath(kick.id, 'thumbnail')) }}
+              cachePolicy="none"
+              style={{ flex: 1 }}
+            />
           </PoseViewport>
         </View>
         <View className="flex-1 justify-between">

@@ -40,16 +40,16 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
     );
   }
 
-  const { kick, analysis, videoUri } = details;
+  const { kick, analysis, result, videoUri } = details;
   return (
     <Screen
       title="Analysis"
-      subtitle={formatDateTime(kick.createdAt)}
+      subtitle={formatDateTime(kick)}
       onBack={navigation.goBack}
       headerActions={
         <View className="flex-row items-center gap-2">
           <ShareButton details={details} />
-          {kick.result && <ScoreBadge score={kick.result.overallScore} />}
+          {kick.scores && <ScoreBadge score={kick.scores.overallScore} />}
         </View>
       }
     >
@@ -57,18 +57,16 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       {kick.measurements && (
         <CameraAngleNotice angleDeg={kick.measurements.readouts.cameraAngleDeg} />
       )}
-      {analysis && (
-        <KickViewer analysis={analysis} videoUri={videoUri} checks={kick.result?.checks} />
-      )}
-      {!analysis && kick.result && (
+      {analysis && <KickViewer analysis={analysis} videoUri={videoUri} checks={result?.checks} />}
+      {!analysis && kick.scores && (
         <Notice
           tone="warning"
           title="This kick’s movement data can’t be read"
           message="Its scores are intact."
         />
       )}
-      {kick.result && <ScoreCard result={kick.result} />}
-      <OutcomeCard kickId={kickId} />
+      {result && <ScoreCard result={result} />}
+      <OutcomeCard kick={kick} />
       {!(unfinishedKick && needsUserAction(unfinishedKick)) && <NewKickButton />}
       {analysis && (
         <RowGroup>
@@ -80,7 +78,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
           />
         </RowGroup>
       )}
-      {kick.result && <CheckList result={kick.result} />}
+      {result && <CheckList result={result} />}
       {kick.measurements && <KickReadouts readouts={kick.measurements.readouts} />}
       <DeleteKickButton kickId={kickId} />
     </Screen>

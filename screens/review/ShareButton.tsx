@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
@@ -7,15 +6,14 @@ import { Button, FontScaleLimit, IconButton, Sheet, Text } from '../../component
 import { useServices } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { KickDetails } from '../../hooks/useKickDetails';
-import { isDoneKick } from '../../schemas/kick';
 
 /** Opens a sheet that previews the report card, and shares it or the clip. */
 export function ShareButton({ details }: { details: KickDetails }): ReactElement | null {
-  const { kick, analysis, videoUri } = details;
+  const { kick, analysis, result, videoUri } = details;
   const { sharing } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const cardRef = useRef<View>(null);
-  const baseName = `uprights-kick-${format(kick.createdAt, 'yyyy-MM-dd-HHmm')}`;
+  const baseName = `uprights-kick-${kick.localDate}-${kick.localTime.slice(0, 5).replace(':', '')}`;
   const shareCard = useAsyncAction(
     () => sharing.shareViewImage(cardRef, `${baseName}.png`),
     'The report card couldn’t be shared.',
@@ -24,7 +22,7 @@ export function ShareButton({ details }: { details: KickDetails }): ReactElement
     (uri: string) => sharing.shareVideo(uri, `${baseName}.mp4`),
     'The clip couldn’t be shared.',
   );
-  const hasCard = isDoneKick(kick) && analysis !== null;
+  const hasCard = result !== null && analysis !== null;
 
   if (!hasCard && videoUri === null) return null;
   return (
@@ -59,7 +57,7 @@ export function ShareButton({ details }: { details: KickDetails }): ReactElement
         {hasCard ? (
           // The image has one layout, whatever the sender's text size.
           <FontScaleLimit maxScale={1}>
-            <ReportCard ref={cardRef} kick={kick} analysis={analysis} />
+            <ReportCard ref={cardRef} kick={kick} result={result} analysis={analysis} />
           </FontScaleLimit>
         ) : (
           <Text color="secondary">This kick has no report card yet. You can share its clip.</Text>

@@ -4,39 +4,37 @@ import { formatByteCount } from './formatByteCount';
 import { RemoveVideosSheet } from './RemoveVideosSheet';
 import { useStorageUse } from './useStorageUse';
 import { ConfirmSheet, Row, RowGroup, Spinner, Text } from '../../components/ui';
-import { formatKicksCsv } from '../../domain/kicks/kickCsv';
-import { computeTotals } from '../../domain/progress/kickSummary';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { listDoneKicks, listKicks } from '../../domain/kicks/kickLists';
+import { useAppStore, useServices, useStores } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { exportKicksCsv } from '../../repositories/exportKicksCsv';
+import { deleteAllAnalyses } from '../../state/removal';
 import { formatCount } from '../../utils/formatCount';
 
 function SpaceUsedRow(): ReactElement {
-  const storageUse = useStorageUse();
+  const { videoByteCount, dataByteCount } = useStorageUse();
   return (
     <Row
       icon="phone-portrait-outline"
       title="Space used"
-      subtitle={
-        storageUse ? `Videos take ${formatByteCount(storageUse.videoByteCount)}` : 'Measuring…'
-      }
+      subtitle={`Videos take ${formatByteCount(videoByteCount)}`}
       trailing={
-        storageUse && (
-          <Text variant="strong" isTabular>
-            {formatByteCount(storageUse.videoByteCount + storageUse.dataByteCount)}
-          </Text>
-        )
+        <Text variant="strong" isTabular>
+          {formatByteCount(videoByteCount + dataByteCount)}
+        </Text>
       }
     />
   );
 }
 
 function ExportRow(): ReactElement {
-  const { sharing } = useServices();
+  const { fileStore, sharing } = useServices();
   const today = useAppStore('device', (state) => state.today);
-  const kickCount = useAppStore('kicks', (state) => computeTotals(state.summary).kickCount);
-  const readAllDoneKicks = useAppStore('kicks', (state) => state.readAllDoneKicks);
+  const kickCount = useAppStore('kicks', (state) => listDoneKicks(listKicks(state.days)).length);
+  const waitForHistory = useAppStore('kicks', (state) => state.waitForHistory);
   const csvExport = useAsyncAction(async () => {
-    await sharing.shareCsv(formatKicksCsv(await readAllDoneKicks()), `uprights-kicks-${today}.csv`);
+    const kicks = listDoneKicks(listKicks(await waitForHistory()));
+    await sharing.shareCsv(await exportKicksCsv(fileStore, kicks), `uprights-kicks-${today}.csv`);
   }, 'Your history couldn’t be exported. Try again.');
 
   return (
@@ -56,7 +54,7 @@ function ExportRow(): ReactElement {
 }
 
 export function KickDataSettings(): ReactElement {
-  const deleteAllKicks = useAppStore('kicks', (state) => state.deleteAllKicks);
+  const stores = useStores();
   const [openSheet, setOpenSheet] = useState<'remove_videos' | 'delete_all' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -84,7 +82,7 @@ export function KickDataSettings(): ReactElement {
         title="Delete all local analyses?"
         message="This removes every kick and saved recording from this phone for good, with their videos and scores. Your plan, your account and your subscription stay."
         confirmLabel="Delete all"
-        onConfirm={deleteAllKicks}
+        onConfirm={() => deleteAllAnalyses(stores)}
         successMessage="All local analyses deleted"
         failureMessage="Your analyses couldn’t be deleted. Try again."
         onClose={closeSheet}

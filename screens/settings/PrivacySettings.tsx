@@ -4,15 +4,17 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOptionalKicker } from '../../hooks/useKicker';
 
 export function PrivacySettings(): ReactElement {
   const navigation = useNavigation();
-  const hasConsent = useAppStore('profile', (state) => Boolean(state.profile?.uploadConsentAt));
-  const setUploadConsent = useAppStore('profile', (state) => state.setUploadConsent);
+  const kicker = useOptionalKicker();
+  const hasConsent = Boolean(kicker?.consent);
+  const setConsent = useAppStore('kickers', (state) => state.setConsent);
   const showToast = useAppStore('toasts', (state) => state.showToast);
 
   const withdrawConsent = useAsyncAction(async () => {
-    await setUploadConsent(false);
+    if (kicker) await setConsent(kicker.id, null);
     showToast('Upload consent withdrawn');
   }, 'Consent couldn’t be withdrawn. Try again.');
 

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatByteCount } from './formatByteCount';
+import { useStorageUse } from './useStorageUse';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { Button, Sheet, Text } from '../../components/ui';
-import { countVideoBytes } from '../../domain/progress/kickSummary';
-import { useAppStore } from '../../hooks/useAppContext';
+import { useAppStore, useStores } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { removeOldVideos } from '../../state/removal';
 import { addLocalDays } from '../../utils/localDate';
 
 const AGE_OPTIONS_DAYS = [90, 30, 7];
@@ -18,19 +19,18 @@ interface RemoveVideosSheetProps {
 
 export function RemoveVideosSheet({ isVisible, onClose }: RemoveVideosSheetProps): ReactElement {
   const today = useAppStore('device', (state) => state.today);
-  const days = useAppStore('kicks', (state) => state.summary.days);
-  const removeVideosBefore = useAppStore('kicks', (state) => state.removeVideosBefore);
+  const stores = useStores();
+  const { countOldVideoBytes } = useStorageUse();
   const showToast = useAppStore('toasts', (state) => state.showToast);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const options = AGE_OPTIONS_DAYS.map((ageDays) => {
     const cutoffDate = addLocalDays(today, -ageDays);
-    const byteCount = countVideoBytes(days.filter(({ date }) => date < cutoffDate));
-    return { ageDays, cutoffDate, byteCount };
+    return { ageDays, cutoffDate, byteCount: countOldVideoBytes(cutoffDate) };
   });
   const selected = options[selectedIndex];
 
   const removal = useAsyncAction(async () => {
-    await removeVideosBefore(selected.cutoffDate);
+    await removeOldVideos(stores, selected.cutoffDate);
     onClose();
     showToast(`Freed ${formatByteCount(selected.byteCount)}`);
   }, 'Some videos couldn’t be removed. Try again.');
@@ -51,8 +51,8 @@ export function RemoveVideosSheet({ isVisible, onClose }: RemoveVideosSheetProps
       }
     >
       <Text color="secondary">
-        Each kick keeps its scores, cues, skeleton and thumbnail. A removed video can’t be brought
-        back.
+        Each kick keeps its scores, cues, skeleton and thumbnail. Saved recordings of that age go
+        too. A removed video can’t be brought back.
       </Text>
       <View role="radiogroup" aria-label="Age of the videos" className="gap-2">
         {options.map(({ ageDays, byteCount }, index) => (

@@ -12,12 +12,12 @@ import { describeAnswers } from '../../components/questionnaire/questions';
 import { Button, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
-import { useAppStore } from '../../hooks/useAppContext';
+import { useOptionalKicker } from '../../hooks/useKicker';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const profile = useAppStore('profile', (state) => state.profile);
-  const answers = profile && describeAnswers(profile);
+  const kicker = useOptionalKicker();
+  const answers = kicker && describeAnswers(kicker.answers);
 
   return (
     <Screen title="Settings" onBack={navigation.goBack}>

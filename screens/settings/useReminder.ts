@@ -1,6 +1,7 @@
 import { createDefaultReminder, toggleReminderWeekday } from '../../domain/plan/reminder';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useFailureHandler } from '../../hooks/useFailureHandler';
+import { useOptionalKicker } from '../../hooks/useKicker';
 import type { Reminder } from '../../schemas/plan';
 
 /** Settings can open before the questionnaire is answered. */
@@ -14,7 +15,7 @@ interface ReminderControls {
 }
 
 export function useReminder(): ReminderControls {
-  const daysPerWeek = useAppStore('profile', (state) => state.profile?.daysPerWeek);
+  const daysPerWeek = useOptionalKicker()?.answers.daysPerWeek;
   const { reminder, isPermissionDenied, updateReminder } = useAppStore(
     'reminder',
     (state) => state,

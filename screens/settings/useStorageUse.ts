@@ -1,26 +1,29 @@
-import { useEffect, useState } from 'react';
+import { listDoneKicks, listKicks } from '../../domain/kicks/kickLists';
+import { useAppStore } from '../../hooks/useAppContext';
+import type { LocalDate } from '../../utils/localDate';
 
-import { useAppStore, useServices } from '../../hooks/useAppContext';
-import type { StorageUse } from '../../repositories/kicks/kickFiles';
+interface StorageUse {
+  /** Trimmed clips and untrimmed recordings. */
+  videoByteCount: number;
+  /** Pose frames and thumbnails. */
+  dataByteCount: number;
+  /** What removing the videos before `date` would free. */
+  countOldVideoBytes(date: LocalDate): number;
+}
 
-/** Null until the first measurement. It is repeated when kicks or recordings change. */
-export function useStorageUse(): StorageUse | null {
-  const { crashReporter } = useServices();
-  const measureStorage = useAppStore('kicks', (state) => state.measureStorage);
-  const summary = useAppStore('kicks', (state) => state.summary);
-  const recordings = useAppStore('kicks', (state) => state.recordings);
-  const [storageUse, setStorageUse] = useState<StorageUse | null>(null);
+function countVideoBytes(videos: { videoByteCount: number }[]): number {
+  return videos.reduce((sum, video) => sum + video.videoByteCount, 0);
+}
 
-  useEffect(() => {
-    let isCurrent = true;
-    measureStorage().then(
-      (measuredUse) => isCurrent && setStorageUse(measuredUse),
-      (error) => crashReporter.reportError(error, 'measure storage'),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [measureStorage, summary, recordings, crashReporter]);
-
-  return storageUse;
+/** Of every kicker. */
+export function useStorageUse(): StorageUse {
+  const kicks = useAppStore('kicks', (state) => listKicks(state.days));
+  const recordings = useAppStore('recordings', (state) => state.recordings);
+  const removableVideos = [...listDoneKicks(kicks), ...recordings];
+  return {
+    videoByteCount: countVideoBytes(kicks) + countVideoBytes(recordings),
+    dataByteCount: kicks.reduce((sum, kick) => sum + kick.dataByteCount, 0),
+    countOldVideoBytes: (date) =>
+      countVideoBytes(removableVideos.filter(({ localDate }) => localDate < date)),
+  };
 }

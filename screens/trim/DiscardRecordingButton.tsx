@@ -1,31 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet, IconButton } from '../../components/ui';
-import { useAppStore } from '../../hooks/useAppContext';
+import { DiscardRecordingSheet } from '../../components/DiscardRecordingSheet';
+import { IconButton } from '../../components/ui';
+import type { Recording } from '../../schemas/recording';
 
-export function DiscardRecordingButton({ recordingId }: { recordingId: string }): ReactElement {
+export function DiscardRecordingButton({ recording }: { recording: Recording }): ReactElement {
   const navigation = useNavigation();
-  const discardRecording = useAppStore('kicks', (state) => state.discardRecording);
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeAndDiscard(): Promise<void> {
-    // Closing first stops the preview and the scan, which are reading the file.
-    navigation.goBack();
-    return discardRecording(recordingId);
-  }
 
   return (
     <>
       <IconButton icon="trash-outline" label="Discard" onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
+      <DiscardRecordingSheet
+        recordings={[recording]}
         isVisible={isConfirming}
-        title="Discard this video?"
-        message="It will be removed from Uprights. Kicks that you have already analysed stay, and so does anything in your photo library."
-        confirmLabel="Discard video"
-        onConfirm={closeAndDiscard}
-        successMessage="Video discarded"
-        failureMessage="The video couldn’t be discarded. Try again."
+        onConfirm={navigation.goBack}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -25,7 +25,10 @@ export function ScanResults({ scan, selection }: ScanResultsProps): ReactElement
       {scan.kicks.length > 1 && (
         <ChipGroup
           label="Kicks found"
-          options={scan.kicks.map((kick, index) => ({ value: kick, label: `Kick ${index + 1}` }))}
+          options={scan.kicks.map((kick, index) => ({
+            value: kick,
+            label: `Kick ${index + 1}${scan.newKicks.includes(kick) ? '' : ' · analysed'}`,
+          }))}
           selectedValue={scan.kicks.find(({ contactMs }) =>
             containsTime(selection.range, contactMs),
           )}

@@ -1,22 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { DiscardRecordingButton } from './DiscardRecordingButton';
+import { MissingRecording } from './MissingRecording';
 import { ScanResults } from './ScanResults';
 import { TrackingStatus } from './TrackingStatus';
 import { TrimEditor } from './TrimEditor';
-import { describeRejection, mayHoldOtherKicks } from './trimViewModel';
+import { describeAnalyzeAll, describeRejection } from './trimViewModel';
 import { useKickScan } from './useKickScan';
-import { useOutcomeNavigation } from './useOutcomeNavigation';
+import { useResultNavigation } from './useResultNavigation';
 import { useTracking } from './useTracking';
 import { useTrimSelection } from './useTrimSelection';
 import { KickQuestionSheet } from '../../components/kickQuestions/KickQuestionSheet';
 import { needsAnswer } from '../../components/kickQuestions/userAction';
-import { Button, EmptyState, Notice, Screen } from '../../components/ui';
-import type { TimeRange } from '../../domain/clips/clipLimits';
+import { Button, Notice, Screen } from '../../components/ui';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
-import { useQueueCapacity } from '../../hooks/useQueueCapacity';
+import { useDailyCount } from '../../hooks/useDailyCount';
+import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
-import type { Recording } from '../../schemas/kick';
+import type { FoundKick, Recording } from '../../schemas/recording';
+import { selectRecording } from '../../state/recordingStore';
 
 interface RecordingTrimProps {
   recording: Recording;
@@ -28,36 +30,41 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   const { fileStore } = useServices();
   const [videoUri] = useState(() => fileStore.getUri(videoPath));
   const selection = useTrimSelection(durationMs);
-  const scan = useKickScan(videoUri, (kick, index) => index === 0 && selection.proposeKick(kick));
+  const scan = useKickScan(recording);
   const tracking = useTracking(id);
-  const waitingKicks = useOutcomeNavigation(tracking.outcomes, navigation);
-  const allRanges = scan.kicks.slice(0, useQueueCapacity()).map((kick) => kick.range);
-  const rejection = tracking.outcomes.map(describeRejection).find(Boolean);
-  const hasUnsentKick = useAppStore('kicks', (state) =>
-    state.unfinishedKicks.some((entry) => entry.kick.recordingId === id && needsAnswer(entry)),
+  const waitingKicks = useResultNavigation(tracking.results, navigation);
+  const analyzeAllLabel = describeAnalyzeAll(
+    scan,
+    useDailyCount(recording.localDate).queueCapacity,
   );
+  const rejection = tracking.results.map(describeRejection).find(Boolean);
+  const hasUnsentKick = useAllUnfinishedKicks().some(
+    (entry) => entry.kick.recordingId === id && needsAnswer(entry),
+  );
+  const isRemoved = useAppStore('recordings', (state) => !selectRecording(state, id));
 
-  function analyzeRanges(ranges: TimeRange[]): void {
-    scan.stopScan();
-    tracking.startTracking(ranges, mayHoldOtherKicks(scan, ranges, durationMs));
-  }
+  const firstNewKick = scan.newKicks.at(0);
+  const proposeKick = useEffectEvent((kick: FoundKick) => {
+    if (!tracking.progress && tracking.results.length === 0) selection.proposeKick(kick);
+  });
+  useEffect(() => firstNewKick && proposeKick(firstNewKick), [firstNewKick]);
+
+  // A scan that ends while this screen is open can show that nothing is left to analyse.
+  if (isRemoved && !tracking.isRunning && tracking.results.length === 0)
+    return <MissingRecording />;
 
   const actions = (
     <>
       {rejection ? <Notice tone="danger" title={rejection} /> : null}
-      {hasUnsentKick && tracking.outcomes.length === 0 && (
+      {hasUnsentKick && tracking.results.length === 0 && (
         <Notice isAnnounced title="Not sent. Your kick is saved on this phone." />
       )}
-      <Button label="Analyse kick" onPress={() => analyzeRanges([selection.range])} />
-      {allRanges.length > 1 && (
+      <Button label="Analyse kick" onPress={() => tracking.startTracking([selection.range])} />
+      {analyzeAllLabel !== null && (
         <Button
           variant="outlined"
-          label={
-            allRanges.length < scan.kicks.length
-              ? `Analyse the first ${allRanges.length}: today’s limit`
-              : `Analyse all ${allRanges.length}`
-          }
-          onPress={() => analyzeRanges(allRanges)}
+          label={analyzeAllLabel}
+          onPress={() => tracking.startTracking('all')}
         />
       )}
     </>
@@ -67,7 +74,7 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
     <Screen
       title="Trim"
       onBack={navigation.goBack}
-      headerActions={!tracking.progress && <DiscardRecordingButton recordingId={id} />}
+      headerActions={!tracking.progress && <DiscardRecordingButton recording={recording} />}
       footer={
         tracking.progress ? (
           <TrackingStatus progress={tracking.progress} onCancel={tracking.cancelTracking} />
@@ -81,29 +88,24 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
         durationMs={durationMs}
         selection={selection}
         kickTimesMs={scan.kicks.map((kick) => kick.contactMs)}
-        isLocked={tracking.progress !== null || waitingKicks.length > 0}
+        isLocked={tracking.progress !== undefined || waitingKicks.length > 0}
       />
       {!tracking.progress && <ScanResults scan={scan} selection={selection} />}
       {waitingKicks.length > 0 && (
-        <KickQuestionSheet waitingKicks={waitingKicks} onDecline={tracking.clearOutcomes} />
+        <KickQuestionSheet waitingKicks={waitingKicks} onDecline={tracking.clearResults} />
       )}
     </Screen>
   );
 }
 
 export function TrimScreen({ navigation, route }: ScreenProps<'Trim'>): ReactElement {
-  const recordings = useAppStore('kicks', (state) => state.recordings);
+  const recordings = useAppStore('recordings', (state) => state.recordings);
   // Read once: the store removes the recording just before this screen closes.
   const [recording] = useState(() => recordings.find(({ id }) => id === route.params.recordingId));
 
-  if (recording) return <RecordingTrim recording={recording} navigation={navigation} />;
-  return (
-    <Screen title="Trim" onBack={navigation.goBack}>
-      <EmptyState
-        icon="videocam-off-outline"
-        title="This video is no longer here"
-        message="Go back to record or upload another."
-      />
-    </Screen>
+  return recording ? (
+    <RecordingTrim recording={recording} navigation={navigation} />
+  ) : (
+    <MissingRecording />
   );
 }

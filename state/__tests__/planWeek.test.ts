@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { runSession } from './planFixture';
 import { createTestServices } from '../../dev/testing/createTestServices';
 import { TEST_ANSWERS } from '../../dev/testing/testAnswers';
 import { restoreTimeZone, setTimeZone, TIME_ZONES } from '../../dev/testing/timeZone';
 import { getCurrentWeek } from '../../domain/plan/currentWeek';
+import { createDeviceStore } from '../deviceStore';
+import { loadKickerStore, selectKicker } from '../kickerStore';
 
 /** Starts on any day of 2027 and runs for up to 60 weeks, across every daylight-saving change. */
 const scenarioArbitrary = fc.record({
@@ -23,19 +24,21 @@ afterEach(restoreTimeZone);
 
 /** Calls `assertion` with the app open and the plan just started. */
 function assertForScenarios(assertion) {
-  const property = fc.asyncProperty(scenarioArbitrary, (scenario) => {
+  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
     setTimeZone(scenario.timeZone);
     const getInstant = (dayCount, hour) =>
       new Date(2027, 0, scenario.startDayOfYear + dayCount, hour);
     const services = createTestServices();
     services.clock.setNow(getInstant(0, scenario.startHour));
-    return runSession(services, async ({ device, profile, plan }) => {
-      await profile.getState().saveAnswers(TEST_ANSWERS);
-      await plan.getState().startPlan();
-      const readToday = () => device.getState().today;
-      const readWeek = () => getCurrentWeek(plan.getState().plan, readToday());
-      assertion({ ...scenario, clock: services.clock, getInstant, readToday, readWeek });
-    });
+    const controller = new AbortController();
+    const device = createDeviceStore(services, controller.signal);
+    const kickers = await loadKickerStore(services);
+    await kickers.getState().addKicker(TEST_ANSWERS);
+    await kickers.getState().startPlan();
+    const readToday = () => device.getState().today;
+    const readWeek = () => getCurrentWeek(selectKicker(kickers.getState()).plan, readToday());
+    assertion({ ...scenario, clock: services.clock, getInstant, readToday, readWeek });
+    controller.abort();
   });
   return fc.assert(property, { seed: 84, numRuns: 200 });
 }

@@ -1,23 +1,20 @@
-import { createTestAnalysis, createTestResult } from '../../../dev/testing/createTestAnalysis';
-import { formatKicksCsv } from '../kickCsv';
+import { createTestKick } from '../../../dev/testing/seedKicks';
+import { CSV_HEADER, formatCsvRow } from '../kickCsv';
 
-function formatRow({ nextFocus = 'Stay tall', outcome = null } = {}) {
-  const measurements = createTestAnalysis();
-  const result = createTestResult({ ...measurements.measured, plant_depth: -4.26 });
-  const csv = formatKicksCsv([
-    {
-      createdAt: new Date('2027-01-07T16:05:09').toISOString(),
-      measurements,
-      outcome,
-      result: { ...result, overallScore: 74, coaching: { nextFocus } },
-    },
-  ]);
+function formatRow({ nextFocus = 'Stay tall', outcome = undefined } = {}) {
+  const spec = {
+    createdAt: '2027-01-07T16:05:09',
+    measured: { plant_depth: -4.26 },
+    overallScore: 74,
+    outcome,
+  };
+  const csv = CSV_HEADER + formatCsvRow({ ...createTestKick(spec, 'kick').kick, nextFocus });
   const [header, row] = csv.split('\r\n');
   return { header, row };
 }
 
 test('starts with a byte order mark', () => {
-  expect(formatKicksCsv([])).toMatch(/^\uFEFFDate and time,/);
+  expect(CSV_HEADER).toMatch(/^\uFEFFDate and time,/);
 });
 
 test('puts each value under its heading, with local time and plain numbers', () => {

@@ -1,11 +1,9 @@
-import { createDraftKick, retryFailedKick, transitionKick } from '../kickStates';
+import { createTestAnalysis } from '../../../dev/testing/createTestAnalysis';
+import { TEST_ANSWERS } from '../../../dev/testing/testAnswers';
+import { flightSchema } from '../../../schemas/flight';
+import { applyAnalysis, retryFailedKick, transitionKick } from '../kickStates';
 
-const DRAFT = createDraftKick({
-  id: 'kick',
-  createdAt: new Date('2027-01-07T12:00'),
-  recordingId: 'recording',
-  range: { startMs: 0, endMs: 2000 },
-});
+const DRAFT = { id: 'kick', status: 'draft', errorCode: null, measurements: null };
 
 test('a kick passes through tracking, uploading and scoring to done', () => {
   let kick = DRAFT;
@@ -33,4 +31,17 @@ test.each([
 ])('Retry goes back to %s %s pose data, and clears the error', (status, _, measurements) => {
   const kick = { ...DRAFT, status: 'failed', errorCode: 'storage_full', measurements };
   expect(retryFailedKick(kick)).toMatchObject({ status, errorCode: null });
+});
+
+test.each([
+  ['fills in an empty outcome', { outcome: null, outcomeSource: null }, 'good'],
+  ['keeps the user’s outcome', { outcome: 'short', outcomeSource: 'user' }, 'short'],
+  ['keeps an outcome that the user cleared', { outcome: null, outcomeSource: 'user' }, null],
+])('a detected result %s', (_, fields, expectedOutcome) => {
+  const unknownFlight = Object.fromEntries(flightSchema.keyof().options.map((key) => [key, null]));
+  const analysis = createTestAnalysis({ flight: { ...unknownFlight, result: 'good' } });
+
+  expect(applyAnalysis({ ...DRAFT, answers: TEST_ANSWERS, ...fields }, analysis).outcome).toBe(
+    expectedOutcome,
+  );
 });

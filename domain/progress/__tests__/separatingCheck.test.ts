@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { CHECK_KEYS } from '../../../schemas/terms';
-import { EMPTY_OUTCOME_SUMMARY, updateOutcomeSummary } from '../outcomeSummary';
+import { summarizeOutcomes } from '../outcomeSummary';
 import { findSeparatingCheck } from '../separatingCheck';
 
 // Small tolerances, so that only the test of chance can keep the function silent.
@@ -16,11 +16,14 @@ beforeEach(() => {
 });
 
 function summarizeKicks(kicks) {
-  return kicks.reduce((summary, { isMake, values }) => {
-    const outcome = { result: isMake ? 'good' : 'short', distanceYd: 30, hash: 'middle' };
-    const measuredTenths = values.map((value) => Math.round(10 * value));
-    return updateOutcomeSummary(summary, { outcome, measuredTenths }, 1);
-  }, EMPTY_OUTCOME_SUMMARY);
+  return summarizeOutcomes(
+    kicks.map(({ isMake, values }) => ({
+      outcome: isMake ? 'good' : 'short',
+      measurements: {
+        measured: Object.fromEntries(CHECK_KEYS.map((key, index) => [key, values[index]])),
+      },
+    })),
+  );
 }
 
 /** Each group alternates around 20 in every check; the misses' plant depth is shifted. */

@@ -4,7 +4,7 @@ import { restoreTimeZone, setTimeZone, TIME_ZONES } from '../../../dev/testing/t
 import { toLocalDate } from '../../../utils/localDate';
 import { computeStreak } from '../streak';
 
-const toDays = (dates) => dates.map((date) => ({ date }));
+const toKicks = (dates) => dates.map((localDate) => ({ localDate }));
 
 afterEach(restoreTimeZone);
 
@@ -16,7 +16,7 @@ test.each([
   ['a gap', ['2027-03-01', '2027-02-28', '2027-02-26'], 2],
   ['a day after today', ['2027-03-02', '2027-03-01'], 1],
 ])('computes the streak for %s', (_, dates, expectedStreak) => {
-  expect(computeStreak(toDays(dates), '2027-03-01')).toBe(expectedStreak);
+  expect(computeStreak(toKicks(dates), '2027-03-01')).toBe(expectedStreak);
 });
 
 test('setTimeZone changes the local date of an instant', () => {
@@ -37,11 +37,11 @@ test('a kick at any hour of each of N local days gives a streak of N in every ti
       setTimeZone(timeZone);
       const getDate = (dayIndex, hour) =>
         toLocalDate(new Date(2027, month, 1 + dayIndex, hour, 30));
-      const days = toDays(hours.map((hour, dayIndex) => getDate(dayIndex, hour)).reverse());
+      const kicks = toKicks(hours.map((hour, dayIndex) => getDate(dayIndex, hour)).reverse());
 
-      expect(computeStreak(days, getDate(hours.length - 1, 23))).toBe(hours.length);
-      expect(computeStreak(days, getDate(hours.length, 23))).toBe(hours.length);
-      expect(computeStreak(days, getDate(hours.length + 1, 0))).toBe(0);
+      expect(computeStreak(kicks, getDate(hours.length - 1, 23))).toBe(hours.length);
+      expect(computeStreak(kicks, getDate(hours.length, 23))).toBe(hours.length);
+      expect(computeStreak(kicks, getDate(hours.length + 1, 0))).toBe(0);
     },
   );
   fc.assert(property, { seed: 1, numRuns: 300 });

@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { openTab, pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { seedKicks } from '../../../dev/testing/seedKicks';
 
 async function openHistory(kicks, services?) {
   await renderApp({ user: 'subscriber', now: '2027-01-07T18:00', kicks }, services);
@@ -55,8 +54,7 @@ test('loads the rest at the end of the first page', async () => {
 
 test('shows a damaged record, and deletes it once confirmed', async () => {
   const services = createTestServices();
-  const [kick] = await seedKicks(services, [{ createdAt: '2027-01-06T09:00' }]);
-  await services.fileStore.writeText(`kicks/${kick.id}/kick.json`, '');
+  await services.keyValueStore.setItem('day.2027-01-06', '');
   await openHistory([], services);
   expect(screen.getByText('This kick can’t be opened')).toBeVisible();
 

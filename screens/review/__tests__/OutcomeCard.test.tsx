@@ -36,8 +36,8 @@ test('a new distance and hash apply to the recorded result', async () => {
 });
 
 test('a failed save is shown, and the earlier result stands', async () => {
-  const { fileStore } = await openReview(OUTCOME);
-  fileStore.isFull = true;
+  const { keyValueStore } = await openReview(OUTCOME);
+  jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));
   await selectOption('Short');
 
   expect(screen.getByText(/The result couldn’t be saved/)).toBeOnTheScreen();

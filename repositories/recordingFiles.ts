@@ -1,0 +1,50 @@
+// A recording exists as soon as its file does: one rename, which neither a crash nor a full disk can
+// leave half done. The file's name holds its id and time, in case its record is never written.
+import { DamagedRecordError } from './recordFormat';
+import type { Kicker } from '../schemas/kicker';
+import type { Recording } from '../schemas/recording';
+import type { Services } from '../services/Services';
+import { createTimestamp } from '../utils/localDate';
+
+export type RecordingFileServices = Pick<Services, 'clock' | 'createUuid' | 'fileStore' | 'video'>;
+
+export const RECORDINGS_DIRECTORY = 'recordings';
+
+/** <id>_<epoch ms> */
+const FILE_NAME_PATTERN = /([\da-f-]{36})_(\d{1,15})/i;
+
+export async function listRecordingPaths({ fileStore }: RecordingFileServices): Promise<string[]> {
+  const fileNames = await fileStore.listDirectory(RECORDINGS_DIRECTORY);
+  return fileNames.map((fileName) => `${RECORDINGS_DIRECTORY}/${fileName}`);
+}
+
+export function createRecordingPath(services: RecordingFileServices, sourceUri: string): string {
+  // iOS chooses the demuxer by the file's extension.
+  const extension = /\.(mov|m4v|3gp|webm|mkv)$/i.exec(sourceUri)?.[1].toLowerCase() ?? 'mp4';
+  const baseName = `${services.createUuid()}_${services.clock.getNow().getTime()}`;
+  return `${RECORDINGS_DIRECTORY}/${baseName}.${extension}`;
+}
+
+/** Builds the record of the file at `videoPath`. */
+export async function describeRecording(
+  { fileStore }: RecordingFileServices,
+  videoPath: string,
+  { durationMs, frameSize }: Pick<Recording, 'durationMs' | 'frameSize'>,
+  { id: kickerId, answers }: Kicker,
+): Promise<Recording> {
+  const [, id, epochMs] = FILE_NAME_PATTERN.exec(videoPath) ?? [];
+  if (!id) throw new DamagedRecordError(videoPath);
+  return {
+    ...createTimestamp(new Date(Number(epochMs))),
+    id,
+    kickerId,
+    answers,
+    spot: null,
+    videoPath,
+    videoByteCount: (await fileStore.getByteCount(videoPath)) ?? 0,
+    durationMs,
+    frameSize,
+    foundKicks: null,
+    refusalCode: null,
+  };
+}

@@ -1,0 +1,30 @@
+import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
+import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import type { KickDay } from '../../schemas/kickDay';
+import type { Recording } from '../../schemas/recording';
+import { formatCount } from '../../utils/formatCount';
+
+interface RecordingRow {
+  recording: Recording;
+  subtitle: string;
+  /** Whether it has been tried, and its scan has left no kick to try. */
+  isFinished: boolean;
+}
+
+export function buildRecordingRow(recording: Recording, days: readonly KickDay[]): RecordingRow {
+  const { durationMs, foundKicks, refusalCode } = recording;
+  const savedKicks = listRecordingKicks(days, recording).filter((kick) => kick.measurements);
+  const savedCount = savedKicks.length;
+  const newCount =
+    foundKicks?.filter((kick) => !findKickAt(savedKicks, kick.contactMs)).length ?? 0;
+  const refusedCount = refusalCode ? 1 : 0;
+
+  let status = refusalCode ? CLIP_REFUSAL_MESSAGES[refusalCode] : 'Ready to trim';
+  if (savedCount > 0)
+    status = `${savedCount} of ${formatCount(savedCount + newCount, 'kick')} analysed`;
+  return {
+    recording,
+    subtitle: `${formatCount(Math.round(durationMs / 1000), 'second')} · ${status}`,
+    isFinished: foundKicks !== null && savedCount + refusedCount > 0 && newCount <= refusedCount,
+  };
+}

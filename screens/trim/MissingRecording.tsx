@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState, Screen } from '../../components/ui';
+
+export function MissingRecording(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Trim" onBack={navigation.goBack}>
+      <EmptyState
+        icon="videocam-off-outline"
+        title="This video is no longer here"
+        message="Its analysed kicks are in History. Go back to record or upload another."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { describeRejection } from './trimViewModel';
+import { needsAnswer } from '../../components/kickQuestions/userAction';
+import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
+import type { ScreenProps } from '../../navigation/routes';
+import type { TrackingResult } from '../../state/tracking/trackStoredKick';
+
+/**
+ * Leaves Trim when tracking has ended and no question is open, and returns the kicks that have one.
+ * After a cancel or "No kick found" the user stays, to trim again.
+ */
+export function useResultNavigation(
+  results: TrackingResult[],
+  navigation: ScreenProps<'Trim'>['navigation'],
+): UnfinishedKick[] {
+  const unfinishedKicks = useAllUnfinishedKicks();
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const kickIds = results.flatMap((result) => ('kickId' in result ? [result.kickId] : []));
+  const waitingKicks = unfinishedKicks.filter(
+    (entry) => kickIds.includes(entry.kick.id) && needsAnswer(entry),
+  );
+  const isSettled = results.length > 0 && waitingKicks.length === 0;
+
+  const leaveTrim = useEffectEvent(() => {
+    const [result] = results;
+    if (results.length > 1 && kickIds.length > 0) {
+      const rejection = results.map(describeRejection).find(Boolean);
+      const summary = `${kickIds.length} of ${results.length} kicks saved.`;
+      showToast(rejection ? `${summary} ${rejection}` : summary, rejection ? 'danger' : 'success');
+      navigation.popTo('Tabs', { screen: 'History' });
+    } else if ('kickId' in result) {
+      if (result.status === 'duplicate') showToast('This kick was already saved', 'info');
+      // Back from the review then leads to Home, not to a trim that is finished.
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Tabs' }, { name: 'Analysing', params: { kickId: result.kickId } }],
+      });
+    } else if (result.status === 'refused' && result.code !== 'no_kick') {
+      navigation.popTo('Capture', { refusalCode: result.code });
+    }
+  });
+
+  useEffect(() => {
+    if (isSettled) leaveTrim();
+  }, [isSettled]);
+
+  return waitingKicks;
+}

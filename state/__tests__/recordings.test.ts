@@ -1,0 +1,100 @@
+import { discardRecording, removeOldVideos } from '../removal';
+import { createGate, installApp, RANGES, scriptKicks, waitUntilIdle } from './support/testApp';
+
+test('a recording survives a restart', async () => {
+  const app = await installApp();
+  const recording = await app.importRecording();
+
+  expect((await app.restart()).listRecordings()).toEqual([recording]);
+});
+
+test('a recording whose record was never written is recovered, with its date', async () => {
+  const app = await installApp();
+  jest.spyOn(app.services.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+  const recording = await app.importRecording();
+  app.services.clock.setNow(new Date('2027-01-20T12:00'));
+
+  expect((await app.restart()).listRecordings()).toEqual([recording]);
+});
+
+describe('a recording of three kicks', () => {
+  async function analyzeRecording({ ranges = RANGES, prepare = (_) => {}, ...scenario } = {}) {
+    const app = await installApp(scenario);
+    scriptKicks(app.services);
+    prepare(app.services);
+    const { id } = await app.importRecording();
+    void app.stores.scans.getState().scanRecording(id);
+    await app.trackRecording(id, ranges);
+    await waitUntilIdle();
+    return app;
+  }
+
+  test('is removed once it is scanned and all three are saved', async () => {
+    const { services } = await analyzeRecording();
+    expect(services.fileStore.listFiles('recordings')).toEqual([]);
+  });
+
+  test.each([
+    ['one kick is not saved', { ranges: RANGES.slice(0, 2) }],
+    [
+      'its scan has not finished',
+      { prepare: ({ engine }) => (engine.scanGate = createGate().promise) },
+    ],
+    [
+      'its scan has failed',
+      {
+        prepare: ({ engine }) => jest.spyOn(engine, 'scanForKicks').mockRejectedValue(new Error()),
+      },
+    ],
+    [
+      'its end could hold a kick that the scan missed',
+      { prepare: ({ video }) => (video.clipInfo.durationMs = 11_000) },
+    ],
+    [
+      'its middle could hold a kick that the scan missed',
+      { ranges: [RANGES[0], RANGES[2]], prepare: ({ engine }) => engine.scannedKicks.splice(1, 1) },
+    ],
+    ['its kicks lack consent', { hasConsent: false }],
+  ])('is kept while %s', async (_, options) => {
+    expect((await analyzeRecording(options)).listRecordings()).toHaveLength(1);
+  });
+
+  test('is removed when consent follows', async () => {
+    const app = await analyzeRecording({ hasConsent: false });
+    await app.setConsent(true);
+    await waitUntilIdle();
+
+    expect(app.listRecordings()).toEqual([]);
+  });
+});
+
+test('a kick that was declined and discarded is not sent by a later consent', async () => {
+  const app = await installApp({ hasConsent: false });
+  await discardRecording(app.stores, (await app.analyzeKick()).recording);
+  const { kickId } = await app.analyzeKick();
+  await app.setConsent(true);
+  await waitUntilIdle();
+
+  expect(app.services.server.scoredKickIds).toEqual([kickId]);
+});
+
+test('discarding a recording keeps its kicks that only wait for a connection', async () => {
+  const app = await installApp({ isOnline: false });
+  await discardRecording(app.stores, (await app.analyzeKick()).recording);
+
+  expect(app.getActivities()).toEqual(['offline']);
+});
+
+test('removing old videos takes old recordings and clips, and keeps scores and newer videos', async () => {
+  const app = await installApp({ now: '2027-01-01T12:00' });
+  await app.analyzeKick();
+  app.services.clock.setNow(new Date('2027-01-20T12:00'));
+  const { kickId, recording } = await app.analyzeKick();
+  await removeOldVideos(app.stores, '2027-01-13');
+
+  const videoPaths = [...app.services.fileStore.files.keys()].filter((path) =>
+    path.endsWith('.mp4'),
+  );
+  expect(videoPaths.sort()).toEqual([`kicks/${kickId}/clip.mp4`, recording.videoPath]);
+  expect(app.listDoneKicks()).toHaveLength(2);
+});

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { selectKicker, type KickerStore } from './kickerStore';
+import {
+  createRecordingPath,
+  describeRecording,
+  listRecordingPaths,
+  RECORDINGS_DIRECTORY,
+  type RecordingFileServices,
+} from '../repositories/recordingFiles';
+import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
+import type { Filming } from '../schemas/kick';
+import { recordingSchema, type Recording } from '../schemas/recording';
+
+export interface RecordingState {
+  /** Of every kicker, newest first. */
+  recordings: Recording[];
+  /**
+   * Takes over the temporary file at `uri`, or rejects with `ClipRefusedError`. `filming` defaults
+   * to the active kicker and the current time.
+   */
+  importRecording(uri: string, filming?: Partial<Filming>): Promise<Recording>;
+  updateRecording(recordingId: string, changes: Partial<Recording>): Promise<void>;
+  removeRecording(recordingId: string): Promise<void>;
+  /** Also removes the files that could not be read. */
+  removeAllRecordings(): Promise<void>;
+}
+
+export type RecordingStore = StoreApi<RecordingState>;
+
+export function selectRecording(state: RecordingState, recordingId: string): Recording | undefined {
+  return state.recordings.find(({ id }) => id === recordingId);
+}
+
+export async function loadRecordingStore(
+  services: RecordServices & RecordingFileServices,
+  kickers: KickerStore,
+): Promise<RecordingStore> {
+  const { crashReporter, fileStore, video } = services;
+  const repository = createRecordRepository(services, 'recordings', z.array(recordingSchema));
+  const { record } = await repository.readRecord();
+  const videoPaths = await listRecordingPaths(services);
+
+  const store = createStore<RecordingState>((_, get) => ({
+    recordings: record?.filter(({ videoPath }) => videoPaths.includes(videoPath)) ?? [],
+
+    async importRecording(uri, filming) {
+      const kicker = selectKicker(kickers.getState());
+      const clipInfo = await video.readClipInfo(uri);
+      const videoPath = createRecordingPath(services, uri);
+      await fileStore.moveFile(uri, videoPath);
+      const recording = {
+        ...(await describeRecording(services, videoPath, clipInfo, kicker)),
+        ...filming,
+      };
+      await saveRecordings([recording, ...get().recordings]);
+      return recording;
+    },
+
+    updateRecording: (recordingId, changes) =>
+      saveRecordings(
+        get().recordings.map((other) =>
+          other.id === recordingId ? { ...other, ...changes } : other,
+        ),
+      ),
+
+    async removeRecording(recordingId) {
+      const recording = selectRecording(get(), recordingId);
+      if (!recording) return;
+      await fileStore.removePath(recording.videoPath);
+      await saveRecordings(get().recordings.filter(({ id }) => id !== recordingId));
+    },
+
+    async removeAllRecordings() {
+      await fileStore.removePath(RECORDINGS_DIRECTORY);
+      await saveRecordings([]);
+    },
+  }));
+
+  /** A failed write loses no video: the next launch recovers the record from the file. */
+  async function saveRecordings(recordings: Recording[]): Promise<void> {
+    recordings.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+    store.setState({ recordings });
+    await repository
+      .writeRecord(recordings)
+      .catch((error) => crashReporter.reportError(error, 'write recordings'));
+  }
+
+  /** Gives a file without a record to the active kicker. */
+  async function recoverRecording(videoPath: string): Promise<void> {
+    const clipInfo = await video.readClipInfo(fileStore.getUri(videoPath));
+    const kicker = selectKicker(kickers.getState());
+    const recording = await describeRecording(services, videoPath, clipInfo, kicker);
+    await saveRecordings([recording, ...store.getState().recordings]);
+  }
+
+  for (const videoPath of kickers.getState().kickers.length > 0 ? videoPaths : []) {
+    if (record?.some((recording) => recording.videoPath === videoPath)) continue;
+    await recoverRecording(videoPath).catch((error) =>
+      crashReporter.reportError(error, 'recover recording'),
+    );
+  }
+  return store;
+}

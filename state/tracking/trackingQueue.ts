@@ -1,0 +1,170 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ScanQueue } from './scanQueue';
+import { trackStoredKick, type TrackingContext, type TrackingResult } from './trackStoredKick';
+import type { TimeRange } from '../../domain/clips/clipLimits';
+import { countQueueCapacity } from '../../domain/kicks/dailyCount';
+import { upsertKick } from '../../domain/kicks/kickDays';
+import { findKick } from '../../domain/kicks/kickLists';
+import {
+  createDraftKick,
+  needsTracking,
+  retryFailedKick,
+  transitionKick,
+} from '../../domain/kicks/kickStates';
+import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import type { AnalyzeOptions } from '../../engine/KickEngine';
+import type { Recording } from '../../schemas/recording';
+import { toLocalDate } from '../../utils/localDate';
+import { selectRecording } from '../recordingStore';
+import type { UploadQueue } from '../upload/uploadQueue';
+
+export interface TrackingProgress {
+  rangeIndex: number;
+  /** 0 while "all" waits for the end of the scan. */
+  rangeCount: number;
+  /** Of the range at `rangeIndex`. */
+  fraction: number;
+}
+
+/** Tracks one kick at a time, whichever screen is open. Scans wait for it. */
+export interface TrackingState {
+  progressByRecordingId: Record<string, TrackingProgress | undefined>;
+  /**
+   * Saves and tracks a kick for each range; the upload queue then sends them. "all" waits for the
+   * end of the scan, and takes the found kicks that are not saved. While a call for the recording
+   * runs, another resolves with no results.
+   */
+  trackRecording(
+    recordingId: string,
+    ranges: TimeRange[] | 'all',
+    options?: Omit<AnalyzeOptions, 'signal' | 'onProgress'>,
+  ): Promise<TrackingResult[]>;
+  /** Keeps the recording, and its kicks that are already tracked. */
+  cancelTracking(recordingId: string): void;
+  /** Queues a failed kick again. One without pose data is tracked first. */
+  retryKick(kickId: string): Promise<TrackingResult>;
+}
+
+export type TrackingQueue = StoreApi<TrackingState>;
+
+export function createTrackingQueue(
+  context: TrackingContext & { scans: ScanQueue; uploads: UploadQueue },
+): TrackingQueue {
+  const { services, kicks, recordings, scans, uploads } = context;
+  const { updateDay, updateKick, loadDay } = kicks.getState();
+  const trackingMutex = new Mutex();
+  const controllersByRecordingId = new Map<string, AbortController>();
+
+  const store = createStore<TrackingState>(() => ({
+    progressByRecordingId: {},
+    cancelTracking: (recordingId) => controllersByRecordingId.get(recordingId)?.abort(),
+
+    async trackRecording(recordingId, ranges, options) {
+      const recording = selectRecording(recordings.getState(), recordingId);
+      if (!recording || controllersByRecordingId.has(recordingId)) return [];
+      const controller = new AbortController();
+      const { signal } = controller;
+      controllersByRecordingId.set(recordingId, controller);
+      try {
+        const rangeCount = ranges === 'all' ? 0 : ranges.length;
+        setProgress(recordingId, { rangeIndex: 0, rangeCount, fraction: 0 });
+        const rangeList = ranges === 'all' ? await listUnsavedRanges(recording, signal) : ranges;
+        return await enqueueJob(() => trackRanges(recording, rangeList, { ...options, signal }));
+      } finally {
+        controllersByRecordingId.delete(recordingId);
+        setProgress(recordingId, undefined);
+      }
+    },
+
+    async retryKick(kickId) {
+      if (!needsTracking(await updateKick(kickId, retryFailedKick))) {
+        return { status: 'tracked', kickId };
+      }
+      return enqueueJob(async () => {
+        // An earlier job can have tracked or deleted the kick.
+        const kick = findKick(kicks.getState().days, kickId);
+        return kick && needsTracking(kick)
+          ? trackStoredKick(context, kick, {})
+          : { status: 'cancelled' };
+      });
+    },
+  }));
+
+  function setProgress(recordingId: string, progress: TrackingProgress | undefined): void {
+    store.setState(({ progressByRecordingId }) => ({
+      progressByRecordingId: { ...progressByRecordingId, [recordingId]: progress },
+    }));
+  }
+
+  function enqueueJob<T>(job: () => Promise<T>): Promise<T> {
+    return scans.getState().suspendScans(() => trackingMutex.runExclusive(job));
+  }
+
+  async function listUnsavedRanges(
+    recording: Recording,
+    signal: AbortSignal,
+  ): Promise<TimeRange[]> {
+    const foundKicks = await Promise.race([
+      scans.getState().scanRecording(recording.id),
+      new Promise<[]>((resolve) => signal.addEventListener('abort', () => resolve([]))),
+    ]);
+    const savedKicks = listRecordingKicks([await loadDay(recording.localDate)], recording);
+    return foundKicks
+      .filter(({ contactMs }) => !findKickAt(savedKicks, contactMs))
+      .map(({ range }) => range);
+  }
+
+  /** A saved kick with the same trim is reused, and tracked only if it has no pose data. */
+  async function trackRange(
+    recording: Recording,
+    range: TimeRange,
+    options: AnalyzeOptions,
+  ): Promise<TrackingResult> {
+    const day = await loadDay(recording.localDate);
+    const draft = createDraftKick(services.createUuid(), recording, range);
+    const savedKick = listRecordingKicks([day], recording).find(
+      (kick) => kick.trimStartMs === draft.trimStartMs && kick.trimEndMs === draft.trimEndMs,
+    );
+    if (savedKick?.measurements) return { status: 'duplicate', kickId: savedKick.id };
+
+    const { days } = kicks.getState();
+    const { serverUsage } = uploads.getState();
+    const today = toLocalDate(services.clock.getNow());
+    if (!savedKick && countQueueCapacity({ days, serverUsage, today }, draft.localDate) === 0) {
+      return { status: 'daily_limit_reached' };
+    }
+    const kick = savedKick ? retryFailedKick(savedKick) : transitionKick(draft, 'confirm_trim');
+    await updateDay(kick.localDate, (day) => upsertKick(day, kick));
+    return trackStoredKick(context, kick, options);
+  }
+
+  async function trackRanges(
+    recording: Recording,
+    ranges: TimeRange[],
+    options: AnalyzeOptions,
+  ): Promise<TrackingResult[]> {
+    const results: TrackingResult[] = [];
+    for (const [rangeIndex, range] of ranges.entries()) {
+      const onProgress = (fraction: number): void =>
+        setProgress(recording.id, { rangeIndex, rangeCount: ranges.length, fraction });
+      onProgress(0);
+      results.push(
+        options.signal?.aborted
+          ? { status: 'cancelled' }
+          : await trackRange(recording, range, { ...options, onProgress }),
+      );
+    }
+    const refusalCode = results.find((result) => result.status === 'refused')?.code ?? null;
+    await recordings.getState().updateRecording(recording.id, { refusalCode });
+    return results;
+  }
+
+  recordings.subscribe((state) => {
+    for (const [recordingId, controller] of controllersByRecordingId) {
+      if (!selectRecording(state, recordingId)) controller.abort();
+    }
+  });
+  return store;
+}

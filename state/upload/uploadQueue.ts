@@ -1,0 +1,186 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { cancelJob, sendKick, type SendContext } from './sendKick';
+import { isClearedToSend, needsConsent } from '../../domain/kicks/consent';
+import { isPauseCode, type PauseCode } from '../../domain/kicks/kickActivity';
+import { findKick, listUnfinishedKicks } from '../../domain/kicks/kickLists';
+import { createRecordRepository } from '../../repositories/recordRepository';
+import { dailyUsageSchema, type DailyUsage } from '../../schemas/api';
+import type { Kick, KickErrorCode } from '../../schemas/kick';
+import { isServerError, ServerError } from '../../services/server/ServerError';
+import type { AccountStore } from '../accountStore';
+import type { DeviceStore } from '../deviceStore';
+import type { KickerStore } from '../kickerStore';
+import { diagnoseError } from '../kickFailure';
+import type { ToastStore } from '../toastStore';
+
+const FIRST_BACKOFF_MS = 2_000;
+const MAX_BACKOFF_MS = 60_000;
+/** After this many errors, a failed kick waits for `restartQueue`, and a paused one goes last. */
+const MAX_ERROR_COUNT = 3;
+const TRANSIENT_ERROR_CODES: KickErrorCode[] = ['upload_failed', 'scoring_failed'];
+const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Your kicks and subscription are still here.';
+
+interface UploadContext extends Pick<SendContext, 'services' | 'entitlement' | 'kicks'> {
+  account: AccountStore;
+  device: DeviceStore;
+  kickers: KickerStore;
+  toasts: ToastStore;
+}
+
+/** Sends kicks one at a time, oldest first, whenever they can be sent. */
+export interface UploadState {
+  /** The clip that is being uploaded. */
+  progress: { kickId: string; fraction: number } | null;
+  /** Why the last attempt was refused. The queue tries again by itself. */
+  pauseCode: PauseCode | null;
+  /** The server's last count. It includes other installations that share the subscription. */
+  serverUsage: DailyUsage | null;
+  /** Tries again at once. */
+  restartQueue(): void;
+}
+
+export type UploadQueue = StoreApi<UploadState>;
+
+/** Undefined unless the kick's clip is on its way. */
+export function selectUploadFraction(
+  { progress }: UploadState,
+  kickId: string,
+): number | undefined {
+  return progress?.kickId === kickId && progress.fraction < 1 ? progress.fraction : undefined;
+}
+
+export async function startUploadQueue(
+  context: UploadContext,
+  stopSignal: AbortSignal,
+): Promise<UploadQueue> {
+  const { services, account, device, entitlement, kickers, kicks, toasts } = context;
+  const usageRepository = createRecordRepository(services, 'serverUsage', dailyUsageSchema);
+  const { record: serverUsage } = await usageRepository.readRecord();
+  const store = createStore<UploadState>(() => ({
+    progress: null,
+    pauseCode: null,
+    serverUsage,
+    restartQueue,
+  }));
+  const errorCountsByKickId = new Map<string, number>();
+  let queuedKicks: Kick[] = [];
+  let activeSend: { kickId: string; controller: AbortController } | undefined;
+  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  let backoffMs = FIRST_BACKOFF_MS;
+
+  function saveServerUsage(usage: DailyUsage): void {
+    store.setState({ serverUsage: usage });
+    usageRepository
+      .writeRecord(usage)
+      .catch((error) => services.crashReporter.reportError(error, 'write serverUsage'));
+  }
+
+  function hasAttemptsLeft({ id }: Kick): boolean {
+    return (errorCountsByKickId.get(id) ?? 0) < MAX_ERROR_COUNT;
+  }
+
+  function isQueued(kick: Kick): boolean {
+    if (!isClearedToSend(kick, kickers.getState().kickers)) return false;
+    return (
+      !kick.errorCode || (TRANSIENT_ERROR_CODES.includes(kick.errorCode) && hasAttemptsLeft(kick))
+    );
+  }
+
+  function startBackoff(): void {
+    backoffTimer = setTimeout(endBackoff, backoffMs);
+    backoffMs = Math.min(2 * backoffMs, MAX_BACKOFF_MS);
+  }
+
+  function endBackoff(): void {
+    clearTimeout(backoffTimer);
+    backoffTimer = undefined;
+    advanceQueue();
+  }
+
+  function restartQueue(): void {
+    errorCountsByKickId.clear();
+    backoffMs = FIRST_BACKOFF_MS;
+    store.setState({ pauseCode: null });
+    endBackoff();
+  }
+
+  async function handleError(kickId: string, error: unknown): Promise<void> {
+    const code = error instanceof ServerError ? error.code : '';
+    errorCountsByKickId.set(kickId, (errorCountsByKickId.get(kickId) ?? 0) + 1);
+    store.setState({ pauseCode: isPauseCode(code) ? code : null });
+    if (error instanceof ServerError && error.usage) saveServerUsage(error.usage);
+    if (isPauseCode(code)) return startBackoff();
+    const errorCode = await diagnoseError(services, error, 'upload_failed');
+    await kicks.getState().failKick(kickId, errorCode);
+    if (TRANSIENT_ERROR_CODES.includes(errorCode)) startBackoff();
+  }
+
+  /** A subscription needs no account, so a kick goes on as a guest's when the session has ended. */
+  async function sendAsUserOrGuest(sendContext: SendContext, kickId: string): Promise<void> {
+    try {
+      await sendKick(sendContext, kickId);
+    } catch (error) {
+      if (!isServerError(error, 'session_ended')) throw error;
+      await account.getState().signOut();
+      toasts.getState().showToast(SIGNED_OUT_MESSAGE, 'info');
+      await sendKick(sendContext, kickId);
+    }
+  }
+
+  async function runSend(kickId: string, signal: AbortSignal): Promise<void> {
+    let usage: DailyUsage | undefined;
+    const onUsage = (finalUsage: DailyUsage): void => void (usage = finalUsage);
+    const onProgress = (fraction: number): void =>
+      store.setState({ progress: { kickId, fraction }, pauseCode: null });
+    try {
+      await sendAsUserOrGuest({ ...context, signal, onProgress, onUsage }, kickId);
+      if (usage) saveServerUsage(usage);
+      backoffMs = FIRST_BACKOFF_MS;
+      store.setState({ pauseCode: null });
+    } catch (error) {
+      if (!signal.aborted) await handleError(kickId, error);
+    }
+    activeSend = undefined;
+    store.setState({ progress: null });
+    advanceQueue();
+  }
+
+  /** For a kick that is deleted, or loses consent, after its clip was uploaded. */
+  function cancelWithdrawnJobs(): void {
+    for (const { id, remoteJobId } of queuedKicks) {
+      if (!remoteJobId) continue;
+      const kick = findKick(kicks.getState().days, id);
+      if (!kick || needsConsent(kick, kickers.getState().kickers))
+        void cancelJob(services, remoteJobId);
+    }
+  }
+
+  function advanceQueue(): void {
+    cancelWithdrawnJobs();
+    queuedKicks = listUnfinishedKicks(kicks.getState().days).filter(isQueued);
+    const sendableKicks = device.getState().isOnline && !stopSignal.aborted ? queuedKicks : [];
+    const nextKick = sendableKicks.find(hasAttemptsLeft) ?? sendableKicks.at(0);
+    if (activeSend) {
+      if (!sendableKicks.some(({ id }) => id === activeSend?.kickId)) activeSend.controller.abort();
+    } else if (!nextKick) {
+      if (backoffTimer !== undefined) endBackoff();
+      store.setState({ pauseCode: null });
+    } else if (backoffTimer === undefined) {
+      activeSend = { kickId: nextKick.id, controller: new AbortController() };
+      void runSend(nextKick.id, activeSend.controller.signal);
+    }
+  }
+
+  kicks.subscribe(advanceQueue);
+  kickers.subscribe(advanceQueue);
+  // `device` notifies on a new connection, a new day and a return to the foreground.
+  device.subscribe(restartQueue);
+  entitlement.subscribe((state, previousState) => {
+    const hasNewReceipt = state.entitlement?.receipt !== previousState.entitlement?.receipt;
+    if (hasNewReceipt || state.isEntitled !== previousState.isEntitled) restartQueue();
+  });
+  stopSignal.addEventListener('abort', endBackoff);
+  advanceQueue();
+  return store;
+}
