@@ -14,7 +14,6 @@ const SOURCE_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'mediabunny',
-  'd3-',
   ...MODULE_PACKAGES,
 ];
 

@@ -1,29 +1,42 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
 import { getScoreTone } from './ScoreBadge';
-import { Text } from './ui';
-import { ESTIMATE_DISCLAIMER } from '../constants/disclaimers';
+import { FontScaleLimit, Text } from './ui';
+import { useTheme } from '../hooks/useTheme';
 
+const SIZE = 88;
+const RING_WIDTH = 6;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - RING_WIDTH) / 2, strokeWidth: RING_WIDTH };
+const RING_LENGTH = 2 * Math.PI * RING.r;
+
+/** The score inside a ring that it fills clockwise. */
 export function OverallScore({ score }: { score: number }): ReactElement {
+  const { colors } = useTheme();
+  const color = getScoreTone(score);
   return (
-    <View>
-      <View accessible role="group" aria-label={`Overall score ${score} out of 100`}>
-        <Text variant="label" color="secondary">
-          Overall score
-        </Text>
-        <View className="flex-row items-baseline gap-1">
-          <Text variant="hero" color={getScoreTone(score)}>
+    <View accessible role="group" aria-label={`Overall score ${score} out of 100`}>
+      <Svg width={SIZE} height={SIZE} fill="none">
+        <Circle {...RING} stroke={colors.muted} />
+        <Circle
+          {...RING}
+          stroke={colors[color]}
+          strokeLinecap="round"
+          strokeDasharray={[(RING_LENGTH * score) / 100, RING_LENGTH]}
+          transform={`rotate(-90 ${RING.cx} ${RING.cy})`}
+        />
+      </Svg>
+      <View className="absolute items-center justify-center" style={{ width: SIZE, height: SIZE }}>
+        <FontScaleLimit maxScale={1}>
+          <Text variant="display" color={color} isTabular>
             {score}
           </Text>
-          <Text variant="strong" color="secondary">
-            / 100
+          <Text variant="footnote" color="secondary" className="-mt-1">
+            of 100
           </Text>
-        </View>
+        </FontScaleLimit>
       </View>
-      <Text variant="caption" color="secondary">
-        {ESTIMATE_DISCLAIMER}
-      </Text>
     </View>
   );
 }

@@ -53,4 +53,5 @@ export const VIDEO_COLORS = {
   kickingLeg: '#FF8A4C',
   plantLeg: '#FFE14D',
   reference: '#5CD6FF',
+  tracer: '#FF2D55',
 } as const;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { observationSchema } from './observation';
 import { CHECK_KEYS, EVIDENCE_GAPS, VERDICTS } from './terms';
 
 const scoreSchema = z.int().min(0).max(100);
@@ -39,5 +40,7 @@ export const kickResultSchema = z.object({
     summary: z.string(),
     nextFocus: z.string(),
   }),
+  /** Null when the model failed. Absent in a result from version 1.0. */
+  observations: z.array(observationSchema).nullish(),
 });
 export type KickResult = z.infer<typeof kickResultSchema>;

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Skeleton } from './Skeleton';
-import { computeVideoLayout, findKickerBox, WHOLE_FRAME } from './videoLayout';
+import { Tracer } from './Tracer';
+import { computeVideoLayout, findFramedBox, type Framing } from './videoLayout';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 
 export interface PoseViewportProps {
@@ -13,8 +14,9 @@ export interface PoseViewportProps {
   referenceJoints?: PoseFrame['joints'] | null;
   label: string;
   height: number;
-  /** False shows the whole frame instead of the kicker. */
-  isZoomed?: boolean;
+  framing?: Framing;
+  /** True draws the ball's whole path. `frame` must then be the one at contact. */
+  isTracerComplete?: boolean;
   /** The video or image of the frame. It fills a box of the frame's aspect ratio. */
   children: ReactNode;
 }
@@ -26,15 +28,13 @@ export function PoseViewport({
   referenceJoints,
   label,
   height,
-  isZoomed = true,
+  framing = 'kicker',
+  isTracerComplete = false,
   children,
 }: PoseViewportProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const kickerBox = useMemo(() => findKickerBox(analysis), [analysis]);
-  const layout = computeVideoLayout(analysis.frameSize, isZoomed ? kickerBox : WHOLE_FRAME, {
-    width,
-    height,
-  });
+  const box = useMemo(() => findFramedBox(analysis, framing), [analysis, framing]);
+  const layout = computeVideoLayout(analysis.frameSize, box, { width, height });
 
   return (
     <View
@@ -50,6 +50,14 @@ export function PoseViewport({
       </View>
       <View className="absolute inset-0">
         <Svg width={width} height={height}>
+          {analysis.ballTrack && (
+            <Tracer
+              track={analysis.ballTrack}
+              frameMs={frame.tMs}
+              isComplete={isTracerComplete}
+              layout={layout}
+            />
+          )}
           {referenceJoints && <Skeleton joints={referenceJoints} layout={layout} />}
           <Skeleton joints={frame.joints} layout={layout} kickingFoot={analysis.foot} />
         </Svg>

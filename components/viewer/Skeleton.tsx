@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
-import type { VideoLayout } from './videoLayout';
+import { toViewportPoint, type VideoLayout } from './videoLayout';
 import { VIDEO_COLORS } from '../../constants/colors';
 import type { PoseFrame } from '../../schemas/analysis';
 import { FEET, type Foot, type JointName } from '../../schemas/terms';
@@ -30,8 +30,10 @@ export function Skeleton({ joints, layout, kickingFoot }: SkeletonProps): ReactE
   // The kicker was not found in this part of the clip.
   if (Object.values(joints).every(({ confidence }) => confidence === 0)) return null;
 
-  const formatPoint = (name: JointName): string =>
-    `${(layout.left + joints[name].x * layout.width).toFixed(1)} ${(layout.top + joints[name].y * layout.height).toFixed(1)}`;
+  function formatPoint(name: JointName): string {
+    const { x, y } = toViewportPoint(layout, joints[name]);
+    return `${x.toFixed(1)} ${y.toFixed(1)}`;
+  }
   const parts = [
     { chains: UPPER_BODY_CHAINS, color: VIDEO_COLORS.body },
     ...FEET.map((side) => ({

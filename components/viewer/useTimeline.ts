@@ -13,6 +13,9 @@ export interface TimelineActions {
   startPlayback(): void;
   /** Moves to the frame at `timeMs` and keeps the mode. */
   moveToTime(timeMs: number): void;
+  pauseAtTime(timeMs: number): void;
+  /** Call it while paused: a playing video does not follow the frame. */
+  playFromTime(timeMs: number): void;
   /** Pauses, and moves by `frameCount` frames. */
   stepFrames(frameCount: number): void;
 }
@@ -47,6 +50,14 @@ export function useTimeline(analysis: KickAnalysis): Timeline {
         setMode('playing');
       },
       moveToTime: (timeMs) => setFrameIndex(findFrameIndex(frames, timeMs)),
+      pauseAtTime(timeMs) {
+        setFrameIndex(findFrameIndex(frames, timeMs));
+        setMode('paused');
+      },
+      playFromTime(timeMs) {
+        setFrameIndex(findFrameIndex(frames, timeMs));
+        setMode('playing');
+      },
       stepFrames(frameCount) {
         setMode('paused');
         setFrameIndex((index) => clamp(index + frameCount, 0, lastIndex));

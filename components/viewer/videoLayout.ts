@@ -1,9 +1,10 @@
 import type { Size } from '../../engine/FrameSource';
 import type { KickAnalysis } from '../../schemas/analysis';
 import { clamp } from '../../utils/clamp';
+import type { Point } from '../../utils/geometry';
 
 /** Fractions of the frame. */
-interface FrameBox {
+export interface FrameBox {
   left: number;
   top: number;
   right: number;
@@ -16,12 +17,17 @@ export interface VideoLayout extends Size {
   top: number;
 }
 
+/** `flight` shows the kicker, the ball's path and the uprights, or the whole frame without a path. */
+export type Framing = 'kicker' | 'flight';
+
 export const WHOLE_FRAME: FrameBox = { left: 0, top: 0, right: 1, bottom: 1 };
 
 const FOCUS_BEFORE_CONTACT_MS = 1_200;
 const FOCUS_AFTER_CONTACT_MS = 500;
 /** Room for the head and the ball, which have no joint, as a fraction of the joints' height. */
 const MARGIN_FRACTION = 0.16;
+/** Around the ball's path, as a fraction of the frame. */
+const FLIGHT_MARGIN = 0.05;
 /** Points. Android backs the video with a texture of the view's size, which a GPU limits. */
 const MAX_VIDEO_SIDE = 2_000;
 
@@ -44,6 +50,23 @@ export function findKickerBox({ frames, eventsMs, frameSize }: KickAnalysis): Fr
     top: Math.max(0, Math.min(...ys) - marginY),
     right: Math.min(1, Math.max(...xs) + marginX),
     bottom: Math.min(1, Math.max(...ys) + marginY),
+  };
+}
+
+export function findFramedBox(analysis: KickAnalysis, framing: Framing): FrameBox {
+  const kickerBox = findKickerBox(analysis);
+  if (framing === 'kicker') return kickerBox;
+  if (!analysis.ballTrack) return WHOLE_FRAME;
+
+  const { path, uprights } = analysis.ballTrack;
+  const points = uprights ? [...path, uprights.left, uprights.right] : path;
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  return {
+    left: clamp(Math.min(...xs) - FLIGHT_MARGIN, 0, kickerBox.left),
+    top: clamp(Math.min(...ys) - FLIGHT_MARGIN, 0, kickerBox.top),
+    right: clamp(Math.max(...xs) + FLIGHT_MARGIN, kickerBox.right, 1),
+    bottom: kickerBox.bottom,
   };
 }
 
@@ -73,5 +96,13 @@ export function computeVideoLayout(frameSize: Size, box: FrameBox, viewport: Siz
     height,
     left: computeOffset((box.left + box.right) / 2, width, viewport.width),
     top: computeOffset((box.top + box.bottom) / 2, height, viewport.height),
+  };
+}
+
+/** `framePoint` is in fractions of the frame. */
+export function toViewportPoint(layout: VideoLayout, framePoint: Point): Point {
+  return {
+    x: layout.left + framePoint.x * layout.width,
+    y: layout.top + framePoint.y * layout.height,
   };
 }

@@ -76,7 +76,7 @@ export function formatCheckValue(checkKey: CheckKey, value: number, heightIn?: n
   return appendCheckUnit(checkKey, roundCheckValue(checkKey, value, heightIn), heightIn);
 }
 
-function formatDirectedValue(checkKey: CheckKey, value: number, heightIn?: number): string {
+export function formatDirectedValue(checkKey: CheckKey, value: number, heightIn?: number): string {
   const directions = DIRECTION_WORDS[checkKey];
   if (!directions || roundCheckValue(checkKey, value, heightIn) === 0) {
     return formatCheckValue(checkKey, value, heightIn);
@@ -85,9 +85,13 @@ function formatDirectedValue(checkKey: CheckKey, value: number, heightIn?: numbe
   return `${formatCheckValue(checkKey, Math.abs(value), heightIn)} ${direction}`;
 }
 
-/** `percent` is of leg length. Such as "14% of your leg" or "5 in". */
-export function describeLength(percent: number, heightIn?: number): string {
-  const amount = formatCheckValue('plant_depth', percent, heightIn);
+/** `percent` is of leg length. Such as "14%" or "5 in". */
+export function formatLength(percent: number, heightIn?: number): string {
+  return formatCheckValue('plant_depth', percent, heightIn);
+}
+
+function describeLength(percent: number, heightIn?: number): string {
+  const amount = formatLength(percent, heightIn);
   return heightIn === undefined ? `${amount} of your leg` : amount;
 }
 

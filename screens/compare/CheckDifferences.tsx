@@ -9,24 +9,33 @@ import { CHECK_KEYS } from '../../schemas/terms';
 interface CheckDifferencesProps {
   analysis: KickAnalysis;
   reference: KickAnalysis;
+  heightIn: number | undefined;
 }
 
-export function CheckDifferences({ analysis, reference }: CheckDifferencesProps): ReactElement {
+export function CheckDifferences({
+  analysis,
+  reference,
+  heightIn,
+}: CheckDifferencesProps): ReactElement {
   return (
-    <RowGroup title="How this kick differs" footnote="Percentages are of your leg’s length.">
+    <RowGroup
+      title="How this kick differs"
+      footnote={heightIn ? undefined : 'Percentages are of your leg’s length.'}
+    >
       {CHECK_KEYS.map((checkKey) => {
-        const { amount, direction } = describeDifference(
+        const { amount, description, isMeasurable } = describeDifference(
           checkKey,
-          analysis.measured[checkKey],
-          reference.measured[checkKey],
+          analysis,
+          reference,
+          heightIn,
         );
         return (
           <Row
             key={checkKey}
             title={CHECK_LABELS[checkKey]}
-            subtitle={direction ? `This kick: ${direction}` : 'Too close to tell apart'}
+            subtitle={description}
             trailing={
-              <Text variant="heading" color={direction ? 'primary' : 'secondary'} isTabular>
+              <Text variant="heading" color={isMeasurable ? 'primary' : 'secondary'} isTabular>
                 {amount}
               </Text>
             }

@@ -5,6 +5,7 @@ import { ComparisonViewer } from './ComparisonViewer';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Button, EmptyState, Row, RowGroup, Spinner, Text } from '../../components/ui';
 import { useKickDetails } from '../../hooks/useKickDetails';
+import { useKicker } from '../../hooks/useKicker';
 import { formatDateTime } from '../../utils/formatTime';
 
 interface ComparisonProps {
@@ -23,6 +24,7 @@ export function Comparison({
 }: ComparisonProps): ReactElement {
   const details = useKickDetails(kickId);
   const reference = useKickDetails(referenceKickId);
+  const { heightIn } = useKicker().answers;
 
   if (details === 'loading' || reference === 'loading')
     return <Spinner label="Opening both kicks" />;
@@ -43,13 +45,19 @@ export function Comparison({
     );
   }
 
+  const score = details.kick.scores?.overallScore;
   const referenceScore = reference.kick.scores?.overallScore;
-  const isNewBest = (details.kick.scores?.overallScore ?? 0) > (referenceScore ?? 0);
+  const isNewBest = (score ?? 0) > (referenceScore ?? 0);
   const bestLabel = isNewBest ? 'Next best' : 'Personal best';
   const referenceLabel = isBestOther ? bestLabel : 'Other kick';
   return (
     <>
       <RowGroup>
+        <Row
+          leading={score !== undefined && <ScoreBadge score={score} />}
+          title="This kick"
+          subtitle={formatDateTime(details.kick)}
+        />
         <Row
           leading={referenceScore !== undefined && <ScoreBadge score={referenceScore} />}
           title={referenceLabel}
@@ -67,7 +75,11 @@ export function Comparison({
         reference={{ analysis: reference.analysis, videoUri: reference.videoUri }}
         referenceLabel={referenceLabel}
       />
-      <CheckDifferences analysis={details.analysis} reference={reference.analysis} />
+      <CheckDifferences
+        analysis={details.analysis}
+        reference={reference.analysis}
+        heightIn={heightIn}
+      />
     </>
   );
 }

@@ -12,8 +12,8 @@ import { VideoCaption } from '../../components/viewer/VideoCaption';
 import { VIDEO_COLORS } from '../../constants/colors';
 import type { KickAnalysis } from '../../schemas/analysis';
 
-/** The header, the choice of kick, the choice of view and the controls. */
-const RESERVED_HEIGHT = 450;
+/** The header, the two kicks' rows, the choice of view and the controls. */
+const RESERVED_HEIGHT = 440;
 const VIEW_OPTIONS = [
   { value: false, label: 'Side by side' },
   { value: true, label: 'Overlay' },

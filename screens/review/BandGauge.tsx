@@ -2,45 +2,24 @@ import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { computeBandScale, type Span } from './bandScale';
-import { Text } from '../../components/ui';
-import { CHECK_UNITS } from '../../domain/scoring/checkWording';
 import type { CheckResult } from '../../schemas/result';
 
 function toStyle({ left, width }: Span): ViewStyle {
   return { left: `${left}%`, width: `${width}%` };
 }
 
-/** The measured value, with its tolerance as an error bar, against the target band. */
+/** The measured value, with an error bar, against the target band. */
 export function BandGauge({ check }: { check: CheckResult }): ReactElement {
   const scale = computeBandScale(check);
   return (
-    <View className="gap-1">
-      <View aria-hidden className="h-6 justify-center">
-        <View className="h-1 rounded-full bg-divider" />
-        <View
-          className="absolute h-6 rounded-md border border-success bg-success-tint"
-          style={toStyle(scale.band)}
-        />
-        <View
-          className="absolute h-2.5 justify-center border-x-2 border-primary"
-          style={toStyle(scale.tolerance)}
-        >
-          <View className="h-0.5 bg-primary" />
-        </View>
-        <View
-          className="absolute -ml-[7px] h-3.5 w-3.5 rounded-full bg-primary"
-          style={{ left: `${scale.value}%` }}
-        />
-      </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="footnote" color="success">
-          Target: {check.target}
-        </Text>
-        <Text variant="footnote" color="secondary">
-          Typical error ±{Math.round(check.tolerance)}
-          {CHECK_UNITS[check.checkKey]}
-        </Text>
-      </View>
+    <View aria-hidden className="h-5 justify-center">
+      <View className="h-2 rounded-full bg-muted" />
+      <View className="absolute h-2 rounded-sm bg-success opacity-50" style={toStyle(scale.band)} />
+      <View className="absolute h-0.5 rounded-full bg-primary" style={toStyle(scale.tolerance)} />
+      <View
+        className="absolute -ml-2 h-4 w-4 rounded-full border-2 border-surface bg-primary"
+        style={{ left: `${scale.value}%` }}
+      />
     </View>
   );
 }

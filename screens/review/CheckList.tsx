@@ -1,26 +1,29 @@
 import type { ReactElement } from 'react';
 
-import { CheckCard } from './CheckCard';
-import { Notice, Section, Text } from '../../components/ui';
+import { CheckRow } from './CheckRow';
+import { RowGroup } from '../../components/ui';
 import type { KickResult } from '../../schemas/result';
 
-export function CheckList({ result }: { result: KickResult }): ReactElement {
-  const { checks, hasProvisionalBands } = result;
+const GAUGE_KEY = 'The dot is your kick, and green is your target.';
+const PROVISIONAL_BANDS_NOTE =
+  'Straight-on targets are provisional: little has been published on this style.';
+
+interface CheckListProps {
+  result: KickResult;
+  heightIn: number | undefined;
+}
+
+export function CheckList({ result, heightIn }: CheckListProps): ReactElement {
+  const notes = [
+    GAUGE_KEY,
+    heightIn === undefined && 'Add your height in Settings to see inches.',
+    result.hasProvisionalBands && PROVISIONAL_BANDS_NOTE,
+  ];
   return (
-    <Section title="Six checks, most useful first">
-      <Text variant="caption" color="secondary">
-        The dot is your kick, and green is your target. A gap within the typical error costs no
-        points.
-      </Text>
-      {hasProvisionalBands && (
-        <Notice
-          title="Straight-on targets are provisional"
-          message="Little has been published on this style, and our accuracy was measured on soccer-style kicks."
-        />
-      )}
-      {checks.map((check) => (
-        <CheckCard key={check.checkKey} check={check} />
+    <RowGroup title="Six checks, most useful first" footnote={notes.filter(Boolean).join(' ')}>
+      {result.checks.map((check) => (
+        <CheckRow key={check.checkKey} check={check} heightIn={heightIn} />
       ))}
-    </Section>
+    </RowGroup>
   );
 }

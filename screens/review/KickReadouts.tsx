@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Row, RowGroup, Text } from '../../components/ui';
+import { formatLength } from '../../domain/scoring/checkWording';
 import type { KickMeasurements } from '../../schemas/analysis';
 import { formatSeconds } from '../../utils/formatTime';
 
-export function KickReadouts({
-  readouts,
-}: Pick<KickMeasurements, 'readouts'>): ReactElement | null {
+interface KickReadoutsProps extends Pick<KickMeasurements, 'readouts'> {
+  heightIn: number | undefined;
+}
+
+export function KickReadouts({ readouts, heightIn }: KickReadoutsProps): ReactElement | null {
   const { plantWidthPercent, firstStepToContactMs } = readouts;
   if (plantWidthPercent === null && firstStepToContactMs === null) return null;
 
@@ -22,8 +25,8 @@ export function KickReadouts({
       {plantWidthPercent !== null && (
         <Row
           title="Plant width"
-          subtitle="Plant ankle to ball, as a share of your leg"
-          trailing={<Text variant="heading">{Math.round(plantWidthPercent)}%</Text>}
+          subtitle={`Plant ankle to ball${heightIn ? '' : ', as a share of your leg'}`}
+          trailing={<Text variant="heading">{formatLength(plantWidthPercent, heightIn)}</Text>}
         />
       )}
       {firstStepToContactMs !== null && (

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { AngleReadouts } from './AngleReadouts';
+import { FlightButton } from './FlightButton';
 import { PhaseCue } from './PhaseCue';
 import { Card, IconButton } from '../../components/ui';
 import { KickPlayer } from '../../components/viewer/KickPlayer';
@@ -9,56 +10,95 @@ import { PlaybackControls } from '../../components/viewer/PlaybackControls';
 import { useTimeline } from '../../components/viewer/useTimeline';
 import { useViewportHeight } from '../../components/viewer/useViewportHeight';
 import { VideoCaption } from '../../components/viewer/VideoCaption';
+import type { Framing } from '../../components/viewer/videoLayout';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { CheckResult } from '../../schemas/result';
 import { formatSeconds } from '../../utils/formatTime';
 
-/** The header, the controls, the angles, and the cue or the status notice. */
-const RESERVED_HEIGHT = 460;
+/** The header, the score and the controls. */
+const RESERVED_HEIGHT = 400;
+/** The replay of the flight starts this long before contact. */
+const FLIGHT_LEAD_MS = 600;
+/** After this long, the swing is over and the picture cuts to the ball. */
+const SWING_END_AFTER_CONTACT_MS = 500;
+
+export interface KickViewerHandle {
+  /** Pauses on the frame at `tMs`. */
+  showTime(tMs: number): void;
+}
 
 interface KickViewerProps {
+  ref: Ref<KickViewerHandle>;
   analysis: KickAnalysis;
   videoUri: string | null;
   /** Undefined until the kick is scored. */
   checks: CheckResult[] | undefined;
+  /** Names the button that replays the ball's flight. */
+  flightLabel: string;
 }
 
-export function KickViewer({ analysis, videoUri, checks }: KickViewerProps): ReactElement {
+export function KickViewer({
+  ref,
+  analysis,
+  videoUri,
+  checks,
+  flightLabel,
+}: KickViewerProps): ReactElement {
   const timeline = useTimeline(analysis);
-  const { tMs, angles, phase } = timeline.frame;
-  const [isZoomed, setIsZoomed] = useState(true);
+  const { frame, actions } = timeline;
+  /** Null until the user chooses. */
+  const [chosenFraming, setChosenFraming] = useState<Framing | null>(null);
   const height = useViewportHeight(RESERVED_HEIGHT);
+  const { ballTrack, eventsMs } = analysis;
+  const isInFlight = ballTrack && frame.tMs > eventsMs.contact + SWING_END_AFTER_CONTACT_MS;
+  const framing = chosenFraming ?? (isInFlight ? 'flight' : 'kicker');
+  const isZoomed = framing === 'kicker';
+
+  useImperativeHandle(ref, () => ({ showTime: actions.pauseAtTime }), [actions]);
+
+  function showFlight(): void {
+    setChosenFraming('flight');
+    if (videoUri === null) actions.stepFrames(Infinity);
+    else actions.playFromTime(eventsMs.contact - FLIGHT_LEAD_MS);
+  }
 
   return (
     <View className="gap-3">
       <View>
         <View>
           <KickPlayer
-            label="Your kick, with its skeleton"
+            label={`Your kick, with its skeleton${ballTrack ? ' and the ball’s path' : ''}`}
             analysis={analysis}
             videoUri={videoUri}
             timeline={timeline}
             height={height}
-            isZoomed={isZoomed}
+            framing={framing}
           />
           <View className="absolute inset-x-2 top-2 flex-row items-start justify-between gap-2">
             <VideoCaption
               text={
-                videoUri === null ? 'The video is no longer on this phone' : formatSeconds(tMs, 2)
+                videoUri === null
+                  ? 'The video is no longer on this phone'
+                  : formatSeconds(frame.tMs, 2)
               }
             />
             <IconButton
               icon={isZoomed ? 'contract' : 'expand'}
-              label={isZoomed ? 'Show the whole picture' : 'Zoom to the kicker'}
-              onPress={() => setIsZoomed(!isZoomed)}
+              label={isZoomed ? 'Zoom out' : 'Zoom to the kicker'}
+              onPress={() => setChosenFraming(isZoomed ? 'flight' : 'kicker')}
             />
           </View>
+          {ballTrack && timeline.mode !== 'playing' && (
+            <View className="absolute bottom-2 right-2">
+              <FlightButton label={flightLabel} onPress={showFlight} />
+            </View>
+          )}
         </View>
         <PlaybackControls analysis={analysis} timeline={timeline} hasVideo={videoUri !== null} />
       </View>
       <Card isPadded={false}>
-        <AngleReadouts angles={angles} />
-        {checks && phase && <PhaseCue phase={phase} checks={checks} />}
+        <AngleReadouts frame={frame} isLeanSigned={analysis.engineVersion !== undefined} />
+        {checks && frame.phase && <PhaseCue phase={frame.phase} checks={checks} />}
       </Card>
     </View>
   );

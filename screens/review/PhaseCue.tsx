@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
+import { createCheckViewModel } from './checkViewModel';
 import { Text } from '../../components/ui';
-import { CHECK_LABELS, PHASE_LABELS } from '../../domain/scoring/checkWording';
+import { PHASE_LABELS } from '../../domain/scoring/checkWording';
 import type { CheckResult } from '../../schemas/result';
 import type { CheckKey, Phase } from '../../schemas/terms';
 
@@ -26,21 +27,19 @@ interface PhaseCueProps {
   checks: CheckResult[];
 }
 
-function getCueTitle(phase: Phase, check: CheckResult | undefined): string {
-  if (!check) return `${PHASE_LABELS[phase]} (not scored)`;
-  return `${CHECK_LABELS[check.checkKey]}${check.isRoughEstimate ? ' (rough estimate)' : ''}`;
-}
-
 /** The most useful cue for the phase on screen. */
 export const PhaseCue = memo(function PhaseCue({ phase, checks }: PhaseCueProps): ReactElement {
   const check = checks.find(({ checkKey }) => CHECK_PHASES[checkKey] === phase);
+  const { label, cue } = check
+    ? createCheckViewModel(check)
+    : { label: `${PHASE_LABELS[phase]} (not scored)`, cue: UNSCORED_PHASE_CUES[phase] };
   return (
     // Three lines high, so that the page below does not move during playback.
     <Text variant="caption" className="min-h-[85px] border-t border-divider px-4 py-3">
       <Text variant="captionStrong" color="link">
-        {getCueTitle(phase, check)}:
+        {label}:
       </Text>{' '}
-      {check?.cue ?? UNSCORED_PHASE_CUES[phase]}
+      {cue}
     </Text>
   );
 });

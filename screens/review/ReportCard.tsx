@@ -2,13 +2,12 @@ import { Image } from 'expo-image';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
-import { OverallScore } from '../../components/OverallScore';
-import { getScoreTone } from '../../components/ScoreBadge';
+import { createCheckViewModel } from './checkViewModel';
+import { ScoreSummary } from './ScoreSummary';
 import { Text } from '../../components/ui';
 import { findNearestFrame } from '../../components/viewer/frameLookup';
 import { PoseViewport } from '../../components/viewer/PoseViewport';
 import { Wordmark } from '../../components/Wordmark';
-import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import { useServices } from '../../hooks/useAppContext';
 import { getKickPath } from '../../repositories/kickFiles';
 import type { KickAnalysis } from '../../schemas/analysis';
@@ -27,7 +26,6 @@ interface ReportCardProps {
 
 export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): ReactElement {
   const { fileStore } = useServices();
-  const { overallScore, checks } = result;
 
   return (
     // Android can capture only a view that it has not flattened into its parent.
@@ -54,26 +52,23 @@ export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): Re
           </PoseViewport>
         </View>
         <View className="flex-1 justify-between">
-          {checks.map(({ checkKey, score, isRoughEstimate }) => (
-            <View key={checkKey} className="flex-row items-center gap-2">
-              <Text variant="footnote" className="flex-1">
-                {CHECK_LABELS[checkKey]}
-                {isRoughEstimate && ' (rough)'}
-              </Text>
-              <Text variant="heading" color={getScoreTone(score)} isTabular>
-                {score}
-              </Text>
-            </View>
-          ))}
+          {result.checks.map((check) => {
+            const { label, verdict, color } = createCheckViewModel(check);
+            return (
+              <View key={check.checkKey} className="flex-row items-center gap-2">
+                <Text variant="footnote" className="flex-1">
+                  {label}
+                  {verdict === 'unclear' && ' (unclear)'}
+                </Text>
+                <Text variant="heading" color={color} isTabular>
+                  {check.score}
+                </Text>
+              </View>
+            );
+          })}
         </View>
       </View>
-      <OverallScore score={overallScore} />
-      <View className="gap-1 border-t border-divider pt-3">
-        <Text variant="label" color="link">
-          Top cue
-        </Text>
-        <Text variant="captionStrong">{checks[0].cue}</Text>
-      </View>
+      <ScoreSummary result={result} />
     </View>
   );
 }

@@ -1,20 +1,22 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { CameraAngleNotice } from './CameraAngleNotice';
 import { CheckList } from './CheckList';
+import { CoachObservations } from './CoachObservations';
 import { DeleteKickButton } from './DeleteKickButton';
 import { KickReadouts } from './KickReadouts';
 import { KickStatusNotice } from './KickStatusNotice';
-import { KickViewer } from './KickViewer';
+import { KickViewer, type KickViewerHandle } from './KickViewer';
 import { OutcomeCard } from './OutcomeCard';
-import { ScoreCard } from './ScoreCard';
+import { ScoreSummary } from './ScoreSummary';
 import { ShareButton } from './ShareButton';
+import { KickFootRow } from '../../components/KickFootRow';
 import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { NewKickButton } from '../../components/NewKickButton';
-import { ScoreBadge } from '../../components/ScoreBadge';
 import { EmptyState, Notice, Row, RowGroup, Screen, Spinner } from '../../components/ui';
 import { useKickDetails } from '../../hooks/useKickDetails';
+import { useKicker } from '../../hooks/useKicker';
 import { useUnfinishedKick } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatDateTime } from '../../utils/formatTime';
@@ -23,6 +25,14 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
   const { kickId } = route.params;
   const details = useKickDetails(kickId);
   const unfinishedKick = useUnfinishedKick(kickId);
+  const { heightIn } = useKicker().answers;
+  const scrollRef = useRef<ScrollView>(null);
+  const viewerRef = useRef<KickViewerHandle>(null);
+
+  function showTime(tMs: number): void {
+    viewerRef.current?.showTime(tMs);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
 
   if (typeof details === 'string') {
     return (
@@ -46,18 +56,23 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       title="Analysis"
       subtitle={formatDateTime(kick)}
       onBack={navigation.goBack}
-      headerActions={
-        <View className="flex-row items-center gap-2">
-          <ShareButton details={details} />
-          {kick.scores && <ScoreBadge score={kick.scores.overallScore} />}
-        </View>
-      }
+      headerActions={<ShareButton details={details} />}
+      scrollRef={scrollRef}
     >
       {unfinishedKick && <KickStatusNotice unfinishedKick={unfinishedKick} />}
+      {result && <ScoreSummary result={result} />}
       {kick.measurements && (
         <CameraAngleNotice angleDeg={kick.measurements.readouts.cameraAngleDeg} />
       )}
-      {analysis && <KickViewer analysis={analysis} videoUri={videoUri} checks={result?.checks} />}
+      {analysis && (
+        <KickViewer
+          ref={viewerRef}
+          analysis={analysis}
+          videoUri={videoUri}
+          checks={result?.checks}
+          flightLabel="Ball flight"
+        />
+      )}
       {!analysis && kick.scores && (
         <Notice
           tone="warning"
@@ -65,9 +80,13 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
           message="Its scores are intact."
         />
       )}
-      {result && <ScoreCard result={result} />}
       <OutcomeCard kick={kick} />
       {!(unfinishedKick && needsUserAction(unfinishedKick)) && <NewKickButton />}
+      {result && <CheckList result={result} heightIn={heightIn} />}
+      <CoachObservations observations={result?.observations} onSeek={showTime} />
+      {kick.measurements && (
+        <KickReadouts readouts={kick.measurements.readouts} heightIn={heightIn} />
+      )}
       {analysis && (
         <RowGroup>
           <Row
@@ -76,10 +95,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
             subtitle="With your best kick, or any other"
             onPress={() => navigation.navigate('Compare', { kickId })}
           />
+          {kick.foot && <KickFootRow kick={kick} foot={kick.foot} />}
         </RowGroup>
       )}
-      {result && <CheckList result={result} />}
-      {kick.measurements && <KickReadouts readouts={kick.measurements.readouts} />}
       <DeleteKickButton kickId={kickId} />
     </Screen>
   );

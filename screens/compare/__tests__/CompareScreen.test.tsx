@@ -29,3 +29,11 @@ test('a first kick has nothing to compare with', async () => {
   await openComparison([]);
   expect(screen.getByText('Nothing to compare with yet')).toBeVisible();
 });
+
+test('both kicks show their score and date', async () => {
+  await openComparison(OLDER_KICKS);
+  expect(screen.getByLabelText('Score 80')).toBeVisible();
+  expect(screen.getByText(/Mar 10, 4:05/)).toBeVisible();
+  expect(screen.getByLabelText('Score 95')).toBeVisible();
+  expect(screen.getByText(/Mar 8, 9:00/)).toBeVisible();
+});
