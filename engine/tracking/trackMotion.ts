@@ -6,8 +6,12 @@ import type { Region } from '../pose/Region';
 // Distances are in region sides, about 2.5 m.
 
 const MIN_MOVING_DISTANCE = 0.03;
-/** A sprint across the frame for one sparse interval. */
-const MAX_STEP_DISTANCE = 0.6;
+const MAX_POSITION_ERROR = 0.2;
+const MAX_SPEED_CHANGE_PER_MS = 0.001;
+/** A sprint across the frame, for a person whose speed is not known yet. */
+const MAX_SPEED_PER_MS = 0.002;
+/** About the difference between a kicker and a kneeling holder. */
+const MAX_TURN_RAD = 1;
 const MAX_SIDE_LOG_RATIO = 0.35;
 
 /** How far the faster ankle went, in region sides. */
@@ -36,10 +40,18 @@ export function predictRegion(track: Track, tMs: number): Region {
 }
 
 /** False when no one moves or grows so fast: `sample` is another person, or follows a cut. */
-export function canContinue(track: Track, { region }: PoseSample): boolean {
-  const lastRegion = getLastSample(track).region;
+export function canContinue(track: Track, { region, tMs }: PoseSample): boolean {
+  const last = getLastSample(track);
+  const maxSpeed = track.length > 1 ? MAX_SPEED_CHANGE_PER_MS : MAX_SPEED_PER_MS;
+  const maxDistancePx = (MAX_POSITION_ERROR + maxSpeed * (tMs - last.tMs)) * region.sidePx;
+  // The person has kept their speed or stopped.
+  const distancePx = Math.min(
+    computeDistance(predictRegion(track, tMs).center, region.center),
+    computeDistance(last.region.center, region.center),
+  );
+  const turnRad = region.rotationRad - last.region.rotationRad;
   return (
-    computeDistance(lastRegion.center, region.center) < MAX_STEP_DISTANCE * region.sidePx &&
-    Math.abs(Math.log(lastRegion.sidePx / region.sidePx)) < MAX_SIDE_LOG_RATIO
+    Math.hypot(distancePx / maxDistancePx, turnRad / MAX_TURN_RAD) < 1 &&
+    Math.abs(Math.log(last.region.sidePx / region.sidePx)) < MAX_SIDE_LOG_RATIO
   );
 }
