@@ -40,3 +40,12 @@ export function halveImage(image: GrayImage): GrayImage {
   }
   return { width, height, values };
 }
+
+/** Bilinear. `x` and `y` are below the last column and row. */
+export function interpolateLevel({ width, values }: GrayImage, x: number, y: number): number {
+  const index = Math.floor(y) * width + Math.floor(x);
+  const upper = values[index] + (values[index + 1] - values[index]) * (x % 1);
+  const lower =
+    values[index + width] + (values[index + width + 1] - values[index + width]) * (x % 1);
+  return upper + (lower - upper) * (y % 1);
+}

@@ -1,4 +1,4 @@
-import { halveImage, type GrayImage } from './GrayImage';
+import { halveImage, interpolateLevel, type GrayImage } from './GrayImage';
 import type { Point } from '../../utils/geometry';
 
 interface PyramidLevel extends GrayImage {
@@ -20,6 +20,11 @@ const MAX_DIFFERENCE = 16;
 /** The greatest shift, as a fraction of the longer side. */
 const MAX_SHIFT = 0.15;
 const MIN_EDGE_POINT_COUNT = 12;
+const REFINEMENT_COUNT = 3;
+/** In squared 8-bit levels. */
+const NOISE_VARIANCE = 4;
+/** The weight of a tenth of an edge point. */
+const DAMPING = 0.1;
 
 function findEdgePoints({ width, height, values }: GrayImage): Point[] {
   const cellSide = Math.ceil(Math.max(width, height) / CELLS_PER_LONGER_SIDE);
@@ -95,22 +100,33 @@ function searchShift(
   return bestShift;
 }
 
-/** A sum of absolute differences falls and rises linearly, so the minimum is the tip of a V. */
-function interpolateMinimum(before: number, middle: number, after: number): number {
-  const slope = Math.max(before, after) - Math.min(before, middle, after);
-  return slope > 0 ? (before - after) / (2 * slope) : 0;
-}
-
-function refineShift(reference: PyramidLevel, target: PyramidLevel, { x, y }: Point): Point {
-  if (reference.edgePoints.length < MIN_EDGE_POINT_COUNT) return { x, y };
-  // Both directions: an edge is steeper on one side, which would bias either one alone.
-  const getCost = (stepX: number, stepY: number): number =>
-    computeCost(reference, target.values, x + stepX, y + stepY) +
-    computeCost(target, reference.values, -x - stepX, -y - stepY);
-  const middle = getCost(0, 0);
+/** One Lucas–Kanade step. Unlike a search along each axis, it is exact for slanted edges. */
+function refineShift(reference: PyramidLevel, target: PyramidLevel, shift: Point): Point {
+  const { width, height, values, edgePoints } = reference;
+  // The normal equations; their initial diagonal keeps `shift` along an axis without texture.
+  let [sumXX, sumXY, sumYY, errorX, errorY] = [DAMPING, 0, DAMPING, 0, 0];
+  for (const { x, y } of edgePoints) {
+    const targetX = x + shift.x;
+    const targetY = y + shift.y;
+    if (targetX < 0 || targetX >= width - 1 || targetY < 0 || targetY >= height - 1) continue;
+    const index = y * width + x;
+    const difference = values[index] - interpolateLevel(target, targetX, targetY);
+    const gradientX = (values[index + 1] - values[index - 1]) / 2;
+    const gradientY = (values[index + width] - values[index - width]) / 2;
+    const squareGradient = gradientX * gradientX + gradientY * gradientY + NOISE_VARIANCE;
+    // Every edge counts alike, whatever its contrast, and not at all once it is a pixel off.
+    const weight =
+      Math.max(0, 1 - (difference * difference) / squareGradient) ** 2 / squareGradient;
+    sumXX += weight * gradientX * gradientX;
+    sumXY += weight * gradientX * gradientY;
+    sumYY += weight * gradientY * gradientY;
+    errorX += weight * gradientX * difference;
+    errorY += weight * gradientY * difference;
+  }
+  const determinant = sumXX * sumYY - sumXY * sumXY;
   return {
-    x: x + interpolateMinimum(getCost(-1, 0), middle, getCost(1, 0)),
-    y: y + interpolateMinimum(getCost(0, -1), middle, getCost(0, 1)),
+    x: shift.x + (sumYY * errorX - sumXY * errorY) / determinant,
+    y: shift.y + (sumXX * errorY - sumXY * errorX) / determinant,
   };
 }
 
@@ -122,7 +138,11 @@ export function alignImages(reference: ImagePyramid, target: ImagePyramid): Poin
   const radius = Math.round(MAX_SHIFT * Math.max(reference[0].width, reference[0].height));
   let shift = searchShift(reference[0], target[0], { x: 0, y: 0 }, radius);
   for (let level = 1; level < reference.length; level++) {
-    shift = searchShift(reference[level], target[level], { x: 2 * shift.x, y: 2 * shift.y }, 1);
+    const center = { x: Math.round(2 * shift.x), y: Math.round(2 * shift.y) };
+    shift = searchShift(reference[level], target[level], center, 1);
+    for (let count = 0; count < REFINEMENT_COUNT; count++) {
+      shift = refineShift(reference[level], target[level], shift);
+    }
   }
-  return refineShift(reference[reference.length - 1], target[target.length - 1], shift);
+  return shift;
 }

@@ -20,7 +20,7 @@ interface AlignedFrame extends FrameShift {
 
 const ALIGNMENT_SIDE_PX = 160;
 /** In pixels of the aligned image. Between two frames that differ by less, none is aligned. */
-const MAX_STILL_SHIFT_PX = 1;
+const MAX_STILL_SHIFT_PX = 0.5;
 
 const ROLL_SIDE_PX = 640;
 const SENSOR_ROLL_ERROR_DEG = 0.4;
