@@ -14,6 +14,8 @@ export function AppEffects(): ReactElement | null {
   const isTracking = useAppStore('kicks', (state) =>
     listUnfinishedKicks(state.days).some(needsTracking),
   );
-  const isScanning = useAppStore('scans', (state) => state.scans.length > 0);
+  const isScanning = useAppStore('scans', (state) =>
+    Object.values(state.kicksByRecordingId).some(Boolean),
+  );
   return isTracking || isScanning ? <KeepAwake /> : null;
 }

@@ -57,6 +57,13 @@ export async function readDay(services: DayServices, date: LocalDate): Promise<K
   }
 }
 
+/** One at a time, so that parsing leaves the JavaScript thread free between days. */
+export async function readDays(services: DayServices, dates: LocalDate[]): Promise<KickDay[]> {
+  const days: KickDay[] = [];
+  for (const date of dates) days.push(await readDay(services, date));
+  return days;
+}
+
 /** Commits every change to the day in one write. Rejects a day that `readDay` would not accept. */
 export async function writeDay({ keyValueStore }: DayServices, day: KickDay): Promise<void> {
   const key = KEY_PREFIX + day.date;

@@ -6,19 +6,17 @@ import type { Recording } from '../schemas/recording';
 import type { Services } from '../services/Services';
 import { createTimestamp } from '../utils/localDate';
 
-export type RecordingFileServices = Pick<Services, 'clock' | 'createUuid' | 'fileStore' | 'video'>;
-
 export const RECORDINGS_DIRECTORY = 'recordings';
 
 /** <id>_<epoch ms> */
 const FILE_NAME_PATTERN = /([\da-f-]{36})_(\d{1,15})/i;
 
-export async function listRecordingPaths({ fileStore }: RecordingFileServices): Promise<string[]> {
+export async function listRecordingPaths({ fileStore }: Services): Promise<string[]> {
   const fileNames = await fileStore.listDirectory(RECORDINGS_DIRECTORY);
   return fileNames.map((fileName) => `${RECORDINGS_DIRECTORY}/${fileName}`);
 }
 
-export function createRecordingPath(services: RecordingFileServices, sourceUri: string): string {
+export function createRecordingPath(services: Services, sourceUri: string): string {
   // iOS chooses the demuxer by the file's extension.
   const extension = /\.(mov|m4v|3gp|webm|mkv)$/i.exec(sourceUri)?.[1].toLowerCase() ?? 'mp4';
   const baseName = `${services.createUuid()}_${services.clock.getNow().getTime()}`;
@@ -27,7 +25,7 @@ export function createRecordingPath(services: RecordingFileServices, sourceUri: 
 
 /** Builds the record of the file at `videoPath`. */
 export async function describeRecording(
-  { fileStore }: RecordingFileServices,
+  { fileStore }: Services,
   videoPath: string,
   { durationMs, frameSize }: Pick<Recording, 'durationMs' | 'frameSize'>,
   { id: kickerId, answers }: Kicker,

@@ -8,14 +8,9 @@ import {
   upsertDay,
   upsertKick,
 } from '../domain/kicks/kickDays';
-import { findKick, listDoneKicks } from '../domain/kicks/kickLists';
+import { findKick, listDoneKicks, listKicks } from '../domain/kicks/kickLists';
 import { transitionKick } from '../domain/kicks/kickStates';
-import {
-  listStoredDates,
-  readDay,
-  writeDay,
-  type DayServices,
-} from '../repositories/dayRepository';
+import { listStoredDates, readDay, readDays, writeDay } from '../repositories/dayRepository';
 import {
   getKickDirectory,
   getKickPath,
@@ -61,18 +56,19 @@ export type KickStore = StoreApi<KickState>;
 
 /** Resolves with the newest days. The others load in the background. */
 export async function loadKickStore(
-  services: DayServices & Pick<Services, 'clock' | 'fileStore'>,
+  services: Services,
   stopSignal: AbortSignal,
 ): Promise<KickStore> {
   const { clock, crashReporter, fileStore } = services;
   const writeMutex = new Mutex();
+  const reportError = (error: unknown): void => crashReporter.reportError(error, 'kick store');
   const dates = await listStoredDates(services);
-  const launchDays = await readDays(dates.slice(0, LAUNCH_DAY_COUNT));
+  const launchDays = await readDays(services, dates.slice(0, LAUNCH_DAY_COUNT));
 
-  const store = createStore<KickState>(() => ({
+  const store = createStore<KickState>((_, get) => ({
     days: launchDays,
     isHistoryLoaded: false,
-    waitForHistory,
+    waitForHistory: () => historyLoad.then(() => get().days),
     loadDay,
     updateDay,
     updateKick,
@@ -88,40 +84,20 @@ export async function loadKickStore(
           publishDay(day);
           await writeDay(services, day);
         })
-        .catch((error) => crashReporter.reportError(error, 'fail kick')),
+        .catch(reportError),
 
     async deleteAllKicks() {
-      await deleteKicks((await waitForHistory()).flatMap(listKickIds));
-      await writeMutex.runExclusive(async () => {
-        const hasNewKick = store.getState().days.some((day) => day.kicks.length > 0);
-        if (!hasNewKick) await fileStore.removePath(KICKS_DIRECTORY);
-      });
+      await deleteKicks((await get().waitForHistory()).flatMap(listKickIds));
+      if (listKicks(get().days).length === 0) await fileStore.removePath(KICKS_DIRECTORY);
     },
 
     async removeVideosBefore(date) {
-      for (const day of await waitForHistory()) {
+      for (const day of await get().waitForHistory()) {
         const hasVideo = listDoneKicks(day.kicks).some((kick) => kick.videoByteCount > 0);
         if (day.date < date && hasVideo) await updateDay(day.date, removeDayVideos);
       }
     },
   }));
-
-  async function readDays(datesToRead: LocalDate[]): Promise<KickDay[]> {
-    const days: KickDay[] = [];
-    // One at a time, so that parsing leaves the JavaScript thread free between days.
-    for (const date of datesToRead) days.push(await readDay(services, date));
-    return days;
-  }
-
-  async function loadHistory(): Promise<void> {
-    const olderDays = await readDays(dates.slice(LAUNCH_DAY_COUNT));
-    store.setState(({ days }) => ({ days: mergeDays(olderDays, days), isHistoryLoaded: true }));
-  }
-
-  async function waitForHistory(): Promise<KickDay[]> {
-    await historyLoad;
-    return store.getState().days;
-  }
 
   async function loadDay(date: LocalDate): Promise<KickDay> {
     return store.getState().days.find((day) => day.date === date) ?? readDay(services, date);
@@ -187,13 +163,16 @@ export async function loadKickStore(
     }
   }
 
-  async function finishInterruptedDeletions(): Promise<void> {
-    for (const { date, deletedKickIds } of await waitForHistory()) {
-      if (deletedKickIds.length > 0) await updateDay(date, removeDeletedFiles);
+  /** Also finishes the deletions that a crash interrupted. */
+  async function loadHistory(): Promise<void> {
+    const olderDays = await readDays(services, dates.slice(LAUNCH_DAY_COUNT));
+    store.setState(({ days }) => ({ days: mergeDays(olderDays, days), isHistoryLoaded: true }));
+    for (const { date, deletedKickIds } of store.getState().days) {
+      if (deletedKickIds.length > 0) await updateDay(date, removeDeletedFiles).catch(reportError);
     }
   }
 
   const historyLoad = loadHistory();
-  finishInterruptedDeletions().catch((error) => crashReporter.reportError(error, 'load history'));
+  historyLoad.catch(reportError);
   return store;
 }

@@ -33,6 +33,9 @@ export interface StoreStates {
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
 
+/** The services, and the stores that a queue depends on. */
+export type StoreContext<Name extends keyof Stores> = Pick<Stores, Name> & { services: Services };
+
 /** Reads stored state without waiting for the network. Background work ends with `stopSignal`. */
 export async function loadStores(services: Services, stopSignal: AbortSignal): Promise<Stores> {
   await migrateStorage(services);
@@ -50,21 +53,11 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
       .catch((error) => services.crashReporter.reportError(error, 'remove temporary files')),
   ]);
   const recordings = await loadRecordingStore(services, kickers);
-  const stores = {
-    account,
-    device,
-    entitlement,
-    kickers,
-    kicks,
-    preferences,
-    recordings,
-    reminder,
-    toasts,
-  };
-
+  const stores = { account, device, entitlement, kickers, kicks, recordings, toasts };
   const uploads = await startUploadQueue({ services, ...stores }, stopSignal);
-  const scans = createScanQueue(services, recordings);
-  const tracking = createTrackingQueue({ services, kicks, recordings, scans, uploads });
-  startRecordingCleanup(services, { ...stores, tracking });
-  return { ...stores, scans, tracking, uploads };
+  const scans = createScanQueue({ services, recordings });
+  const tracking = createTrackingQueue({ services, ...stores, scans, uploads });
+  const allStores = { ...stores, preferences, reminder, scans, tracking, uploads };
+  startRecordingCleanup(services, allStores);
+  return allStores;
 }

@@ -7,11 +7,12 @@ import {
   describeRecording,
   listRecordingPaths,
   RECORDINGS_DIRECTORY,
-  type RecordingFileServices,
 } from '../repositories/recordingFiles';
-import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
+import { createRecordRepository } from '../repositories/recordRepository';
 import type { Filming } from '../schemas/kick';
 import { recordingSchema, type Recording } from '../schemas/recording';
+import type { Services } from '../services/Services';
+import type { ClipInfo } from '../services/video/VideoService';
 
 export interface RecordingState {
   /** Of every kicker, newest first. */
@@ -34,7 +35,7 @@ export function selectRecording(state: RecordingState, recordingId: string): Rec
 }
 
 export async function loadRecordingStore(
-  services: RecordServices & RecordingFileServices,
+  services: Services,
   kickers: KickerStore,
 ): Promise<RecordingStore> {
   const { crashReporter, fileStore, video } = services;
@@ -46,16 +47,10 @@ export async function loadRecordingStore(
     recordings: record?.filter(({ videoPath }) => videoPaths.includes(videoPath)) ?? [],
 
     async importRecording(uri, filming) {
-      const kicker = selectKicker(kickers.getState());
       const clipInfo = await video.readClipInfo(uri);
       const videoPath = createRecordingPath(services, uri);
       await fileStore.moveFile(uri, videoPath);
-      const recording = {
-        ...(await describeRecording(services, videoPath, clipInfo, kicker)),
-        ...filming,
-      };
-      await saveRecordings([recording, ...get().recordings]);
-      return recording;
+      return addRecording(videoPath, clipInfo, filming);
     },
 
     updateRecording: (recordingId, changes) =>
@@ -87,19 +82,25 @@ export async function loadRecordingStore(
       .catch((error) => crashReporter.reportError(error, 'write recordings'));
   }
 
-  /** Gives a file without a record to the active kicker. */
-  async function recoverRecording(videoPath: string): Promise<void> {
-    const clipInfo = await video.readClipInfo(fileStore.getUri(videoPath));
+  async function addRecording(
+    videoPath: string,
+    clipInfo: ClipInfo,
+    filming?: Partial<Filming>,
+  ): Promise<Recording> {
     const kicker = selectKicker(kickers.getState());
-    const recording = await describeRecording(services, videoPath, clipInfo, kicker);
+    const defaults = await describeRecording(services, videoPath, clipInfo, kicker);
+    const recording = { ...defaults, ...filming };
     await saveRecordings([recording, ...store.getState().recordings]);
+    return recording;
   }
 
+  // A file without a record goes to the active kicker, once there is one.
   for (const videoPath of kickers.getState().kickers.length > 0 ? videoPaths : []) {
     if (record?.some((recording) => recording.videoPath === videoPath)) continue;
-    await recoverRecording(videoPath).catch((error) =>
-      crashReporter.reportError(error, 'recover recording'),
-    );
+    await video
+      .readClipInfo(fileStore.getUri(videoPath))
+      .then((clipInfo) => addRecording(videoPath, clipInfo))
+      .catch((error) => crashReporter.reportError(error, 'recover recording'));
   }
   return store;
 }

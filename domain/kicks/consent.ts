@@ -1,5 +1,6 @@
-import { findKicker } from './kickLists';
+import { findKick, findKicker } from './kickLists';
 import type { Kick } from '../../schemas/kick';
+import type { KickDay } from '../../schemas/kickDay';
 import type { Kicker } from '../../schemas/kicker';
 import type { Level } from '../../schemas/terms';
 
@@ -43,6 +44,19 @@ export function isClearedToSend(kick: Kick, kickers: readonly Kicker[]): boolean
 
 export function listUnclearedKicks(kicks: readonly Kick[], kickers: readonly Kicker[]): Kick[] {
   return kicks.filter((kick) => !isClearedToSend(kick, kickers));
+}
+
+/** The server's jobs for those of `queuedKicks` that have since been deleted or have lost consent. */
+export function listWithdrawnJobIds(
+  queuedKicks: readonly Kick[],
+  days: readonly KickDay[],
+  kickers: readonly Kicker[],
+): string[] {
+  return queuedKicks.flatMap(({ id, remoteJobId }) => {
+    if (remoteJobId === null) return [];
+    const kick = findKick(days, id);
+    return !kick || needsConsent(kick, kickers) ? [remoteJobId] : [];
+  });
 }
 
 /** Consent covers all of a kicker's unsent kicks, so the request counts them all. */

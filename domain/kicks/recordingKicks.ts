@@ -1,6 +1,8 @@
+import { listUnclearedKicks } from './consent';
 import type { Kick } from '../../schemas/kick';
 import type { KickDay } from '../../schemas/kickDay';
-import type { Recording } from '../../schemas/recording';
+import type { Kicker } from '../../schemas/kicker';
+import type { FoundKick, Recording } from '../../schemas/recording';
 
 /** Two contacts of one recording that are this close belong to one kick. */
 const SAME_KICK_TOLERANCE_MS = 500;
@@ -27,6 +29,14 @@ export function findKickAt(kicks: readonly Kick[], contactMs: number): Kick | un
   return kicks.find((kick) => Math.abs(getContactMs(kick) - contactMs) <= SAME_KICK_TOLERANCE_MS);
 }
 
+/** Those of `foundKicks` that are not among `savedKicks`. */
+export function listNewKicks(
+  foundKicks: readonly FoundKick[],
+  savedKicks: readonly Kick[],
+): FoundKick[] {
+  return foundKicks.filter(({ contactMs }) => !findKickAt(savedKicks, contactMs));
+}
+
 /** Whether a stretch of the recording is outside every trim and far enough from every contact. */
 function hasRoomForMissedKick({ durationMs }: Recording, kicks: readonly Kick[]): boolean {
   const coveredRanges = kicks
@@ -45,11 +55,17 @@ function hasRoomForMissedKick({ durationMs }: Recording, kicks: readonly Kick[])
   return durationMs - coveredEndMs >= MIN_SWING_MS;
 }
 
-/** Whether removing the recording can lose no kick. */
-export function isFullyAnalyzed(recording: Recording, kicks: readonly Kick[]): boolean {
+/** False only after a finished scan, when every kick is saved and cleared, with no room for another. */
+export function isRecordingNeeded(
+  recording: Recording,
+  days: readonly KickDay[],
+  kickers: readonly Kicker[],
+): boolean {
+  if (recording.foundKicks === null) return true;
+  const kicks = listRecordingKicks(days, recording);
   return (
-    recording.foundKicks !== null &&
-    recording.foundKicks.every(({ contactMs }) => findKickAt(kicks, contactMs)) &&
-    !hasRoomForMissedKick(recording, kicks)
+    listNewKicks(recording.foundKicks, kicks).length > 0 ||
+    listUnclearedKicks(kicks, kickers).length > 0 ||
+    hasRoomForMissedKick(recording, kicks)
   );
 }

@@ -1,5 +1,5 @@
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
-import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import { listNewKicks, listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import type { KickDay } from '../../schemas/kickDay';
 import type { Recording } from '../../schemas/recording';
 import { formatCount } from '../../utils/formatCount';
@@ -15,8 +15,7 @@ export function buildRecordingRow(recording: Recording, days: readonly KickDay[]
   const { durationMs, foundKicks, refusalCode } = recording;
   const savedKicks = listRecordingKicks(days, recording).filter((kick) => kick.measurements);
   const savedCount = savedKicks.length;
-  const newCount =
-    foundKicks?.filter((kick) => !findKickAt(savedKicks, kick.contactMs)).length ?? 0;
+  const newCount = listNewKicks(foundKicks ?? [], savedKicks).length;
   const refusedCount = refusalCode ? 1 : 0;
 
   let status = refusalCode ? CLIP_REFUSAL_MESSAGES[refusalCode] : 'Ready to trim';

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import { listNewKicks, listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { FoundKick, Recording } from '../../schemas/recording';
-import { selectScan } from '../../state/tracking/scanQueue';
 
 export interface KickScan {
   kicks: FoundKick[];
@@ -15,7 +14,7 @@ export interface KickScan {
 /** Asks the scan queue for the recording's kicks, and follows them as they are found. */
 export function useKickScan(recording: Recording): KickScan {
   const scanRecording = useAppStore('scans', (state) => state.scanRecording);
-  const scan = useAppStore('scans', (state) => selectScan(state, recording.id));
+  const kicksSoFar = useAppStore('scans', (state) => state.kicksByRecordingId[recording.id]);
   const savedKicks = listRecordingKicks(
     useAppStore('kicks', (state) => state.days),
     recording,
@@ -26,7 +25,7 @@ export function useKickScan(recording: Recording): KickScan {
     void scanRecording(recording.id).then(setFinalKicks);
   }, [scanRecording, recording.id]);
 
-  const kicks = finalKicks ?? scan?.foundKicks ?? [];
-  const newKicks = kicks.filter(({ contactMs }) => !findKickAt(savedKicks, contactMs));
+  const kicks = finalKicks ?? kicksSoFar ?? [];
+  const newKicks = listNewKicks(kicks, savedKicks);
   return { kicks, newKicks, isScanning: finalKicks === null };
 }

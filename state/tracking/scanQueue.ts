@@ -1,116 +1,94 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FoundKick, Recording } from '../../schemas/recording';
-import type { Services } from '../../services/Services';
-import { selectRecording, type RecordingStore } from '../recordingStore';
+import type { FoundKick } from '../../schemas/recording';
+import type { StoreContext } from '../loadStores';
+import { selectRecording } from '../recordingStore';
 
-interface Scan {
-  recording: Recording;
-  foundKicks: FoundKick[];
-}
-
-/** Looks for kicks in one recording at a time, whichever screen is open. */
+/** Looks for kicks in one recording at a time, the last requested first, whichever screen is open. */
 export interface ScanState {
-  /** The unfinished scans, the running one first. A finished one is in `Recording.foundKicks`. */
-  scans: Scan[];
-  /**
-   * Moves the recording to the front of the queue, unless a scan of it has finished. Resolves with
-   * its kicks, or with those found before the scan failed or the recording was removed.
-   */
+  /** What each unfinished scan has found. A finished one is in `Recording.foundKicks`. */
+  kicksByRecordingId: Record<string, FoundKick[] | undefined>;
+  /** Resolves with the recording's kicks, or with those found before its scan failed. */
   scanRecording(recordingId: string): Promise<FoundKick[]>;
-  /** Frees the engine for `job`. The scan that was running starts again afterwards. */
-  suspendScans<T>(job: () => Promise<T>): Promise<T>;
+  /** Gives the engine to one `job` at a time. A scan that was running starts again afterwards. */
+  runBeforeScans<T>(job: () => Promise<T>): Promise<T>;
 }
 
-export type ScanQueue = StoreApi<ScanState>;
+export function createScanQueue(context: StoreContext<'recordings'>): StoreApi<ScanState> {
+  const { services, recordings } = context;
+  const { crashReporter, engine, fileStore, video } = services;
+  const engineMutex = new Mutex();
+  const pendingScans = new Map<string, Promise<FoundKick[]>>();
+  let controller = new AbortController();
+  let requestCount = 0;
 
-export function selectScan({ scans }: ScanState, recordingId: string): Scan | undefined {
-  return scans.find(({ recording }) => recording.id === recordingId);
-}
+  const store = createStore<ScanState>(() => ({
+    kicksByRecordingId: {},
 
-export function createScanQueue(
-  { crashReporter, engine, fileStore, video }: Services,
-  recordings: RecordingStore,
-): ScanQueue {
-  let activeScan: { recordingId: string; controller: AbortController } | undefined;
-  let suspensionCount = 0;
-
-  const store = createStore<ScanState>((set, get) => ({
-    scans: [],
-
-    async scanRecording(recordingId) {
-      const recording = selectRecording(recordings.getState(), recordingId);
-      if (!recording || recording.foundKicks) return recording?.foundKicks ?? [];
-      const scan = selectScan(get(), recordingId) ?? { recording, foundKicks: [] };
-      set({ scans: [scan, ...get().scans.filter((other) => other !== scan)] });
-      advanceQueue();
-      return new Promise((resolve) => {
-        const unsubscribe = store.subscribe((state, previousState) => {
-          if (selectScan(state, recordingId)) return;
-          unsubscribe();
-          resolve(selectScan(previousState, recordingId)?.foundKicks ?? []);
-        });
-      });
+    async scanRecording(id) {
+      const foundKicks = selectRecording(recordings.getState(), id)?.foundKicks;
+      if (foundKicks) return foundKicks;
+      requestCount += 1;
+      const scan = pendingScans.get(id) ?? runScan(id, requestCount);
+      pendingScans.set(id, scan);
+      return scan;
     },
 
-    suspendScans(job) {
-      suspensionCount += 1;
-      advanceQueue();
-      return job().finally(() => {
-        suspensionCount -= 1;
-        advanceQueue();
-      });
+    runBeforeScans(job) {
+      interruptScans();
+      return engineMutex.runExclusive(job, Infinity);
     },
   }));
 
-  function publishFoundKicks(recordingId: string, foundKicks: FoundKick[]): void {
-    // A scan that starts again finds the same kicks, so the longer list stands.
-    const isNew = (scan: Scan): boolean =>
-      scan.recording.id === recordingId && scan.foundKicks.length < foundKicks.length;
-    store.setState(({ scans }) => ({
-      scans: scans.map((scan) => (isNew(scan) ? { ...scan, foundKicks } : scan)),
-    }));
+  function interruptScans(): void {
+    controller.abort();
+    controller = new AbortController();
   }
 
-  function removeScans(isEnded: (recordingId: string) => boolean): void {
-    store.setState(({ scans }) => ({
-      scans: scans.filter(({ recording }) => !isEnded(recording.id)),
-    }));
-    advanceQueue();
+  function setKicks(id: string, kicks: FoundKick[] | undefined): void {
+    store.setState({ kicksByRecordingId: { ...store.getState().kicksByRecordingId, [id]: kicks } });
   }
 
-  async function runScan({ id, videoPath }: Recording, signal: AbortSignal): Promise<void> {
-    let foundKicks: FoundKick[] = [];
+  /** Resolves with false when it was interrupted. */
+  async function tryScan(id: string, kicks: FoundKick[], signal: AbortSignal): Promise<boolean> {
+    const recording = selectRecording(recordings.getState(), id);
+    if (!recording) return true;
+    let kickCount = 0;
     function onKickFound(kick: FoundKick): void {
-      foundKicks = [...foundKicks, kick];
-      publishFoundKicks(id, foundKicks);
+      // A scan that starts again first finds the same kicks.
+      kicks[kickCount++] ??= kick;
+      setKicks(id, [...kicks]);
     }
     try {
-      const frameSource = await video.openFrameSource(fileStore.getUri(videoPath));
-      await engine
-        .scanForKicks(frameSource, { signal, onKickFound })
-        .finally(() => frameSource.close());
+      const frameSource = await video.openFrameSource(fileStore.getUri(recording.videoPath));
+      const scan = engine.scanForKicks(frameSource, { signal, onKickFound });
+      const foundKicks = await scan.finally(() => frameSource.close());
       await recordings.getState().updateRecording(id, { foundKicks });
     } catch (error) {
+      if (signal.aborted) return false;
       // Trimming by hand still works, and tracking names a fault of the file.
-      if (!signal.aborted) crashReporter.reportError(error, 'scan a recording');
+      crashReporter.reportError(error, 'scan a recording');
     }
-    activeScan = undefined;
-    removeScans((recordingId) => recordingId === id && !signal.aborted);
+    return true;
   }
 
-  function advanceQueue(): void {
-    const recording = suspensionCount === 0 ? store.getState().scans.at(0)?.recording : undefined;
-    if (activeScan) {
-      if (activeScan.recordingId !== recording?.id) activeScan.controller.abort();
-    } else if (recording) {
-      activeScan = { recordingId: recording.id, controller: new AbortController() };
-      void runScan(recording, activeScan.controller.signal);
+  async function runScan(id: string, priority: number): Promise<FoundKick[]> {
+    const kicks: FoundKick[] = [];
+    let hasEnded = false;
+    interruptScans();
+    setKicks(id, []);
+    while (!hasEnded) {
+      const { signal } = controller;
+      hasEnded = await engineMutex.runExclusive(() => tryScan(id, kicks, signal), priority);
     }
+    pendingScans.delete(id);
+    setKicks(id, undefined);
+    return kicks;
   }
 
-  recordings.subscribe((state) =>
-    removeScans((recordingId) => !selectRecording(state, recordingId)),
-  );
+  recordings.subscribe((state) => {
+    if ([...pendingScans.keys()].some((id) => !selectRecording(state, id))) interruptScans();
+  });
   return store;
 }

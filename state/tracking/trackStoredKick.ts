@@ -16,14 +16,10 @@ import type { Kick } from '../../schemas/kick';
 import type { Services } from '../../services/Services';
 import { CancelledError, throwIfCancelled } from '../../utils/cancellation';
 import { diagnoseError, KickFailedError } from '../kickFailure';
-import type { KickStore } from '../kickStore';
-import { selectRecording, type RecordingStore } from '../recordingStore';
+import type { StoreContext } from '../loadStores';
+import { selectRecording } from '../recordingStore';
 
-export interface TrackingContext {
-  services: Services;
-  kicks: KickStore;
-  recordings: RecordingStore;
-}
+type TrackingContext = StoreContext<'kicks' | 'recordings'>;
 
 /** With `duplicate`, `kickId` is the kick that was saved before. */
 export type TrackingResult =
@@ -46,6 +42,7 @@ async function runEngine(
 ): Promise<KickAnalysis> {
   const kickOptions: AnalyzeOptions = {
     expectedFoot: answers.foot,
+    style: answers.style,
     camera,
     postWidthM: POST_WIDTHS_M[answers.postWidth ?? DEFAULT_POST_WIDTHS[answers.level]],
     distanceYd: spot?.distanceYd,

@@ -1,8 +1,6 @@
-import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ScanQueue } from './scanQueue';
-import { trackStoredKick, type TrackingContext, type TrackingResult } from './trackStoredKick';
+import { trackStoredKick, type TrackingResult } from './trackStoredKick';
 import type { TimeRange } from '../../domain/clips/clipLimits';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
 import { upsertKick } from '../../domain/kicks/kickDays';
@@ -13,12 +11,11 @@ import {
   retryFailedKick,
   transitionKick,
 } from '../../domain/kicks/kickStates';
-import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import { listNewKicks, listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import type { AnalyzeOptions } from '../../engine/KickEngine';
 import type { Recording } from '../../schemas/recording';
-import { toLocalDate } from '../../utils/localDate';
+import type { StoreContext } from '../loadStores';
 import { selectRecording } from '../recordingStore';
-import type { UploadQueue } from '../upload/uploadQueue';
 
 export interface TrackingProgress {
   rangeIndex: number;
@@ -50,11 +47,11 @@ export interface TrackingState {
 export type TrackingQueue = StoreApi<TrackingState>;
 
 export function createTrackingQueue(
-  context: TrackingContext & { scans: ScanQueue; uploads: UploadQueue },
+  context: StoreContext<'device' | 'kicks' | 'recordings' | 'scans' | 'uploads'>,
 ): TrackingQueue {
-  const { services, kicks, recordings, scans, uploads } = context;
+  const { services, device, kicks, recordings, scans, uploads } = context;
   const { updateDay, updateKick, loadDay } = kicks.getState();
-  const trackingMutex = new Mutex();
+  const { runBeforeScans, scanRecording } = scans.getState();
   const controllersByRecordingId = new Map<string, AbortController>();
 
   const store = createStore<TrackingState>(() => ({
@@ -71,7 +68,9 @@ export function createTrackingQueue(
         const rangeCount = ranges === 'all' ? 0 : ranges.length;
         setProgress(recordingId, { rangeIndex: 0, rangeCount, fraction: 0 });
         const rangeList = ranges === 'all' ? await listUnsavedRanges(recording, signal) : ranges;
-        return await enqueueJob(() => trackRanges(recording, rangeList, { ...options, signal }));
+        return await runBeforeScans(() =>
+          trackRanges(recording, rangeList, { ...options, signal }),
+        );
       } finally {
         controllersByRecordingId.delete(recordingId);
         setProgress(recordingId, undefined);
@@ -82,7 +81,7 @@ export function createTrackingQueue(
       if (!needsTracking(await updateKick(kickId, retryFailedKick))) {
         return { status: 'tracked', kickId };
       }
-      return enqueueJob(async () => {
+      return runBeforeScans(async () => {
         // An earlier job can have tracked or deleted the kick.
         const kick = findKick(kicks.getState().days, kickId);
         return kick && needsTracking(kick)
@@ -98,22 +97,16 @@ export function createTrackingQueue(
     }));
   }
 
-  function enqueueJob<T>(job: () => Promise<T>): Promise<T> {
-    return scans.getState().suspendScans(() => trackingMutex.runExclusive(job));
-  }
-
   async function listUnsavedRanges(
     recording: Recording,
     signal: AbortSignal,
   ): Promise<TimeRange[]> {
     const foundKicks = await Promise.race([
-      scans.getState().scanRecording(recording.id),
+      scanRecording(recording.id),
       new Promise<[]>((resolve) => signal.addEventListener('abort', () => resolve([]))),
     ]);
     const savedKicks = listRecordingKicks([await loadDay(recording.localDate)], recording);
-    return foundKicks
-      .filter(({ contactMs }) => !findKickAt(savedKicks, contactMs))
-      .map(({ range }) => range);
+    return listNewKicks(foundKicks, savedKicks).map(({ range }) => range);
   }
 
   /** A saved kick with the same trim is reused, and tracked only if it has no pose data. */
@@ -129,10 +122,8 @@ export function createTrackingQueue(
     );
     if (savedKick?.measurements) return { status: 'duplicate', kickId: savedKick.id };
 
-    const { days } = kicks.getState();
-    const { serverUsage } = uploads.getState();
-    const today = toLocalDate(services.clock.getNow());
-    if (!savedKick && countQueueCapacity({ days, serverUsage, today }, draft.localDate) === 0) {
+    const countInputs = { ...kicks.getState(), ...uploads.getState(), ...device.getState() };
+    if (!savedKick && countQueueCapacity(countInputs, draft.localDate) === 0) {
       return { status: 'daily_limit_reached' };
     }
     const kick = savedKick ? retryFailedKick(savedKick) : transitionKick(draft, 'confirm_trim');

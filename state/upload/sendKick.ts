@@ -7,14 +7,10 @@ import { isServerError } from '../../services/server/ServerError';
 import type { Services } from '../../services/Services';
 import { throwIfCancelled } from '../../utils/cancellation';
 import { toLocalDate } from '../../utils/localDate';
-import type { EntitlementStore } from '../entitlementStore';
 import { KickFailedError } from '../kickFailure';
-import type { KickStore } from '../kickStore';
+import type { StoreContext } from '../loadStores';
 
-export interface SendContext {
-  services: Services;
-  entitlement: EntitlementStore;
-  kicks: KickStore;
+interface SendContext extends StoreContext<'entitlement' | 'kicks'> {
   signal: AbortSignal;
   onProgress(fraction: number): void;
   /** Called with what the server's count will be once the kick is done. */

@@ -1,18 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { cancelJob, sendKick, type SendContext } from './sendKick';
-import { isClearedToSend, needsConsent } from '../../domain/kicks/consent';
+import { cancelJob, sendKick } from './sendKick';
+import { isClearedToSend, listWithdrawnJobIds } from '../../domain/kicks/consent';
 import { isPauseCode, type PauseCode } from '../../domain/kicks/kickActivity';
-import { findKick, listUnfinishedKicks } from '../../domain/kicks/kickLists';
+import { listUnfinishedKicks } from '../../domain/kicks/kickLists';
 import { createRecordRepository } from '../../repositories/recordRepository';
 import { dailyUsageSchema, type DailyUsage } from '../../schemas/api';
 import type { Kick, KickErrorCode } from '../../schemas/kick';
-import { isServerError, ServerError } from '../../services/server/ServerError';
-import type { AccountStore } from '../accountStore';
-import type { DeviceStore } from '../deviceStore';
-import type { KickerStore } from '../kickerStore';
+import { ServerError } from '../../services/server/ServerError';
 import { diagnoseError } from '../kickFailure';
-import type { ToastStore } from '../toastStore';
+import type { StoreContext } from '../loadStores';
 
 const FIRST_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 60_000;
@@ -20,13 +17,6 @@ const MAX_BACKOFF_MS = 60_000;
 const MAX_ERROR_COUNT = 3;
 const TRANSIENT_ERROR_CODES: KickErrorCode[] = ['upload_failed', 'scoring_failed'];
 const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Your kicks and subscription are still here.';
-
-interface UploadContext extends Pick<SendContext, 'services' | 'entitlement' | 'kicks'> {
-  account: AccountStore;
-  device: DeviceStore;
-  kickers: KickerStore;
-  toasts: ToastStore;
-}
 
 /** Sends kicks one at a time, oldest first, whenever they can be sent. */
 export interface UploadState {
@@ -51,7 +41,7 @@ export function selectUploadFraction(
 }
 
 export async function startUploadQueue(
-  context: UploadContext,
+  context: StoreContext<'account' | 'device' | 'entitlement' | 'kickers' | 'kicks' | 'toasts'>,
   stopSignal: AbortSignal,
 ): Promise<UploadQueue> {
   const { services, account, device, entitlement, kickers, kicks, toasts } = context;
@@ -107,6 +97,11 @@ export async function startUploadQueue(
 
   async function handleError(kickId: string, error: unknown): Promise<void> {
     const code = error instanceof ServerError ? error.code : '';
+    // A subscription needs no account, so the kick goes on as a guest's.
+    if (code === 'session_ended' && account.getState().account) {
+      await account.getState().signOut();
+      return toasts.getState().showToast(SIGNED_OUT_MESSAGE, 'info');
+    }
     errorCountsByKickId.set(kickId, (errorCountsByKickId.get(kickId) ?? 0) + 1);
     store.setState({ pauseCode: isPauseCode(code) ? code : null });
     if (error instanceof ServerError && error.usage) saveServerUsage(error.usage);
@@ -116,25 +111,13 @@ export async function startUploadQueue(
     if (TRANSIENT_ERROR_CODES.includes(errorCode)) startBackoff();
   }
 
-  /** A subscription needs no account, so a kick goes on as a guest's when the session has ended. */
-  async function sendAsUserOrGuest(sendContext: SendContext, kickId: string): Promise<void> {
-    try {
-      await sendKick(sendContext, kickId);
-    } catch (error) {
-      if (!isServerError(error, 'session_ended')) throw error;
-      await account.getState().signOut();
-      toasts.getState().showToast(SIGNED_OUT_MESSAGE, 'info');
-      await sendKick(sendContext, kickId);
-    }
-  }
-
   async function runSend(kickId: string, signal: AbortSignal): Promise<void> {
     let usage: DailyUsage | undefined;
     const onUsage = (finalUsage: DailyUsage): void => void (usage = finalUsage);
     const onProgress = (fraction: number): void =>
       store.setState({ progress: { kickId, fraction }, pauseCode: null });
     try {
-      await sendAsUserOrGuest({ ...context, signal, onProgress, onUsage }, kickId);
+      await sendKick({ ...context, signal, onProgress, onUsage }, kickId);
       if (usage) saveServerUsage(usage);
       backoffMs = FIRST_BACKOFF_MS;
       store.setState({ pauseCode: null });
@@ -146,19 +129,11 @@ export async function startUploadQueue(
     advanceQueue();
   }
 
-  /** For a kick that is deleted, or loses consent, after its clip was uploaded. */
-  function cancelWithdrawnJobs(): void {
-    for (const { id, remoteJobId } of queuedKicks) {
-      if (!remoteJobId) continue;
-      const kick = findKick(kicks.getState().days, id);
-      if (!kick || needsConsent(kick, kickers.getState().kickers))
-        void cancelJob(services, remoteJobId);
-    }
-  }
-
   function advanceQueue(): void {
-    cancelWithdrawnJobs();
-    queuedKicks = listUnfinishedKicks(kicks.getState().days).filter(isQueued);
+    const { days } = kicks.getState();
+    const withdrawnJobIds = listWithdrawnJobIds(queuedKicks, days, kickers.getState().kickers);
+    for (const jobId of withdrawnJobIds) void cancelJob(services, jobId);
+    queuedKicks = listUnfinishedKicks(days).filter(isQueued);
     const sendableKicks = device.getState().isOnline && !stopSignal.aborted ? queuedKicks : [];
     const nextKick = sendableKicks.find(hasAttemptsLeft) ?? sendableKicks.at(0);
     if (activeSend) {
