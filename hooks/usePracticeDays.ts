@@ -1,30 +1,28 @@
 import { useAppStore } from './useAppContext';
-import { useAsyncAction } from './useAsyncAction';
-import { useCurrentWeek } from './useCurrentWeek';
+import { useFailureHandler } from './useFailureHandler';
 import { useKicker } from './useKicker';
-import { describePracticeCount } from '../domain/plan/planWording';
+import { useKickDays } from './useKicks';
 import type { LocalDate } from '../utils/localDate';
 
 interface PracticeDays {
-  /** Such as "2 of 3 days this week". */
-  countLabel: string;
-  isPracticed: (date: LocalDate) => boolean;
-  togglePracticed: (date: LocalDate) => Promise<void>;
+  /** The days that the user ticked, and the days with a kick, filmed or not. */
+  practicedDates: ReadonlySet<LocalDate>;
+  togglePracticed: (date: LocalDate) => void;
 }
 
 export function usePracticeDays(): PracticeDays {
-  const currentWeek = useCurrentWeek();
   const { practiceDates } = useKicker();
+  const kickDates = useKickDays()
+    .filter(({ kicks, attempts }) => kicks.length + attempts.length > 0)
+    .map(({ date }) => date);
   const setPracticed = useAppStore('kickers', (state) => state.setPracticed);
-  const isPracticed = (date: LocalDate): boolean => practiceDates.includes(date);
-  const toggle = useAsyncAction(
-    (date: LocalDate) => setPracticed(date, !isPracticed(date)),
-    'Your practice day couldn’t be saved. Try again.',
-  );
+  const showToast = useAppStore('toasts', (state) => state.showToast);
+  const handleFailure = useFailureHandler('Your practice day couldn’t be saved. Try again.');
 
-  return {
-    countLabel: describePracticeCount(currentWeek, practiceDates),
-    isPracticed,
-    togglePracticed: toggle.run,
-  };
+  function togglePracticed(date: LocalDate): void {
+    if (kickDates.includes(date)) showToast('A day with kicks stays ticked', 'info');
+    else setPracticed(date, !practiceDates.includes(date)).catch(handleFailure);
+  }
+
+  return { practicedDates: new Set([...practiceDates, ...kickDates]), togglePracticed };
 }

@@ -30,6 +30,8 @@ export const planSchema = z.object({
   startDate: z.iso.date(),
   /** False while the plan is only a preview; starting it resets `startDate`. */
   isStarted: z.boolean(),
+  /** The last round whose opening notice the user dismissed. */
+  acknowledgedRoundNo: z.int().positive().optional(),
   weeks: z.array(planWeekSchema).length(PLAN_WEEK_COUNT),
 });
 export type Plan = z.infer<typeof planSchema>;

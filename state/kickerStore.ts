@@ -26,6 +26,7 @@ export interface KickerState extends Roster {
   saveAnswers(changes: Partial<KickerAnswers>): Promise<void>;
   /** Makes today the first day of week 1. */
   startPlan(): Promise<void>;
+  acknowledgeRound(roundNo: number): Promise<void>;
   setPracticed(date: LocalDate, isPracticed: boolean): Promise<void>;
 }
 
@@ -100,6 +101,9 @@ export async function loadKickerStore(
         updateActiveKicker(({ plan }) => ({
           plan: { weeks: plan.weeks, startDate: toLocalDate(clock.getNow()), isStarted: true },
         })),
+
+      acknowledgeRound: (acknowledgedRoundNo) =>
+        updateActiveKicker(({ plan }) => ({ plan: { ...plan, acknowledgedRoundNo } })),
 
       setPracticed: (date, isPracticed) =>
         updateActiveKicker(({ practiceDates }) => {

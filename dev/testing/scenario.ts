@@ -1,3 +1,4 @@
+import { seedAttempts, type AttemptSpec } from './seedAttempts';
 import { seedKicks, type KickSpec } from './seedKicks';
 import { TEST_ANSWERS } from './testAnswers';
 import type { Answers } from '../../schemas/profile';
@@ -14,6 +15,8 @@ export interface Scenario {
   answers?: Partial<Answers>;
   hasConsent?: boolean;
   kicks?: KickSpec[];
+  /** Kicks that were charted without video. */
+  attempts?: AttemptSpec[];
   /** Anything that `new Date` parses; without an offset, a time is local. */
   now?: string;
   isOnline?: boolean;
@@ -48,5 +51,6 @@ export async function applyScenario(services: ScenarioServices, scenario: Scenar
     services,
     scenario.kicks?.map((spec) => ({ kickerId, answers: scenario.answers, ...spec })) ?? [],
   );
+  await seedAttempts(services, scenario.attempts?.map((spec) => ({ kickerId, ...spec })) ?? []);
   if (scenario.isOnline !== undefined) services.connectivity.setOnline(scenario.isOnline);
 }

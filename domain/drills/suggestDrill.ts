@@ -1,8 +1,10 @@
 import { getCorrectiveDrillId } from './correctiveDrill';
-import type { CheckScore } from '../../schemas/kick';
-import { CHECK_KEYS, type CheckKey, type KickStyle } from '../../schemas/terms';
+import type { KickMeasurements } from '../../schemas/analysis';
+import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
 import { computeMean, findMaxBy } from '../../utils/statistics';
-import { getVerdict, isFault } from '../scoring/verdicts';
+import type { KickerCategory } from '../scoring/bands';
+import { scoreChecks, type ScoredCheck } from '../scoring/scoreChecks';
+import { isFault } from '../scoring/verdicts';
 
 interface DrillSuggestion {
   checkKey: CheckKey;
@@ -10,28 +12,30 @@ interface DrillSuggestion {
 }
 
 /** Points lost inside the band or by an unclear check call for no correction. */
-function countLostPoints(result: CheckScore): number {
-  return isFault(getVerdict(result)) ? 100 - result.score : 0;
+function countLostPoints({ verdict, score }: ScoredCheck): number {
+  return isFault(verdict) ? 100 - score : 0;
 }
 
 /**
- * Returns the corrective drill for the check with the lowest mean score in `results`, on the side
- * of the band that lost more points. Null when no check has a fault.
+ * Judges `kicks` against the bands of `category`, whatever they were first scored against. Returns
+ * the corrective drill for the check that lost most points, on the side of the band that lost more.
+ * Null when no check has a fault.
  */
 export function suggestDrill(
-  results: readonly CheckScore[],
-  style: KickStyle,
+  kicks: readonly Pick<KickMeasurements, 'measured' | 'evidence'>[],
+  category: KickerCategory,
 ): DrillSuggestion | null {
-  const resultGroups = CHECK_KEYS.map((checkKey) =>
-    results.filter((result) => result.checkKey === checkKey),
-  ).filter((group) => group.some((result) => countLostPoints(result) > 0));
-  if (resultGroups.length === 0) return null;
+  const checks = kicks.flatMap((measurements) => scoreChecks(measurements, category));
+  const checkGroups = CHECK_KEYS.map((checkKey) =>
+    checks.filter((check) => check.checkKey === checkKey),
+  ).filter((group) => group.some(({ verdict }) => isFault(verdict)));
+  if (checkGroups.length === 0) return null;
 
-  const weakestGroup = findMaxBy(resultGroups, (group) => computeMean(group.map(countLostPoints)));
+  const weakestGroup = findMaxBy(checkGroups, (group) => computeMean(group.map(countLostPoints)));
   const signedLosses = weakestGroup.map(
-    (result) => Math.sign(result.measured - result.band.min) * countLostPoints(result),
+    (check) => (check.verdict === 'low' ? -1 : 1) * countLostPoints(check),
   );
   const deviation = computeMean(signedLosses) > 0 ? 'high' : 'low';
   const { checkKey } = weakestGroup[0];
-  return { checkKey, drillId: getCorrectiveDrillId(checkKey, deviation, style) };
+  return { checkKey, drillId: getCorrectiveDrillId(checkKey, deviation, category.style) };
 }

@@ -28,3 +28,15 @@ export function getCurrentWeek(
     dates: listWeekDates(addLocalDays(firstDate, elapsedWeekCount * daysInWeek)),
   };
 }
+
+/** The dates of the week that began `weekOffset` weeks before `currentWeek`. */
+export function listEarlierWeekDates(currentWeek: CurrentWeek, weekOffset: number): LocalDate[] {
+  return listWeekDates(addLocalDays(currentWeek.dates[0], -weekOffset * daysInWeek));
+}
+
+export function countPracticedDays(
+  dates: readonly LocalDate[],
+  practicedDates: ReadonlySet<LocalDate>,
+): number {
+  return dates.filter((date) => practicedDates.has(date)).length;
+}

@@ -1,4 +1,4 @@
-import type { CurrentWeek } from './currentWeek';
+import { countPracticedDays, type CurrentWeek } from './currentWeek';
 import { PLAN_WEEK_COUNT, type WeekVolume } from '../../schemas/plan';
 import { formatCount } from '../../utils/formatCount';
 import type { LocalDate } from '../../utils/localDate';
@@ -11,9 +11,9 @@ export function describeWeekNo({ week, roundNo }: CurrentWeek): string {
 
 export function describePracticeCount(
   { week, dates }: CurrentWeek,
-  practiceDates: readonly LocalDate[],
+  practicedDates: ReadonlySet<LocalDate>,
 ): string {
-  const doneCount = dates.filter((date) => practiceDates.includes(date)).length;
+  const doneCount = countPracticedDays(dates, practicedDates);
   const plannedCount = week.volume.practiceDayCount;
   return doneCount > plannedCount
     ? `${doneCount} days this week, ${plannedCount} planned`

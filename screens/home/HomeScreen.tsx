@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { HeroCard } from './HeroCard';
 import { LastResult } from './LastResult';
+import { NewRoundNotice } from './NewRoundNotice';
 import { RecordingList } from './RecordingList';
 import { StreakCard } from './StreakCard';
 import { UnfinishedKickList } from './UnfinishedKickList';
@@ -11,13 +11,11 @@ import { useHomeViewModel } from './useHomeViewModel';
 import { useStartPlan } from './useStartPlan';
 import { WaitingNotice } from './WaitingNotice';
 import { SettingsButton } from '../../components/SettingsButton';
-import { Button, Notice, Screen, Text } from '../../components/ui';
+import { Notice, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 
 export function HomeScreen(): ReactElement {
-  const navigation = useNavigation();
-  const { dateLabel, hero, streak, backlogMessage, stripDays, volumeMessage, isNewRound } =
-    useHomeViewModel();
+  const { dateLabel, hero, streak, backlogMessage, stripDays, volumeMessage } = useHomeViewModel();
   useStartPlan();
 
   return (
@@ -42,20 +40,7 @@ export function HomeScreen(): ReactElement {
           message={volumeMessage}
         />
       )}
-      {isNewRound && (
-        <Notice
-          tone="success"
-          icon="trophy"
-          title="12 weeks complete"
-          message="A new round starts this week. Has your range or main problem changed?"
-        >
-          <Button
-            variant="outlined"
-            label="Update your answers"
-            onPress={() => navigation.navigate('EditAnswers')}
-          />
-        </Notice>
-      )}
+      <NewRoundNotice />
       <StreakCard streak={streak} days={stripDays} />
       <LastResult />
       <RecordingList />

@@ -5,17 +5,20 @@ import { Pressable, View } from 'react-native';
 import { DayStrip } from './DayStrip';
 import type { StripDay } from './homeViewModel';
 import { Card, Icon, Row, Text } from '../../components/ui';
+import { describePracticeCount } from '../../domain/plan/planWording';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import { usePracticeDays } from '../../hooks/usePracticeDays';
 
 export function StreakCard({ streak, days }: { streak: number; days: StripDay[] }): ReactElement {
   const today = useAppStore('device', (state) => state.today);
-  const { countLabel, isPracticed, togglePracticed } = usePracticeDays();
-  const isChecked = isPracticed(today);
+  const { practicedDates, togglePracticed } = usePracticeDays();
+  const countLabel = describePracticeCount(useCurrentWeek(), practicedDates);
+  const isChecked = practicedDates.has(today);
 
   function toggleToday(): void {
     void Haptics.selectionAsync();
-    void togglePracticed(today);
+    togglePracticed(today);
   }
 
   return (

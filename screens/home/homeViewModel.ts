@@ -55,16 +55,16 @@ export interface HomeViewModel {
   stripDays: StripDay[];
   /** Null while the last seven days are within the safe count. */
   volumeMessage: string | null;
-  isNewRound: boolean;
 }
 
 function listDrills({ category, currentWeek, days, today }: HomeInputs): HeroViewModel['drills'] {
   const drill = getDrill(currentWeek.week.drillId);
   const subtitle = `This week’s drill · ${describeReps(drill)}`;
-  const checkResults = listRecentKicks(listKicks(days), today).flatMap(
-    ({ scores }) => scores.checks,
+  const recentKicks = listRecentKicks(listKicks(days), today);
+  const suggestion = suggestDrill(
+    recentKicks.map(({ measurements }) => measurements),
+    category,
   );
-  const suggestion = suggestDrill(checkResults, category.style);
   if (!suggestion) return [{ drill, subtitle }];
 
   const reason = `Suggested for ${CHECK_LABELS[suggestion.checkKey].toLowerCase()}, your weakest check`;
@@ -75,15 +75,11 @@ function listDrills({ category, currentWeek, days, today }: HomeInputs): HeroVie
   ];
 }
 
-/** A kick that waits for its score has loaded the leg too, so it counts. */
-function describeExcessVolume(
-  { category, days }: HomeInputs,
-  stripDays: StripDay[],
-): string | null {
-  const unfinishedCount = listUnfinishedKicks(days).filter(
-    ({ localDate }) => localDate >= stripDays[0].date,
-  ).length;
-  const kickCount = stripDays.reduce((sum, { doneCount }) => sum + doneCount, unfinishedCount);
+/** `kickCount` includes unscored kicks and attempts without video. */
+function describeExcessVolume({ category, days }: HomeInputs, dates: LocalDate[]): string | null {
+  const kickCount = days
+    .filter(({ date }) => dates.includes(date))
+    .reduce((sum, { kicks, attempts }) => sum + kicks.length + attempts.length, 0);
   const safeCount = SAFE_WEEKLY_KICK_COUNTS[category.level];
   if (kickCount <= safeCount) return null;
   return `That’s ${kickCount} kicks in seven days, past the ${safeCount} a week suggested for your level. Take a day off, or do your drill without a ball.`;
@@ -95,7 +91,8 @@ export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
   const waitingCount = listUnfinishedKicks(days).length;
   const streak = computeStreak(listDoneKicks(kicks), today);
   const finalStreak = waitingCount > 0 ? computeStreak(kicks, today) : streak;
-  const stripDays = listWeekDates(addLocalDays(today, 1 - daysInWeek)).map((date) => ({
+  const recentDates = listWeekDates(addLocalDays(today, 1 - daysInWeek));
+  const stripDays = recentDates.map((date) => ({
     date,
     doneCount: listDoneKicks(days.find((day) => day.date === date)?.kicks ?? []).length,
   }));
@@ -112,7 +109,6 @@ export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
     streak,
     backlogMessage: describeBacklog({ waitingCount, analysesLeftCount, streak, finalStreak }),
     stripDays,
-    volumeMessage: describeExcessVolume(inputs, stripDays),
-    isNewRound: currentWeek.roundNo > 1 && currentWeek.week.weekNo === 1,
+    volumeMessage: describeExcessVolume(inputs, recentDates),
   };
 }

@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PracticeDayPicker } from './PracticeDayPicker';
 import { VolumeFigures } from './VolumeFigures';
-import { Card, Chip, ProgressBar, Text } from '../../components/ui';
+import { Card, ProgressBar, Text } from '../../components/ui';
 import { describeDrillVolume, describeWeekNo } from '../../domain/plan/planWording';
-import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
-import { usePracticeDays } from '../../hooks/usePracticeDays';
 import { PLAN_WEEK_COUNT } from '../../schemas/plan';
-import { formatLocalDate } from '../../utils/formatLocalDate';
 
 export function CurrentWeekCard(): ReactElement {
   const currentWeek = useCurrentWeek();
-  const today = useAppStore('device', (state) => state.today);
-  const { countLabel, isPracticed, togglePracticed } = usePracticeDays();
-  const { week, dates } = currentWeek;
+  const { week } = currentWeek;
 
   return (
     <Card className="gap-3">
@@ -31,26 +27,7 @@ export function CurrentWeekCard(): ReactElement {
       <Text variant="caption" color="secondary">
         {describeDrillVolume(week.volume)}
       </Text>
-      <View className="border-t border-divider pt-3">
-        <Text variant="strong">Tick off your practice days</Text>
-        <Text variant="caption" color="secondary">
-          {countLabel}
-        </Text>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        {dates.map((date) => (
-          <Chip
-            key={date}
-            role="checkbox"
-            label={date === today ? 'Today' : formatLocalDate(date, 'EEE')}
-            accessibilityLabel={date === today ? 'Today' : formatLocalDate(date, 'EEEE')}
-            isSelected={isPracticed(date)}
-            onPress={() => togglePracticed(date)}
-            isDisabled={date > today}
-            className="min-w-16"
-          />
-        ))}
-      </View>
+      <PracticeDayPicker />
     </Card>
   );
 }

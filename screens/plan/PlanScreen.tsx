@@ -5,10 +5,12 @@ import { PlanActions } from './PlanActions';
 import { WeekRow } from './WeekRow';
 import { DrillSheet } from '../../components/drills/DrillSheet';
 import { Notice, RowGroup, Screen } from '../../components/ui';
+import { countPracticedDays, listEarlierWeekDates } from '../../domain/plan/currentWeek';
 import { getPlanStage } from '../../domain/plan/generateWeeks';
 import type { PlanStage } from '../../domain/plan/weekFocus';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import { useKicker } from '../../hooks/useKicker';
+import { usePracticeDays } from '../../hooks/usePracticeDays';
 import type { ScreenProps } from '../../navigation/routes';
 
 const STAGE_SECTIONS: { stage: PlanStage; title: string }[] = [
@@ -20,6 +22,13 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   const { weeks } = useKicker().plan;
   const currentWeek = useCurrentWeek();
   const [openDrillId, setOpenDrillId] = useState<string | null>(null);
+  const { practicedDates } = usePracticeDays();
+
+  function countPastWeekDays(weekNo: number): number | null {
+    const weekOffset = currentWeek.week.weekNo - weekNo;
+    if (weekOffset <= 0) return null;
+    return countPracticedDays(listEarlierWeekDates(currentWeek, weekOffset), practicedDates);
+  }
 
   return (
     <Screen title="Your plan" onBack={navigation.goBack}>
@@ -33,6 +42,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
                 key={week.weekNo}
                 week={week}
                 isCurrent={week === currentWeek.week}
+                practicedDayCount={countPastWeekDays(week.weekNo)}
                 onOpenDrill={setOpenDrillId}
               />
             ))}

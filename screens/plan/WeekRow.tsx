@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Row, Text } from '../../components/ui';
+import { Icon, Row, Text } from '../../components/ui';
 import { getDrill } from '../../domain/drills/library';
 import type { PlanWeek } from '../../schemas/plan';
 import { formatCount } from '../../utils/formatCount';
@@ -9,10 +9,33 @@ import { formatCount } from '../../utils/formatCount';
 interface WeekRowProps {
   week: PlanWeek;
   isCurrent: boolean;
+  /** Null unless the week is over. */
+  practicedDayCount: number | null;
   onOpenDrill: (drillId: string) => void;
 }
 
-export function WeekRow({ week, isCurrent, onOpenDrill }: WeekRowProps): ReactElement {
+function TickCount({ count, plannedCount }: { count: number; plannedCount: number }): ReactElement {
+  const isComplete = count >= plannedCount;
+  const color = isComplete ? 'success' : 'secondary';
+  return (
+    <View
+      aria-label={`${count} of ${formatCount(plannedCount, 'day')} done`}
+      className="items-center"
+    >
+      <Icon name={isComplete ? 'checkmark-circle' : 'ellipse-outline'} color={color} />
+      <Text variant="footnote" color={color} isTabular>
+        {count}/{plannedCount}
+      </Text>
+    </View>
+  );
+}
+
+export function WeekRow({
+  week,
+  isCurrent,
+  practicedDayCount,
+  onOpenDrill,
+}: WeekRowProps): ReactElement {
   const { kickingDayCount, kicksPerDay, maxDistanceYd } = week.volume;
   const volumeLabel = `${formatCount(kickingDayCount, 'day')} × ${kicksPerDay} kicks · ${maxDistanceYd}\u00a0yd`;
   return (
@@ -20,6 +43,11 @@ export function WeekRow({ week, isCurrent, onOpenDrill }: WeekRowProps): ReactEl
       title={week.focusTitle}
       subtitle={`${getDrill(week.drillId).name}\n${volumeLabel}`}
       onPress={() => onOpenDrill(week.drillId)}
+      trailing={
+        practicedDayCount === null ? undefined : (
+          <TickCount count={practicedDayCount} plannedCount={week.volume.practiceDayCount} />
+        )
+      }
       leading={
         <View
           aria-label={`Week ${week.weekNo}${isCurrent ? ', this week' : ''}`}
