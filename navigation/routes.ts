@@ -26,6 +26,8 @@ export type StackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Plan: undefined;
+  Season: undefined;
+  Misses: undefined;
   Capture: { refusalCode?: ClipRefusalCode } | undefined;
   Record: undefined;
   Trim: { recordingId: string };

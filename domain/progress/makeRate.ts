@@ -1,4 +1,5 @@
 import type { SeasonKick } from './seasonKicks';
+import type { OutcomeResult } from '../../schemas/terms';
 import { computeMean } from '../../utils/statistics';
 
 /** Kicks within one bin count as equally hard. */
@@ -20,8 +21,12 @@ export function isMake({ outcome }: SeasonKick): boolean {
   return outcome === 'good';
 }
 
+export function countOutcomes(kicks: readonly SeasonKick[], result: OutcomeResult): number {
+  return kicks.filter(({ outcome }) => outcome === result).length;
+}
+
 export function computeMakeRate(kicks: readonly SeasonKick[]): MakeRate {
-  const makeCount = kicks.filter(isMake).length;
+  const makeCount = countOutcomes(kicks, 'good');
   const attemptCount = kicks.filter(hasOutcome).length;
   const percent = attemptCount === 0 ? null : Math.round((100 * makeCount) / attemptCount);
   return { makeCount, attemptCount, percent };

@@ -101,6 +101,11 @@ function findLikelyCause(comparisons: FactorComparison[], maxPValue: number): Li
   return causes.find(({ factorKey }) => factorKey !== 'distance') ?? causes.at(0) ?? null;
 }
 
+/** The kicks whose misses are counted and compared. `kicks` is newest first. */
+export function selectRecentOutcomes(kicks: readonly SeasonKick[]): SeasonKick[] {
+  return selectSeason(kicks).filter(hasOutcome).slice(0, MAX_KICK_COUNT);
+}
+
 /**
  * Compares each kind of miss with the makes, among kicks of today's foot and style that the newest
  * engine version measured. `kicks` is newest first. Returns the order of `MISS_RESULTS`.
@@ -109,7 +114,7 @@ export function analyzeMisses(
   kicks: readonly SeasonKick[],
   { foot, style }: Pick<Answers, 'foot' | 'style'>,
 ): MissAnalysis[] {
-  const recentKicks = selectSeason(kicks).filter(hasOutcome).slice(0, MAX_KICK_COUNT);
+  const recentKicks = selectRecentOutcomes(kicks);
   const getEngineVersion = ({ measurements }: SeasonKick): number =>
     measurements?.engineVersion ?? 1;
   const measuredKicks = recentKicks.filter(

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { computePValue, fitSlope, sumSquares, type Sample, type SlopeFit } from './fitSlope';
 import { computeMeanDistanceYd, getDistanceBin, hasOutcome, isMake } from './makeRate';
 import { computeAverageScore, computeScoreSpread } from './scoreStatistics';
@@ -13,7 +15,7 @@ import { groupBy } from '../../utils/groupBy';
 import type { LocalDate } from '../../utils/localDate';
 import { computeMean } from '../../utils/statistics';
 
-export type ChangeMetric = 'make_rate' | 'score' | 'score_spread' | 'distance';
+type ChangeMetric = 'make_rate' | 'score' | 'score_spread' | 'distance';
 type Direction = 'up' | 'down';
 
 export interface SeasonChange {
@@ -27,7 +29,7 @@ export interface SeasonChange {
   values: { before: number; after: number } | null;
 }
 
-type Finding = SeasonChange | 'no_change' | 'too_few_kicks';
+export type Finding = SeasonChange | 'no_change' | 'too_few_kicks';
 
 /**
  * One-sided limits on the p-value. Their sum, 0.045, bounds the rate of false claims. The make rate
@@ -48,8 +50,8 @@ const MIN_DIFFERENCES: Record<ChangeMetric, number> = {
   distance: 4,
 };
 
-const MIN_DAY_COUNT = 3;
-const MIN_OUTCOME_COUNT = 30;
+export const MIN_DAY_COUNT = 3;
+export const MIN_OUTCOME_COUNT = 30;
 /** With few days, the estimate of dispersion is pulled toward 1 with the weight of this many. */
 const DISPERSION_PRIOR_DAY_COUNT = 10;
 
@@ -150,7 +152,7 @@ function hasFullEvidence(kick: SeasonKick): boolean {
 }
 
 /** The most important change that the season supports. `kicks` is newest first. */
-export function findSeasonChange(kicks: readonly SeasonKick[]): Finding {
+export const findSeasonChange = weakMapMemoize((kicks: readonly SeasonKick[]): Finding => {
   const season = selectSeason(kicks);
   const scoredDays = listDays(selectNewestScale(season).filter(hasFullEvidence));
   const findings = [
@@ -161,4 +163,4 @@ export function findSeasonChange(kicks: readonly SeasonKick[]): Finding {
   ].map(requireMinDifference);
   const change = findings.find((finding) => typeof finding === 'object');
   return change ?? (findings.includes('no_change') ? 'no_change' : 'too_few_kicks');
-}
+});

@@ -1,10 +1,14 @@
+import { weakMapMemoize } from 'reselect';
+
 import type { KickMeasurements } from '../../schemas/analysis';
 import type { KickSpot } from '../../schemas/kick';
+import type { KickDay } from '../../schemas/kickDay';
 import type { CheckResult } from '../../schemas/result';
 import type { CheckKey, Foot, KickStyle, OutcomeResult } from '../../schemas/terms';
 import { addLocalDays, type LocalDate } from '../../utils/localDate';
+import { MAX_TRAVEL_DAY_COUNT } from '../kicks/kickDays';
 
-/** What the statistics read of a kick. A kick without video lacks the optional fields. */
+/** What the statistics read of a kick. An attempt without video lacks the optional fields. */
 export interface SeasonKick {
   localDate: LocalDate;
   spot: KickSpot | null;
@@ -21,7 +25,15 @@ export type ScoredKick = SeasonKick & { scores: NonNullable<SeasonKick['scores']
 const SEASON_DAY_COUNT = 182;
 const MAX_SEASON_KICK_COUNT = 1500;
 
-export function isScored(kick: SeasonKick): kick is ScoredKick {
+/** Leaves out the days that a wrong clock dated in the future. `days` is newest first. */
+export const listSeasonKicks = weakMapMemoize(
+  (days: readonly KickDay[], today: LocalDate): SeasonKick[] => {
+    const lastDate = addLocalDays(today, MAX_TRAVEL_DAY_COUNT);
+    return days.flatMap((day) => (day.date > lastDate ? [] : [...day.kicks, ...day.attempts]));
+  },
+);
+
+function isScored(kick: SeasonKick): kick is ScoredKick {
   return Boolean(kick.scores);
 }
 

@@ -18,7 +18,7 @@ import { computeMean } from '../../utils/statistics';
 
 export type PeriodUnit = 'practice' | 'week';
 
-export interface Period {
+interface Period {
   /** The practice's date, or the week's Monday. */
   startDate: LocalDate;
   /** Newest first, and never empty. */
@@ -30,7 +30,7 @@ export interface PeriodSummary {
   startDate: LocalDate;
   kickCount: number;
   makeRate: MakeRate;
-  /** The make rate that all summarised periods give for this period's distances. */
+  /** The make rate that the whole history gives for this period's distances. */
   expectedPercent: number | null;
   meanDistanceYd: number | null;
   rangeYd: number | null;
@@ -64,11 +64,6 @@ function listPractices(kicks: readonly SeasonKick[]): Period[] {
   }));
 }
 
-/** `kicks` and the result are newest first. */
-export function listPeriods(kicks: readonly SeasonKick[], unit: PeriodUnit): Period[] {
-  return unit === 'week' ? listWeeks(kicks) : listPractices(kicks);
-}
-
 /** The longest make for which at least half of the kicks in the 5 yards up to it were made. */
 function findRangeYd(kicks: readonly SeasonKick[]): number | null {
   const makeDistancesYd = kicks.filter(isMake).flatMap(({ spot }) => spot?.distanceYd ?? []);
@@ -83,14 +78,17 @@ function findRangeYd(kicks: readonly SeasonKick[]): number | null {
   return [...new Set(makeDistancesYd)].sort((a, b) => b - a).find(isInRange) ?? null;
 }
 
-/** `periods` and the result are oldest first. */
-export function summarizePeriods(periods: readonly Period[]): PeriodSummary[] {
-  const allKicks = periods.flatMap(({ kicks }) => kicks);
+/** `allKicks` is newest first, and the result is oldest first. */
+export function summarizePeriods(
+  allKicks: readonly SeasonKick[],
+  unit: PeriodUnit,
+): PeriodSummary[] {
+  const periods = unit === 'week' ? listWeeks(allKicks) : listPractices(allKicks);
   const bins = [...groupBy(allKicks, getDistanceBin)];
   const binPercents = new Map(bins.map(([bin, group]) => [bin, computeMakeRate(group).percent]));
   let previousScoredKick: ScoredKick | undefined;
 
-  return periods.map(({ startDate, kicks }) => {
+  return periods.reverse().map(({ startDate, kicks }) => {
     const markedKicks = kicks.filter(hasOutcome);
     const percents = markedKicks.map((kick) => binPercents.get(getDistanceBin(kick)) ?? 0);
     const scoredKicks = selectNewestScale(kicks);

@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
-import type { DistanceRow, MakeRate } from './outcomesViewModel';
-import { getScoreTone } from '../../components/ScoreBadge';
 import { Text } from '../../components/ui';
+import { HASH_LABELS } from '../../domain/kicks/outcomeWording';
+import type { DistanceRange } from '../../domain/progress/distanceRanges';
+import type { MakeRate } from '../../domain/progress/makeRate';
 import { useTheme } from '../../hooks/useTheme';
+import { HASHES } from '../../schemas/kick';
 
 /** Three zones and a distance must fit a 320-point screen. */
 const MAX_FONT_SCALE = 1.2;
 /** The centres of the left and right thirds of the field. */
 const HASH_POSITIONS = ['16.67%', '83.33%'];
-const MARKER_STYLES = {
-  success: { fillClassName: 'border-success bg-success', color: 'surface' },
-  warning: { fillClassName: 'border-outline bg-surface', color: 'primary' },
-  danger: { fillClassName: 'border-danger bg-danger', color: 'surface' },
-} as const;
+const MARKER_STYLES = [
+  { minPercent: 0, label: 'Under 50%', fillClassName: 'border-danger bg-danger', color: 'surface' },
+  { minPercent: 50, label: '50–79%', fillClassName: 'border-outline bg-surface', color: 'primary' },
+  { minPercent: 80, label: '80%+', fillClassName: 'border-success bg-success', color: 'surface' },
+] as const;
 
 function AxisLabel({ text, className }: { text: string; className: string }): ReactElement {
   return (
@@ -31,14 +33,18 @@ function AxisLabel({ text, className }: { text: string; className: string }): Re
   );
 }
 
-function ZoneMarker({ row, zone }: { row: DistanceRow; zone: MakeRate }): ReactElement {
-  const { label, makeCount, attemptCount, percent } = zone;
-  const { fillClassName, color } = MARKER_STYLES[getScoreTone(percent)];
+function ZoneMarker({ label, rate }: { label: string; rate: MakeRate }): ReactElement | null {
+  const { makeCount, attemptCount, percent } = rate;
+  const style = MARKER_STYLES.findLast(
+    ({ minPercent }) => percent !== null && percent >= minPercent,
+  );
+  if (!style) return null;
+  const { fillClassName, color } = style;
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label}, ${row.label} yards: ${makeCount} of ${attemptCount} made`}
+      aria-label={`${label}: ${makeCount} of ${attemptCount} made`}
       className={`rounded-full border px-2 py-1 ${fillClassName}`}
     >
       <Text
@@ -53,8 +59,26 @@ function ZoneMarker({ row, zone }: { row: DistanceRow; zone: MakeRate }): ReactE
   );
 }
 
+function MarkerKey(): ReactElement {
+  return (
+    <View className="items-center gap-1 pt-3">
+      <Text variant="footnote" color="secondary">
+        Made / attempted from each spot
+      </Text>
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3">
+        {MARKER_STYLES.map(({ label, fillClassName }) => (
+          <View key={label} className="flex-row items-center">
+            <View className={`h-3 w-3 rounded-full border ${fillClassName}`} />
+            <AxisLabel text={label} className="pl-1" />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 /** The field from above, goal posts at the top, with makes over attempts in each zone. */
-export function FieldChart({ rows }: { rows: DistanceRow[] }): ReactElement {
+export function FieldChart({ ranges }: { ranges: DistanceRange[] }): ReactElement {
   const { colors } = useTheme();
   return (
     <View>
@@ -67,11 +91,11 @@ export function FieldChart({ rows }: { rows: DistanceRow[] }): ReactElement {
         </View>
       </View>
       <View className="gap-0.5">
-        {rows.map((row, rowIndex) => (
-          <View key={row.label} className="flex-row items-center">
-            <AxisLabel text={row.label} className="w-12" />
+        {ranges.map((range, rowIndex) => (
+          <View key={range.label} className="flex-row items-center">
+            <AxisLabel text={range.label} className="w-12" />
             <View
-              className={`min-h-11 flex-1 flex-row items-center bg-success-tint ${rowIndex === 0 ? 'rounded-t-xl' : ''} ${rowIndex === rows.length - 1 ? 'rounded-b-xl' : ''}`}
+              className={`min-h-11 flex-1 flex-row items-center bg-success-tint ${rowIndex === 0 ? 'rounded-t-xl' : ''} ${rowIndex === ranges.length - 1 ? 'rounded-b-xl' : ''}`}
             >
               <View aria-hidden className="absolute inset-0">
                 <Svg width="100%" height="100%">
@@ -90,9 +114,12 @@ export function FieldChart({ rows }: { rows: DistanceRow[] }): ReactElement {
                   ))}
                 </Svg>
               </View>
-              {row.hashes.map((zone) => (
-                <View key={zone.label} className="flex-1 items-center">
-                  {zone.attemptCount > 0 && <ZoneMarker row={row} zone={zone} />}
+              {range.zones.map(({ hash, makeRate }) => (
+                <View key={hash} className="flex-1 items-center">
+                  <ZoneMarker
+                    label={`${HASH_LABELS[hash]}, ${range.label} yards`}
+                    rate={makeRate}
+                  />
                 </View>
               ))}
             </View>
@@ -100,10 +127,11 @@ export function FieldChart({ rows }: { rows: DistanceRow[] }): ReactElement {
         ))}
       </View>
       <View className="flex-row pl-12 pt-1">
-        {rows[0].hashes.map(({ label }) => (
-          <AxisLabel key={label} text={label} className="flex-1 text-center" />
+        {HASHES.map((hash) => (
+          <AxisLabel key={hash} text={HASH_LABELS[hash]} className="flex-1 text-center" />
         ))}
       </View>
+      <MarkerKey />
     </View>
   );
 }

@@ -15,24 +15,24 @@ function LabelledValue({ label, value }: { label: string; value: string }): Reac
 }
 
 export function TrendCard({ trend }: { trend: Trend }): ReactElement {
+  const latestPoint = trend.points[trend.points.length - 1];
   return (
-    <Card className="gap-3">
+    <Card className="gap-2">
       <View className="flex-row items-start gap-3">
         <View className="flex-1">
           <Text role="heading" variant="strong">
             {trend.label}
           </Text>
           <Text variant="caption" color="secondary">
-            Last kick: {trend.latestLabel.toLowerCase()}
-            {trend.isRoughEstimate && ' · Rough estimate'}
+            Last kick: {latestPoint.description}
           </Text>
         </View>
-        <ScoreBadge score={trend.latestScore} />
+        <ScoreBadge score={trend.latestScore} verdict={trend.latestVerdict} />
       </View>
       <TrendChart trend={trend} />
       <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-divider pt-3">
-        <LabelledValue label="Target" value={trend.targetLabel} />
-        <LabelledValue label="Consistency" value={trend.consistencyLabel} />
+        <LabelledValue label="Target" value={latestPoint.targetLabel} />
+        <LabelledValue label="Consistency" value={trend.consistencyLabel ?? '—'} />
       </View>
     </Card>
   );

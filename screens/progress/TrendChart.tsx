@@ -2,75 +2,115 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
-import type { Trend } from './progressViewModel';
+import type { Trend, TrendPoint } from './progressViewModel';
 import { Text } from '../../components/ui';
-import { describeValue, formatCheckValue } from '../../domain/scoring/checkWording';
 import { useTheme } from '../../hooks/useTheme';
 
-const HEIGHT = 104;
+const HEIGHT = 88;
 const VERTICAL_INSET = 8;
 /** Seven values must fit a 320-point screen. */
 const MAX_FONT_SCALE = 1.1;
 
-/** The measured values over the target band, which a paler margin widens by the tolerance. */
-export function TrendChart({ trend }: { trend: Trend }): ReactElement {
+interface BandRun {
+  startIndex: number;
+  points: TrendPoint[];
+}
+
+/** Splits `points` where the band changes. */
+function listBandRuns(points: TrendPoint[]): BandRun[] {
+  const startIndexes = points.flatMap(({ band }, index) =>
+    band.min === points[index - 1]?.band.min && band.max === points[index - 1].band.max
+      ? []
+      : index,
+  );
+  return startIndexes.map((startIndex, runIndex) => ({
+    startIndex,
+    points: points.slice(startIndex, startIndexes[runIndex + 1]),
+  }));
+}
+
+function describeRun({ points }: BandRun): string {
+  const values = points.map(({ description }) => description).join('; ');
+  return `${values}. Target: ${points[0].targetLabel}.`;
+}
+
+/** Each kick's value over its own band. The line skips unclear values and joins only one series. */
+export function TrendChart({ trend: { label, points } }: { trend: Trend }): ReactElement {
   const { colors } = useTheme();
-  const { checkKey, label, values, band, tolerance } = trend;
-  const minValue = Math.min(band.min - tolerance, ...values);
-  const maxValue = Math.max(band.max + tolerance, ...values);
-  const pointsPerUnit = (HEIGHT - 2 * VERTICAL_INSET) / (maxValue - minValue);
+  const extent = points.flatMap(({ value, band }) => [value, band.min, band.max]);
+  const maxValue = Math.max(...extent);
+  const pointsPerUnit = (HEIGHT - 2 * VERTICAL_INSET) / (maxValue - Math.min(...extent));
   const toY = (value: number): number => VERTICAL_INSET + (maxValue - value) * pointsPerUnit;
-  const toX = (index: number): string => `${(100 * (index + 0.5)) / values.length}%`;
-  const isLatest = (index: number): boolean => index === values.length - 1;
-  const spokenValues = values.map((value) => describeValue(checkKey, value)).join('; ');
+  const toPercent = (columnCount: number): string => `${(100 * columnCount) / points.length}%`;
+  const dots = points.map((point, index) => ({
+    ...point,
+    x: toPercent(index + 0.5),
+    y: toY(point.value),
+    isLatest: index === points.length - 1,
+  }));
+  const clearDots = dots.filter(({ hasGap }) => !hasGap);
+  const segments = clearDots
+    .slice(1)
+    .map((end, index) => ({ start: clearDots[index], end }))
+    .filter(({ start, end }) => start.seriesKey === end.seriesKey);
+  const bandRuns = listBandRuns(points);
 
   return (
-    <View accessible role="img" aria-label={`${label} chart, oldest kick first: ${spokenValues}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${label} chart, oldest kick first: ${bandRuns.map(describeRun).join(' ')}`}
+    >
       <Svg width="100%" height={HEIGHT}>
-        {[tolerance, 0].map((margin, index) => (
-          <Rect
-            key={index}
-            y={toY(band.max + margin)}
-            width="100%"
-            height={(band.max - band.min + 2 * margin) * pointsPerUnit}
-            rx={margin > 0 ? 6 : 0}
-            fill={colors.success}
-            fillOpacity={margin > 0 ? 0.07 : 0.14}
-          />
-        ))}
-        {values.slice(1).map((value, index) => (
+        {bandRuns.map(({ startIndex, points: runPoints }) => {
+          const { min, max } = runPoints[0].band;
+          return (
+            <Rect
+              key={startIndex}
+              x={toPercent(startIndex)}
+              y={toY(max)}
+              width={toPercent(runPoints.length)}
+              height={(max - min) * pointsPerUnit}
+              rx={6}
+              fill={colors.success}
+              fillOpacity={0.16}
+            />
+          );
+        })}
+        {segments.map(({ start, end }) => (
           <Line
-            key={index}
-            x1={toX(index)}
-            y1={toY(values[index])}
-            x2={toX(index + 1)}
-            y2={toY(value)}
+            key={end.x}
+            x1={start.x}
+            y1={start.y}
+            x2={end.x}
+            y2={end.y}
             stroke={colors.primary}
             strokeWidth={2}
           />
         ))}
-        {values.map((value, index) => (
+        {dots.map(({ x, y, isLatest, hasGap }) => (
           <Circle
-            key={index}
-            cx={toX(index)}
-            cy={toY(value)}
-            r={isLatest(index) ? 6.5 : 3.5}
-            fill={isLatest(index) ? colors.link : colors.surface}
-            stroke={isLatest(index) ? colors.surface : colors.primary}
+            key={x}
+            cx={x}
+            cy={y}
+            r={isLatest ? 6.5 : 3.5}
+            fill={isLatest ? colors.link : colors.surface}
+            stroke={isLatest ? colors.surface : colors.primary}
             strokeWidth={2}
+            opacity={hasGap ? 0.35 : 1}
           />
         ))}
       </Svg>
       <View className="flex-row pt-1">
-        {values.map((value, index) => (
+        {dots.map(({ x, axisLabel, isLatest }) => (
           <Text
-            key={index}
+            key={x}
             variant="footnote"
-            color={isLatest(index) ? 'link' : 'secondary'}
+            color={isLatest ? 'link' : 'secondary'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className={`flex-1 text-center ${isLatest(index) ? 'font-extrabold' : ''}`}
+            className={`flex-1 text-center ${isLatest ? 'font-extrabold' : ''}`}
           >
-            {formatCheckValue(checkKey, value)}
+            {axisLabel}
           </Text>
         ))}
       </View>

@@ -1,18 +1,20 @@
 import { listDoneKicks, listRecentKicks } from '../../domain/kicks/kickLists';
+import { computeSpread } from '../../domain/progress/scoreStatistics';
+import { hasEvidenceGap } from '../../domain/progress/seasonKicks';
 import { computeStreak } from '../../domain/progress/streak';
 import { computeTotals } from '../../domain/progress/totals';
 import type { Band } from '../../domain/scoring/bands';
 import {
   CHECK_LABELS,
-  CHECK_UNITS,
   describeBand,
   describeValue,
+  formatCheckValue,
 } from '../../domain/scoring/checkWording';
 import { getCheckResult } from '../../domain/scoring/getCheckResult';
-import type { CheckScore, Kick } from '../../schemas/kick';
-import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
+import { getVerdict } from '../../domain/scoring/verdicts';
+import type { DoneKick, Kick } from '../../schemas/kick';
+import { CHECK_KEYS, type CheckKey, type Verdict } from '../../schemas/terms';
 import type { LocalDate } from '../../utils/localDate';
-import { computeMean } from '../../utils/statistics';
 
 const MIN_TREND_KICK_COUNT = 2;
 
@@ -22,20 +24,26 @@ export interface ProgressFigure {
   value: number | null;
 }
 
+export interface TrendPoint {
+  value: number;
+  /** The band that this kick was scored against. */
+  band: Band;
+  hasGap: boolean;
+  /** Values are comparable only within one series: one engine version, foot and style. */
+  seriesKey: string;
+  axisLabel: string;
+  description: string;
+  targetLabel: string;
+}
+
 export interface Trend {
-  checkKey: CheckKey;
   label: string;
   /** Oldest first. */
-  values: number[];
-  /** The latest kick's band and tolerance. */
-  band: Band;
-  tolerance: number;
-  isRoughEstimate: boolean;
+  points: TrendPoint[];
   latestScore: number;
-  latestLabel: string;
-  targetLabel: string;
-  /** The sample standard deviation, such as "±4°". */
-  consistencyLabel: string;
+  latestVerdict: Verdict;
+  /** The spread of the latest series, such as "±4°". Null with fewer than two clear values. */
+  consistencyLabel: string | null;
 }
 
 interface ProgressViewModel {
@@ -44,46 +52,57 @@ interface ProgressViewModel {
   trends: Trend[];
 }
 
-function computeStandardDeviation(values: number[]): number {
-  const mean = computeMean(values);
-  const squareSum = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);
-  return Math.sqrt(squareSum / (values.length - 1));
+function buildPoint(kick: DoneKick, checkKey: CheckKey, heightIn?: number): TrendPoint {
+  const { measured, band } = getCheckResult(kick.scores, checkKey);
+  const hasGap = hasEvidenceGap(kick, checkKey);
+  return {
+    value: measured,
+    band,
+    hasGap,
+    seriesKey: [kick.measurements.engineVersion, kick.foot, kick.answers.style].join(),
+    axisLabel: hasGap ? '?' : formatCheckValue(checkKey, measured, heightIn).replace(/\sin$/, '″'),
+    description: hasGap ? 'unclear' : describeValue(checkKey, measured, heightIn).toLowerCase(),
+    targetLabel: describeBand(checkKey, band, heightIn),
+  };
 }
 
-/** `checks` are one check's results, newest first. */
-function buildTrend(checks: CheckScore[]): Trend {
-  const [{ checkKey, band, tolerance, isRoughEstimate, score, measured }] = checks;
-  const values = checks.map((check) => check.measured).reverse();
+/** `kicks` is newest first. */
+function buildTrend(kicks: DoneKick[], checkKey: CheckKey, heightIn?: number): Trend {
+  const points = kicks.map((kick) => buildPoint(kick, checkKey, heightIn));
+  const latestCheck = getCheckResult(kicks[0].scores, checkKey);
+  const values = points
+    .filter(({ hasGap, seriesKey }) => !hasGap && seriesKey === points[0].seriesKey)
+    .map(({ value }) => value);
   return {
-    checkKey,
     label: CHECK_LABELS[checkKey],
-    values,
-    band,
-    tolerance,
-    isRoughEstimate,
-    latestScore: score,
-    latestLabel: describeValue(checkKey, measured),
-    targetLabel: describeBand(checkKey, band),
-    consistencyLabel: `±${Math.round(computeStandardDeviation(values))}${CHECK_UNITS[checkKey]}`,
+    points: points.reverse(),
+    latestScore: latestCheck.score,
+    latestVerdict: getVerdict(latestCheck),
+    consistencyLabel:
+      values.length < MIN_TREND_KICK_COUNT
+        ? null
+        : `±${formatCheckValue(checkKey, computeSpread(values), heightIn)}`,
   };
 }
 
 export function buildProgressViewModel(
   kicks: readonly Kick[],
   today: LocalDate,
+  heightIn?: number,
 ): ProgressViewModel {
-  const { kickCount, averageScore, bestScore } = computeTotals(listDoneKicks(kicks));
-  const results = listRecentKicks(kicks, today).map((kick) => kick.scores);
+  const doneKicks = listDoneKicks(kicks);
+  const recentKicks = listRecentKicks(kicks, today);
+  const { kickCount, averageScore, bestScore } = computeTotals(doneKicks);
   return {
     figures: [
-      { label: 'Day streak', value: computeStreak(listDoneKicks(kicks), today) },
+      { label: 'Day streak', value: computeStreak(doneKicks, today) },
       { label: 'Total kicks', value: kickCount },
       { label: 'Average score', value: averageScore },
       { label: 'Best score', value: bestScore },
     ],
     trends:
-      results.length < MIN_TREND_KICK_COUNT
+      recentKicks.length < MIN_TREND_KICK_COUNT
         ? []
-        : CHECK_KEYS.map((key) => buildTrend(results.map((result) => getCheckResult(result, key)))),
+        : CHECK_KEYS.map((checkKey) => buildTrend(recentKicks, checkKey, heightIn)),
   };
 }

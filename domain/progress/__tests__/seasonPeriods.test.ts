@@ -1,9 +1,9 @@
 import { createKick, listBands } from './KickSimulator';
-import { listPeriods, summarizePeriods } from '../seasonPeriods';
+import { summarizePeriods } from '../seasonPeriods';
 
 /** `specs` and the result are oldest first. */
 function summarizeSpecs(specs, unit = 'practice') {
-  return summarizePeriods(listPeriods(specs.map(createKick).reverse(), unit).reverse());
+  return summarizePeriods(specs.map(createKick).reverse(), unit);
 }
 
 test('a week runs from Monday to Sunday', () => {

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { MakeRate } from './outcomesViewModel';
 import { Text } from '../../components/ui';
+import type { DistanceRange } from '../../domain/progress/distanceRanges';
 
-export function MakeRateBar({ rate }: { rate: MakeRate }): ReactElement {
-  const { label, makeCount, attemptCount, percent } = rate;
+export function MakeRateBar({ range }: { range: DistanceRange }): ReactElement {
+  const { makeCount, attemptCount, percent } = range.makeRate;
   return (
     <View
       accessible
       role="group"
-      aria-label={`From ${label} yards: ${percent}%, ${makeCount} of ${attemptCount} made`}
+      aria-label={`From ${range.label} yards: ${percent}%, ${makeCount} of ${attemptCount} made`}
       className="gap-1"
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="captionStrong">{label} yd</Text>
+        <Text variant="captionStrong">{range.label} yd</Text>
         <Text variant="caption" color="secondary" isTabular>
           {makeCount} of {attemptCount} · <Text variant="captionStrong">{percent}%</Text>
         </Text>
       </View>
       <View className="h-2 overflow-hidden rounded-full bg-muted">
-        <View className="h-2 rounded-full bg-accent" style={{ width: `${percent}%` }} />
+        <View className="h-2 rounded-full bg-accent" style={{ width: `${percent ?? 0}%` }} />
       </View>
     </View>
   );
