@@ -21,14 +21,15 @@ Object.assign(globalThis, { TextEncoder });
 Object.defineProperty(Array.prototype, 'at', { value: readElementAt });
 
 // Installed by React Native.
-const { print } = globalThis;
+const { clearTimeout: clearVmTimeout, print } = globalThis;
 Object.assign(globalThis, {
   window: globalThis,
   self: globalThis,
   navigator: { product: 'ReactNative' },
   process: { env: {} },
-  console: { debug: print, error: print, info: print, log: print, warn: print },
+  console: { assert() {}, debug: print, error: print, info: print, log: print, warn: print },
   performance: { now: Date.now },
+  clearTimeout: (timerId) => timerId !== undefined && clearVmTimeout(timerId),
   queueMicrotask: (callback) => void Promise.resolve().then(callback),
   AbortController,
   AbortSignal,
