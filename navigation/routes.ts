@@ -30,6 +30,8 @@ export type StackParamList = {
   Misses: undefined;
   Capture: { refusalCode?: ClipRefusalCode } | undefined;
   Record: undefined;
+  Practice: undefined;
+  PracticeSummary: { practiceId: string };
   Trim: { recordingId: string };
   Analysing: { kickId: string };
   Review: { kickId: string };

@@ -7,6 +7,7 @@ import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { MissesScreen } from '../screens/misses/MissesScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
+import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { RecordScreen } from '../screens/record/RecordScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { SeasonScreen } from '../screens/season/SeasonScreen';
@@ -27,6 +28,7 @@ export function renderSubscriberScreens(): ReactElement {
       {/* iOS's edge swipe would end a recording, or take a drag from the trim's start handle. */}
       <Stack.Group screenOptions={{ gestureEnabled: false }}>
         <Stack.Screen name="Record" component={RecordScreen} />
+        <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="Trim" component={TrimScreen} />
       </Stack.Group>
     </>

@@ -13,7 +13,14 @@ export const kickerSchema = z.object({
   plan: planSchema,
   practiceDates: practiceDatesSchema,
   /** Upload consent. `level` decided whether the sheet asked for a guardian. */
-  consent: z.object({ agreedAt: z.iso.datetime(), level: z.enum(LEVELS) }).nullable(),
+  consent: z
+    .object({
+      agreedAt: z.iso.datetime(),
+      level: z.enum(LEVELS),
+      /** The sheet also said that a practice sends every kick in view. */
+      coversPractice: z.boolean().optional(),
+    })
+    .nullable(),
 });
 export type Kicker = z.infer<typeof kickerSchema>;
 

@@ -7,5 +7,7 @@ export const preferencesSchema = z.object({
   appearance: z.enum(APPEARANCES),
   /** The delay before a recording starts. */
   countdownSeconds: z.int().nonnegative(),
+  /** Whether a practice says its feedback aloud. */
+  isSpeechOn: z.boolean().default(true),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -13,6 +13,9 @@ import type { ListableKeyValueStore } from './storage/KeyValueStore';
 import type { TimePicker } from './timePicker/TimePicker';
 import type { VideoService } from './video/VideoService';
 import type { KickEngine } from '../engine/KickEngine';
+import type { LiveCamera } from './camera/LiveCamera';
+import type { GravitySensor } from './gravity/GravitySensor';
+import type { Speaker } from './speech/Speaker';
 
 /** Every external dependency of the app. An entry point builds them and passes them to `App`. */
 export interface Services {
@@ -25,11 +28,14 @@ export interface Services {
   createUuid: () => string;
   engine: KickEngine;
   fileStore: FileStore;
+  gravity: GravitySensor;
   keyValueStore: ListableKeyValueStore;
+  liveCamera: LiveCamera;
   mediaStore: MediaStore;
   reminders: ReminderService;
   server: ServerApi;
   sharing: SharingService;
+  speaker: Speaker;
   timePicker: TimePicker;
   video: VideoService;
 }

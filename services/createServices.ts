@@ -17,10 +17,13 @@ export function createServices(adapters: PlatformAdapters, entryServices: EntryS
     createUuid: randomUUID,
     engine: createKickEngine(adapters.inferenceRuntime),
     fileStore: adapters.fileStore,
+    gravity: adapters.gravity,
     keyValueStore: AsyncStorage,
+    liveCamera: adapters.liveCamera,
     mediaStore: createMediaStore({ putFile: adapters.putFile, server: entryServices.server }),
     reminders: adapters.reminders,
     sharing: adapters.sharing,
+    speaker: adapters.speaker,
     timePicker: adapters.timePicker,
     video: adapters.video,
   };

@@ -19,7 +19,11 @@ export interface KickerState extends Roster {
   /** Makes the new kicker the active one. */
   addKicker(answers: KickerAnswers): Promise<void>;
   /** Records consent that was given for `level`. Null withdraws it. */
-  setConsent(kickerId: string, level: Level | null): Promise<void>;
+  setConsent(
+    kickerId: string,
+    level: Level | null,
+    scope?: { coversPractice: boolean },
+  ): Promise<void>;
 
   // These change the active kicker.
   /** Generates the plan's weeks again, and keeps its start. */
@@ -86,9 +90,9 @@ export async function loadKickerStore(
         }));
       },
 
-      setConsent: (kickerId, level) =>
+      setConsent: (kickerId, level, scope) =>
         updateKicker(kickerId, () => ({
-          consent: level && { agreedAt: clock.getNow().toISOString(), level },
+          consent: level && { agreedAt: clock.getNow().toISOString(), level, ...scope },
         })),
 
       saveAnswers: (changes) =>

@@ -15,6 +15,7 @@ import { createTrackingQueue, type TrackingState } from './tracking/trackingQueu
 import { startUploadQueue, type UploadState } from './upload/uploadQueue';
 import { migrateStorage } from '../repositories/migration/migrateStorage';
 import type { Services } from '../services/Services';
+import { recoverSegments } from './practice/saveSegment';
 
 export interface StoreStates {
   account: AccountState;
@@ -53,6 +54,7 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
       .catch((error) => services.crashReporter.reportError(error, 'remove temporary files')),
   ]);
   const recordings = await loadRecordingStore(services, kickers);
+  await recoverSegments({ services, recordings });
   const stores = { account, device, entitlement, kickers, kicks, recordings, toasts };
   const uploads = await startUploadQueue({ services, ...stores }, stopSignal);
   const scans = createScanQueue({ services, recordings });

@@ -4,12 +4,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { preferencesSchema, type Appearance, type Preferences } from '../schemas/preferences';
 
-const DEFAULT_PREFERENCES: Preferences = { appearance: 'system', countdownSeconds: 0 };
+const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  countdownSeconds: 0,
+  isSpeechOn: true,
+};
 
 /** Each action changes the state only after its write succeeds, and rejects otherwise. */
 export interface PreferencesState extends Preferences {
   setAppearance(appearance: Appearance): Promise<void>;
   setCountdownSeconds(countdownSeconds: number): Promise<void>;
+  setSpeechOn(isSpeechOn: boolean): Promise<void>;
 }
 
 export async function loadPreferencesStore(
@@ -30,6 +35,7 @@ export async function loadPreferencesStore(
       ...(record ?? DEFAULT_PREFERENCES),
       setAppearance: (appearance) => updatePreferences({ appearance }),
       setCountdownSeconds: (countdownSeconds) => updatePreferences({ countdownSeconds }),
+      setSpeechOn: (isSpeechOn) => updatePreferences({ isSpeechOn }),
     };
   });
 }

@@ -29,6 +29,10 @@ export class FakeVideoService implements VideoService {
     return this.clipInfo;
   }
 
+  copyClip(uri: string, range: TimeRange): Promise<string> {
+    return this.trimClip(uri, range);
+  }
+
   async trimClip(uri: string, { startMs, endMs }: TimeRange): Promise<string> {
     return this.writeOutput(`${this.fileStore.readUri(uri)} from ${startMs} to ${endMs} ms`);
   }

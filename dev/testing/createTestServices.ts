@@ -3,7 +3,9 @@ import { FakeAuthService } from '../standIns/FakeAuthService';
 import { FakeBillingService } from '../standIns/FakeBillingService';
 import { FakeClock } from '../standIns/FakeClock';
 import { FakeConnectivity } from '../standIns/FakeConnectivity';
+import { FakeGravitySensor } from '../standIns/FakeGravitySensor';
 import { FakeKickEngine } from '../standIns/FakeKickEngine';
+import { FakeLiveCamera } from '../standIns/FakeLiveCamera';
 import { FakeReminderService } from '../standIns/FakeReminderService';
 import { FakeServerApi } from '../standIns/FakeServerApi';
 import { FakeTimePicker } from '../standIns/FakeTimePicker';
@@ -13,6 +15,7 @@ import { InMemoryFileStore } from '../standIns/InMemoryFileStore';
 import { InMemoryKeyValueStore } from '../standIns/InMemoryKeyValueStore';
 import { InMemoryMediaStore } from '../standIns/InMemoryMediaStore';
 import { InMemorySharingService } from '../standIns/InMemorySharingService';
+import { InMemorySpeaker } from '../standIns/InMemorySpeaker';
 
 export interface TestServices extends Services {
   auth: FakeAuthService;
@@ -22,11 +25,14 @@ export interface TestServices extends Services {
   crashReporter: InMemoryCrashReporter;
   engine: FakeKickEngine;
   fileStore: InMemoryFileStore;
+  gravity: FakeGravitySensor;
   keyValueStore: InMemoryKeyValueStore;
+  liveCamera: FakeLiveCamera;
   mediaStore: InMemoryMediaStore;
   reminders: FakeReminderService;
   server: FakeServerApi;
   sharing: InMemorySharingService;
+  speaker: InMemorySpeaker;
   timePicker: FakeTimePicker;
   video: FakeVideoService;
 }
@@ -53,10 +59,13 @@ export function createTestServices(createUuid = (): string => crypto.randomUUID(
     crashReporter: new InMemoryCrashReporter(),
     engine: new FakeKickEngine(),
     fileStore,
+    gravity: new FakeGravitySensor(),
+    liveCamera: new FakeLiveCamera(fileStore),
     mediaStore: new InMemoryMediaStore(),
     reminders: new FakeReminderService(),
     server: new FakeServerApi(),
     sharing: new InMemorySharingService(),
+    speaker: new InMemorySpeaker(),
     timePicker: new FakeTimePicker(),
     video: new FakeVideoService(fileStore),
   };

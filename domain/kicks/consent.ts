@@ -30,6 +30,10 @@ export function hasConsent(kicker: Kicker, kicks: readonly Kick[] = []): boolean
   return needsGuardian(kicker.consent.level) || !needsGuardian(getConsentLevel(kicker, kicks));
 }
 
+export function hasPracticeConsent(kicker: Kicker): boolean {
+  return hasConsent(kicker) && kicker.consent?.coversPractice === true;
+}
+
 /** Fetching a result sends nothing about the kick, so it needs no consent. */
 export function needsConsent(kick: Kick, kickers: readonly Kicker[]): boolean {
   if (kick.status === 'scoring' || kick.status === 'done') return false;
@@ -64,8 +68,8 @@ export function createConsentRequest(
   askedKicks: readonly Kick[],
   unfinishedKicks: readonly Kick[],
   kickers: readonly Kicker[],
+  kicker = findKicker(kickers, askedKicks[0].kickerId) ?? kickers[0],
 ): ConsentRequest {
-  const kicker = findKicker(kickers, askedKicks[0].kickerId) ?? kickers[0];
   const kicks = unfinishedKicks.filter(
     (kick) => findKicker(kickers, kick.kickerId) === kicker && needsConsent(kick, kickers),
   );

@@ -75,8 +75,13 @@ export function findBestKick(kicks: readonly DoneKick[]): DoneKick | undefined {
   );
 }
 
+/** The spot of the newest kick that has one. */
+export function findLastSpot(kicks: readonly Kick[]): KickSpot {
+  return kicks.find(({ spot }) => spot)?.spot ?? DEFAULT_SPOT;
+}
+
 /** The spot of `kick`, or else that of the last kick before it that has one. */
 export function suggestSpot(kicks: readonly Kick[], kick: Kick): KickSpot {
   const earlierKicks = kicks.slice(kicks.indexOf(kick) + 1);
-  return kick.spot ?? earlierKicks.find(({ spot }) => spot)?.spot ?? DEFAULT_SPOT;
+  return kick.spot ?? findLastSpot(earlierKicks);
 }

@@ -1,10 +1,11 @@
-import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { useAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import endSound from '../../assets/countdown-end.wav';
 import tickSound from '../../assets/countdown-tick.wav';
 import { useServices } from '../../hooks/useAppContext';
+import { enableFieldAudio } from '../../services/speech/enableFieldAudio';
 
 interface Countdown {
   /** Null while no countdown runs. */
@@ -14,8 +15,7 @@ interface Countdown {
 }
 
 async function playSound(player: AudioPlayer): Promise<void> {
-  // The kicker stands yards away, and must hear this even with the ring switch off.
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  await enableFieldAudio();
   await player.seekTo(0);
   player.play();
 }

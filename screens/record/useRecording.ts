@@ -2,10 +2,18 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { CameraView } from 'expo-camera';
 import { useEffect, useState, type RefObject } from 'react';
 
+import { findMainRotation, measureCamera } from '../../domain/clips/tilt';
 import { useServices } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useImportRecording, type ImportOutcome } from '../../hooks/useImportRecording';
 import type { ScreenProps } from '../../navigation/routes';
+import type { MeasuredCamera } from '../../schemas/camera';
+import { logTilts } from '../../services/gravity/logTilts';
+
+interface RecordedVideo {
+  uri: string;
+  camera: MeasuredCamera;
+}
 
 interface RecordingControl {
   isRecording: boolean;
@@ -21,28 +29,33 @@ export function useRecording(
   cameraRef: RefObject<CameraView | null>,
   navigation: ScreenProps<'Record'>['navigation'],
 ): RecordingControl {
-  const { cameraRecorder, crashReporter } = useServices();
+  const { cameraRecorder, crashReporter, gravity } = useServices();
   const importRecording = useImportRecording();
   const [stopController, setStopController] = useState<AbortController | null>(null);
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
+  const [unsavedVideo, setUnsavedVideo] = useState<RecordedVideo | null>(null);
 
-  const [unsavedUri, setUnsavedUri] = useState<string | null>(null);
-
-  async function saveRecording(uri: string): Promise<void> {
-    setUnsavedUri(null);
+  async function saveRecording(video: RecordedVideo): Promise<void> {
+    setUnsavedVideo(null);
     try {
-      setOutcome(await importRecording(uri));
+      setOutcome(await importRecording(video.uri, { camera: video.camera }));
     } catch (error) {
       crashReporter.reportError(error, 'save a recording');
-      setUnsavedUri(uri);
+      setUnsavedVideo(video);
     }
   }
 
   const { run: startRecording, isRunning: isRecording } = useAsyncAction(async () => {
-    if (!cameraRef.current) return;
+    const cameraView = cameraRef.current;
+    if (!cameraView) return;
     const controller = new AbortController();
     setStopController(controller);
-    await saveRecording(await cameraRecorder.recordVideo(cameraRef.current, controller.signal));
+    await logTilts(gravity, async (tilts) => {
+      const uri = await cameraRecorder.recordVideo(cameraView, controller.signal, () =>
+        findMainRotation(tilts),
+      );
+      await saveRecording({ uri, camera: measureCamera(tilts) });
+    });
   }, 'The video couldn’t be recorded. Free up some space and try again.');
   const stopRecording = (): void => stopController?.abort();
 
@@ -59,9 +72,9 @@ export function useRecording(
     isRecording,
     startRecording,
     stopRecording,
-    hasUnsavedRecording: unsavedUri !== null,
+    hasUnsavedRecording: unsavedVideo !== null,
     retrySave() {
-      if (unsavedUri !== null) void saveRecording(unsavedUri);
+      if (unsavedVideo !== null) void saveRecording(unsavedVideo);
     },
   };
 }

@@ -12,7 +12,12 @@ export interface ClipInfo {
 /** Each method rejects with `ClipRefusedError` when the file at `uri` is at fault. */
 export interface VideoService {
   /** Reads the container without decoding, and refuses a clip outside the duration limits. */
-  readClipInfo(uri: string): Promise<ClipInfo>;
+  readClipInfo(uri: string, maxDurationMs?: number): Promise<ClipInfo>;
+  /**
+   * Copies `range` of a file of any length to a temporary MP4 file, without encoding it, and
+   * resolves with its URI. A few frames can follow the range.
+   */
+  copyClip(uri: string, range: TimeRange): Promise<string>;
   /**
    * Writes exactly `range` to a temporary MP4 file without the recording's sound, location or
    * other tags, and resolves with its URI. The quality is high enough for analysis.

@@ -1,5 +1,5 @@
 import { EncodedPacketSink, EncodedVideoPacketSource, Mp4OutputFormat, Output } from 'mediabunny';
-import type { InputVideoTrack, Target } from 'mediabunny';
+import type { InputVideoTrack, Rotation, Target } from 'mediabunny';
 
 import type { FrameRange } from './snapToFrames';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
@@ -16,6 +16,7 @@ export async function copyFrames(
   track: InputVideoTrack,
   range: FrameRange,
   target: Target,
+  addedRotationDeg: Rotation = 0,
 ): Promise<void> {
   const toTicks = (timeSeconds: number): number =>
     Math.round((timeSeconds - range.startMs / 1000) * TICKS_PER_SECOND);
@@ -31,7 +32,7 @@ export async function copyFrames(
   const source = new EncodedVideoPacketSource(codec);
   const output = new Output({ target, format: new Mp4OutputFormat() });
   output.addVideoTrack(source, {
-    rotation: await track.getRotation(),
+    rotation: (((await track.getRotation()) + addedRotationDeg) % 360) as Rotation,
     flip: await track.getFlip(),
     // The muxer takes this as its time scale.
     frameRate: TICKS_PER_SECOND,

@@ -3,6 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { cleanFiles } from 'react-native-video-trim';
 
 import { compressClip } from './compressClip';
+import { copyClip } from './copyClip';
 import { createFileSource } from './createFileSource';
 import { openFrameDecoder } from './openFrameDecoder';
 import { readClipInfo } from './readClipInfo';
@@ -20,7 +21,9 @@ const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'ImagePicker'];
 
 /** Android's decoder and FFmpeg do not percent-decode a URI: give files plain ASCII names. */
 export const deviceVideoService: VideoService = {
-  readClipInfo: async (uri) => readClipInfo(createFileSource(uri)),
+  readClipInfo: async (uri, maxDurationMs) => readClipInfo(createFileSource(uri), maxDurationMs),
+
+  copyClip,
 
   trimClip,
 

@@ -1,15 +1,11 @@
-import { FileMode, type File } from 'expo-file-system';
-
-import { copyFrames } from './copyFrames';
+import { copyFramesToFile } from './copyClip';
 import { createFileSource } from './createFileSource';
-import { createFileTarget } from './createFileTarget';
 import { getTrimEncoding } from './encoding';
 import { encodeFile, runFfmpegJob, truncateFile } from './ffmpeg';
 import { readClipInfo } from './readClipInfo';
-import { createInput, getVideoTrack } from './readVideoTrack';
-import { snapToFrames, type FrameRange } from './snapToFrames';
+import { snapToFrames } from './snapToFrames';
 import type { TimeRange } from '../../domain/clips/clipLimits';
-import { deleteIfExists, prepareTemporaryFile } from '../storage/fileSystem';
+import { deleteIfExists } from '../storage/fileSystem';
 
 /** Keeps the frame after the range out despite rounding; under half a frame at 240 fps. */
 const END_MARGIN_MS = 2;
@@ -23,9 +19,8 @@ export function trimClip(uri: string, range: TimeRange): Promise<string> {
   return runFfmpegJob(async () => {
     const clip = await readClipInfo(createFileSource(uri));
     const frames = snapToFrames(range, clip);
-    const copiedFile = prepareTemporaryFile('range.mp4');
+    const copiedFile = await copyFramesToFile(uri, frames);
     try {
-      await copyFramesToFile(uri, frames, copiedFile);
       const encodedFile = await encodeFile(copiedFile.uri, clip, getTrimEncoding(clip));
       const endMs = Math.round(frames.endMs - frames.startMs) - END_MARGIN_MS;
       return await truncateFile(encodedFile.uri, endMs);
@@ -33,16 +28,4 @@ export function trimClip(uri: string, range: TimeRange): Promise<string> {
       deleteIfExists(copiedFile);
     }
   });
-}
-
-async function copyFramesToFile(uri: string, frames: FrameRange, destination: File): Promise<void> {
-  destination.create();
-  const input = createInput(createFileSource(uri));
-  const handle = destination.open(FileMode.ReadWrite);
-  try {
-    await copyFrames(await getVideoTrack(input), frames, createFileTarget(handle));
-  } finally {
-    handle.close();
-    input.dispose();
-  }
 }

@@ -1,11 +1,14 @@
-import { BlobSource } from 'mediabunny';
+import { BlobSource, BufferTarget } from 'mediabunny';
 
 import { encodeBrowserClip } from './encodeBrowserClip';
 import { fetchBlob } from './fetchBlob';
 import { drawRegion, openBrowserFrameSource } from './openBrowserFrameSource';
 import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
+import { copyFrames } from '../../../services/video/copyFrames';
 import { getStoredEncoding, getTrimEncoding } from '../../../services/video/encoding';
 import { readClipInfo } from '../../../services/video/readClipInfo';
+import { readVideoTrack } from '../../../services/video/readVideoTrack';
+import { snapToFrames } from '../../../services/video/snapToFrames';
 import type { VideoService } from '../../../services/video/VideoService';
 import { findNearestIndex } from '../../../utils/timeSeries';
 
@@ -16,7 +19,16 @@ function fetchClip(uri: string): Promise<Blob> {
 }
 
 export const browserVideoService: VideoService = {
-  readClipInfo: async (uri) => readClipInfo(new BlobSource(await fetchClip(uri))),
+  readClipInfo: async (uri, maxDurationMs) =>
+    readClipInfo(new BlobSource(await fetchClip(uri)), maxDurationMs),
+
+  async copyClip(uri, range) {
+    const blob = await fetchClip(uri);
+    const frames = snapToFrames(range, await readClipInfo(new BlobSource(blob), Infinity));
+    const target = new BufferTarget();
+    await readVideoTrack(new BlobSource(blob), (track) => copyFrames(track, frames, target));
+    return URL.createObjectURL(new Blob([target.buffer ?? ''], { type: 'video/mp4' }));
+  },
 
   trimClip: async (uri, range) =>
     URL.createObjectURL(await encodeBrowserClip(await fetchClip(uri), getTrimEncoding, range)),

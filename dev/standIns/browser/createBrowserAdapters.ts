@@ -9,16 +9,23 @@ import { createBrowserInferenceRuntime } from './createBrowserInferenceRuntime';
 import { fetchBlob } from './fetchBlob';
 import type { PlatformAdapters } from '../../../services/PlatformAdapters';
 import { createFetchPutFile } from '../createFetchPutFile';
+import { createVideoFileCamera } from './createVideoFileCamera';
+import { deviceSpeaker } from '../../../services/speech/deviceSpeaker';
+import { FakeGravitySensor } from '../FakeGravitySensor';
+import { InMemorySpeaker } from '../InMemorySpeaker';
 
 /** Stand-ins for the native libraries. Crash reports and reminders go to the console. */
 export async function createBrowserAdapters(): Promise<PlatformAdapters> {
+  const fileStore = await createBrowserFileStore();
   return {
     cameraRecorder: browserCameraRecorder,
     crashReporter: {
       reportError: (error, context) => console.warn(`Crash report: ${context}`, error),
     },
-    fileStore: await createBrowserFileStore(),
+    fileStore,
+    gravity: new FakeGravitySensor(),
     inferenceRuntime: createBrowserInferenceRuntime(),
+    liveCamera: createVideoFileCamera(fileStore),
     putFile: createFetchPutFile(fetchBlob),
     reminders: {
       hasPermission: async () => true,
@@ -30,6 +37,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     },
     secureStore: AsyncStorage,
     sharing: browserSharing,
+    speaker: new InMemorySpeaker(deviceSpeaker),
     timePicker: { kind: 'field', TimeField: BrowserTimeField },
     video: browserVideoService,
   };

@@ -2,7 +2,7 @@ import { BlobSource, CanvasSink } from 'mediabunny';
 
 import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
 import { limitFrameSize } from '../../../engine/FrameSource';
-import type { FrameSource, PixelRect, Size } from '../../../engine/FrameSource';
+import type { DecodedFrame, FrameSource, PixelRect, Size } from '../../../engine/FrameSource';
 import { readClipInfo } from '../../../services/video/readClipInfo';
 import { createInput, getVideoTrack } from '../../../services/video/readVideoTrack';
 
@@ -11,8 +11,11 @@ interface BrowserFrameSource extends FrameSource {
 }
 
 /** Decodes with WebCodecs, which addresses frames exactly; a `<video>` element's seek does not. */
-export async function openBrowserFrameSource(blob: Blob): Promise<BrowserFrameSource> {
-  const clip = await readClipInfo(new BlobSource(blob));
+export async function openBrowserFrameSource(
+  blob: Blob,
+  maxDurationMs?: number,
+): Promise<BrowserFrameSource> {
+  const clip = await readClipInfo(new BlobSource(blob), maxDurationMs);
   const frameSize = limitFrameSize(clip.frameSize);
   const input = createInput(new BlobSource(blob));
   const sink = new CanvasSink(await getVideoTrack(input), { ...frameSize, fit: 'fill' });
@@ -30,19 +33,20 @@ export async function openBrowserFrameSource(blob: Blob): Promise<BrowserFrameSo
     frameSize,
     timestampsMs: clip.timestampsMs,
     decodeCanvas,
-    async decodeFrame(frameIndex) {
-      const canvas = await decodeCanvas(frameIndex);
-      return {
-        async readRegion(region, { width, height }) {
-          const context = drawRegion(canvas, region, { width, height });
-          const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
-          return { pixels, width, height, channelOrder: 'RGBA' };
-        },
-        // The canvas is garbage-collected.
-        release: () => undefined,
-      };
-    },
+    decodeFrame: async (frameIndex) => createCanvasFrame(await decodeCanvas(frameIndex)),
     close: () => input.dispose(),
+  };
+}
+
+export function createCanvasFrame(canvas: CanvasImageSource): DecodedFrame {
+  return {
+    async readRegion(region, { width, height }) {
+      const context = drawRegion(canvas, region, { width, height });
+      const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+      return { pixels, width, height, channelOrder: 'RGBA' };
+    },
+    // The canvas is garbage-collected.
+    release: () => undefined,
   };
 }
 

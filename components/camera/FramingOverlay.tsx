@@ -2,21 +2,28 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { VideoCaption } from '../../components/viewer/VideoCaption';
+import { Level } from './Level';
 import { VIDEO_COLORS } from '../../constants/colors';
 import { useKicker } from '../../hooks/useKicker';
+import { VideoCaption } from '../viewer/VideoCaption';
 
 const CORNERS = 'M10 40V10H40M160 10H190V40M190 260V290H160M40 290H10V260';
 const BODY_OUTLINE =
   'M72 96Q58 98 56 112L50 166Q54 174 60 166L68 122L70 170L66 258Q74 264 82 258L90 184L98 258Q106 264 114 258L110 170L112 122L120 166Q126 174 130 166L124 112Q122 98 108 96Z';
 
-/** Outlines a kicker and the ball over the camera preview. `children` sit at the bottom. */
-export function FramingOverlay({ children }: { children: ReactNode }): ReactElement {
+interface FramingOverlayProps {
+  caption: string;
+  /** Sits at the bottom, above the level. */
+  children: ReactNode;
+}
+
+/** Outlines a kicker and the ball over the camera preview. */
+export function FramingOverlay({ caption, children }: FramingOverlayProps): ReactElement {
   const isLeftFooted = useKicker().answers.foot === 'left';
   return (
     <View className="absolute inset-0 gap-2 p-3">
       <View className="flex-row justify-center">
-        <VideoCaption text="Film from behind, with the full body in view" />
+        <VideoCaption text={caption} />
       </View>
       <View aria-hidden className="flex-1">
         <Svg width="100%" height="100%" viewBox="0 0 200 300">
@@ -35,6 +42,7 @@ export function FramingOverlay({ children }: { children: ReactNode }): ReactElem
         </Svg>
       </View>
       <View className="min-h-7 flex-row justify-center">{children}</View>
+      <Level />
     </View>
   );
 }

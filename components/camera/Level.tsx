@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { COLORS, VIDEO_COLORS } from '../../constants/colors';
+import type { Tilt } from '../../domain/clips/tilt';
+import { useTilt } from '../../hooks/useTilt';
+import { Text } from '../ui';
+
+const MAX_LEVEL_ROLL_DEG = 1;
+/** A phone that leans on a bag looks up by about this much, and still films a kick well. */
+const MAX_LEVEL_PITCH_DEG = 20;
+
+/** Null when the phone is level. */
+function describeCorrection({ rollDeg, pitchDeg }: Tilt): string | null {
+  if (Math.abs(pitchDeg) > MAX_LEVEL_PITCH_DEG) return `Aim ${pitchDeg > 0 ? 'lower' : 'higher'}`;
+  if (Math.abs(rollDeg) <= MAX_LEVEL_ROLL_DEG) return null;
+  return `Tilt ${Math.abs(rollDeg)}° ${rollDeg > 0 ? 'left' : 'right'}`;
+}
+
+/** A line that stays with the horizon, between two marks that turn with the phone. */
+export function Level(): ReactElement | null {
+  const tilt = useTilt();
+  if (!tilt) return null;
+  const correction = describeCorrection(tilt);
+  const color = correction ? 'warning' : 'success';
+
+  return (
+    <View
+      accessible
+      className="flex-row items-center gap-2 self-center rounded-control bg-scrim px-3"
+    >
+      <Svg width={72} height={28} viewBox="-36 -14 72 28">
+        <G strokeWidth={2.5} strokeLinecap="round">
+          <Path d="M-34 0h8M26 0h8" stroke={VIDEO_COLORS.body} />
+          <Path d="M-20 0h40" stroke={COLORS.dark[color]} transform={`rotate(${-tilt.rollDeg})`} />
+        </G>
+      </Svg>
+      <Text variant="captionStrong" color="on-accent" isTabular>
+        {correction ?? 'Level'}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+declare module '*.mp4' {
+  const assetId: number;
+  export default assetId;
+}

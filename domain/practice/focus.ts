@@ -1,0 +1,86 @@
+// The one thing that a practice works on. docs/practice.md states the rules.
+import type { CheckKey, Verdict } from '../../schemas/terms';
+import { findMaxBy } from '../../utils/statistics';
+import type { ScoredCheck } from '../scoring/scoreChecks';
+import { isFault } from '../scoring/verdicts';
+
+export interface Fault {
+  checkKey: CheckKey;
+  verdict: 'low' | 'high';
+}
+
+type KickChecks = readonly Pick<ScoredCheck, 'checkKey' | 'verdict' | 'score'>[];
+
+/** What a kick means for the focus. */
+export interface FocusStep {
+  /** `fixed` ends the focus. */
+  change: 'chosen' | 'kept' | 'fixed';
+  focus: Fault;
+  /** This kick's verdict on the focus's check. */
+  verdict: Verdict;
+}
+
+const PATTERN_WINDOW_KICK_COUNT = 5;
+const PATTERN_KICK_COUNT = 3;
+const FIXED_KICK_COUNT = 3;
+/** A fault that showed only once may have been chance, so its absence is no fix. */
+const MIN_FIXABLE_KICK_COUNT = 2;
+
+function getVerdict(checks: KickChecks, { checkKey }: Fault): Verdict {
+  return checks.find((check) => check.checkKey === checkKey)?.verdict ?? 'unclear';
+}
+
+function countFault(kicks: readonly KickChecks[], fault: Fault): number {
+  return kicks.filter((checks) => getVerdict(checks, fault) === fault.verdict).length;
+}
+
+/** Of the last kick's faults, the one that recent kicks show most often, then the worst. */
+function findLeadingFault(recentKicks: readonly KickChecks[]): Fault | undefined {
+  const faults = [...recentKicks[recentKicks.length - 1]]
+    .sort((a, b) => a.score - b.score)
+    .flatMap(({ checkKey, verdict }) => (isFault(verdict) ? { checkKey, verdict } : []));
+  return faults.length > 0
+    ? findMaxBy(faults, (fault) => countFault(recentKicks, fault))
+    : undefined;
+}
+
+/** Unclear verdicts neither count nor break the run. */
+function hasGoodRun(kicks: readonly KickChecks[], focus: Fault): boolean {
+  const verdicts = kicks.map((checks) => getVerdict(checks, focus));
+  const lastVerdicts = verdicts.filter((verdict) => verdict !== 'unclear').slice(-FIXED_KICK_COUNT);
+  return lastVerdicts.every((verdict) => verdict === 'within');
+}
+
+function advanceFocus(
+  focus: Fault | undefined,
+  hasHadFocus: boolean,
+  kicks: readonly KickChecks[],
+): FocusStep | undefined {
+  if (focus && hasGoodRun(kicks, focus)) {
+    const isFix = countFault(kicks, focus) >= MIN_FIXABLE_KICK_COUNT;
+    return isFix
+      ? { change: 'fixed', focus, verdict: 'within' }
+      : advanceFocus(undefined, true, kicks);
+  }
+
+  const recentKicks = kicks.slice(-PATTERN_WINDOW_KICK_COUNT);
+  const fault = findLeadingFault(recentKicks);
+  const isPattern = fault !== undefined && countFault(recentKicks, fault) >= PATTERN_KICK_COUNT;
+  const hasFaded = !focus || countFault(recentKicks, focus) < MIN_FIXABLE_KICK_COUNT;
+  if (fault && (!hasHadFocus || (isPattern && hasFaded))) {
+    return { change: 'chosen', focus: fault, verdict: fault.verdict };
+  }
+  return focus && { change: 'kept', focus, verdict: getVerdict(kicks[kicks.length - 1], focus) };
+}
+
+/** The step of the last of `kicks`, which are in time order. Undefined while there is no focus. */
+export function findFocusStep(kicks: readonly KickChecks[]): FocusStep | undefined {
+  let step: FocusStep | undefined;
+  let hasHadFocus = false;
+  for (let kickCount = 1; kickCount <= kicks.length; kickCount += 1) {
+    const focus = step?.change === 'fixed' ? undefined : step?.focus;
+    step = advanceFocus(focus, hasHadFocus, kicks.slice(0, kickCount));
+    hasHadFocus ||= step !== undefined;
+  }
+  return step;
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Scoreboard } from './Scoreboard';
+import { buildScoreboard } from './scoreboardViewModel';
+import { FramingOverlay } from '../../components/camera/FramingOverlay';
+import { Level } from '../../components/camera/Level';
+import { Button, Notice, Text } from '../../components/ui';
+import { VideoCaption } from '../../components/viewer/VideoCaption';
+import { PAUSE_WORDING } from '../../domain/practice/pauses';
+import type { FeedbackState } from '../../state/practice/feedbackStore';
+import type { PracticeState } from '../../state/practice/practiceStore';
+
+interface PracticeOverlayProps {
+  practice: PracticeState;
+  feedback: FeedbackState;
+  onResume: () => void;
+}
+
+/** Over the camera's picture: the framing guide during set-up, then the scoreboard. */
+export function PracticeOverlay({
+  practice,
+  feedback,
+  onResume,
+}: PracticeOverlayProps): ReactElement {
+  const { stage, pauseReason } = practice;
+  const { phrases, detail } = buildScoreboard(feedback, pauseReason !== null);
+
+  if (stage === 'setup' && !pauseReason) {
+    return (
+      <FramingOverlay caption="Prop the phone behind the ball, facing the posts">
+        {detail !== null && <VideoCaption text={detail} />}
+      </FramingOverlay>
+    );
+  }
+  return (
+    <View className="absolute inset-0 gap-3 bg-scrim p-3">
+      {/* A second scrim keeps the coloured type at 4.5:1 over a white sky. */}
+      <View className="absolute inset-0 bg-scrim opacity-70" />
+      <Scoreboard phrases={phrases} />
+      {feedback.announcement.kind === 'framing' && !pauseReason && <Level />}
+      {detail !== null && (
+        <Text variant="strong" className="text-center">
+          {detail}
+        </Text>
+      )}
+      {feedback.restAdvice !== null && !pauseReason && (
+        <Notice tone="warning" icon="battery-half" title={feedback.restAdvice} />
+      )}
+      {pauseReason && (
+        <Notice tone="warning" isAnnounced {...PAUSE_WORDING[pauseReason]}>
+          {pauseReason !== 'daily_limit' && (
+            <Button variant="outlined" label="Resume" onPress={onResume} />
+          )}
+        </Notice>
+      )}
+    </View>
+  );
+}

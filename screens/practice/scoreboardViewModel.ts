@@ -1,0 +1,50 @@
+import type { ColorToken } from '../../constants/colors';
+import type { KickFeedback } from '../../domain/practice/feedback';
+import { FRAMING_WORDING } from '../../domain/practice/framingAdvice';
+import type { FeedbackState } from '../../state/practice/feedbackStore';
+
+export interface Phrase {
+  text: string;
+  color: ColorToken;
+}
+
+export interface ScoreboardViewModel {
+  /** In type that reads from the ball. */
+  phrases: Phrase[];
+  /** For someone at the phone. */
+  detail: string | null;
+}
+
+function listKickPhrases({ result, headline, direction, remark }: KickFeedback): Phrase[] {
+  const missColor = result ? 'danger' : 'primary';
+  const phrases: Phrase[] = [{ text: headline, color: result === 'good' ? 'success' : missColor }];
+  if (direction) phrases.push({ text: direction, color: 'primary' });
+  if (remark)
+    phrases.push({ text: remark.headline, color: remark.isPraise ? 'success' : 'warning' });
+  return phrases;
+}
+
+export function buildScoreboard(
+  { announcement, isMeasuring }: FeedbackState,
+  isPaused: boolean,
+): ScoreboardViewModel {
+  if (isPaused) return { phrases: [{ text: 'Paused', color: 'warning' }], detail: null };
+  // The previous result would pass for that of the kick just struck.
+  if (isMeasuring)
+    return { phrases: [{ text: 'Got\u00A0it', color: 'primary' }], detail: 'Measuring…' };
+
+  switch (announcement.kind) {
+    case 'kick':
+      return {
+        phrases: listKickPhrases(announcement.feedback),
+        detail: announcement.feedback.remark?.speech ?? null,
+      };
+    case 'unmeasured':
+      return { phrases: [{ text: 'No result', color: 'warning' }], detail: announcement.message };
+    case 'framing': {
+      const { headline, advice } = FRAMING_WORDING[announcement.framing];
+      const color = announcement.framing === 'whole_body' ? 'success' : 'warning';
+      return { phrases: [{ text: headline, color }], detail: advice };
+    }
+  }
+}

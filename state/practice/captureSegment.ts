@@ -1,0 +1,87 @@
+import type { Framing } from '../../domain/clips/framing';
+import { measureCamera } from '../../domain/clips/tilt';
+import { shiftRange, shouldEndSegment } from '../../domain/practice/segments';
+import type { KickEngine } from '../../engine/KickEngine';
+import type { LiveKick } from '../../engine/scan/LiveDetector';
+import type { MeasuredCamera } from '../../schemas/camera';
+import type { CameraFeed, LiveFrame } from '../../services/camera/LiveCamera';
+import { GRAVITY_INTERVAL_MS } from '../../services/gravity/GravitySensor';
+import { logTilts } from '../../services/gravity/logTilts';
+import type { Services } from '../../services/Services';
+
+/** A segment's last 5 s, which hold its kick. */
+const KICK_TILT_COUNT = 5_000 / GRAVITY_INTERVAL_MS;
+
+export interface Capture {
+  feed: CameraFeed;
+  signal: AbortSignal;
+  onFraming(framing: Framing, timeMs: number): void;
+}
+
+/** `range` is in the time of the file that holds the kick. */
+export type SegmentKick = Pick<LiveKick, 'range' | 'isLikely'>;
+
+export interface CapturedSegment {
+  kicks: SegmentKick[];
+  camera: MeasuredCamera;
+}
+
+interface Detection extends Pick<LiveFrame, 'verticalFovDeg'> {
+  /** On the camera's clock. The times of `kicks` count from it. */
+  firstFrameMs: number;
+  kicks: LiveKick[];
+}
+
+/** Runs detection until a segment should end. */
+export async function detectKicks(
+  engine: KickEngine,
+  { feed, signal, onFraming }: Capture,
+): Promise<Detection> {
+  const kicks: LiveKick[] = [];
+  let frame = await feed.readFrame(signal);
+  if (!frame) return { firstFrameMs: 0, kicks };
+  const { frameSize, timeMs: firstFrameMs, verticalFovDeg } = frame;
+  const detector = engine.createLiveDetector(frameSize);
+
+  try {
+    for (; frame; frame = await feed.readFrame(signal)) {
+      // The phone has been turned, and a file keeps the orientation in which it started.
+      if (frame.frameSize.width !== frameSize.width) {
+        frame.image.release();
+        break;
+      }
+      const elapsedMs = frame.timeMs - firstFrameMs;
+      const update = await detector.processFrame(frame.image, elapsedMs);
+      kicks.push(...update.kicks);
+      if (update.activity !== 'kicking') onFraming(update.framing, frame.timeMs);
+      if (shouldEndSegment(elapsedMs, update.activity, kicks)) break;
+    }
+  } finally {
+    kicks.push(...(await detector.finish()));
+  }
+  return { firstFrameMs, kicks, verticalFovDeg };
+}
+
+/** Records one segment to `videoPath`, and finds its kicks while it does. */
+export function captureSegment(
+  { engine, gravity }: Services,
+  capture: Capture,
+  videoPath: string,
+): Promise<CapturedSegment> {
+  return logTilts(gravity, async (tilts) => {
+    const recording = await capture.feed.startRecording(videoPath);
+    const detection = await detectKicks(engine, capture).catch(async (error) => {
+      await recording.stop();
+      throw error;
+    });
+    const { startMs } = await recording.stop();
+    const { firstFrameMs, kicks, verticalFovDeg } = detection;
+    return {
+      kicks: kicks.map(({ range, isLikely }) => ({
+        range: shiftRange(range, startMs - firstFrameMs),
+        isLikely,
+      })),
+      camera: { ...measureCamera(tilts.slice(-KICK_TILT_COUNT)), verticalFovDeg },
+    };
+  });
+}

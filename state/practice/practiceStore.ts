@@ -1,0 +1,168 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { captureSegment, detectKicks, type Capture } from './captureSegment';
+import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
+import type { StoreContext, Stores } from '../loadStores';
+import { closePractice, hasFootage, openPractice } from './practiceRecord';
+import { recoverSegments, saveKick } from './saveSegment';
+import { countQueueCapacity } from '../../domain/kicks/dailyCount';
+import { PAUSE_WORDING, type PauseReason } from '../../domain/practice/pauses';
+import { MIN_FREE_BYTE_COUNT } from '../../domain/practice/segments';
+import { createSegment, getSegmentVideoPath, removeSegment } from '../../repositories/segmentFiles';
+import type { Filming, KickSpot } from '../../schemas/kick';
+import type { Practice } from '../../schemas/kickDay';
+import type { CameraFeed } from '../../services/camera/LiveCamera';
+import { createTimestamp, toLocalDate } from '../../utils/localDate';
+import { selectKicker } from '../kickerStore';
+
+/** One hands-free practice, from set-up to its end. */
+export interface PracticeState {
+  /** During `setup` the camera is watched for framing, and nothing is recorded. */
+  stage: 'setup' | 'running' | 'ended';
+  pauseReason: PauseReason | null;
+  /** Of the kicks from now on. */
+  spot: KickSpot;
+  setSpot(spot: KickSpot): void;
+  /** Also ends a pause, unless its reason still holds. */
+  connectCamera(feed: CameraFeed): void;
+  pausePractice(reason: PauseReason): void;
+  startPractice(): Promise<void>;
+  /**
+   * Resolves once the last segment's kicks are queued for analysis, with the practice's id, or with
+   * null when nothing was filmed. Never rejects.
+   */
+  endPractice(): Promise<string | null>;
+}
+
+export interface PracticeStores {
+  practice: StoreApi<PracticeState>;
+  feedback: FeedbackStore;
+}
+
+export function createPracticeStores(
+  context: StoreContext<keyof Stores>,
+  spot: KickSpot,
+): PracticeStores {
+  const { services, kickers, kicks, uploads } = context;
+  const { clock, crashReporter, fileStore } = services;
+  const endController = new AbortController();
+  const feedback = createFeedbackStore(context, endController.signal);
+  const { analyzeKick, reportFraming, speak } = feedback.getState();
+  const captureMutex = new Mutex();
+  let captureController = new AbortController();
+  let feed: CameraFeed | undefined;
+  let practice: Practice | undefined;
+
+  const store = createStore<PracticeState>((set, get) => ({
+    stage: 'setup',
+    pauseReason: null,
+    spot,
+    setSpot: (spot) => set({ spot }),
+    pausePractice,
+
+    connectCamera(nextFeed) {
+      feed = nextFeed;
+      set({ pauseReason: null });
+      void restartCapture();
+    },
+
+    async startPractice() {
+      practice = await openPractice(context);
+      if (get().stage !== 'setup') return;
+      set({ stage: 'running' });
+      void restartCapture();
+    },
+
+    async endPractice() {
+      const wasRunning = get().stage === 'running';
+      set({ stage: 'ended' });
+      endController.abort();
+      await restartCapture();
+      if (!practice || !wasRunning) return null;
+      await closePractice(context, practice).catch((error) =>
+        crashReporter.reportError(error, 'end practice'),
+      );
+      return hasFootage(context, practice) ? practice.id : null;
+    },
+  }));
+
+  function pausePractice(reason: PauseReason): void {
+    const { pauseReason, stage } = store.getState();
+    // Any other interruption also ends the recording, which the camera reports as a failure.
+    if (reason === pauseReason || (pauseReason && reason === 'camera_failed')) return;
+    captureController.abort();
+    store.setState({ pauseReason: reason });
+    if (stage === 'running' && reason !== 'background')
+      speak(`Practice paused. ${PAUSE_WORDING[reason].title}.`);
+  }
+
+  function isAtDailyLimit(): boolean {
+    const today = toLocalDate(clock.getNow());
+    const inputs = {
+      days: kicks.getState().days,
+      serverUsage: uploads.getState().serverUsage,
+      today,
+    };
+    return countQueueCapacity(inputs, today) === 0;
+  }
+
+  async function isStorageLow(): Promise<boolean> {
+    return (await fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT;
+  }
+
+  function describeFilming(): Filming {
+    const { id: kickerId, answers } = selectKicker(kickers.getState());
+    const { spot } = store.getState();
+    return {
+      ...createTimestamp(clock.getNow()),
+      kickerId,
+      answers,
+      spot,
+      practiceId: practice?.id,
+    };
+  }
+
+  async function recordSegment(capture: Capture): Promise<void> {
+    if (await isStorageLow()) return pausePractice('storage_full');
+    const segmentId = services.createUuid();
+    await createSegment(fileStore, segmentId, describeFilming());
+    const segment = await captureSegment(services, capture, getSegmentVideoPath(segmentId));
+    const filming = { ...describeFilming(), camera: segment.camera };
+    for (const kick of segment.kicks) {
+      void analyzeKick(await saveKick(context, segmentId, kick, filming)).then(pauseAtDailyLimit);
+    }
+    await removeSegment(fileStore, segmentId);
+  }
+
+  function pauseAtDailyLimit(): void {
+    if (isAtDailyLimit()) pausePractice('daily_limit');
+  }
+
+  async function runCapture(signal: AbortSignal): Promise<void> {
+    const { stage, pauseReason } = store.getState();
+    if (!feed || pauseReason || stage === 'ended') return;
+    const capture = { feed, signal, onFraming: reportFraming };
+    pauseAtDailyLimit();
+    try {
+      while (!signal.aborted) {
+        await (stage === 'setup' ? detectKicks(services.engine, capture) : recordSegment(capture));
+      }
+    } catch (error) {
+      crashReporter.reportError(error, 'capture practice');
+      // After an abort, the camera may have started again.
+      if (!signal.aborted) pausePractice((await isStorageLow()) ? 'storage_full' : 'camera_failed');
+      await recoverSegments(context);
+    }
+  }
+
+  /** Resolves when the capture that it starts has ended. The previous one saves its segment first. */
+  function restartCapture(): Promise<void> {
+    captureController.abort();
+    captureController = new AbortController();
+    const { signal } = captureController;
+    return captureMutex.runExclusive(() => runCapture(signal));
+  }
+
+  return { practice: store, feedback };
+}
