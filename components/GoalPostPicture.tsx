@@ -16,7 +16,8 @@ const LINE_WIDTH = 3;
 export interface Crossing {
   /** `x` is right of the middle of the posts, and `y` is above the ground. */
   pointM: Point;
-  isGood: boolean;
+  /** Null when the result is not known. */
+  isGood: boolean | null;
 }
 
 interface GoalPostPictureProps {
@@ -57,13 +58,13 @@ export function GoalPostPicture({
           const margin = radius + LINE_WIDTH;
           const x = clamp(toX(pointM.x), margin, size - margin);
           const y = clamp(toY(pointM.y), margin, size - margin);
-          return isGood ? (
+          return isGood !== false ? (
             <Circle
               key={index}
               cx={x}
               cy={y}
               r={radius + 1}
-              fill={colors.success}
+              fill={isGood ? colors.success : colors.outline}
               stroke={colors.surface}
             />
           ) : (

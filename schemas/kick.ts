@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { kickMeasurementsSchema } from './analysis';
 import { measuredCameraSchema } from './camera';
+import { uprightsSchema } from './flight';
 import { kickerAnswersSchema, MAKE_RANGE_YD } from './profile';
 import { kickResultSchema } from './result';
 import { CHECK_KEYS, FEET, OUTCOME_RESULTS } from './terms';
@@ -93,6 +94,10 @@ export const kickSchema = filmingSchema
     outcome: z.enum(OUTCOME_RESULTS).nullable(),
     /** `user` also when the user has cleared `outcome`. Detection never replaces that. */
     outcomeSource: z.enum(['detected', 'user']).nullable(),
+    /** Absent when the user gave `spot`. A `suggested` one is copied from an earlier kick. */
+    spotSource: z.enum(['suggested', 'detected']).optional(),
+    /** Marked by the user, on this kick or on one filmed from the same place. */
+    tappedUprights: uprightsSchema.optional(),
   })
   .refine(
     ({ status, measurements, scores, scoredDate }) =>

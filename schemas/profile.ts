@@ -26,6 +26,3 @@ export const kickerAnswersSchema = answersSchema.extend({
   postWidth: z.enum(POST_WIDTHS).optional(),
 });
 export type KickerAnswers = z.infer<typeof kickerAnswersSchema>;
-
-/** The optional fields that Settings edits. */
-export type KickerSetup = Pick<KickerAnswers, 'heightIn' | 'teeHeightIn' | 'postWidth'>;

@@ -106,3 +106,11 @@ export function toViewportPoint(layout: VideoLayout, framePoint: Point): Point {
     y: layout.top + framePoint.y * layout.height,
   };
 }
+
+/** The inverse of `toViewportPoint`. A point on the letterbox moves to the frame's edge. */
+export function toFramePoint(layout: VideoLayout, viewportPoint: Point): Point {
+  return {
+    x: clamp((viewportPoint.x - layout.left) / layout.width, 0, 1),
+    y: clamp((viewportPoint.y - layout.top) / layout.height, 0, 1),
+  };
+}

@@ -1,5 +1,6 @@
 import { createMeasured, createTestAnalysis, createTestResult } from './createTestAnalysis';
 import { TEST_ANSWERS } from './testAnswers';
+import { applyFlight } from '../../domain/flight/kickFlight';
 import { upsertKick } from '../../domain/kicks/kickDays';
 import { createDraftKick } from '../../domain/kicks/kickStates';
 import { readDay, writeDay, type DayServices } from '../../repositories/dayRepository';
@@ -78,11 +79,11 @@ export function createTestKick(spec: KickSpec, id: string, variant = 0): TestKic
   const analysis =
     spec.analysis ??
     createTestAnalysis({ measured: { ...createMeasured(baseScore, variant), ...spec.measured } });
-  const result = createTestResult(analysis.measured, answers);
+  const result = createTestResult(analysis.measured, answers, analysis.evidence);
   result.overallScore = overallScore ?? result.overallScore;
 
   const kick: Kick = {
-    ...createDraftKick(id, recording, TRIM),
+    ...applyFlight(createDraftKick(id, recording, TRIM), analysis.flight),
     status,
     errorCode: status === 'failed' ? errorCode : null,
     measurements: kickMeasurementsSchema.parse(analysis),

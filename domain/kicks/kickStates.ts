@@ -2,6 +2,7 @@ import { kickMeasurementsSchema, type KickMeasurements } from '../../schemas/ana
 import { filmingSchema, type Filming, type Kick, type KickStatus } from '../../schemas/kick';
 import type { Recording } from '../../schemas/recording';
 import type { TimeRange } from '../clips/clipLimits';
+import { applyFlight } from '../flight/kickFlight';
 
 type KickEvent =
   | 'confirm_trim'
@@ -60,15 +61,11 @@ export function createDraftKick(
   };
 }
 
-/** What the user has said about the foot and the outcome stands. */
+/** What the user has said about the foot, the spot and the outcome stands. */
 export function applyAnalysis(kick: Kick, analysis: KickMeasurements): Kick {
-  const outcome = analysis.flight?.result ?? null;
-  return {
-    ...kick,
-    measurements: kickMeasurementsSchema.parse(analysis),
-    foot: kick.foot ?? (analysis.foot === kick.answers.foot ? analysis.foot : null),
-    ...(kick.outcomeSource !== 'user' && { outcome, outcomeSource: outcome && 'detected' }),
-  };
+  const measurements = kickMeasurementsSchema.parse(analysis);
+  const foot = kick.foot ?? (analysis.foot === kick.answers.foot ? analysis.foot : null);
+  return applyFlight({ ...kick, measurements, foot }, analysis.flight);
 }
 
 export function needsTracking({ status, measurements }: Kick): boolean {

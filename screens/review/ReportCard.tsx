@@ -3,11 +3,13 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { createCheckViewModel } from './checkViewModel';
+import { FlightSummary } from './FlightSummary';
 import { ScoreSummary } from './ScoreSummary';
 import { Text } from '../../components/ui';
 import { findNearestFrame } from '../../components/viewer/frameLookup';
 import { PoseViewport } from '../../components/viewer/PoseViewport';
 import { Wordmark } from '../../components/Wordmark';
+import { getCredibleFlight } from '../../domain/flight/kickFlight';
 import { useServices } from '../../hooks/useAppContext';
 import { getKickPath } from '../../repositories/kickFiles';
 import type { KickAnalysis } from '../../schemas/analysis';
@@ -26,6 +28,7 @@ interface ReportCardProps {
 
 export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): ReactElement {
   const { fileStore } = useServices();
+  const flight = getCredibleFlight(kick);
 
   return (
     // Android can capture only a view that it has not flattened into its parent.
@@ -36,6 +39,7 @@ export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): Re
           {formatDateTime(kick)}
         </Text>
       </View>
+      <ScoreSummary result={result} />
       <View className="flex-row gap-3">
         <View className="flex-1">
           <PoseViewport
@@ -43,6 +47,8 @@ export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): Re
             analysis={analysis}
             frame={findNearestFrame(analysis.frames, analysis.eventsMs.contact)}
             height={PICTURE_HEIGHT}
+            framing={analysis.ballTrack ? 'flight' : 'kicker'}
+            isTracerComplete
           >
             <Image
               source={{ uri: fileStore.getUri(getKickPath(kick.id, 'thumbnail')) }}
@@ -68,7 +74,7 @@ export function ReportCard({ ref, kick, result, analysis }: ReportCardProps): Re
           })}
         </View>
       </View>
-      <ScoreSummary result={result} />
+      {flight && <FlightSummary kick={kick} flight={flight} />}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { KickFootRow } from '../../components/KickFootRow';
 import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { NewKickButton } from '../../components/NewKickButton';
 import { EmptyState, Notice, Row, RowGroup, Screen, Spinner } from '../../components/ui';
+import { RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import { useKickDetails } from '../../hooks/useKickDetails';
 import { useKicker } from '../../hooks/useKicker';
 import { useUnfinishedKick } from '../../hooks/useUnfinishedKick';
@@ -70,7 +71,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
           analysis={analysis}
           videoUri={videoUri}
           checks={result?.checks}
-          flightLabel="Ball flight"
+          flightLabel={kick.outcome ? RESULT_LABELS[kick.outcome] : 'Ball flight'}
         />
       )}
       {!analysis && kick.scores && (
@@ -80,7 +81,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
           message="Its scores are intact."
         />
       )}
-      <OutcomeCard kick={kick} />
+      <OutcomeCard details={details} />
       {!(unfinishedKick && needsUserAction(unfinishedKick)) && <NewKickButton />}
       {result && <CheckList result={result} heightIn={heightIn} />}
       <CoachObservations observations={result?.observations} onSeek={showTime} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AccountSettings } from './AccountSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 import { KickDataSettings } from './KickDataSettings';
+import { KickerSetupSettings } from './KickerSetupSettings';
 import { PrivacySettings } from './PrivacySettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
@@ -31,6 +32,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           />
         </RowGroup>
       )}
+      {kicker && <KickerSetupSettings answers={kicker.answers} />}
       <ReminderSettings />
       <AppearanceSettings />
       <SubscriptionSettings />

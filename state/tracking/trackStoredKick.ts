@@ -1,5 +1,6 @@
+import { reuseTappedUprights } from './flightEdits';
 import { ClipRefusedError, type ClipRefusalCode } from '../../domain/clips/clipRefusal';
-import { DEFAULT_POST_WIDTHS, POST_WIDTHS_M } from '../../domain/flight/goalPosts';
+import { getKnownGoal } from '../../domain/flight/kickFlight';
 import { findKick } from '../../domain/kicks/kickLists';
 import { applyAnalysis } from '../../domain/kicks/kickStates';
 import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
@@ -36,16 +37,15 @@ function isFileRefusal({ code }: ClipRefusedError): boolean {
 
 async function runEngine(
   { engine, video }: Services,
-  { answers, camera, spot }: Kick,
+  kick: Kick,
   clipUri: string,
   options: AnalyzeOptions,
 ): Promise<KickAnalysis> {
   const kickOptions: AnalyzeOptions = {
-    expectedFoot: answers.foot,
-    style: answers.style,
-    camera,
-    postWidthM: POST_WIDTHS_M[answers.postWidth ?? DEFAULT_POST_WIDTHS[answers.level]],
-    distanceYd: spot?.distanceYd,
+    expectedFoot: kick.answers.foot,
+    style: kick.answers.style,
+    camera: kick.camera,
+    ...getKnownGoal(kick),
   };
   const frameSource = await video.openFrameSource(clipUri);
   return engine
@@ -80,13 +80,14 @@ async function trackClip(
 
   const [thumbnailUri] = await video.createThumbnails(clipUri, [contactMs], THUMBNAIL_SIDE_PX);
   const compressedUri = cutUri && (await video.compressClip(cutUri));
-  await updateKick(kick.id, async (row) => {
+  const trackedKick = await updateKick(kick.id, async (row) => {
     throwIfCancelled(options.signal);
     if (compressedUri) await attachKickFile(fileStore, kick.id, 'video', compressedUri);
     await attachKickFile(fileStore, kick.id, 'thumbnail', thumbnailUri);
     await writePoseFile(fileStore, kick.id, analysis);
     return { ...applyAnalysis(row, analysis), ...(await measureKickFiles(fileStore, kick.id)) };
   });
+  await reuseTappedUprights({ services, kicks }, trackedKick);
   return { status: 'tracked', kickId: kick.id };
 }
 

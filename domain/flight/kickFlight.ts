@@ -1,0 +1,50 @@
+import { DEFAULT_POST_WIDTHS, POST_WIDTHS_M } from './goalPosts';
+import type { Flight } from '../../schemas/flight';
+import type { Kick } from '../../schemas/kick';
+import { MAKE_RANGE_YD, type KickerAnswers } from '../../schemas/profile';
+import type { PostWidth } from '../../schemas/terms';
+import { clamp } from '../../utils/clamp';
+
+export function getPostWidth({ postWidth, level }: KickerAnswers): PostWidth {
+  return postWidth ?? DEFAULT_POST_WIDTHS[level];
+}
+
+/** What the user has said about the kick's goal. */
+export function getKnownGoal({ answers, spot, spotSource }: Kick): {
+  postWidthM: number;
+  distanceYd?: number;
+} {
+  return {
+    postWidthM: POST_WIDTHS_M[getPostWidth(answers)],
+    distanceYd: spotSource ? undefined : spot?.distanceYd,
+  };
+}
+
+/** Fills in the outcome and the distance from `flight`, except where the user has given them. */
+export function applyFlight(kick: Kick, flight: Flight | null | undefined): Kick {
+  const outcome = flight?.result ?? null;
+  const changes: Partial<Kick> =
+    kick.outcomeSource === 'user' ? {} : { outcome, outcomeSource: outcome && 'detected' };
+  if (flight?.distanceYd && getKnownGoal(kick).distanceYd === undefined) {
+    const distanceYd = clamp(Math.round(flight.distanceYd), MAKE_RANGE_YD.min, MAKE_RANGE_YD.max);
+    changes.spot = { distanceYd, hash: kick.spot?.hash ?? 'middle' };
+    changes.spotSource = 'detected';
+  }
+  return { ...kick, ...changes };
+}
+
+function isRangeContradicted({ outcome, spot }: Kick, goodFromYd: number | null): boolean {
+  if (!spot || goodFromYd === null) return false;
+  const marginYd = Math.round(goodFromYd) - spot.distanceYd;
+  return (outcome === 'good' && marginYd < 0) || (outcome === 'short' && marginYd >= 0);
+}
+
+/** The kick's flight, without the values that its recorded outcome contradicts. */
+export function getCredibleFlight(kick: Kick): Flight | null {
+  const flight = kick.measurements?.flight;
+  if (!flight) return null;
+  if (kick.outcome && flight.result && kick.outcome !== flight.result) {
+    return { ...flight, result: null, crossingM: null, directionDeg: null, goodFromYd: null };
+  }
+  return isRangeContradicted(kick, flight.goodFromYd) ? { ...flight, goodFromYd: null } : flight;
+}
