@@ -31,6 +31,8 @@ const purchaseSchema = z.object({
   expiresAt: z.iso.datetime(),
   willRenew: z.boolean(),
   needsRestore: z.boolean(),
+  /** A real store has its own clock: setting the phone's back revives no subscription. */
+  hasEnded: z.boolean().optional(),
 });
 type Purchase = z.infer<typeof purchaseSchema>;
 
@@ -97,8 +99,8 @@ export class FakeBillingService implements BillingService {
     if (!this.isOnline) throw new Error('FakeBillingService is unreachable while offline.');
   }
 
-  private hasExpired({ expiresAt }: Purchase): boolean {
-    return Date.parse(expiresAt) <= this.dependencies.clock.getNow().getTime();
+  private hasExpired({ expiresAt, hasEnded }: Purchase): boolean {
+    return hasEnded || Date.parse(expiresAt) <= this.dependencies.clock.getNow().getTime();
   }
 
   private createPurchase(productId: string): Purchase {
@@ -121,6 +123,7 @@ export class FakeBillingService implements BillingService {
     while (purchase.willRenew && this.hasExpired(purchase)) {
       purchase.expiresAt = addPeriod(purchase.expiresAt, purchase.productId);
     }
+    if (this.hasExpired(purchase)) await this.writePurchase({ ...purchase, hasEnded: true });
     return purchase;
   }
 

@@ -36,18 +36,34 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
     void recheckEntitlement();
   }
 
-  const footer = selectedProduct && (
+  const hasFailed = purchase.failedProductId === selectedProduct?.id;
+  const footer = (
     <>
-      {purchase.hasFailed && <Notice tone="danger" title={PURCHASE_ERROR_MESSAGE} />}
-      <Button
-        label={purchase.hasFailed ? 'Retry' : `Buy for ${describePrice(selectedProduct)}`}
-        isBusy={purchase.isRunning}
-        isDisabled={restore.isRunning}
-        onPress={() => purchase.run(selectedProduct.id)}
-      />
-      <Text variant="footnote" color="secondary" className="text-center">
-        Renews every {PERIOD_WORDING[selectedProduct.period].unit} until you cancel.
-      </Text>
+      {hasFailed && <Notice tone="danger" title={PURCHASE_ERROR_MESSAGE} />}
+      {selectedProduct && (
+        <>
+          <Button
+            label={`${hasFailed ? 'Retry' : 'Buy'} for ${describePrice(selectedProduct)}`}
+            isBusy={purchase.isRunning}
+            isDisabled={restore.isRunning}
+            onPress={() => purchase.run(selectedProduct.id)}
+          />
+          <Text variant="footnote" color="secondary" className="text-center">
+            Renews every {PERIOD_WORDING[selectedProduct.period].unit} until you cancel.
+          </Text>
+        </>
+      )}
+      <View className="-my-2 flex-row flex-wrap justify-center gap-x-8">
+        <Button
+          variant="text"
+          label="Restore"
+          isBusy={restore.isRunning}
+          isDisabled={purchase.isRunning}
+          onPress={restore.run}
+        />
+        <Button variant="text" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <Button variant="text" label="Terms" onPress={() => navigation.navigate('Terms')} />
+      </View>
     </>
   );
 
@@ -101,17 +117,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           onPress={() => navigation.navigate('PlanPreview')}
         />
       )}
-      <View className="flex-row flex-wrap justify-center gap-x-8">
-        <Button
-          variant="text"
-          label="Restore"
-          isBusy={restore.isRunning}
-          isDisabled={purchase.isRunning}
-          onPress={restore.run}
-        />
-        <Button variant="text" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
-        <Button variant="text" label="Terms" onPress={() => navigation.navigate('Terms')} />
-      </View>
     </Screen>
   );
 }

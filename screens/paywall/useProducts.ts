@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useAppStore, useServices } from '../../hooks/useAppContext';
-import type { Product } from '../../services/billing/BillingService';
+import { STORE_TIMEOUT_MS, type Product } from '../../services/billing/BillingService';
+import { withTimeout } from '../../utils/withTimeout';
 
 interface ProductListing {
   /** Null while loading; empty when the store is unavailable. */
@@ -18,8 +19,7 @@ export function useProducts(): ProductListing {
 
   useEffect(() => {
     let isCurrent = true;
-    void billing
-      .getProducts()
+    void withTimeout(billing.getProducts(), STORE_TIMEOUT_MS)
       .catch(() => [])
       .then((loadedProducts) => isCurrent && setProducts(loadedProducts));
     return () => {

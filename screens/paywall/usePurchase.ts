@@ -5,16 +5,21 @@ import { useAsyncAction, type AsyncAction } from '../../hooks/useAsyncAction';
 
 export const PURCHASE_ERROR_MESSAGE = 'Purchase could not be completed';
 
-export function usePurchase(): AsyncAction<[productId: string]> & { hasFailed: boolean } {
+interface PurchaseAction extends AsyncAction<[productId: string]> {
+  /** The product whose purchase last ended in a store error. */
+  failedProductId: string | null;
+}
+
+export function usePurchase(): PurchaseAction {
   const purchaseProduct = useAppStore('entitlement', (state) => state.purchaseProduct);
   const reopenAccountChoice = useAppStore('account', (state) => state.reopenAccountChoice);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failedProductId, setFailedProductId] = useState<string | null>(null);
 
   const action = useAsyncAction(async (productId: string) => {
-    setHasFailed(false);
+    setFailedProductId(null);
     reopenAccountChoice();
-    setHasFailed((await purchaseProduct(productId)) === 'error');
+    if ((await purchaseProduct(productId)) === 'error') setFailedProductId(productId);
   }, PURCHASE_ERROR_MESSAGE);
 
-  return { ...action, hasFailed };
+  return { ...action, failedProductId };
 }

@@ -108,6 +108,16 @@ test('setting the clock back does not unlock the app, before or after a restart'
   expect((await launchStore()).getState().isEntitled).toBe(false);
 });
 
+test('setting the clock back does not revive a subscription that ended', async () => {
+  const store = await launchWeeklySubscriber();
+  const purchaseTime = services.clock.getNow();
+  await services.billing.cancelRenewal();
+  await advanceDays(8);
+  services.clock.setNow(purchaseTime);
+  await flushPromises();
+  expect(store.getState().status).toBe('ended');
+});
+
 test('the store unlocks an app that a clock set ahead by mistake has locked', async () => {
   const store = await launchWeeklySubscriber();
   const purchaseTime = services.clock.getNow();

@@ -3,7 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { STORE_TIMEOUT_MS } from '../../../services/billing/BillingService';
 import { unavailableBillingService } from '../../../services/billing/unavailableBillingService';
+
+afterEach(() => jest.useRealTimers());
 
 test('lists the three products with the store’s prices', async () => {
   await renderApp({ user: 'prospect' });
@@ -33,8 +36,27 @@ test('a store error offers Retry, which completes the purchase', async () => {
   billing.scriptPurchase('error');
   await pressButton(/^Buy/);
   expect(screen.getByText('Purchase could not be completed')).toBeOnTheScreen();
-  await pressButton('Retry');
+  await pressButton('Retry for $14.99 a month');
   expect(await screen.findByText('Continue as guest')).toBeOnTheScreen();
+});
+
+test('after a store error, another product is offered as a new purchase, not a retry', async () => {
+  const { billing } = await renderApp({ user: 'prospect' });
+  billing.scriptPurchase('error');
+  await pressButton(/^Buy/);
+  await selectOption(/^Annual/);
+  expect(screen.getByRole('button', { name: 'Buy for $79.99 a year' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Retry/ })).toBeNull();
+});
+
+test('a price request that hangs times out', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  const services = createTestServices();
+  jest.spyOn(services.billing, 'getProducts').mockReturnValue(new Promise(() => {}));
+  await renderApp({ user: 'prospect' }, services);
+  await screen.findByText('Unlock Uprights');
+  await act(() => jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS));
+  expect(screen.getByText('The store is unavailable')).toBeOnTheScreen();
 });
 
 test('Restore leads to Account choice', async () => {
