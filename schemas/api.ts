@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { kickAnalysisSchema } from './analysis';
 import { answersSchema } from './profile';
 import { kickResultSchema } from './result';
-import { CHECK_KEYS, EVENT_KEYS } from './terms';
+import { CHECK_KEYS, EVENT_KEYS, type CheckKey } from './terms';
 import { MAX_TRIM_DURATION_MS } from '../domain/clips/clipLimits';
+import { CHECK_LIMITS } from '../domain/scoring/checkLimits';
 
 export const DEVICE_ID_HEADER = 'X-Device-Id';
 
@@ -18,8 +19,6 @@ export const MAX_BODY_BYTE_COUNT = 6 * 1024 * 1024;
 
 /** A trimmed file can end a little after the requested range. */
 const MAX_FRAME_TIME_MS = MAX_TRIM_DURATION_MS + 1_000;
-/** In degrees or percent of leg length: past anything that a body can do. */
-const MAX_MEASURED_MAGNITUDE = 360;
 const MAX_RECEIPT_LENGTH = 100_000;
 
 /** The HTTP status of each error that a function returns. */
@@ -73,14 +72,18 @@ function areTimesValid(timesMs: number[]): boolean {
 
 const INVALID_TIMES_MESSAGE = `Expected times in ascending order, up to ${MAX_FRAME_TIME_MS} ms`;
 
-const submittedAnalysisSchema = kickAnalysisSchema.extend({
+const submittedAnalysisSchema = kickAnalysisSchema.omit({ flight: true, ballTrack: true }).extend({
   eventsMs: kickAnalysisSchema.shape.eventsMs.refine(
     (eventsMs) => areTimesValid(EVENT_KEYS.map((eventKey) => eventsMs[eventKey])),
     INVALID_TIMES_MESSAGE,
   ),
-  measured: z.record(
-    z.enum(CHECK_KEYS),
-    z.number().min(-MAX_MEASURED_MAGNITUDE).max(MAX_MEASURED_MAGNITUDE),
+  measured: z.strictObject(
+    Object.fromEntries(
+      CHECK_KEYS.map((checkKey) => {
+        const { min, max } = CHECK_LIMITS[checkKey];
+        return [checkKey, z.number().min(min).max(max)];
+      }),
+    ) as Record<CheckKey, z.ZodNumber>,
   ),
   // The count is checked first, so that no frame of an oversized list is parsed.
   frames: z
@@ -134,6 +137,26 @@ export const jobStateSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('done'), result: kickResultSchema }),
 ]);
 export type JobState = z.infer<typeof jobStateSchema>;
+
+const appleFieldSchema = z.string().min(1).max(2_048);
+
+/** A new Sign in with Apple authorization code, with the parameters that it was requested with. */
+const appleAuthorizationSchema = z.object({
+  code: appleFieldSchema,
+  /** The bundle identifier on iOS; the Services ID on Android. */
+  clientId: appleFieldSchema,
+  /** Only on Android. */
+  redirectUri: appleFieldSchema.optional(),
+});
+export type AppleAuthorization = z.infer<typeof appleAuthorizationSchema>;
+
+export const deletionRequestSchema = z.object({
+  appleAuthorization: appleAuthorizationSchema.optional(),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export const deletionResponseSchema = z.object({ isAppleRevoked: z.boolean().optional() });
+export type DeletionResponse = z.infer<typeof deletionResponseSchema>;
 
 export const emptyBodySchema = z.object({});
 

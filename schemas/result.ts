@@ -35,7 +35,7 @@ export const kickResultSchema = z.object({
   checks: z.array(checkResultSchema).length(CHECK_KEYS.length),
   hasProvisionalBands: z.boolean(),
   coaching: z.object({
-    /** Who wrote the summary, the next focus and the cues. */
+    /** Version 1.0 requires it. It is `model` only in results from that version. */
     source: z.enum(['model', 'catalogue']),
     summary: z.string(),
     nextFocus: z.string(),

@@ -2,9 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { accountChoiceSchema, type Account, type SignInProvider } from '../schemas/account';
-import type { SignInResult } from '../services/auth/AuthService';
+import type { AppleAuthorization } from '../schemas/api';
+import type { ReauthenticationResult, SignInResult } from '../services/auth/AuthService';
 import { isServerError } from '../services/server/ServerError';
 import type { Services } from '../services/Services';
+
+export type DeletionFailure =
+  'session_ended' | Exclude<ReauthenticationResult['status'], 'success'>;
+export type DeletionStatus = 'deleted' | 'deleted_without_revocation' | DeletionFailure;
 
 export interface AccountState {
   /** Null for a guest. A copy of the auth service's account, which can wait on the network. */
@@ -16,8 +21,13 @@ export interface AccountState {
   /** Offers a guest the choice again once a purchase or restore unlocks the app. */
   reopenAccountChoice(): void;
   signOut(): Promise<void>;
-  /** Signs out afterwards. After a `ServerError`, it signs out only if the session has ended. */
-  deleteServerAccount(): Promise<void>;
+  /**
+   * Signs out afterwards. An Apple user signs in first, because revoking the authorization takes a
+   * new code. Rejects with `ServerError` when the server fails.
+   */
+  deleteServerAccount(): Promise<DeletionStatus>;
+  /** Follows a `deleteServerAccount` that resolved with `session_ended`. */
+  signInAndDeleteAccount(): Promise<DeletionStatus>;
   /** Picks up a sign-in that ended elsewhere, as when another phone deleted the account. */
   refreshAccount(): Promise<void>;
 }
@@ -45,6 +55,29 @@ export async function loadAccountStore(
       await saveAccount(null);
     }
 
+    async function reauthenticate(): Promise<ReauthenticationResult> {
+      const result = await auth.reauthenticate();
+      if (result.status === 'refused') crashReporter.reportError(result.cause, 'reauthenticate');
+      return result;
+    }
+
+    async function requestDeletion(
+      appleAuthorization?: AppleAuthorization,
+    ): Promise<DeletionStatus> {
+      const isApple = get().account?.provider === 'apple';
+      try {
+        const { isAppleRevoked } = await server.deleteAccount({ appleAuthorization });
+        await signOut();
+        return isApple && !isAppleRevoked ? 'deleted_without_revocation' : 'deleted';
+      } catch (error) {
+        // Once Firebase has dropped the session, the call has no token and is `unauthenticated`.
+        if (isServerError(error, 'session_ended') || isServerError(error, 'unauthenticated')) {
+          return 'session_ended';
+        }
+        throw error;
+      }
+    }
+
     return {
       account: record?.account ?? null,
       hasChosenAccount: record !== null,
@@ -61,11 +94,17 @@ export async function loadAccountStore(
       },
 
       async deleteServerAccount() {
-        await server.deleteAccount().catch(async (error) => {
-          if (isServerError(error, 'session_ended')) await signOut();
-          throw error;
-        });
-        await signOut();
+        if (get().account?.provider !== 'apple') return requestDeletion();
+        const result = await reauthenticate();
+        if (result.status === 'cancelled') return 'cancelled';
+        // A user who has lost access to the Apple Account can still delete this one.
+        return requestDeletion(result.status === 'success' ? result.appleAuthorization : undefined);
+      },
+
+      async signInAndDeleteAccount() {
+        const result = await reauthenticate();
+        if (result.status !== 'success') return result.status;
+        return requestDeletion(result.appleAuthorization);
       },
 
       async refreshAccount() {

@@ -10,7 +10,7 @@ import { Button, Notice } from '../ui';
 const FACTS: Feature[] = [
   {
     icon: 'cloud-upload-outline',
-    text: 'The trimmed clip, its pose data and your kicking answers go to our scoring service and an AI model, which writes your coaching.',
+    text: 'The trimmed clip, its pose data and your kicking answers go to our scoring service and an AI model, which picks coaching points.',
   },
   { icon: 'volume-mute-outline', text: 'Sound and location are removed first.' },
   {

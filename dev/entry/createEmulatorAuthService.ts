@@ -6,6 +6,7 @@ import { createFirebaseAuthService } from '../../services/auth/createFirebaseAut
 import type { Connectivity } from '../../services/connectivity/Connectivity';
 import type { KeyValueStore } from '../../services/storage/KeyValueStore';
 import { DEV_PROJECT_ID, getEmulatorUrl, type DevAddress } from '../endpoints';
+import { getFakeAppleAuthorization } from '../standIns/FakeAuthService';
 
 export interface DevAuthDependencies {
   address: DevAddress;
@@ -43,7 +44,8 @@ export function createEmulatorAuthService(
       // installation has its own logins, so that tests can run in parallel.
       const claims =
         status === 'refused' ? {} : { sub: `${provider}-${await service.getDeviceId()}` };
-      return { status: 'success', idToken: JSON.stringify(claims) };
+      const appleAuthorization = getFakeAppleAuthorization(provider);
+      return { status: 'success', idToken: JSON.stringify(claims), appleAuthorization };
     },
   });
 

@@ -1,7 +1,16 @@
-import { writeCatalogueCoaching } from '../../domain/scoring/cues';
+import { createObservations } from '../../domain/observations/createObservations';
 import type { CoachModel } from '../../functions/src/coach/CoachModel';
 
-/** Answers from the cue catalogue, and says so in the coaching's `source`. */
+const SELECTIONS = [
+  { id: 'head_up_early', tMs: 0 },
+  { id: 'balance_arm_out', tMs: 0 },
+];
+
+/** Selects the same two observations for every kick, and says so in their titles. */
 export const fakeCoachModel: CoachModel = {
-  writeCoaching: async ({ checks, answers }) => writeCatalogueCoaching(checks, answers),
+  observeKick: async (kick) =>
+    createObservations(SELECTIONS, kick).map((observation) => ({
+      ...observation,
+      title: `${observation.title} (a sample: no model is set)`,
+    })),
 };

@@ -1,5 +1,6 @@
 import { getDevCoachSettings } from './devCoachSettings';
 import { DirectoryClipStorage } from './DirectoryClipStorage';
+import { fakeAppleAuthorizations } from './fakeAppleAuthorizations';
 import { fakeCoachModel } from './fakeCoachModel';
 import { fakePurchaseVerifier } from './fakePurchaseVerifier';
 import { createChatCoachModel } from '../../functions/src/coach/createChatCoachModel';
@@ -20,6 +21,7 @@ export const {
   relayAppleSignIn,
 } = defineFunctions({
   getAdapters: (request) => ({
+    appleAuthorizations: fakeAppleAuthorizations,
     // A phone on the LAN reaches the clip server at the host at which it reached the function.
     clipStorage: new DirectoryClipStorage(JSON.parse(clipServerSettings), request?.hostname),
     coachModel,

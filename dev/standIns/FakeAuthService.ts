@@ -1,7 +1,19 @@
 import type { Account, SignInProvider } from '../../schemas/account';
-import type { AuthService, SignInFailure, SignInResult } from '../../services/auth/AuthService';
+import type { AppleAuthorization } from '../../schemas/api';
+import type {
+  AuthService,
+  ReauthenticationResult,
+  SignInFailure,
+  SignInResult,
+} from '../../services/auth/AuthService';
 
 const DEVICE_ID = '00000000-0000-4000-8000-000000000000';
+
+export function getFakeAppleAuthorization(
+  provider: SignInProvider,
+): AppleAuthorization | undefined {
+  return provider === 'apple' ? { code: 'fake-code', clientId: 'fake-client' } : undefined;
+}
 
 /** Signs in at once, in memory. Its ID tokens are not valid on the emulators. */
 export class FakeAuthService implements AuthService {
@@ -23,6 +35,14 @@ export class FakeAuthService implements AuthService {
     if (status) return { status };
     this.account = { userId: `${provider}-user`, provider };
     return { status: 'success', account: this.account };
+  }
+
+  async reauthenticate(): Promise<ReauthenticationResult> {
+    if (!this.account) return { status: 'refused', cause: new Error('No account is signed in.') };
+    const { provider } = this.account;
+    const result = await this.signIn(provider);
+    if (result.status !== 'success') return result;
+    return { status: 'success', appleAuthorization: getFakeAppleAuthorization(provider) };
   }
 
   async signOut(): Promise<void> {

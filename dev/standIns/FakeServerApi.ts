@@ -2,6 +2,8 @@ import type { KickAnalysis } from '../../schemas/analysis';
 import {
   submissionSchema,
   type DailyUsage,
+  type DeletionRequest,
+  type DeletionResponse,
   type JobState,
   type UploadJob,
   type UploadRequest,
@@ -11,7 +13,10 @@ import type { ServerApi } from '../../services/server/ServerApi';
 import { ServerError, type ServerErrorCode } from '../../services/server/ServerError';
 import { createTestResult } from '../testing/createTestAnalysis';
 
-/** For unit tests only. Its jobs behave as the functions' do; it checks no receipt, clip or limit. */
+/**
+ * For unit tests only. Its jobs behave as the functions' do, but it has no coach model and checks no
+ * receipt, clip or limit.
+ */
 export class FakeServerApi implements ServerApi {
   /** Clear it to expire every job. */
   readonly jobsById = new Map<string, JobState>();
@@ -40,7 +45,7 @@ export class FakeServerApi implements ServerApi {
     const { status } = this.getJob(jobId);
     if (status === 'done') return;
     if (status === 'failed') throw new ServerError('job_not_found', `Job ${jobId} has ended.`);
-    const result = createTestResult(analysis.measured, answers);
+    const result = createTestResult(analysis.measured, answers, analysis.evidence);
     this.jobsById.set(jobId, { status: 'done', result });
     this.scoredKickIds.push(jobId);
   }
@@ -53,9 +58,10 @@ export class FakeServerApi implements ServerApi {
     if (this.getJob(jobId).status !== 'done') this.jobsById.set(jobId, { status: 'failed' });
   }
 
-  async deleteAccount(): Promise<void> {
+  async deleteAccount({ appleAuthorization }: DeletionRequest = {}): Promise<DeletionResponse> {
     this.throwScriptedError();
     this.isAccountDeleted = true;
+    return appleAuthorization ? { isAppleRevoked: true } : {};
   }
 
   private throwScriptedError(): void {

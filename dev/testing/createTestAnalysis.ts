@@ -1,5 +1,4 @@
 import { getBand } from '../../domain/scoring/bands';
-import { writeCatalogueCoaching } from '../../domain/scoring/cues';
 import { createKickResult } from '../../domain/scoring/kickResult';
 import { computeOverallScore, scoreChecks } from '../../domain/scoring/scoreChecks';
 import { TYPICAL_ERRORS } from '../../domain/scoring/typicalErrors';
@@ -97,12 +96,12 @@ export function createTestAnalysis(overrides: Partial<KickAnalysis> = {}): KickA
   };
 }
 
-/** What the server returns when it coaches from the catalogue. */
+/** What the server returns, without observations. */
 export function createTestResult(
   measured: Measured,
   answers = DEFAULT_ANSWERS,
   evidence = TEST_EVIDENCE,
 ): KickResult {
   const checks = scoreChecks({ measured, evidence }, answers);
-  return createKickResult(checks, answers, writeCatalogueCoaching(checks, answers));
+  return createKickResult(checks, answers);
 }

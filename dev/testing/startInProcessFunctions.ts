@@ -13,6 +13,7 @@ import { handleApiRequest } from '../../functions/src/http/handleApiRequest';
 import type { ApiFunctionName } from '../../schemas/api';
 import { DEV_PROJECT_ID, getEmulatorUrl, type DevAddress } from '../endpoints';
 import { DirectoryClipStorage } from '../functions/DirectoryClipStorage';
+import { fakeAppleAuthorizations } from '../functions/fakeAppleAuthorizations';
 import { fakeCoachModel } from '../functions/fakeCoachModel';
 import { fakePurchaseVerifier } from '../functions/fakePurchaseVerifier';
 import { startClipServer } from '../functions/startClipServer';
@@ -39,6 +40,7 @@ export async function startInProcessFunctions(address: DevAddress): Promise<InPr
   const clipDirectory = await mkdtemp(path.join(tmpdir(), 'uprights-clips-'));
   const clipServer = await startClipServer(clipDirectory);
   const dependencies: Dependencies = {
+    appleAuthorizations: { ...fakeAppleAuthorizations },
     auth: getAuth(app),
     clipStorage: new DirectoryClipStorage(clipServer.settings),
     coachModel: { ...fakeCoachModel },

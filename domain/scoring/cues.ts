@@ -2,12 +2,7 @@ import { CHECK_LABELS } from './checkWording';
 import { getCatalogueCue } from './cuesCatalogue';
 import type { ScoredCheck } from './scoreChecks';
 import { isFault } from './verdicts';
-import type { Answers } from '../../schemas/profile';
-import type { KickResult } from '../../schemas/result';
 import type { CheckKey, KickStyle, MainIssue, Verdict } from '../../schemas/terms';
-
-/** All the words that a coach adds to a scored kick. */
-export type Coaching = KickResult['coaching'] & { cues: Record<CheckKey, string> };
 
 /** The checks that bear most on each main problem. */
 const RELATED_CHECKS: Record<MainIssue, CheckKey[]> = {
@@ -41,32 +36,15 @@ export function findFocusCheck<Check extends { verdict: Verdict }>(
   return rankedChecks.find(({ verdict }) => isFault(verdict));
 }
 
-/**
- * Every cue opens with the catalogue's instruction, so that the band alone decides which way the
- * kicker is told to change. `explanation` replaces the catalogue's, unless the check is unclear.
- */
-export function writeCue(check: ScoredCheck, style: KickStyle, explanation?: string): string {
-  const cue = getCatalogueCue(check, style);
-  const text = explanation && check.verdict !== 'unclear' ? explanation : cue.explanation;
-  return text.startsWith(cue.instruction) ? text : `${cue.instruction} ${text}`;
+export function writeCue(check: ScoredCheck, style: KickStyle): string {
+  const { instruction, explanation } = getCatalogueCue(check, style);
+  return `${instruction} ${explanation}`;
 }
 
-export function writeCues(
-  checks: readonly ScoredCheck[],
-  style: KickStyle,
-  getExplanation?: (check: ScoredCheck) => string | undefined,
-): Coaching['cues'] {
-  return Object.fromEntries(
-    checks.map((check) => [check.checkKey, writeCue(check, style, getExplanation?.(check))]),
-  ) as Coaching['cues'];
-}
-
-export function writeNextFocus(
-  check: ScoredCheck,
-  style: KickStyle,
-  explanation = 'Make it your one thought for the next few kicks.',
-): string {
-  return writeCue(check, style, explanation);
+export function writeNextFocus(check: ScoredCheck, style: KickStyle): string {
+  if (check.verdict === 'unclear') return writeCue(check, style);
+  const { instruction } = getCatalogueCue(check, style);
+  return `${instruction} Make it your one thought for the next few kicks.`;
 }
 
 function listLabels(checks: ScoredCheck[]): string {
@@ -74,7 +52,7 @@ function listLabels(checks: ScoredCheck[]): string {
   return labels.join(', ').replace(/, ([^,]+)$/, ' and $1');
 }
 
-function writeSummary(rankedChecks: ScoredCheck[]): string {
+export function writeSummary(rankedChecks: ScoredCheck[]): string {
   const onTarget = rankedChecks.filter(({ verdict }) => verdict === 'within');
   if (onTarget.length === rankedChecks.length) {
     return 'Every check is on target. Now make this your usual swing.';
@@ -84,17 +62,4 @@ function writeSummary(rankedChecks: ScoredCheck[]): string {
   return focusCheck
     ? `${praise}You have the most to gain from your ${listLabels([focusCheck])}.`
     : `${praise}This video shows nothing clear to change.`;
-}
-
-export function writeCatalogueCoaching(
-  checks: readonly ScoredCheck[],
-  { style, mainIssue }: Pick<Answers, 'style' | 'mainIssue'>,
-): Coaching {
-  const rankedChecks = rankChecks(checks, mainIssue);
-  return {
-    source: 'catalogue',
-    summary: writeSummary(rankedChecks),
-    nextFocus: writeNextFocus(rankedChecks[0], style),
-    cues: writeCues(checks, style),
-  };
 }

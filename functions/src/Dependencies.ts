@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { AppleAuthorizations } from './accounts/createAppleAuthorizations';
 import type { ClipStorage } from './clips/ClipStorage';
 import type { CoachModel } from './coach/CoachModel';
 import type { Logger } from './logging';
@@ -8,6 +9,7 @@ import type { PurchaseVerifier } from './purchases/PurchaseVerifier';
 
 /** The services that an entry point chooses. */
 export interface Adapters {
+  appleAuthorizations: AppleAuthorizations;
   clipStorage: ClipStorage;
   coachModel: CoachModel;
   purchaseVerifier: PurchaseVerifier;

@@ -3,5 +3,6 @@ export const COLLECTIONS = {
   accounts: 'accounts',
   entitlements: 'entitlements',
   jobs: 'jobs',
+  tombstones: 'tombstones',
   usage: 'usage',
 } as const;

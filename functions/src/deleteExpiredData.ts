@@ -9,6 +9,7 @@ import { summarizeError } from './logging';
 type ErrorHandler = (error: unknown) => void;
 
 const PAGE_SIZE = 200;
+const EXPIRING_COLLECTIONS = [COLLECTIONS.jobs, COLLECTIONS.tombstones, COLLECTIONS.usage];
 
 /** Goes by the storage's own listing, so that it also finds clips whose job is gone. */
 async function deleteExpiredClips(
@@ -59,8 +60,9 @@ export async function deleteExpiredData(dependencies: Dependencies): Promise<voi
 
   await Promise.all([
     deleteExpiredClips(dependencies, onError).catch(onError),
-    deleteExpiredDocuments(dependencies, COLLECTIONS.jobs, onError).catch(onError),
-    deleteExpiredDocuments(dependencies, COLLECTIONS.usage, onError).catch(onError),
+    ...EXPIRING_COLLECTIONS.map((collectionName) =>
+      deleteExpiredDocuments(dependencies, collectionName, onError).catch(onError),
+    ),
   ]);
   if (failureCount > 0) throw new Error(`Cleanup ended with failureCount=${failureCount}.`);
 }

@@ -20,6 +20,13 @@ export const coachModelSettingsSchema = z.object({
 });
 export type CoachModelSettings = z.infer<typeof coachModelSettingsSchema>;
 
+export const appleSettingsSchema = z.object({
+  APPLE_TEAM_ID: textSchema,
+  APPLE_KEY_ID: textSchema,
+  APPLE_PRIVATE_KEY: textSchema,
+});
+export type AppleSettings = z.infer<typeof appleSettingsSchema>;
+
 /** Throws an error that names each missing or invalid setting, and no value. */
 export function parseSettings<Settings>(schema: z.ZodType<Settings>, values: object): Settings {
   const parsed = schema.safeParse({ ...values });

@@ -16,14 +16,14 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'When a kick is scored',
       paragraphs: [
         'With your consent, the trimmed clip, the positions of your joints and your questionnaire answers go to our scoring service. The clip has no sound and no location.',
-        'The service passes the clip, its measurements and your answers to an AI model, which writes your coaching. The model may be run by another company.',
+        'The service passes the clip, its timing, and your kicking foot and style to an AI model. The model picks up to two coaching points from our own list, and writes nothing that you read. The model may be run by another company.',
         'Our copy of the clip is deleted when scoring ends or fails, and always within 24 hours. Its scores and coaching leave the server within 24 hours too. Joint positions are never stored on the server.',
       ],
     },
     {
       heading: 'What the server keeps',
       paragraphs: [
-        'Each upload carries your store receipt and a random identifier that this app makes. To apply the daily limit, the server keeps the day’s count of analyses and your time zone’s offset for a few days, under that identifier, your account and your purchase.',
+        'Each upload carries your store receipt and a random identifier that this app makes. The server stores neither. To apply the daily limit, it keeps the day’s count of analyses and your time zone’s offset for up to five days, under one-way codes made from that identifier, your account and your purchase. Deleting your account does not clear the count sooner.',
         'If you sign in, it also keeps these until you delete your account: a user ID, the ID that Apple or Google gives us for you, when you signed in, and your subscription’s type and end date. We do not ask for your name or email, and never see your payment details.',
         'Sign-in and the scoring service run on Google’s Firebase, which sees your IP address when the app connects.',
       ],

@@ -16,7 +16,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'Estimates, not promises',
       paragraphs: [
-        'Scores, angles and advice are training estimates from one camera, and promise no results. Light, clothing and where the phone stands all affect them. Coaching may be written by an AI model, and can be wrong.',
+        'Scores, angles and advice are training estimates from one camera, and promise no results. Light, clothing and where the phone stands all affect them. Some coaching points are picked by an AI model, and can be wrong.',
       ],
     },
     {

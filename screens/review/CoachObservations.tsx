@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { DrillLink } from './DrillLink';
-import { Card, Icon, Section, Text } from '../../components/ui';
+import { Card, Icon, Section, Text, useDoubleTapGuard } from '../../components/ui';
 import { PHASE_LABELS } from '../../domain/scoring/checkWording';
 import type { Observation } from '../../schemas/observation';
 import { formatSeconds } from '../../utils/formatTime';
@@ -21,12 +21,13 @@ interface ObservationCardProps {
 function ObservationCard({ observation, onSeek }: ObservationCardProps): ReactElement {
   const { kind, phase, tMs, title, cue, drillId } = observation;
   const time = formatSeconds(tMs, 2);
+  const handlePress = useDoubleTapGuard(() => onSeek(tMs));
   return (
     <Card isPadded={false}>
       <Pressable
         role="button"
         aria-label={`${KINDS[kind].label}: ${title}. ${cue} Show it at ${time}`}
-        onPress={() => onSeek(tMs)}
+        onPress={handlePress}
         className="gap-2 px-4 pt-4 active:opacity-70"
       >
         <View className="flex-row items-center gap-3">

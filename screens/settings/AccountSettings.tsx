@@ -1,20 +1,25 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { FeatureList } from '../../components/FeatureList';
 import { SignInButtons } from '../../components/signIn/SignInButtons';
 import { PROVIDER_NAMES, SIGN_IN_FACTS } from '../../components/signIn/signInWording';
-import { Button, ConfirmSheet, Row, RowGroup, Sheet } from '../../components/ui';
+import { Button, Row, RowGroup, Sheet } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { SignInProvider } from '../../schemas/account';
 
 export function AccountSettings(): ReactElement {
-  const { account, signOut, deleteServerAccount, refreshAccount } = useAppStore(
-    'account',
-    (state) => state,
-  );
+  const { account, signOut, refreshAccount } = useAppStore('account', (state) => state);
   const showToast = useAppStore('toasts', (state) => state.showToast);
-  const [openSheet, setOpenSheet] = useState<'sign_in' | 'delete' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isSignInOpen, setIsSignInOpen] = useState(false);
+  const [providerToDelete, setProviderToDelete] = useState<SignInProvider | null>(null);
+  const closeSignInSheet = (): void => setIsSignInOpen(false);
+
+  function closeDeletionSheet(): void {
+    setProviderToDelete(null);
+    void refreshAccount();
+  }
 
   useEffect(() => void refreshAccount(), [refreshAccount]);
 
@@ -39,7 +44,7 @@ export function AccountSettings(): ReactElement {
             icon="person-circle-outline"
             title="Sign in"
             subtitle="You’re using Uprights as a guest"
-            onPress={() => setOpenSheet('sign_in')}
+            onPress={() => setIsSignInOpen(true)}
           />
         )}
         {account && (
@@ -47,29 +52,20 @@ export function AccountSettings(): ReactElement {
             isDestructive
             icon="person-remove-outline"
             title="Delete server account"
-            onPress={() => setOpenSheet('delete')}
+            onPress={() => setProviderToDelete(account.provider)}
           />
         )}
       </RowGroup>
       <Sheet
-        isVisible={openSheet === 'sign_in'}
+        isVisible={isSignInOpen}
         title="Sign in"
-        onClose={closeSheet}
-        footer={<Button variant="text" label="Continue as guest" onPress={closeSheet} />}
+        onClose={closeSignInSheet}
+        footer={<Button variant="text" label="Continue as guest" onPress={closeSignInSheet} />}
       >
         <FeatureList features={SIGN_IN_FACTS} />
-        <SignInButtons onSignedIn={closeSheet} />
+        <SignInButtons onSignedIn={closeSignInSheet} />
       </Sheet>
-      <ConfirmSheet
-        isVisible={openSheet === 'delete'}
-        title="Delete server account?"
-        message="This removes your account from our server for good and signs you out. It does not touch the kicks or the plan on this phone, and it does not cancel your subscription."
-        confirmLabel="Delete account"
-        onConfirm={deleteServerAccount}
-        successMessage="Server account deleted. You’re signed out."
-        failureMessage="Your account couldn’t be deleted. Check your connection and try again."
-        onClose={closeSheet}
-      />
+      <DeleteAccountSheet provider={providerToDelete} onClose={closeDeletionSheet} />
     </>
   );
 }

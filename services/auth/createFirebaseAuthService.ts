@@ -2,15 +2,18 @@ import { Mutex } from 'async-mutex';
 import {
   AuthErrorCodes,
   OAuthProvider,
+  reauthenticateWithCredential,
   signInWithCredential,
   signOut,
+  updateCurrentUser,
   type Auth,
+  type OAuthCredential,
   type User,
 } from 'firebase/auth';
 
-import type { AuthService } from './AuthService';
+import type { AuthService, SignInFailure } from './AuthService';
 import { hasErrorCode } from './hasErrorCode';
-import type { ProviderTokenSource } from './ProviderTokenSource';
+import type { ProviderToken, ProviderTokenSource } from './ProviderTokenSource';
 import type { Account, SignInProvider } from '../../schemas/account';
 import type { KeyValueStore } from '../storage/KeyValueStore';
 
@@ -29,6 +32,19 @@ function toAccount({ uid, providerData }: User): Account {
   return { userId: uid, provider: isApple ? 'apple' : 'google' };
 }
 
+function toCredential(
+  provider: SignInProvider,
+  { idToken, rawNonce }: ProviderToken,
+): OAuthCredential {
+  return new OAuthProvider(PROVIDER_IDS[provider]).credential({ idToken, rawNonce });
+}
+
+function classifyError(cause: unknown): SignInFailure {
+  return hasErrorCode(cause, AuthErrorCodes.NETWORK_REQUEST_FAILED)
+    ? { status: 'unreachable' }
+    : { status: 'refused', cause };
+}
+
 export function createFirebaseAuthService({
   auth,
   requestProviderToken,
@@ -36,10 +52,13 @@ export function createFirebaseAuthService({
   createUuid,
 }: Dependencies): AuthService {
   const deviceIdMutex = new Mutex();
+  /** Outlives `currentUser`, which Firebase clears when a token refresh is refused. */
+  let lastUser: User | null = null;
 
   /** `currentUser` is null until Firebase has restored the stored sign-in. */
   async function getUser(): Promise<User | null> {
     await auth.authStateReady();
+    lastUser = auth.currentUser ?? lastUser;
     return auth.currentUser;
   }
 
@@ -53,21 +72,34 @@ export function createFirebaseAuthService({
       try {
         const token = await requestProviderToken(provider);
         if (token.status !== 'success') return token;
-        const { idToken, rawNonce } = token;
-        const credential = new OAuthProvider(PROVIDER_IDS[provider]).credential({
-          idToken,
-          rawNonce,
-        });
-        const { user } = await signInWithCredential(auth, credential);
+        const { user } = await signInWithCredential(auth, toCredential(provider, token));
+        lastUser = user;
         return { status: 'success', account: toAccount(user) };
       } catch (cause) {
-        return hasErrorCode(cause, AuthErrorCodes.NETWORK_REQUEST_FAILED)
-          ? { status: 'unreachable' }
-          : { status: 'refused', cause };
+        return classifyError(cause);
       }
     },
 
-    signOut: () => signOut(auth),
+    async reauthenticate() {
+      try {
+        const user = (await getUser()) ?? lastUser;
+        if (!user) throw new Error('reauthenticate requires an earlier sign-in.');
+        const { provider } = toAccount(user);
+        const token = await requestProviderToken(provider);
+        if (token.status !== 'success') return token;
+        await reauthenticateWithCredential(user, toCredential(provider, token));
+        await updateCurrentUser(auth, user);
+        return { status: 'success', appleAuthorization: token.appleAuthorization };
+      } catch (cause) {
+        const isOtherAccount = hasErrorCode(cause, AuthErrorCodes.USER_MISMATCH);
+        return isOtherAccount ? { status: 'other_account' } : classifyError(cause);
+      }
+    },
+
+    async signOut() {
+      await signOut(auth);
+      lastUser = null;
+    },
 
     async getIdToken() {
       const user = await getUser();

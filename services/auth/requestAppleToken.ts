@@ -1,4 +1,5 @@
 import { signInAsync } from 'expo-apple-authentication';
+import { applicationId } from 'expo-application';
 import { AuthRequest } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -20,9 +21,14 @@ interface BrowserOptions {
 
 async function requestNativeToken(nonce: string): Promise<ProviderTokenResult> {
   try {
-    const { identityToken } = await signInAsync({ nonce, requestedScopes: [] });
+    const { identityToken, authorizationCode: code } = await signInAsync({
+      nonce,
+      requestedScopes: [],
+    });
     if (!identityToken) throw new Error("Apple's credential has no identityToken.");
-    return { status: 'success', idToken: identityToken };
+    const appleAuthorization =
+      code && applicationId ? { code, clientId: applicationId } : undefined;
+    return { status: 'success', idToken: identityToken, appleAuthorization };
   } catch (cause) {
     return hasErrorCode(cause, 'ERR_REQUEST_CANCELED')
       ? { status: 'cancelled' }
@@ -48,7 +54,11 @@ async function requestBrowserToken(
 
   const result = request.parseReturnUrl(session.url);
   if (result.type !== 'success') return toSignInFailure(result);
-  return { status: 'success', idToken: result.params.id_token };
+  const { code, id_token: idToken } = result.params;
+  const appleAuthorization = code
+    ? { code, clientId: serviceId, redirectUri: relayUrl }
+    : undefined;
+  return { status: 'success', idToken, appleAuthorization };
 }
 
 /**

@@ -1,5 +1,11 @@
 import type { KickAnalysis } from '../../schemas/analysis';
-import type { JobState, UploadJob, UploadRequest } from '../../schemas/api';
+import type {
+  DeletionRequest,
+  DeletionResponse,
+  JobState,
+  UploadJob,
+  UploadRequest,
+} from '../../schemas/api';
 import type { Answers } from '../../schemas/profile';
 
 export type {
@@ -18,5 +24,5 @@ export interface ServerApi {
   getResult(jobId: string): Promise<JobState>;
   /** Deletes the job's clip, and releases its reservation unless it is already scored. */
   cancelUpload(jobId: string): Promise<void>;
-  deleteAccount(): Promise<void>;
+  deleteAccount(request?: DeletionRequest): Promise<DeletionResponse>;
 }

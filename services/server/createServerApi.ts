@@ -2,7 +2,9 @@ import type { z } from 'zod';
 
 import type { ServerApi } from './ServerApi';
 import { ServerError, type ServerErrorCode } from './ServerError';
+import type { KickAnalysis } from '../../schemas/analysis';
 import {
+  deletionResponseSchema,
   DEVICE_ID_HEADER,
   emptyBodySchema,
   errorResponseSchema,
@@ -11,6 +13,7 @@ import {
   type ApiFunctionName,
   type Submission,
 } from '../../schemas/api';
+import type { Answers } from '../../schemas/profile';
 import type { AuthService } from '../auth/AuthService';
 import { hasErrorCode } from '../auth/hasErrorCode';
 
@@ -71,8 +74,12 @@ function toServerError(name: ApiFunctionName, { status, text }: HttpResponse): S
   return new ServerError(code, `${name} returned HTTP ${status} with an unexpected body.`);
 }
 
-/** Leaves out interpolated frames, which follow from the others, and a profile's other fields. */
-function minimizeSubmission({ jobId, analysis, answers }: Submission): Submission {
+/** Leaves out interpolated frames, the ball's flight and a profile's other fields. */
+function minimizeSubmission(
+  jobId: string,
+  { flight, ballTrack, ...analysis }: KickAnalysis,
+  answers: Answers,
+): Submission {
   const { foot, level, style, makeRangeYd, mainIssue, daysPerWeek, teeHeightIn } = answers;
   return {
     jobId,
@@ -120,14 +127,12 @@ export function createServerApi({ functionsUrl, auth }: ServerApiOptions): Serve
     createUpload: (request) => callFunction('createUpload', request, uploadJobSchema),
     getResult: (jobId) => callFunction('getResult', { jobId }, jobStateSchema),
     async submitKick(jobId, analysis, answers) {
-      const submission = minimizeSubmission({ jobId, analysis, answers });
+      const submission = minimizeSubmission(jobId, analysis, answers);
       await callFunction('submitKick', submission, emptyBodySchema);
     },
     async cancelUpload(jobId) {
       await callFunction('cancelUpload', { jobId }, emptyBodySchema);
     },
-    async deleteAccount() {
-      await callFunction('deleteAccount', {}, emptyBodySchema);
-    },
+    deleteAccount: (request = {}) => callFunction('deleteAccount', request, deletionResponseSchema),
   };
 }

@@ -2,6 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { FakeAuthService } from '../../dev/standIns/FakeAuthService';
 import { FakeClock } from '../../dev/standIns/FakeClock';
+import { FakeServerApi } from '../../dev/standIns/FakeServerApi';
 import { InMemoryCrashReporter } from '../../dev/standIns/InMemoryCrashReporter';
 import { InMemoryKeyValueStore } from '../../dev/standIns/InMemoryKeyValueStore';
 import { loadAccountStore } from '../accountStore';
@@ -20,6 +21,7 @@ beforeEach(() => {
     clock: new FakeClock(),
     crashReporter: new InMemoryCrashReporter(),
     keyValueStore: new InMemoryKeyValueStore(),
+    server: new FakeServerApi(),
   };
 });
 
@@ -55,3 +57,17 @@ test.each([
   expect(await (await launchStore()).getState().signIn('google')).toBe(status);
   expect(services.crashReporter.reports).toHaveLength(expectedReportCount);
 });
+
+test.each([
+  ['cancelled', 'cancelled', false],
+  ['refused', 'deleted_without_revocation', true],
+])(
+  'when Apple’s confirmation is %s, the deletion is %s',
+  async (signInStatus, status, isDeleted) => {
+    const store = await launchStore();
+    await store.getState().signIn('apple');
+    services.auth.scriptSignIn(signInStatus);
+    expect(await store.getState().deleteServerAccount()).toBe(status);
+    expect(services.server.isAccountDeleted).toBe(isDeleted);
+  },
+);

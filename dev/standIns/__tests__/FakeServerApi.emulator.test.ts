@@ -1,4 +1,5 @@
 import { getOutcome, setUpTestServer } from '../../../functions/src/__tests__/testServer';
+import { TEST_EVIDENCE } from '../../testing/createTestAnalysis';
 import { createSampleAnalysis } from '../../testing/sampleKick';
 import { TEST_ANSWERS } from '../../testing/testAnswers';
 import { putClip } from '../../testing/TestClient';
@@ -9,7 +10,7 @@ const server = setUpTestServer();
 /** Resolves with each call's outcome and the job's state after it. */
 async function recordCalls(api, uploadClip, callNames) {
   const request = server.client.createRequest();
-  const analysis = createSampleAnalysis();
+  const analysis = { ...createSampleAnalysis(), evidence: TEST_EVIDENCE };
   let jobId = 'job-unknown';
   let hasTarget;
   const calls = {
@@ -27,6 +28,7 @@ async function recordCalls(api, uploadClip, callNames) {
   for (const callName of callNames) {
     const outcome = await getOutcome(calls[callName]());
     const state = await api.getResult(jobId).catch(({ code }) => code);
+    delete state.result?.observations;
     records.push({ callName, outcome, hasTarget, state });
   }
   return records;

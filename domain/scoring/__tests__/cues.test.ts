@@ -4,7 +4,7 @@ import { createScoredChecks } from './createScoredChecks';
 import { kickResultSchema } from '../../../schemas/result';
 import { CHECK_KEYS, KICK_STYLES, LEVELS, MAIN_ISSUES } from '../../../schemas/terms';
 import { findDrill } from '../../drills/library';
-import { rankChecks, writeCatalogueCoaching, writeCue } from '../cues';
+import { rankChecks, writeCue } from '../cues';
 import { createKickResult } from '../kickResult';
 import { scoreChecks } from '../scoreChecks';
 
@@ -19,7 +19,7 @@ function getRankedKeys(overrides, mainIssue = 'accuracy') {
 }
 
 function writeCoaching(overrides) {
-  return writeCatalogueCoaching(createScoredChecks(overrides), ANSWERS);
+  return createKickResult(createScoredChecks(overrides), ANSWERS).coaching;
 }
 
 test('the lowest score ranks first', () => {
@@ -53,11 +53,9 @@ test('the summary does not name an unclear check', () => {
   expect(writeCoaching(UNCLEAR_HIP).summary).not.toContain('hip turn');
 });
 
-test('the cue of an unclear check gives the reason, and ignores the explanation passed in', () => {
+test('the cue of an unclear check gives the reason', () => {
   const check = { checkKey: 'plant_depth', verdict: 'unclear', unclearReason: 'ball_missing' };
-  expect(writeCue(check, 'soccer', 'Great plant.')).toBe(
-    'No ball was seen. This check is measured from the ball.',
-  );
+  expect(writeCue(check, 'soccer')).toBe('No ball was seen. This check is measured from the ball.');
 });
 
 test('a kick with no fault is told so', () => {
@@ -84,7 +82,7 @@ test('any measurements give a valid result whose drills exist', () => {
     }),
     (measured, answers) => {
       const checks = scoreChecks({ measured }, answers);
-      const result = createKickResult(checks, answers, writeCatalogueCoaching(checks, answers));
+      const result = createKickResult(checks, answers);
 
       expect(kickResultSchema.parse(result)).toEqual(result);
       expect(result.checks.filter(({ drillId }) => !findDrill(drillId))).toEqual([]);

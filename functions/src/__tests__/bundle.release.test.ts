@@ -10,12 +10,17 @@ import { startHttpServer } from '../../../dev/functions/startHttpServer';
 import { TestClient } from '../../../dev/testing/TestClient';
 import { API_FUNCTION_NAMES } from '../../../schemas/api';
 import packageJson from '../../package.json';
-import { clipStorageSettingsSchema, coachModelSettingsSchema } from '../settings';
+import {
+  appleSettingsSchema,
+  clipStorageSettingsSchema,
+  coachModelSettingsSchema,
+} from '../settings';
 
 const FUNCTIONS_DIRECTORY = path.resolve(__dirname, '../..');
 const SETTING_NAMES = Object.keys({
   ...clipStorageSettingsSchema.shape,
   ...coachModelSettingsSchema.shape,
+  ...appleSettingsSchema.shape,
 });
 
 /** What esbuild put in the bundle. */
@@ -36,11 +41,11 @@ beforeAll(() => {
   rmSync(outputDirectory, { recursive: true });
 });
 
-test('the bundle holds code from functions/, domain/ and schemas/, and none from dev/', () => {
+test('the bundle holds code from functions/, domain/, schemas/ and utils/, and none from dev/', () => {
   const directories = Object.keys(metafile.inputs).map(
     (inputPath) => path.posix.join('functions', inputPath).split('/')[0],
   );
-  expect(new Set(directories)).toEqual(new Set(['domain', 'functions', 'schemas']));
+  expect(new Set(directories)).toEqual(new Set(['domain', 'functions', 'schemas', 'utils']));
 });
 
 test('functions/package.json declares exactly the packages that the bundle imports', () => {

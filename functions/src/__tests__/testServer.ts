@@ -34,7 +34,7 @@ export function setUpTestServer() {
     url: undefined,
     client: undefined,
     dependencies: undefined,
-    writeCoaching: undefined,
+    observeKick: undefined,
     createClient: () => new TestClient(functions.url),
     advanceClock: (durationMs) => (clockOffsetMs += durationMs),
     listClipIds: () => listClipIds(server.dependencies.clipStorage),
@@ -66,7 +66,7 @@ export function setUpTestServer() {
     /** Resolves, once the next model call has started, with a function that lets it fail. */
     suspendNextModelCall() {
       return new Promise((resolve) => {
-        server.writeCoaching.mockImplementationOnce(() => new Promise((_, fail) => resolve(fail)));
+        server.observeKick.mockImplementationOnce(() => new Promise((_, fail) => resolve(fail)));
       });
     },
   };
@@ -79,7 +79,7 @@ export function setUpTestServer() {
       getNowMs: () => Date.now() + clockOffsetMs,
       logger: { warn: jest.fn(), error: jest.fn() },
     });
-    server.writeCoaching = jest.spyOn(server.dependencies.coachModel, 'writeCoaching');
+    server.observeKick = jest.spyOn(server.dependencies.coachModel, 'observeKick');
     server.client = server.createClient();
   });
   afterEach(() => functions.stop());

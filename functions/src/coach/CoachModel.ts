@@ -1,22 +1,17 @@
-import type { Coaching } from '../../../domain/scoring/cues';
-import type { ScoredCheck } from '../../../domain/scoring/scoreChecks';
-import type { KickMeasurements } from '../../../schemas/analysis';
-import type { Answers } from '../../../schemas/profile';
+import type { ObservedKick } from '../../../domain/observations/createObservations';
+import type { Observation } from '../../../schemas/observation';
 
-export interface CoachRequest {
+export interface CoachRequest extends ObservedKick {
   /** A short-lived signed URL. */
   clipUrl: string;
-  answers: Answers;
-  eventsMs: KickMeasurements['eventsMs'];
-  checks: ScoredCheck[];
 }
 
 export interface CoachModel {
-  /** Resolves only with coaching that is fit to show, and rejects as soon as `signal` aborts. */
-  writeCoaching(request: CoachRequest, signal: AbortSignal): Promise<Coaching>;
+  /** Rejects as soon as `signal` aborts. */
+  observeKick(request: CoachRequest, signal: AbortSignal): Promise<Observation[]>;
 }
 
-/** The model responded, but its response is not used. `code` names the rule that it broke. */
+/** The model responded, but without a selection. `code` names the cause. */
 export class CoachResponseError extends Error {
   readonly code: string;
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import {
   API_ERROR_STATUSES,
-  emptyBodySchema,
+  deletionRequestSchema,
   isSizeLimitIssue,
   jobRequestSchema,
   MAX_BODY_BYTE_COUNT,
@@ -21,6 +21,9 @@ import { createUpload } from '../jobs/createUpload';
 import { getResult } from '../jobs/getResult';
 import { submitKick } from '../jobs/submitKick';
 import { summarizeError } from '../logging';
+
+/** A validation message can quote the request, as when it lists unknown keys. */
+const MAX_MESSAGE_LENGTH = 300;
 
 interface ApiRequest {
   method: string;
@@ -55,7 +58,7 @@ const OPERATIONS: Record<ApiFunctionName, Operation<unknown>> = {
   submitKick: bindSchema(submissionSchema, submitKick),
   getResult: bindSchema(jobRequestSchema, getResult),
   cancelUpload: bindSchema(jobRequestSchema, cancelUpload),
-  deleteAccount: bindSchema(emptyBodySchema, deleteAccount),
+  deleteAccount: bindSchema(deletionRequestSchema, deleteAccount),
 };
 
 function validateEnvelope({ method, bodyByteCount }: ApiRequest): void {
@@ -66,7 +69,8 @@ function validateEnvelope({ method, bodyByteCount }: ApiRequest): void {
 }
 
 function toErrorResponse({ code, message, usage }: ErrorResponse['error']): ApiResponse {
-  return { status: API_ERROR_STATUSES[code], body: { error: { code, message, usage } } };
+  const error = { code, message: message.slice(0, MAX_MESSAGE_LENGTH), usage };
+  return { status: API_ERROR_STATUSES[code], body: { error } };
 }
 
 /** Never rejects: every failure becomes a typed error response. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { isSubmitted, type Job } from './job';
@@ -65,28 +67,27 @@ async function openJob(
   if (storedJob && isSubmitted(storedJob, nowMs)) return { status: 'submitted', usage };
 
   const deadlineMs = nowMs + SUBMISSION_TIMEOUT_MS;
-  const reservation = { jobId, endMs: deadlineMs + SCORING_LEASE_MS };
+  const reservationId = storedJob?.reservationId ?? randomUUID();
+  const reservation = { reservationId, endMs: deadlineMs + SCORING_LEASE_MS };
   const [callerUsage, purchaseUsage] = usages.map((stored) =>
     reserveAnalysis(stored, reservation, nowMs),
   );
 
-  // The caller's usage document remembers what was recorded, so that most kicks skip these writes.
-  const entitlementVersion = `${purchase.productId} ${purchase.expiresAt}`;
-  if (caller.account && callerSnapshot.get('entitlementVersion') !== entitlementVersion) {
+  if (caller.account) {
     await saveAccountRecords(firestore, transaction, { account: caller.account, purchase, nowMs });
   }
 
   const job: Job = {
     ownerIds: caller.ownerIds,
     usageIds,
+    reservationId,
     clipByteCount,
-    isAlreadyCounted: purchaseUsage.finishedJobIds.includes(jobId),
     state: { status: 'awaiting_submission' },
     deadlineMs,
     expiresAtMs: nowMs + JOB_RETENTION_MS,
   };
   transaction.set(jobSnapshot.ref, job);
-  transaction.set(callerSnapshot.ref, { ...callerUsage, entitlementVersion });
+  transaction.set(callerSnapshot.ref, callerUsage);
   transaction.set(purchaseSnapshot.ref, purchaseUsage);
   return { status: storedJob ? 'resumed' : 'new', usage };
 }

@@ -7,9 +7,12 @@ export const jobSchema = z.object({
   ownerIds: z.array(z.string()),
   /** The usage documents that hold the job's reservation. */
   usageIds: z.array(z.string()),
+  /**
+   * Random, so that a kick whose job was deleted or has expired counts again. Absent in a job from
+   * version 1.0, whose own id serves.
+   */
+  reservationId: z.string().optional(),
   clipByteCount: z.int(),
-  /** True when the kick already finished today, but its result is no longer stored. */
-  isAlreadyCounted: z.boolean(),
   state: jobStateSchema,
   /** When the job fails unless it has moved to its next state. */
   deadlineMs: z.number(),

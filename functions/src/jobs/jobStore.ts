@@ -18,6 +18,7 @@ import type { Dependencies } from '../Dependencies';
 /** A job as it was at `updateTime`. */
 export interface StoredJob extends Job {
   id: string;
+  reservationId: string;
   updateTime: Timestamp;
 }
 
@@ -39,7 +40,7 @@ export function parseJob(snapshot: DocumentSnapshot, nowMs: number): StoredJob |
   const { id, updateTime } = snapshot;
   if (!updateTime) return null;
   const job = jobSchema.parse(snapshot.data());
-  return nowMs < job.expiresAtMs ? { ...job, id, updateTime } : null;
+  return nowMs < job.expiresAtMs ? { reservationId: id, ...job, id, updateTime } : null;
 }
 
 /** Another caller's job is refused exactly as one that does not exist. */
@@ -67,12 +68,15 @@ export async function listJobIds(firestore: Firestore, ownerIds: string[]): Prom
 /** A batch that counts the job's reservation (`done`), releases it (`failed`), or is empty. */
 export function createUsageBatch(
   firestore: Firestore,
-  { id, usageIds }: StoredJob,
+  { reservationId, usageIds }: StoredJob,
   status: JobState['status'],
 ): WriteBatch {
-  const reservationPath = `reservations.${id}`;
+  const reservationPath = `reservations.${reservationId}`;
   const updates: Partial<Record<JobState['status'], Record<string, unknown>>> = {
-    done: { [reservationPath]: FieldValue.delete(), finishedJobIds: FieldValue.arrayUnion(id) },
+    done: {
+      [reservationPath]: FieldValue.delete(),
+      finishedJobIds: FieldValue.arrayUnion(reservationId),
+    },
     failed: { [reservationPath]: 0 },
   };
   const update = updates[status];

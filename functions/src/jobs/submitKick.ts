@@ -1,6 +1,5 @@
 import { getJobState, isSubmitted } from './job';
 import { createUsageBatch, getOwnedJob, transitionJob, type StoredJob } from './jobStore';
-import { writeCatalogueCoaching } from '../../../domain/scoring/cues';
 import { createKickResult } from '../../../domain/scoring/kickResult';
 import { scoreChecks } from '../../../domain/scoring/scoreChecks';
 import type { Submission } from '../../../schemas/api';
@@ -41,16 +40,19 @@ async function scoreJob(
   }
 
   const checks = scoreChecks(analysis, answers);
-  // One counted analysis pays for one model call.
-  const coaching = job.isAlreadyCounted
-    ? writeCatalogueCoaching(checks, answers)
-    : await coachKick(dependencies, {
-        clipUrl: await clipStorage.createDownloadUrl(job.id),
-        answers: { ...answers, foot: analysis.foot },
-        eventsMs: analysis.eventsMs,
-        checks,
-      });
-  return createKickResult(checks, answers, coaching);
+  const { foot, eventsMs, frames, readouts } = analysis;
+  const approachMs = readouts.firstStepToContactMs;
+  const observations = await coachKick(dependencies, {
+    clipUrl: await clipStorage.createDownloadUrl(job.id),
+    foot,
+    level: answers.level,
+    style: answers.style,
+    checks,
+    eventsMs,
+    firstStepMs: approachMs === null ? null : eventsMs.contact - approachMs,
+    lastFrameMs: frames[frames.length - 1].tMs,
+  });
+  return { ...createKickResult(checks, answers), observations };
 }
 
 export async function submitKick(

@@ -3,18 +3,22 @@ import { z } from 'zod';
 import { DAILY_ANALYSIS_LIMIT } from '../../../domain/subscription/dailyLimit';
 import type { DailyUsage } from '../../../schemas/api';
 import { ApiError } from '../ApiError';
-import { DAY_MS, MINUTE_MS, USAGE_RETENTION_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, USAGE_RETENTION_MS } from '../durations';
 
 /** Bounds the clips that a caller can upload in a day without finishing them. */
 export const DAILY_ABANDONED_JOB_LIMIT = 60;
+
+/** The shortest day is the 23 hours of a change to daylight saving time. */
+const MIN_DAY_MS = 23 * HOUR_MS;
 
 /** One day's use by one account, guest installation or purchase. */
 export const usageSchema = z.object({
   /** The local date, in days since 1970-01-01. */
   dayIndex: z.int(),
   utcOffsetMinutes: z.int(),
+  /** The `reservationId` of each finished job. */
   finishedJobIds: z.array(z.string()),
-  /** When each unfinished job's reservation ends, by job id. A past time means abandoned. */
+  /** When each unfinished job's reservation ends, by its id. A past time means abandoned. */
   reservations: z.record(z.string(), z.number()),
   expiresAtMs: z.number(),
 });
@@ -46,35 +50,36 @@ export function getCurrentUsage(
   const localDayIndex = Math.floor((nowMs + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
   // No date starts twice. Otherwise each step to a more western offset would reopen the last one.
   const dayIndex = stored ? Math.max(localDayIndex, stored.dayIndex + 1) : localDayIndex;
+  const localEndMs = getDayEndMs({ dayIndex, utcOffsetMinutes });
+  // A more eastern offset takes effect by an hour a day, or it could open a day of one minute.
+  const endMs = stored ? Math.max(localEndMs, getDayEndMs(stored) + MIN_DAY_MS) : localEndMs;
   return {
     dayIndex,
-    utcOffsetMinutes,
+    utcOffsetMinutes: utcOffsetMinutes - (endMs - localEndMs) / MINUTE_MS,
     finishedJobIds: [],
     reservations: stored ? getActiveReservations(stored, nowMs) : {},
-    expiresAtMs: getDayEndMs({ dayIndex, utcOffsetMinutes }) + USAGE_RETENTION_MS,
+    expiresAtMs: endMs + USAGE_RETENTION_MS,
   };
 }
 
 /** Adds or renews the job's reservation, or throws the `ApiError` of the limit that forbids it. */
 export function reserveAnalysis(
   usage: Usage,
-  { jobId, endMs }: { jobId: string; endMs: number },
+  { reservationId, endMs }: { reservationId: string; endMs: number },
   nowMs: number,
 ): Usage {
-  if (usage.finishedJobIds.includes(jobId)) return usage;
-
-  const activeJobIds = Object.keys(getActiveReservations(usage, nowMs));
-  const otherActiveCount = activeJobIds.filter((activeJobId) => activeJobId !== jobId).length;
+  const activeIds = Object.keys(getActiveReservations(usage, nowMs));
+  const otherActiveCount = activeIds.filter((activeId) => activeId !== reservationId).length;
   if (usage.finishedJobIds.length + otherActiveCount >= DAILY_ANALYSIS_LIMIT) {
     const message = `${DAILY_ANALYSIS_LIMIT} analyses are finished or reserved today.`;
     throw new ApiError('daily_limit_reached', message, toDailyUsage(usage, otherActiveCount));
   }
 
-  const abandonedCount = Object.keys(usage.reservations).length - activeJobIds.length;
-  const isRetry = jobId in usage.reservations;
+  const abandonedCount = Object.keys(usage.reservations).length - activeIds.length;
+  const isRetry = reservationId in usage.reservations;
   if (!isRetry && abandonedCount >= DAILY_ABANDONED_JOB_LIMIT) {
     throw new ApiError('too_many_attempts', `${abandonedCount} jobs were left unfinished today.`);
   }
 
-  return { ...usage, reservations: { ...usage.reservations, [jobId]: endMs } };
+  return { ...usage, reservations: { ...usage.reservations, [reservationId]: endMs } };
 }

@@ -98,11 +98,12 @@ describe('Apple on iOS', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
 
   test('sends Apple the hashed nonce and returns the raw one', async () => {
-    signInAsync.mockResolvedValue({ identityToken: 'id-token' });
+    signInAsync.mockResolvedValue({ identityToken: 'id-token', authorizationCode: 'code-1' });
     expect(await requestAppleToken('nonce-1', APPLE_OPTIONS)).toEqual({
       status: 'success',
       idToken: 'id-token',
       rawNonce: 'nonce-1',
+      appleAuthorization: { code: 'code-1', clientId: 'com.example.uprights' },
     });
     expect(signInAsync).toHaveBeenLastCalledWith({
       nonce: hashText('nonce-1', 'hex'),
@@ -123,11 +124,16 @@ describe('Apple on Android', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
   test('has Apple post to the relay, and takes the token from the app’s own URL', async () => {
-    mockRedirect({ id_token: 'id-token' });
+    mockRedirect({ id_token: 'id-token', code: 'code-1' });
     expect(await requestAppleToken('nonce-1', APPLE_OPTIONS)).toEqual({
       status: 'success',
       idToken: 'id-token',
       rawNonce: 'nonce-1',
+      appleAuthorization: {
+        code: 'code-1',
+        clientId: APPLE_OPTIONS.serviceId,
+        redirectUri: APPLE_OPTIONS.relayUrl,
+      },
     });
     expect(openAuthSessionAsync.mock.lastCall[1]).toBe('uprights://apple-sign-in');
     expect(getAuthorizationQuery()).toEqual({

@@ -54,7 +54,12 @@ test('a failed token refresh sends nothing, not a guest’s request', async () =
 
 test('submitKick sends only tracked frames and the six answers', async () => {
   const analysis = createSampleAnalysis({ frameCount: 10, trackedFrameCount: 4 });
-  await createApi().submitKick('job-1', analysis, { ...TEST_ANSWERS, id: 'profile-1' });
+  const ballData = { flight: null, ballTrack: null };
+  await createApi().submitKick(
+    'job-1',
+    { ...analysis, ...ballData },
+    { ...TEST_ANSWERS, id: 'profile-1' },
+  );
 
   expect(requests[0].body).toEqual({
     jobId: 'job-1',

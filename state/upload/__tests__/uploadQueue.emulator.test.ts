@@ -31,7 +31,7 @@ async function expectOneKickCountedAndPaidOnce() {
   expect(app.getErrorCodes()).toEqual([]);
   expect(app.countAnalysesLeft()).toBe(59);
   expect(await server.getCounts()).toEqual({ finished: 1, reserved: 0 });
-  expect(server.writeCoaching).toHaveBeenCalledTimes(1);
+  expect(server.observeKick).toHaveBeenCalledTimes(1);
   expect(await server.listClipIds()).toEqual([]);
 }
 
@@ -90,7 +90,7 @@ describe('consent withdrawn during the upload', () => {
     expect(app.getActivities()).toEqual(['needs_consent']);
     expect(await server.listClipIds()).toEqual([]);
     expect(await server.getCounts()).toEqual({ finished: 0, reserved: 0 });
-    expect(server.writeCoaching).not.toHaveBeenCalled();
+    expect(server.observeKick).not.toHaveBeenCalled();
   });
 
   test('and given again finishes the kick', async () => {

@@ -1,4 +1,5 @@
 import { getOutcome, setUpTestServer, signIn } from '../../__tests__/testServer';
+import { TOMBSTONE_RETENTION_MS } from '../../durations';
 
 const server = setUpTestServer();
 
@@ -62,6 +63,65 @@ test('the token of a deleted account cannot create records again', async () => {
   expect(await countStoredItems()).toEqual(NO_ITEMS);
   // Against the emulator the SDK always looks the user up; in production only when asked.
   expect(verifyIdToken).toHaveBeenCalledWith(server.client.idToken, true);
+});
+
+test('a first createUpload whose token was verified before the deletion writes nothing', async () => {
+  await signIn(server.client);
+  const { purchaseVerifier } = server.dependencies;
+  server.dependencies.purchaseVerifier = {
+    async verifyReceipt(receipt) {
+      await server.client.api.deleteAccount();
+      return purchaseVerifier.verifyReceipt(receipt);
+    },
+  };
+
+  expect(await getOutcome(server.client.uploadKick())).toBe('unavailable');
+  expect(await countStoredItems()).toEqual(NO_ITEMS);
+});
+
+test('of ten deletions concurrent with a first createUpload, none leaves a record', async () => {
+  for (let runIndex = 0; runIndex < 10; runIndex += 1) {
+    const client = server.createClient();
+    await signIn(client);
+    const upload = getOutcome(client.api.createUpload(client.createRequest()));
+    await Promise.all([upload, client.api.deleteAccount()]);
+  }
+  expect(await countStoredItems()).toEqual(NO_ITEMS);
+});
+
+test('an account whose deletion failed can analyse again when the tombstone expires', async () => {
+  await signIn(server.client);
+  jest.spyOn(server.dependencies.auth, 'deleteUser').mockRejectedValueOnce(new Error('Down'));
+  await getOutcome(server.client.api.deleteAccount());
+  server.advanceClock(TOMBSTONE_RETENTION_MS);
+  expect(await server.client.analyzeKick()).toMatchObject({ status: 'done' });
+});
+
+describe('with an Apple authorization', () => {
+  const appleAuthorization = { code: 'code-1', clientId: 'com.example.uprights' };
+  let revokeAuthorization;
+  let userId;
+
+  beforeEach(async () => {
+    userId = await signIn(server.client, 'apple.com');
+    revokeAuthorization = jest.spyOn(
+      server.dependencies.appleAuthorizations,
+      'revokeAuthorization',
+    );
+  });
+
+  test('revokes it', async () => {
+    const response = await server.client.api.deleteAccount({ appleAuthorization });
+    expect(response).toEqual({ isAppleRevoked: true });
+    expect(revokeAuthorization).toHaveBeenCalledWith(appleAuthorization);
+  });
+
+  test('deletes the account when Apple fails, and says so', async () => {
+    revokeAuthorization.mockRejectedValue(new Error('Down'));
+    const response = await server.client.api.deleteAccount({ appleAuthorization });
+    expect(response).toEqual({ isAppleRevoked: false });
+    expect(await getOutcome(server.dependencies.auth.getUser(userId))).toBe('auth/user-not-found');
+  });
 });
 
 test('a job that is being scored stores no result after the deletion, but counts', async () => {

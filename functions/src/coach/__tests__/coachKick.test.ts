@@ -4,19 +4,11 @@ import {
   setUpMockChatServer,
   VALID_RESPONSE,
 } from './mockChatServer';
-import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
-import { createScoredChecks } from '../../../../domain/scoring/__tests__/createScoredChecks';
-import { writeCatalogueCoaching } from '../../../../domain/scoring/cues';
-import { CHECK_KEYS } from '../../../../schemas/terms';
+import { createObservedKick } from '../../../../domain/observations/__tests__/createObservedKick';
 import { coachKick } from '../coachKick';
 
-const REQUEST = {
-  clipUrl: 'https://clips.test/job-1?signature=abc',
-  answers: { ...TEST_ANSWERS, level: 'youth' },
-  eventsMs: { drive_step: 500, backswing: 570, contact: 640 },
-  checks: createScoredChecks({ plant_knee_flex: { verdict: 'low', score: 60, measured: 3 } }),
-};
-const CATALOGUE_COACHING = writeCatalogueCoaching(REQUEST.checks, REQUEST.answers);
+const REQUEST = createObservedKick({ clipUrl: 'https://clips.test/job-1?signature=abc' });
+const MODEL_TEXT = 'Kick through the pain.';
 
 const server = setUpMockChatServer();
 const logger = { warn: jest.fn() };
@@ -49,33 +41,47 @@ test('sends the clip as a video_url part', async () => {
   expect(content).toContainEqual({ type: 'video_url', video_url: { url: REQUEST.clipUrl } });
 });
 
-test('sends the profile, and each measurement with its error', async () => {
+test('sends no answer but the style, and no candidate that contradicts a verdict', async () => {
   const [, { content }] = (await captureRequest()).body.messages;
-  const kick = JSON.parse(content.find(({ type }) => type === 'text').text);
+  const { candidates, ...kick } = JSON.parse(content.find(({ type }) => type === 'text').text);
+  const candidateIds = candidates.map(({ id }) => id);
 
-  expect(kick).toMatchObject({ kicker: REQUEST.answers, focusCheckKey: 'plant_knee_flex' });
-  expect(kick.checks).toHaveLength(6);
-  expect(kick.checks[0]).toMatchObject({ measured: '3°', measurementError: '±5°' });
+  expect(kick).toEqual({ foot: 'right', style: 'soccer', eventsMs: REQUEST.eventsMs });
+  expect(candidateIds).toContain('head_up_early');
+  expect(candidateIds).not.toContain('falling_away');
 });
 
-test('asks for words that suit the level', async () => {
-  const [systemMessage] = (await captureRequest()).body.messages;
-  expect(systemMessage.content).toContain('a child');
-});
+test('asks for strict structured output whose only values are an enumeration and a number', async () => {
+  const { strict, schema } = (await captureRequest()).body.response_format.json_schema;
+  const { items, maxItems } = schema.properties.observations;
 
-test('asks for strict structured output with a cue for each check', async () => {
-  expect((await captureRequest()).body.response_format).toMatchObject({
-    type: 'json_schema',
-    json_schema: {
-      strict: true,
-      schema: { additionalProperties: false, properties: { cues: { required: CHECK_KEYS } } },
-    },
+  expect([strict, Object.keys(schema.properties), maxItems]).toEqual([true, ['observations'], 2]);
+  expect(items.properties).toEqual({
+    id: { type: 'string', enum: expect.arrayContaining(['head_up_early']) },
+    tMs: { type: 'number' },
   });
 });
 
-test('returns the model’s coaching', async () => {
-  const expectedCoaching = { source: 'model', summary: VALID_RESPONSE.summary };
-  expect(await requestCoaching()).toMatchObject(expectedCoaching);
+test('returns the selected entries of the catalogue', async () => {
+  expect(await requestCoaching()).toMatchObject([
+    { kind: 'fault', title: 'Head up early', drillId: 'no_step_kicks' },
+    { kind: 'strength', title: 'Ankle locked', drillId: 'sweet_spot_taps' },
+  ]);
+});
+
+test('an empty selection is a valid response', async () => {
+  server.respond = createContentResponder({ observations: [] });
+  expect(await requestCoaching()).toEqual([]);
+});
+
+test.each([
+  ['a field of its own', { summary: MODEL_TEXT }],
+  ['an id', { observations: [{ id: MODEL_TEXT, tMs: 0 }] }],
+  ['a time', { observations: [{ id: 'head_up_early', tMs: MODEL_TEXT }] }],
+  ['a cue', { observations: [{ id: 'head_up_early', tMs: 0, cue: MODEL_TEXT }] }],
+])('a response with text as %s is discarded', async (_, fields) => {
+  server.respond = createContentResponder(fields);
+  expect(await requestCoaching()).toBeNull();
 });
 
 test.each([
@@ -96,17 +102,11 @@ test.each([
     { errorType: 'ContentFilterFinishReasonError' },
   ],
   ['prose', createCompletionResponder({ content: 'Nice kick!' }), { errorType: 'SyntaxError' }],
-  ['missing cues', createContentResponder({ cues: {} }), { errorType: 'ZodError' }],
   ['a score field', createContentResponder({ overallScore: 99 }), { errorType: 'ZodError' }],
-  [
-    'a promise',
-    createContentResponder({ summary: 'I guarantee more range.' }),
-    { code: 'promises_results' },
-  ],
   ['a dropped connection', (response) => response.destroy(), { errorType: 'APIConnectionError' }],
-])('after %s, uses the catalogue, logs why and does not retry', async (_, respond, expectedLog) => {
+])('after %s, returns null, logs why and does not retry', async (_, respond, expectedLog) => {
   server.respond = respond;
-  expect(await requestCoaching()).toEqual(CATALOGUE_COACHING);
+  expect(await requestCoaching()).toBeNull();
   expect(logger.warn.mock.lastCall[1]).toMatchObject(expectedLog);
   expect(server.requests).toHaveLength(1);
 });
@@ -118,5 +118,5 @@ test('the timeout also ends a response whose body never completes', async () => 
     response.writeHead(200, { 'Content-Type': 'application/json' }).write('{"id":');
     setTimeout(() => timeout.abort(), 50);
   };
-  expect(await requestCoaching()).toEqual(CATALOGUE_COACHING);
+  expect(await requestCoaching()).toBeNull();
 });

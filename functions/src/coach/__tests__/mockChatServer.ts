@@ -4,16 +4,10 @@ import { startHttpServer } from '../../../../dev/functions/startHttpServer';
 import { createChatCoachModel } from '../createChatCoachModel';
 
 export const VALID_RESPONSE = {
-  cues: {
-    plant_depth: 'Pick a blade of grass for your foot before you start.',
-    plant_knee_flex: 'Feel the ground hold you up as the other leg swings.',
-    hip_rotation: 'Let your belt buckle tell you where the ball is aimed.',
-    backswing_height: 'Let the last step set your heel, with no extra effort.',
-    contact_trunk_lean: 'Use your arm for balance, like a tightrope walker.',
-    follow_through_height: 'Hold your pose until the ball lands.',
-  },
-  nextFocus: 'Take a practice swing first, then copy that feeling.',
-  summary: 'A calm approach and a clean strike. Work on one thing at a time.',
+  observations: [
+    { id: 'head_up_early', tMs: 640 },
+    { id: 'ankle_locked', tMs: 640 },
+  ],
 };
 
 export function connectCoachModel(serverUrl) {

@@ -15,7 +15,7 @@ async function postForm(fields) {
 }
 
 test.each([
-  { id_token: 'header.payload.signature', state: 'a&b=c #d?' },
+  { id_token: 'header.payload.signature', code: 'c.0.abc', state: 'a&b=c #d?' },
   { error: 'user_cancelled_authorize', state: 'abc' },
 ])('passes %j on to the app', async (fields) => {
   const expectedRedirect = { status: 303, target: 'uprights://apple-sign-in', fields };
@@ -23,7 +23,7 @@ test.each([
 });
 
 test('passes no other field on, and takes no target from the request', async () => {
-  const form = { state: 'abc', code: 'c', user: '{}', redirect_uri: 'other://callback' };
+  const form = { state: 'abc', user: '{}', redirect_uri: 'other://callback' };
   const { target, fields } = await postForm(form);
   expect([target, fields]).toEqual(['uprights://apple-sign-in', { state: 'abc' }]);
 });

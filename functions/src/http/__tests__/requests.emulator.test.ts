@@ -3,6 +3,7 @@ import { createSampleAnalysis } from '../../../../dev/testing/sampleKick';
 import { TEST_ADDRESS } from '../../../../dev/testing/testAddress';
 import { TEST_ANSWERS } from '../../../../dev/testing/testAnswers';
 import { TestClient } from '../../../../dev/testing/TestClient';
+import { CHECK_LIMITS } from '../../../../domain/scoring/checkLimits';
 import { MAX_BODY_BYTE_COUNT, MAX_CLIP_BYTE_COUNT, MAX_FRAME_COUNT } from '../../../../schemas/api';
 import { getOutcome, signIn } from '../../__tests__/testServer';
 
@@ -45,6 +46,8 @@ test.each([
 test.each([
   ['NaN', 'measured.plant_depth', ({ measured }) => (measured.plant_depth = NaN)],
   ['an impossible value', 'measured.hip_rotation', ({ measured }) => (measured.hip_rotation = 1e9)],
+  ['a knee at -31°', 'plant_knee_flex', ({ measured }) => (measured.plant_knee_flex = -31)],
+  ['a lean of 350°', 'contact_trunk_lean', ({ measured }) => (measured.contact_trunk_lean = 350)],
   ['a missing check', 'measured.hip_rotation', ({ measured }) => delete measured.hip_rotation],
   ['an infinite joint', 'nose.x', ({ frames }) => (frames[2].joints.nose.x = Infinity)],
   ['a missing joint', 'frames.3.joints.nose', ({ frames }) => delete frames[3].joints.nose],
@@ -63,6 +66,26 @@ test.each([
   });
   expect(await client.api.getResult(jobId)).toEqual({ status: 'awaiting_submission' });
 });
+
+test.each(['min', 'max'])('submitKick scores a kick with every check at its %s', async (bound) => {
+  const analysis = createSampleAnalysis();
+  for (const [checkKey, limits] of Object.entries(CHECK_LIMITS)) {
+    analysis.measured[checkKey] = limits[bound];
+  }
+  expect((await client.analyzeKick(client.createRequest(), analysis)).status).toBe('done');
+});
+
+test.each(['measured', 'eventsMs'])(
+  '400,000 unknown keys in %s get a short error',
+  async (field) => {
+    const analysis = createSampleAnalysis();
+    for (let index = 0; index < 400_000; index += 1) analysis[field][`k${index}`] = 0;
+
+    const { code, message } = await client.submitKick('job-0', analysis).catch((error) => error);
+    expect([code, message.split(':')[0]]).toEqual(['invalid_request', `body.analysis.${field}`]);
+    expect(message.length).toBeLessThanOrEqual(300);
+  },
+);
 
 test('submitKick refuses more frames than the limit', async () => {
   const analysis = createSampleAnalysis({ frameCount: MAX_FRAME_COUNT + 1 });

@@ -61,12 +61,12 @@ describe('storage down', () => {
   test('at the upload, submitKick is refused without a model call', async () => {
     const { jobId } = await server.client.api.createUpload(server.client.createRequest());
     expect(await getOutcome(server.client.submitKick(jobId))).toBe('clip_missing');
-    expect(server.writeCoaching).not.toHaveBeenCalled();
+    expect(server.observeKick).not.toHaveBeenCalled();
     expect(await server.getCounts()).toEqual({ finished: 0, reserved: 0 });
   });
 });
 
-test('a hanging model times out after 15 s, and the catalogue coaches the kick', async () => {
+test('a hanging model times out after 15 s, and the kick is scored without it', async () => {
   const timeout = new AbortController();
   const createTimeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
   const modelServer = await startHttpServer(() => timeout.abort());
@@ -75,7 +75,7 @@ test('a hanging model times out after 15 s, and the catalogue coaches the kick',
   const { result } = await server.client.analyzeKick().finally(modelServer.stop);
 
   expect(createTimeout).toHaveBeenCalledWith(15_000);
-  expect(result.coaching.source).toBe('catalogue');
+  expect(result.observations).toBeNull();
   await expectStateAfterCleanup(1);
 });
 

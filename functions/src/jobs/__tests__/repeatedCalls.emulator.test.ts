@@ -11,7 +11,7 @@ function createPoorAnalysis() {
 
 async function expectCountedAndPaidOnce() {
   expect(await server.getCounts()).toEqual({ finished: 1, reserved: 0 });
-  expect(server.writeCoaching).toHaveBeenCalledTimes(1);
+  expect(server.observeKick).toHaveBeenCalledTimes(1);
   expect(await server.listClipIds()).toEqual([]);
 }
 
@@ -92,13 +92,33 @@ test('an expired result is not served, even before the cleanup runs', async () =
   expect(await getOutcome(server.client.api.getResult(jobId))).toBe('job_not_found');
 });
 
-test('a resend on the day that its result expired neither counts nor pays again', async () => {
+test.each([
+  ['expired', () => server.advanceClock(JOB_RETENTION_MS)],
+  ['was deleted with the account', () => server.client.api.deleteAccount()],
+])('a kick id whose result %s counts again', async (_, removeJob) => {
   const request = server.client.createRequest();
   await server.client.analyzeKick(request);
-  server.advanceClock(JOB_RETENTION_MS);
+  await signIn(server.client);
+  await removeJob();
+  server.client.idToken = null;
 
-  expect(await server.client.analyzeKick(request)).toMatchObject({ status: 'done' });
-  await expectCountedAndPaidOnce();
+  await server.client.analyzeKick(request, createPoorAnalysis());
+  expect(await server.getCounts()).toEqual({ finished: 2, reserved: 0 });
+});
+
+test('a kick id whose job was deleted during scoring needs a reservation of its own', async () => {
+  const request = server.client.createRequest();
+  const modelCall = server.suspendNextModelCall();
+  const outcome = getOutcome(server.client.analyzeKick(request));
+  const endModelCall = await modelCall;
+  await signIn(server.client);
+  await server.client.api.deleteAccount();
+  server.client.idToken = null;
+
+  await server.client.uploadKick(request);
+  endModelCall();
+  await outcome;
+  expect(await server.getCounts()).toEqual({ finished: 1, reserved: 1 });
 });
 
 test('a resend on a later day is a full analysis of that day', async () => {
@@ -108,5 +128,5 @@ test('a resend on a later day is a full analysis of that day', async () => {
   await server.client.analyzeKick(request);
 
   expect(await server.getCounts()).toEqual({ finished: 1, reserved: 0 });
-  expect(server.writeCoaching).toHaveBeenCalledTimes(2);
+  expect(server.observeKick).toHaveBeenCalledTimes(2);
 });
