@@ -1,6 +1,6 @@
 // A pose as a row of integers: its time, phase index, interpolation flag, angles in the order of
 // `ANGLE_KEYS`, and x, y and confidence for each of `JOINT_NAMES`. Each row is stored as its
-// difference from the previous one, which takes a tenth of the JSON of the frames themselves.
+// difference from the previous one, which takes a seventh of the JSON of the frames themselves.
 import { z } from 'zod';
 
 import type { PoseFrame } from '../schemas/analysis';

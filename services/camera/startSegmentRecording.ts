@@ -3,6 +3,8 @@ import type { CameraVideoOutput } from 'react-native-vision-camera';
 import type { SegmentRecording } from './LiveCamera';
 
 const CLOCK_POLL_INTERVAL_MS = 250;
+/** Longer than any segment. It bounds the file if live frames stop and so nothing ends it. */
+const MAX_DURATION_SECONDS = 220;
 
 /** Calls `onUnexpectedEnd` when the system ends the recording. */
 export async function startSegmentRecording(
@@ -11,7 +13,7 @@ export async function startSegmentRecording(
   onUnexpectedEnd: () => void,
 ): Promise<SegmentRecording> {
   const filePath = decodeURIComponent(fileUri.replace('file://', ''));
-  const recorder = await output.createRecorder({ filePath });
+  const recorder = await output.createRecorder({ filePath, maxDuration: MAX_DURATION_SECONDS });
   let status: 'recording' | 'stopping' | 'ended' = 'recording';
   let resolveEnd: () => void;
   const end = new Promise<void>((resolve) => (resolveEnd = resolve));

@@ -3,8 +3,8 @@ import { getStoredEncoding, limitEncodedSize } from './encoding';
 import { encodeFile, runFfmpegJob } from './ffmpeg';
 import { readClipInfo } from './readClipInfo';
 
-/** Rate control overshoots by up to this factor in a clip of a few seconds. */
-const MAX_OVERSHOOT = 1.5;
+/** Rate control overshoots in a short clip. At this factor a 5 s kick still fits in 1.5 MB. */
+const MAX_OVERSHOOT = 1.8;
 const MAX_ATTEMPT_COUNT = 4;
 
 /**

@@ -8,8 +8,8 @@ export interface Encoding extends Size {
 
 /** 15 MB for the longest trim. */
 const TRIM_BITS_PER_SECOND = 12_000_000;
-/** 0.75 MB for 5 s. */
-export const STORED_BITS_PER_SECOND = 1_200_000;
+/** 0.63 MB for 5 s. */
+export const STORED_BITS_PER_SECOND = 1_000_000;
 const MAX_STORED_SIDE_PX = 1280;
 /** Above this rate stored frames shrink, to keep the bits per pixel constant. */
 const MAX_FULL_SIZE_FRAME_RATE = 60;
