@@ -12,7 +12,7 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactEleme
         <EmptyState
           icon="alert-circle-outline"
           title="Something went wrong"
-          message="Your kicks are still saved on this phone."
+          message="Your kicks are still saved on this phone. If it is out of space, free some up first."
         >
           <Button label="Restart Uprights" icon="refresh" onPress={resetErrorBoundary} />
         </EmptyState>

@@ -20,7 +20,7 @@ export function listRecordingKicks(
 }
 
 /** In the time of the recording; NaN for a kick that is not tracked. */
-function getContactMs({ trimStartMs, measurements }: Kick): number {
+export function getContactMs({ trimStartMs, measurements }: Kick): number {
   return trimStartMs + (measurements?.eventsMs.contact ?? NaN);
 }
 

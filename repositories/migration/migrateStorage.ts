@@ -29,9 +29,9 @@ const FORMAT_1_INDEX_DIRECTORY = 'kickIndex';
 /** The day that holds the kicks whose date cannot be read. */
 const UNKNOWN_DATE = '1970-01-01';
 
-/** A crash in format 1 could leave a record only as its staged copy. */
+/** A crash in format 1 could leave a record only as its staged copy, which is listed first. */
 function listRecordPaths(kickId: string): string[] {
-  return ['kick.json', 'kick.json.staged'].map((name) => `${getKickDirectory(kickId)}/${name}`);
+  return ['kick.json.staged', 'kick.json'].map((name) => `${getKickDirectory(kickId)}/${name}`);
 }
 
 async function readRecord<T>(
@@ -68,7 +68,7 @@ async function convertKicks(
   daysByDate.set(UNKNOWN_DATE, unknownDay);
 
   for (const id of kickIds) {
-    const [path, stagedPath] = listRecordPaths(id);
+    const [stagedPath, path] = listRecordPaths(id);
     const text = (await fileStore.readText(path)) ?? (await fileStore.readText(stagedPath));
     if (text === null) {
       // A deletion removed the record first.

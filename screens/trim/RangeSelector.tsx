@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { Playhead } from './Playhead';
 import { HANDLE_TARGET_WIDTH, HANDLE_WIDTH, RangeHandle } from './RangeHandle';
+import type { KickMark } from './useKickScan';
 import type { TrimSelection } from './useTrimSelection';
 import { Icon } from '../../components/ui';
 import { TRIM_HANDLES, type TrimHandle } from '../../domain/clips/trimRange';
@@ -18,7 +19,7 @@ interface RangeSelectorProps {
   selection: TrimSelection;
   durationMs: number;
   playheadMs: SharedValue<number>;
-  kickTimesMs: number[];
+  kickMarks: KickMark[];
   /** The filmstrip. */
   children: ReactNode;
 }
@@ -28,7 +29,7 @@ export function RangeSelector({
   selection,
   durationMs,
   playheadMs,
-  kickTimesMs,
+  kickMarks,
   children,
 }: RangeSelectorProps): ReactElement {
   const { range } = selection;
@@ -73,17 +74,21 @@ export function RangeSelector({
           style={{ left: startX, width: endX - startX }}
         />
 
-        {kickTimesMs.map((timeMs) => (
+        {kickMarks.map(({ contactMs, isAnalyzed }) => (
           <View
-            key={timeMs}
+            key={contactMs}
             className="absolute items-center justify-center rounded-full bg-surface"
             style={{
-              left: getX(timeMs) - KICK_MARK_SIZE / 2,
+              left: getX(contactMs) - KICK_MARK_SIZE / 2,
               width: KICK_MARK_SIZE,
               height: KICK_MARK_SIZE,
             }}
           >
-            <Icon name="american-football" size={16} color="link" />
+            <Icon
+              name={isAnalyzed ? 'checkmark' : 'american-football'}
+              size={16}
+              color={isAnalyzed ? 'success' : 'link'}
+            />
           </View>
         ))}
         {TRIM_HANDLES.map((handle) => (

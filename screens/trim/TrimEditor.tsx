@@ -5,6 +5,7 @@ import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
 import { Filmstrip } from './Filmstrip';
 import { RangeSelector } from './RangeSelector';
+import type { KickMark } from './useKickScan';
 import type { TrimSelection } from './useTrimSelection';
 import { FontScaleLimit, IconButton, MAX_BAR_FONT_SCALE, Text } from '../../components/ui';
 import { ControlledVideo } from '../../components/viewer/ControlledVideo';
@@ -14,7 +15,7 @@ interface TrimEditorProps {
   videoUri: string;
   durationMs: number;
   selection: TrimSelection;
-  kickTimesMs: number[];
+  kickMarks: KickMark[];
   /** Pauses the preview and ignores touches, so that tracking has the decoder to itself. */
   isLocked: boolean;
 }
@@ -24,7 +25,7 @@ export function TrimEditor({
   videoUri,
   durationMs,
   selection,
-  kickTimesMs,
+  kickMarks,
   isLocked,
 }: TrimEditorProps): ReactElement {
   const { range, draggedTimeMs } = selection;
@@ -67,7 +68,7 @@ export function TrimEditor({
         selection={selection}
         durationMs={durationMs}
         playheadMs={playheadMs}
-        kickTimesMs={kickTimesMs}
+        kickMarks={kickMarks}
       >
         <Filmstrip videoUri={videoUri} durationMs={durationMs} />
       </RangeSelector>

@@ -4,18 +4,15 @@ import { DiscardRecordingButton } from './DiscardRecordingButton';
 import { MissingRecording } from './MissingRecording';
 import { ScanResults } from './ScanResults';
 import { TrackingStatus } from './TrackingStatus';
+import { TrimActions } from './TrimActions';
 import { TrimEditor } from './TrimEditor';
-import { describeAnalyzeAll, describeRejection } from './trimViewModel';
 import { useKickScan } from './useKickScan';
 import { useResultNavigation } from './useResultNavigation';
 import { useTracking } from './useTracking';
 import { useTrimSelection } from './useTrimSelection';
 import { KickQuestionSheet } from '../../components/kickQuestions/KickQuestionSheet';
-import { needsAnswer } from '../../components/kickQuestions/userAction';
-import { Button, Notice, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
-import { useDailyCount } from '../../hooks/useDailyCount';
-import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
 import type { FoundKick, Recording } from '../../schemas/recording';
 import { selectRecording } from '../../state/recordingStore';
@@ -33,14 +30,6 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   const scan = useKickScan(recording);
   const tracking = useTracking(id);
   const waitingKicks = useResultNavigation(tracking.results, navigation);
-  const analyzeAllLabel = describeAnalyzeAll(
-    scan,
-    useDailyCount(recording.localDate).queueCapacity,
-  );
-  const rejection = tracking.results.map(describeRejection).find(Boolean);
-  const hasUnsentKick = useAllUnfinishedKicks().some(
-    (entry) => entry.kick.recordingId === id && needsAnswer(entry),
-  );
   const isRemoved = useAppStore('recordings', (state) => !selectRecording(state, id));
 
   const firstNewKick = scan.newKicks.at(0);
@@ -53,23 +42,6 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   if (isRemoved && !tracking.isRunning && tracking.results.length === 0)
     return <MissingRecording />;
 
-  const actions = (
-    <>
-      {rejection ? <Notice tone="danger" title={rejection} /> : null}
-      {hasUnsentKick && tracking.results.length === 0 && (
-        <Notice isAnnounced title="Not sent. Your kick is saved on this phone." />
-      )}
-      <Button label="Analyse kick" onPress={() => tracking.startTracking([selection.range])} />
-      {analyzeAllLabel !== null && (
-        <Button
-          variant="outlined"
-          label={analyzeAllLabel}
-          onPress={() => tracking.startTracking('all')}
-        />
-      )}
-    </>
-  );
-
   return (
     <Screen
       title="Trim"
@@ -79,7 +51,12 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
         tracking.progress ? (
           <TrackingStatus progress={tracking.progress} onCancel={tracking.cancelTracking} />
         ) : (
-          actions
+          <TrimActions
+            recording={recording}
+            range={selection.range}
+            scan={scan}
+            tracking={tracking}
+          />
         )
       }
     >
@@ -87,7 +64,7 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
         videoUri={videoUri}
         durationMs={durationMs}
         selection={selection}
-        kickTimesMs={scan.kicks.map((kick) => kick.contactMs)}
+        kickMarks={scan.marks}
         isLocked={tracking.progress !== undefined || waitingKicks.length > 0}
       />
       {!tracking.progress && <ScanResults scan={scan} selection={selection} />}

@@ -1,13 +1,20 @@
 import { useEffect, useState } from 'react';
 
-import { listNewKicks, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import { getContactMs, listNewKicks, listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { FoundKick, Recording } from '../../schemas/recording';
+
+export interface KickMark {
+  contactMs: number;
+  isAnalyzed: boolean;
+}
 
 export interface KickScan {
   kicks: FoundKick[];
   /** Those of `kicks` that are not analysed yet. */
   newKicks: FoundKick[];
+  /** The new kicks and the analysed ones, which the scan need not have found. */
+  marks: KickMark[];
   isScanning: boolean;
 }
 
@@ -27,5 +34,11 @@ export function useKickScan(recording: Recording): KickScan {
 
   const kicks = finalKicks ?? kicksSoFar ?? [];
   const newKicks = listNewKicks(kicks, savedKicks);
-  return { kicks, newKicks, isScanning: finalKicks === null };
+  const marks = [
+    ...newKicks.map(({ contactMs }) => ({ contactMs, isAnalyzed: false })),
+    ...savedKicks
+      .filter(({ measurements }) => measurements !== null)
+      .map((kick) => ({ contactMs: getContactMs(kick), isAnalyzed: true })),
+  ];
+  return { kicks, newKicks, marks, isScanning: finalKicks === null };
 }

@@ -2,15 +2,19 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { describeRejection } from './trimViewModel';
 import { needsAnswer } from '../../components/kickQuestions/userAction';
+import type { ClipRefusalCode } from '../../domain/clips/clipRefusal';
 import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
 import type { TrackingResult } from '../../state/tracking/trackStoredKick';
 
+/** The refusals that another trim, or another choice on this screen, can end. */
+const TRIM_REFUSAL_CODES: ClipRefusalCode[] = ['no_kick', 'no_ball'];
+
 /**
  * Leaves Trim when tracking has ended and no question is open, and returns the kicks that have one.
- * After a cancel or "No kick found" the user stays, to trim again.
+ * After a cancel the user stays, to trim again.
  */
 export function useResultNavigation(
   results: TrackingResult[],
@@ -38,7 +42,7 @@ export function useResultNavigation(
         index: 1,
         routes: [{ name: 'Tabs' }, { name: 'Analysing', params: { kickId: result.kickId } }],
       });
-    } else if (result.status === 'refused' && result.code !== 'no_kick') {
+    } else if (result.status === 'refused' && !TRIM_REFUSAL_CODES.includes(result.code)) {
       navigation.popTo('Capture', { refusalCode: result.code });
     }
   });

@@ -6,14 +6,18 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { TrackingProgress } from '../../state/tracking/trackingQueue';
 import type { TrackingResult } from '../../state/tracking/trackStoredKick';
 
-interface Tracking {
+interface TrackingOptions {
+  allowsMissingBall: boolean;
+}
+
+export interface Tracking {
   /** Undefined unless the queue is working on this recording. */
   progress: TrackingProgress | undefined;
   /** Of this screen's last run; empty during a run and after `clearResults`. */
   results: TrackingResult[];
   /** Whether this screen waits for its results. */
   isRunning: boolean;
-  startTracking(ranges: TimeRange[] | 'all'): void;
+  startTracking(ranges: TimeRange[] | 'all', options?: TrackingOptions): void;
   cancelTracking(): void;
   clearResults(): void;
 }
@@ -24,10 +28,13 @@ export function useTracking(recordingId: string): Tracking {
   const progress = useAppStore('tracking', (state) => state.progressByRecordingId[recordingId]);
   const [results, setResults] = useState<TrackingResult[]>([]);
 
-  const { run, isRunning } = useAsyncAction(async (ranges: TimeRange[] | 'all') => {
-    setResults([]);
-    setResults(await trackRecording(recordingId, ranges));
-  }, 'The kick couldn’t be saved. Free up some space and try again.');
+  const { run, isRunning } = useAsyncAction(
+    async (ranges: TimeRange[] | 'all', options?: TrackingOptions) => {
+      setResults([]);
+      setResults(await trackRecording(recordingId, ranges, options));
+    },
+    'The kick couldn’t be saved. Free up some space and try again.',
+  );
 
   return {
     progress,

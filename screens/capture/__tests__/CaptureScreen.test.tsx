@@ -48,3 +48,20 @@ test('a video over 60 s is refused with the cause', async () => {
   await openTrim(services);
   expect(screen.getByText(/longer than 60 seconds/)).toBeVisible();
 });
+
+test.each([
+  ['open before the first kick', [], 1],
+  ['closed after it', [{ createdAt: '2027-01-06T09:00' }], 0],
+])('the filming guide is %s', async (_, kicks, expectedCount) => {
+  await renderApp({ user: 'subscriber', kicks });
+  await pressButton('New kick');
+  expect(screen.queryAllByText(/^Put the phone behind the ball/)).toHaveLength(expectedCount);
+});
+
+test('with 59 kicks done and one waiting, the notice names the waiting kick and not the limit', async () => {
+  const now = '2027-03-10T18:00';
+  const kicks = [...Array(59).fill({ createdAt: now }), { createdAt: now, status: 'uploading' }];
+  await renderApp({ user: 'subscriber', now, kicks, isOnline: false });
+  await pressButton('New kick');
+  expect(screen.getByText('Waiting kicks will use the rest of today’s analyses')).toBeVisible();
+});

@@ -5,8 +5,7 @@ import { pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 /** One kick for each status, a minute apart. */
-function renderWithKicks(statuses, isOnline) {
-  const services = createTestServices();
+function renderWithKicks(statuses, isOnline, services = createTestServices()) {
   const kicks = statuses.map((status, index) => ({
     createdAt: `2027-03-10T16:0${index}`,
     status,
@@ -48,4 +47,35 @@ test('a long queue expands to every kick', async () => {
   expect(screen.getAllByText('Waiting for connection')).toHaveLength(3);
   await pressButton('Show all 5');
   expect(screen.getAllByText('Waiting for connection')).toHaveLength(5);
+});
+
+test('Home says what the waiting kicks will use and restore', async () => {
+  await renderWithKicks(['uploading', 'uploading'], false);
+  expect(
+    screen.getByText(
+      '2 waiting kicks will use 2 of today’s analyses. Once scored, your streak is 1 day.',
+    ),
+  ).toBeVisible();
+});
+
+describe('online with the server down,', () => {
+  async function renderOutage() {
+    const services = createTestServices();
+    services.server.errorCode = 'unreachable';
+    return renderWithKicks(['uploading'], true, services);
+  }
+
+  test('the cause is named', async () => {
+    await renderOutage();
+    expect(
+      screen.getByText(/^You’re online, but the scoring service isn’t answering/),
+    ).toBeVisible();
+  });
+
+  test('Try now sends at once', async () => {
+    const { server } = await renderOutage();
+    server.errorCode = null;
+    await pressButton('Try now');
+    expect(screen.getByText('59 of 60 left')).toBeVisible();
+  });
 });

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { createRecordingPath } from '../../../repositories/recordingFiles';
 
 /** Two kicks of 2 MB each, 40 days and one day old, on a phone without a subscription. */
-async function openSettings() {
-  const services = createTestServices();
+async function openSettings(services = createTestServices()) {
   const kicks = ['2026-11-28T09:00', '2027-01-06T09:00'].map((createdAt) => ({
     createdAt,
     overallScore: 71,
@@ -53,3 +53,13 @@ test.each([
     expect(await fileStore.listDirectory('kicks')).toHaveLength(expectedCount);
   },
 );
+
+test('a five-month-old recording counts as an old video', async () => {
+  const services = createTestServices();
+  services.clock.setNow(new Date('2026-08-07T09:00'));
+  await services.fileStore.writeText(createRecordingPath(services, ''), 'v'.repeat(9_000_000));
+  await openSettings(services);
+  await pressButton(/Remove old videos/);
+
+  expect(screen.getByRole('radio', { name: 'Older than 90 days, 9 MB' })).toBeVisible();
+});
