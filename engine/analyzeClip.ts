@@ -1,3 +1,4 @@
+import { followBall } from './ball/followBall';
 import { createCamera } from './camera/createCamera';
 import { createCameraTracker } from './camera/createCameraTracker';
 import { levelKick } from './camera/levelKick';
@@ -10,32 +11,43 @@ import type { PoseEstimator } from './pose/createPoseEstimator';
 import { buildPoseFrames } from './review/buildPoseFrames';
 import { listPhases } from './review/phases';
 import { createClipReader } from './tracking/ClipReader';
+import { ClipRefusedError } from '../domain/clips/clipRefusal';
 import type { KickAnalysis } from '../schemas/analysis';
 import { throwIfCancelled } from '../utils/cancellation';
 
 /** The frames that follow the sparse pass when the first candidate is the kick. */
 const USUAL_REFINED_FRAME_COUNT = 20;
+const USUAL_BALL_FRAME_COUNT = 14;
 
 export async function analyzeClip(
   poseEstimator: PoseEstimator,
   frameSource: FrameSource,
-  { expectedFoot, camera: measuredCamera, signal, onProgress }: AnalyzeOptions = {},
+  options: AnalyzeOptions = {},
 ): Promise<KickAnalysis> {
+  const { expectedFoot, camera: measuredCamera, signal, onProgress } = options;
   const { frameSize, timestampsMs } = frameSource;
-  const plannedCount = listSparseFrames(timestampsMs).length + USUAL_REFINED_FRAME_COUNT;
+  const plannedCount =
+    listSparseFrames(timestampsMs).length + USUAL_REFINED_FRAME_COUNT + USUAL_BALL_FRAME_COUNT;
+  let readCount = 0;
+  function onFrameRead(): void {
+    readCount += 1;
+    onProgress?.(readCount / Math.max(plannedCount, readCount + 2));
+  }
   const cameraTracker = createCameraTracker(frameSize, measuredCamera);
   const clip = createClipReader(frameSource, poseEstimator, {
     frameBudget: getFrameBudget(timestampsMs),
     signal,
     observeFrame: cameraTracker.observeFrame,
-    onFrameRead: (readCount) => onProgress?.(readCount / Math.max(plannedCount, readCount + 2)),
+    onFrameRead,
   });
   const kick = await trackKick(clip, expectedFoot);
   const camera = createCamera(cameraTracker.getEstimate(), kick.eventsMs.contact);
+  const ball = await followBall(kick, camera, frameSource, { ...options, onFrameRead });
+  if (ball.isMissing && !options.allowsMissingBall) throw new ClipRefusedError('no_ball');
   const checks = await measureChecks(levelKick(kick, camera), frameSource);
   throwIfCancelled(signal);
   const measurements = { foot: kick.foot, eventsMs: kick.eventsMs, ...checks };
   const frames = buildPoseFrames(kick, timestampsMs, listPhases(measurements, timestampsMs));
   onProgress?.(1);
-  return { ...measurements, frameSize, frames };
+  return { ...measurements, flight: ball.flight, frameSize, frames, ballTrack: ball.ballTrack };
 }

@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 /** Image coordinates: x to the right, y down. */
 export interface Point {
   x: number;
@@ -19,4 +21,13 @@ export function computeAngleDeg(a: Point, b: Point, c: Point): number {
   const cross = (a.x - b.x) * (c.y - b.y) - (a.y - b.y) * (c.x - b.x);
   const dot = (a.x - b.x) * (c.x - b.x) + (a.y - b.y) * (c.y - b.y);
   return Math.abs(Math.atan2(cross, dot)) * DEGREES_PER_RADIAN;
+}
+
+/** From `point` to the nearest point of the segment. */
+export function computeSegmentDistance(point: Point, from: Point, to: Point): number {
+  const stepX = to.x - from.x;
+  const stepY = to.y - from.y;
+  const projection = (point.x - from.x) * stepX + (point.y - from.y) * stepY;
+  const fraction = clamp(projection / (stepX * stepX + stepY * stepY || 1), 0, 1);
+  return Math.hypot(from.x + fraction * stepX - point.x, from.y + fraction * stepY - point.y);
 }

@@ -37,7 +37,7 @@ export interface SimulatedKick {
 
 const DEFAULT_CONDITIONS: Conditions = {
   dragPerM: 0.012,
-  liftPerM: 0,
+  liftPerM: 0.005,
   tailwindMps: 0,
   crosswindMps: 0,
   zoom: 1,
@@ -49,8 +49,8 @@ const PATH_TIMES_MS = [100, 166, 234, 300, 434, 600, 800, 1000, 1400, 1800, 2200
 const ASPECT_RATIO = 9 / 16;
 const MAX_SAMPLE_COUNT = 64;
 const SPOT: Vector = [0, 0.14, 0];
-/** Uniform, in frame heights: 2 pixels of 1280. */
-const MAX_IMAGE_ERROR = 0.0016;
+/** Uniform, in frame heights: a pixel of 1280. */
+const MAX_IMAGE_ERROR = 0.0008;
 
 function createUniformSampler(seed: number): (min: number, max: number) => number {
   const millionths = fc.sample(fc.noBias(fc.nat(1e6)), { seed, numRuns: MAX_SAMPLE_COUNT });

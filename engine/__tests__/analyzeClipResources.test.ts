@@ -2,6 +2,17 @@ import { createScriptedClip, getKickPose } from './scriptedClip';
 import { CancelledError } from '../../utils/cancellation';
 import { analyzeClip } from '../analyzeClip';
 
+// The ball reads an uncounted clip: it has a frame budget of its own, which its own tests hold.
+jest.mock('../ball/followBall', () => {
+  const { followBall } = jest.requireActual('../ball/followBall');
+  return {
+    followBall(kick, camera, _, options) {
+      const { frameSource } = jest.requireActual('./scriptedClip').createScriptedClip();
+      return followBall(kick, camera, frameSource, options);
+    },
+  };
+});
+
 /** The approach, over and over: candidates that fail, and fast legs in every gap. */
 function listBusyPoses(tMs) {
   return [getKickPose(tMs < 1700 ? tMs : 950 - Math.abs((tMs % 700) - 350))];

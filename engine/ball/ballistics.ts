@@ -1,4 +1,6 @@
-export const GRAVITY_MPS2 = 9.81;
+const GRAVITY_MPS2 = 9.81;
+/** Steps of this length err by centimetres over a whole flight. */
+const MAX_STEP_S = 0.45;
 
 /** `x` is right, `y` up and `z` away from the camera. */
 export interface Vector3 {
@@ -32,19 +34,23 @@ function computeAcceleration({ x, y, z }: Vector3, air: Aerodynamics): Vector3 {
   };
 }
 
-export function addScaled(base: Vector3, step: Vector3, factor: number): Vector3 {
+function addScaled(base: Vector3, step: Vector3, factor: number): Vector3 {
   return { x: base.x + step.x * factor, y: base.y + step.y * factor, z: base.z + step.z * factor };
 }
 
-/** One step of the midpoint method. Steps of 0.4 s err by centimetres over a whole flight. */
-export function advanceBall(
-  { position, velocity }: BallState,
-  air: Aerodynamics,
-  stepS: number,
-): BallState {
+/** One step of the midpoint method. */
+function stepBall({ position, velocity }: BallState, air: Aerodynamics, stepS: number): BallState {
   const middleVelocity = addScaled(velocity, computeAcceleration(velocity, air), stepS / 2);
   return {
     position: addScaled(position, middleVelocity, stepS),
     velocity: addScaled(velocity, computeAcceleration(middleVelocity, air), stepS),
   };
+}
+
+export function advanceBall(start: BallState, air: Aerodynamics, durationS: number): BallState {
+  const stepCount = Math.ceil(Math.abs(durationS) / MAX_STEP_S);
+  let state = start;
+  for (let count = 0; count < stepCount; count++)
+    state = stepBall(state, air, durationS / stepCount);
+  return state;
 }

@@ -1,59 +1,49 @@
-import { fitFlight, type FlightFit, type Goal } from './fitFlight';
+import { fitWithLikeliestLens } from './fitWithLikeliestLens';
 import { mapValues, type Gaussian } from './leastSquares';
 import { measureFlight, METERS_PER_YARD, type FlightQuantities } from './measureFlight';
 import { CROSSBAR_HEIGHT_M, POST_WIDTHS_M } from '../../domain/flight/goalPosts';
-import type { BallTrack, Flight } from '../../schemas/flight';
+import type { BallTrack, Flight, Uprights } from '../../schemas/flight';
 import { OUTCOME_RESULTS, type OutcomeResult } from '../../schemas/terms';
-import { DEGREES_PER_RADIAN } from '../../utils/geometry';
 import { computeSigmoid, roundTo } from '../../utils/statistics';
 import type { FlightOptions } from '../KickEngine';
 
 type Estimates = Record<keyof FlightQuantities, Gaussian>;
 
 /** A quantity with a greater standard deviation is withheld. */
-const MAX_DEVIATIONS: FlightQuantities = {
-  directionDeg: 1.5,
-  launchAngleDeg: 3,
-  speedMps: 2.5,
-  distanceYd: 4.5,
-  goodFromYd: 6,
-  crossingX: 0.8,
-  crossingY: 1.5,
+const MAX_DEVIATIONS: Record<keyof FlightQuantities, (value: number) => number> = {
+  directionDeg: () => 1.5,
+  launchAngleDeg: () => 3,
+  speedMps: (value) => 0.1 * value,
+  distanceYd: (value) => 0.1 * value,
+  goodFromYd: (value) => 0.135 * value,
+  crossingX: () => 0.8,
+  crossingY: () => 2.5,
 };
-const MIN_RESULT_PROBABILITY = 0.93;
+/** A ball that is lost sooner may have hit a net or a lineman. */
+const MIN_CALLED_FLIGHT_MS = 600;
+const MIN_RESULT_PROBABILITY = 0.9;
 /** A ball that passes this near the posts can hit them. */
 const BALL_RADIUS_M = 0.12;
+/** What a goal 70 yd away spans at the spot, for a lens 3 m behind it. */
+const MIN_WIDTH_AT_SPOT_M = 0.25;
 const MAX_RMS_RESIDUAL = 3;
 /** With this slope the sigmoid is within 0.01 of the normal distribution function. */
 const PROBIT_SLOPE = 1.702;
-
-/** In lengths of the frame's longer side: a phone's main lens films 58° to 70° along it. */
-const MAIN_LENS_FOCAL_LENGTH = 0.8;
-/** Relative standard deviations of the focal length. */
-const FOCAL_DEVIATIONS = { measured: 0.02, mainLens: 0.075, anyLens: 0.6 };
-/** Twice the log of the prior odds that a video was filmed on the main lens, with no zoom. */
-const MAIN_LENS_DEVIANCE_MARGIN = 2;
-
-function fitWithLikeliestLens(track: BallTrack, goal: Goal): FlightFit {
-  const { verticalFovDeg, aspectRatio } = track.scene;
-  const fitWithLens = (focalLength: number, deviation: number): FlightFit =>
-    fitFlight(track, goal, { mean: Math.log(focalLength), deviation });
-  if (verticalFovDeg !== undefined) {
-    const focalLength = 0.5 / Math.tan(verticalFovDeg / 2 / DEGREES_PER_RADIAN);
-    return fitWithLens(focalLength, FOCAL_DEVIATIONS.measured);
-  }
-  const focalLength = MAIN_LENS_FOCAL_LENGTH * Math.max(1, aspectRatio);
-  const mainLensFit = fitWithLens(focalLength, FOCAL_DEVIATIONS.mainLens);
-  const anyLensFit = fitWithLens(focalLength, FOCAL_DEVIATIONS.anyLens);
-  const isMainLens = mainLensFit.deviance < anyLensFit.deviance + MAIN_LENS_DEVIANCE_MARGIN;
-  return isMainLens ? mainLensFit : anyLensFit;
-}
 
 function computeProbabilityAbove({ mean, deviation }: Gaussian, limitM: number): number {
   return computeSigmoid((PROBIT_SLOPE * (mean - limitM)) / Math.hypot(deviation, BALL_RADIUS_M));
 }
 
-function callResult({ crossingX, crossingY }: Estimates, postWidthM: number): OutcomeResult | null {
+/** Posts that are narrower than the setting look further away, and a good kick then looks short. */
+function isShortOfNarrowPosts({ goodFromYd, distanceYd }: Estimates, postWidthM: number): boolean {
+  return !(
+    goodFromYd.mean + goodFromYd.deviation / 2 >
+    (distanceYd.mean * POST_WIDTHS_M.college) / postWidthM
+  );
+}
+
+function callResult(estimates: Estimates, postWidthM: number): OutcomeResult | null {
+  const { crossingX, crossingY } = estimates;
   const reachProbability = computeProbabilityAbove(crossingY, 0);
   const leftProbability = 1 - computeProbabilityAbove(crossingX, -postWidthM / 2);
   const rightProbability = computeProbabilityAbove(crossingX, postWidthM / 2);
@@ -61,16 +51,28 @@ function callResult({ crossingX, crossingY }: Estimates, postWidthM: number): Ou
   const good = (1 - wideProbability) * computeProbabilityAbove(crossingY, CROSSBAR_HEIGHT_M);
   const probabilities: Record<OutcomeResult, number> = {
     good,
-    short: 1 - good - reachProbability * wideProbability,
+    short: isShortOfNarrowPosts(estimates, postWidthM)
+      ? 1 - good - reachProbability * wideProbability
+      : 0,
     wide_left: reachProbability * leftProbability,
     wide_right: reachProbability * rightProbability,
   };
   return OUTCOME_RESULTS.find((result) => probabilities[result] >= MIN_RESULT_PROBABILITY) ?? null;
 }
 
+/** Null also for two taps that are too close together to be a goal. */
+function selectUprights(track: BallTrack, options: FlightOptions): Uprights | null {
+  const uprights = options.uprights ?? track.uprights;
+  if (!uprights) return null;
+  const { aspectRatio, spotScaleM } = track.scene;
+  const widthAtSpotM = Math.abs(uprights.right.x - uprights.left.x) * aspectRatio * spotScaleM;
+  return widthAtSpotM >= MIN_WIDTH_AT_SPOT_M ? uprights : null;
+}
+
 /** Decodes no video, so it can run again whenever the user changes one of the options. */
 export function estimateFlight(track: BallTrack, options: FlightOptions = {}): Flight {
-  const { postWidthM = POST_WIDTHS_M.high_school, uprights = track.uprights, distanceYd } = options;
+  const { postWidthM = POST_WIDTHS_M.high_school, distanceYd } = options;
+  const uprights = selectUprights(track, options);
   const distanceM = distanceYd === undefined ? undefined : distanceYd * METERS_PER_YARD;
   const fit = fitWithLikeliestLens({ ...track, uprights }, { postWidthM, distanceM });
   const errorFactor = fit.rmsResidual <= MAX_RMS_RESIDUAL ? Math.max(1, fit.rmsResidual) : Infinity;
@@ -83,12 +85,14 @@ export function estimateFlight(track: BallTrack, options: FlightOptions = {}): F
     crossingY: y,
     ...values
   } = mapValues(estimates, ({ mean, deviation }, key) =>
-    deviation <= MAX_DEVIATIONS[key] ? roundTo(mean, 1) : null,
+    deviation <= MAX_DEVIATIONS[key](mean) ? roundTo(mean, 1) : null,
   );
+  const trackedMs = track.path[track.path.length - 1].tMs - track.path[0].tMs;
+  const isCallable = values.directionDeg !== null && trackedMs >= MIN_CALLED_FLIGHT_MS;
   return {
     ...values,
     distanceYd: distanceYd ?? values.distanceYd,
     crossingM: x !== null && y !== null && y > 0 ? { x, y } : null,
-    result: uprights && callResult(estimates, postWidthM),
+    result: isCallable ? callResult(estimates, postWidthM) : null,
   };
 }

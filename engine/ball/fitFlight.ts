@@ -1,6 +1,6 @@
 import { advanceBall } from './ballistics';
 import { createFlightScene, type FlightScene, type SceneParameters } from './flightScene';
-import { solveLeastSquares, type Gaussian, type Solution } from './leastSquares';
+import { computeZScore, solveLeastSquares, type Gaussian, type Solution } from './leastSquares';
 import { convertToContactFrame } from '../../domain/flight/tracer';
 import type { BallTrack } from '../../schemas/flight';
 import { computeDistance, computeMidpoint, type Point } from '../../utils/geometry';
@@ -14,6 +14,8 @@ export interface Goal {
 export interface FlightFit extends Solution<keyof SceneParameters> {
   /** Of the path and the uprights, in standard deviations: 1 or less when the model explains them. */
   rmsResidual: number;
+  /** How far each point of the path after the spot lies from the fit, in standard deviations. */
+  pathErrors: number[];
 }
 
 interface BallObservation extends Point {
@@ -39,16 +41,14 @@ const TYPICAL_GOAL_SCALE_M = 45;
 /** Relative. From a hash mark the posts look up to 6% further away than they are. */
 const KNOWN_DISTANCE_DEVIATION = 0.03;
 const MEASURED_PITCH_DEVIATION_DEG = 1;
-const IMAGE_DEVIATION = 0.0012;
+const IMAGE_DEVIATION = 0.0005;
+/** A tap, or a corner that is inferred from the other one. */
+const CORNER_DEVIATION = 0.0015;
 /** The ball is not round, and a hand-held lens does not stay at the origin. */
-const BALL_DEVIATION_M = 0.035;
-/** A turn of the camera moves the edges of the frame further than its centre. */
-const DEVIATION_PER_SHIFT = 0.05;
+const BALL_DEVIATION_M = 0.02;
+/** Aligning frame after frame gathers error as the camera moves. */
+const DEVIATION_PER_ROOT_SHIFT = 0.02;
 const SPOT_DEVIATION_M = 0.1;
-
-function computeZScore(value: number, { mean, deviation }: Gaussian): number {
-  return (value - mean) / deviation;
-}
 
 function listObservations(track: BallTrack): Observations {
   const convertPoint = ({ x, y }: Point): Point => ({
@@ -80,7 +80,7 @@ function createPriors(
     rollDeg: { mean: rollDeg, deviation: 2 * rollErrorDeg },
     spotX: { mean: spot.x, deviation: SPOT_DEVIATION_M / spotScaleM },
     spotY: { mean: spot.y, deviation: SPOT_DEVIATION_M / spotScaleM },
-    logSpotScale: { mean: Math.log(spotScaleM), deviation: 0.15 },
+    logSpotScale: { mean: Math.log(spotScaleM), deviation: 0.1 },
     goalX: { mean: left ? computeMidpoint(left, right).x : 0, deviation: 0.5 },
     logGoalScale: { mean: Math.log(goalScaleM), deviation: 1 },
     velocityX: { mean: 0, deviation: 8 },
@@ -88,7 +88,8 @@ function createPriors(
     depthRatePerS: { mean: 3, deviation: 3 },
     launchLeadS: { mean: 0, deviation: 0.04 },
     logDragPerM: { mean: Math.log(0.012), deviation: 0.4 },
-    liftPerM: { mean: 0, deviation: 0.001 },
+    // Two filmed field goals both fit 0.012. A ball with no backspin has none.
+    liftPerM: { mean: 0.005, deviation: 0.005 },
     tailwindMps: { mean: 0, deviation: 2.5 },
     sideAccelerationMps2: { mean: 0, deviation: 0.8 },
   };
@@ -105,7 +106,7 @@ function listPathResiduals(scene: FlightScene, path: BallObservation[], leadS: n
     const deviation = Math.hypot(
       IMAGE_DEVIATION,
       (BALL_DEVIATION_M * scene.focalLength) / state.position.z,
-      DEVIATION_PER_SHIFT * cameraShift,
+      DEVIATION_PER_ROOT_SHIFT * Math.sqrt(cameraShift),
     );
     residuals.push((expected.x - x) / deviation, (expected.y - y) / deviation);
   });
@@ -121,7 +122,7 @@ function listCornerResiduals(scene: FlightScene, corners: Point[], { postWidthM 
       y: goalCenter.y,
       z: goalCenter.z - offsetM * Math.sin(goalBearingRad),
     });
-    return [(expected.x - x) / IMAGE_DEVIATION, (expected.y - y) / IMAGE_DEVIATION];
+    return [(expected.x - x) / CORNER_DEVIATION, (expected.y - y) / CORNER_DEVIATION];
   });
 }
 
@@ -140,19 +141,34 @@ function listSceneResiduals(scene: FlightScene, { distanceM }: Goal, pitchDeg?: 
 }
 
 /** Fits the camera and the flight together. `logFocalLength` is in frame heights. */
-export function fitFlight(track: BallTrack, goal: Goal, logFocalLength: Gaussian): FlightFit {
+export function fitFlight(
+  track: BallTrack,
+  goal: Goal,
+  logFocalLength: Gaussian,
+  start?: SceneParameters,
+): FlightFit {
   const observations = listObservations(track);
   const listImageResiduals = (scene: FlightScene, { launchLeadS }: SceneParameters): number[] =>
     listPathResiduals(scene, observations.path, launchLeadS).concat(
       listCornerResiduals(scene, observations.corners, goal),
     );
   const priors = createPriors(track.scene, observations, goal, logFocalLength);
-  const solution = solveLeastSquares(priors, (parameters) => {
-    const scene = createFlightScene(parameters);
-    return listImageResiduals(scene, parameters).concat(
-      listSceneResiduals(scene, goal, track.scene.pitchDeg),
-    );
-  });
+  const solution = solveLeastSquares(
+    priors,
+    (parameters) => {
+      const scene = createFlightScene(parameters);
+      return listImageResiduals(scene, parameters).concat(
+        listSceneResiduals(scene, goal, track.scene.pitchDeg),
+      );
+    },
+    start,
+  );
   const residuals = listImageResiduals(createFlightScene(solution.values), solution.values);
-  return { ...solution, rmsResidual: Math.sqrt(computeMean(residuals.map((r) => r * r))) };
+  return {
+    ...solution,
+    rmsResidual: Math.sqrt(computeMean(residuals.map((residual) => residual ** 2))),
+    pathErrors: observations.path.map((_, index) =>
+      Math.hypot(residuals[2 * index], residuals[2 * index + 1]),
+    ),
+  };
 }

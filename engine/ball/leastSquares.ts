@@ -22,8 +22,14 @@ export interface Solution<Name extends string> {
 /** In prior deviations. */
 const GRADIENT_STEP = 1e-4;
 /** The library has no test of convergence. The flight's model needs four or five iterations. */
-const ITERATION_COUNT = 6;
+const COLD_ITERATION_COUNT = 6;
+const WARM_ITERATION_COUNT = 3;
+const MAX_Z_SCORE = 8;
 const MAX_RESIDUAL = 1000;
+
+export function computeZScore(value: number, { mean, deviation }: Gaussian): number {
+  return (value - mean) / deviation;
+}
 
 /** A trial far from the solution can give NaN or Infinity, on which the library throws. */
 function limitResidual(residual: number): number {
@@ -41,10 +47,14 @@ export function mapValues<Key extends string, Input, Output>(
   return result;
 }
 
-/** The most probable values. Each residual must be divided by its standard deviation. */
+/**
+ * The most probable values. Each residual must be divided by its standard deviation. `start` is the
+ * solution of a similar problem.
+ */
 export function solveLeastSquares<Name extends string>(
   priors: Record<Name, Gaussian>,
   listResiduals: (values: Values<Name>) => number[],
+  start?: Values<Name>,
 ): Solution<Name> {
   // The library sees z-scores, which have one scale and are their own prior residuals.
   const convertToValues = (zScores: number[]): Values<Name> =>
@@ -52,7 +62,9 @@ export function solveLeastSquares<Name extends string>(
   const listAllResiduals = (zScores: number[]): number[] =>
     listResiduals(convertToValues(zScores)).map(limitResidual).concat(zScores);
 
-  const initialValues = Object.keys(priors).map(() => 0);
+  const initialValues = Object.values<number>(
+    mapValues(priors, (prior, name) => (start ? computeZScore(start[name], prior) : 0)),
+  );
   const rowIndices = listAllResiduals(initialValues).map((_, index) => index);
   const { parameterValues: zScores, parameterError: squareSum } = levenbergMarquardt(
     { x: rowIndices, y: rowIndices.map(() => 0) },
@@ -60,7 +72,13 @@ export function solveLeastSquares<Name extends string>(
       const residuals = listAllResiduals(trialScores);
       return (rowIndex) => residuals[rowIndex];
     },
-    { initialValues, gradientDifference: GRADIENT_STEP, maxIterations: ITERATION_COUNT },
+    {
+      initialValues,
+      minValues: initialValues.map(() => -MAX_Z_SCORE),
+      maxValues: initialValues.map(() => MAX_Z_SCORE),
+      gradientDifference: GRADIENT_STEP,
+      maxIterations: start ? WARM_ITERATION_COUNT : COLD_ITERATION_COUNT,
+    },
   );
 
   const stepAlong = (direction: number[]): number[] =>

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { TYPICAL_ERRORS } from '../../../domain/scoring/typicalErrors';
 import { getKickPose } from '../../../engine/__tests__/scriptedClip';
 import { computeDistance } from '../../../utils/geometry';
+import fieldGoalTruth from '../../clips/field_goal.truth.json';
 import leftTruth from '../../clips/left_foot_kick.truth.json';
 import rightTruth from '../../clips/right_foot_kick.truth.json';
 import { rotateByMetadata, runFfmpeg } from '../../testing/testClips';
@@ -52,6 +53,8 @@ describe('one kick a clip', () => {
       empty: new Uint8Array(0),
       right: readSample('right_foot_kick'),
       left: readSample('left_foot_kick'),
+      'field goal': readSample('field_goal'),
+      'practice swing': readSample('practice_swing'),
       walk: readSample('no_kick_walk'),
       'upper body': readSample('upper_body_only'),
       'rotated à 90° (copy #2)': rotateByMetadata(convertSample('transpose=cclock')),
@@ -107,8 +110,25 @@ describe('one kick a clip', () => {
     },
   );
 
+  test('the field goal has its result, and a path that starts at contact', () => {
+    const { flight, eventsMs } = reports['field goal'];
+    expect(flight.result).toBe(fieldGoalTruth.flight.result);
+    expect(flight.path[0].tMs).toBe(eventsMs.contact);
+  });
+
+  test.each([
+    ['directionDeg', 1],
+    ['launchAngleDeg', 2],
+    ['speedMps', 1.5],
+    ['distanceYd', 2],
+  ])("the field goal's %s errs by less than %d", (key, maxError) => {
+    const error = reports['field goal'].flight[key] - fieldGoalTruth.flight[key];
+    expect(Math.abs(error)).toBeLessThan(maxError);
+  });
+
   test.each([
     ['walk', 'no_kick', 'No kick found'],
+    ['practice swing', 'no_kick', 'No ball was kicked'],
     ['upper body', 'body_not_visible', 'Whole body not visible'],
     ['empty', 'invalid_video', 'empty'],
     ['quarter speed', 'invalid_video', 'slow motion'],

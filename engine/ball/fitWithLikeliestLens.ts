@@ -1,0 +1,48 @@
+import { fitFlight, type FlightFit, type Goal } from './fitFlight';
+import type { Gaussian } from './leastSquares';
+import type { BallTrack } from '../../schemas/flight';
+import { DEGREES_PER_RADIAN } from '../../utils/geometry';
+
+/** In lengths of the frame's longer side: a phone's main lens films 58° to 70° along it. */
+const MAIN_LENS_FOCAL_LENGTH = 0.8;
+/** Relative standard deviations of the focal length. */
+const FOCAL_DEVIATIONS = { measured: 0.02, mainLens: 0.075, anyLens: 0.6 };
+/** Twice the log of the prior odds that a video was filmed on the main lens, with no zoom. */
+const MAIN_LENS_DEVIANCE_MARGIN = 2;
+
+/** In standard deviations. A point further from the fit is not the ball, or only part of it. */
+const MAX_PATH_ERROR = 2.5;
+
+function createLensPrior(
+  { aspectRatio, verticalFovDeg }: BallTrack['scene'],
+  deviation: number,
+): Gaussian {
+  if (verticalFovDeg === undefined) {
+    return { mean: Math.log(MAIN_LENS_FOCAL_LENGTH * Math.max(1, aspectRatio)), deviation };
+  }
+  const focalLength = 0.5 / Math.tan(verticalFovDeg / 2 / DEGREES_PER_RADIAN);
+  return { mean: Math.log(focalLength), deviation: FOCAL_DEVIATIONS.measured };
+}
+
+function removeOutlier(track: BallTrack, { pathErrors }: FlightFit): BallTrack {
+  const maxError = Math.max(...pathErrors);
+  if (!(maxError > MAX_PATH_ERROR)) return track;
+  return { ...track, path: track.path.filter((_, index) => pathErrors[index - 1] !== maxError) };
+}
+
+/** Assumes the phone's main lens, unless the lens was measured or the kick is implausible with it. */
+export function fitWithLikeliestLens(fullTrack: BallTrack, goal: Goal): FlightFit {
+  const { scene, uprights } = fullTrack;
+  const anyLens = createLensPrior(scene, FOCAL_DEVIATIONS.anyLens);
+  const firstFit = fitFlight(fullTrack, goal, anyLens);
+  const track = removeOutlier(fullTrack, firstFit);
+  const anyLensFit =
+    track === fullTrack ? firstFit : fitFlight(track, goal, anyLens, firstFit.values);
+  // Without uprights there is no horizon, and too little else would expose a zoom.
+  if (scene.verticalFovDeg !== undefined || !uprights) return anyLensFit;
+
+  const mainLens = createLensPrior(scene, FOCAL_DEVIATIONS.mainLens);
+  const mainLensFit = fitFlight(track, goal, mainLens, anyLensFit.values);
+  const isMainLens = mainLensFit.deviance < anyLensFit.deviance + MAIN_LENS_DEVIANCE_MARGIN;
+  return isMainLens ? mainLensFit : anyLensFit;
+}

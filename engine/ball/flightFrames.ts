@@ -1,0 +1,20 @@
+import { listWindowFrames } from '../kick/framePlan';
+
+/** From contact, the frame that shows the background: the ball is still on its spot. */
+export const BACKGROUND_MS = -90;
+/** From contact: the ball has left the foot. */
+export const MIN_FLIGHT_MS = 70;
+
+/** On the grid of the tracked frames, where the camera's shift is measured and not interpolated. */
+const FLIGHT_WINDOWS = [
+  { startMs: MIN_FLIGHT_MS, endMs: 469, intervalMs: 200 / 3 },
+  { startMs: 500, endMs: 1099, intervalMs: 200 },
+  { startMs: 1100, endMs: 2499, intervalMs: 400 },
+];
+
+/** The times of at most 13 frames. */
+export function listFlightTimesMs(timestampsMs: readonly number[], contactMs: number): number[] {
+  return listWindowFrames(timestampsMs, { contactMs, timeScale: 1 }, FLIGHT_WINDOWS)
+    .map((frameIndex) => timestampsMs[frameIndex])
+    .filter((tMs) => tMs > contactMs + MIN_FLIGHT_MS / 2);
+}

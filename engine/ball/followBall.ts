@@ -1,0 +1,83 @@
+import { createBallTrack } from './createBallTrack';
+import { estimateFlight } from './estimateFlight';
+import { findPath } from './findPath';
+import { findRestingBall } from './findRestingBall';
+import { findUprights } from './findUprights';
+import { createFrameCache, type FrameCache, type FrameCacheOptions } from './FrameCache';
+import { isSpotEmpty } from './isSpotEmpty';
+import { createSpotView, type SpotView } from './SpotView';
+import type { BallTrack, Flight } from '../../schemas/flight';
+import { throwIfCancelled } from '../../utils/cancellation';
+import type { Point } from '../../utils/geometry';
+import type { Camera } from '../camera/Camera';
+import type { FrameSource } from '../FrameSource';
+import type { TrackedKick } from '../kick/TrackedKick';
+import type { AnalyzeOptions } from '../KickEngine';
+
+export interface BallAnalysis {
+  /** Where the ball at rest meets the ground or its tee, in the steady frame. */
+  base: Point | null;
+  /** True only when the swing plainly had no ball. A ball that is hard to see is not missing. */
+  isMissing: boolean;
+  ballTrack: BallTrack | null;
+  flight: Flight | null;
+}
+
+const UNSEEN_BALL: BallAnalysis = { base: null, isMissing: false, ballTrack: null, flight: null };
+
+async function analyzeBall(
+  view: SpotView,
+  frameCache: FrameCache,
+  options: AnalyzeOptions,
+): Promise<BallAnalysis> {
+  const restingBase = await findRestingBall(view, frameCache);
+  const base = restingBase && view.convertToSteady(restingBase);
+  const path = await findPath(view, frameCache);
+  if (path.length === 0) {
+    const isMissing = await isSpotEmpty(view, frameCache);
+    return { ...UNSEEN_BALL, isMissing, base: isMissing ? null : base };
+  }
+  const lastFlightMs = path[path.length - 1].flightMs;
+  const uprights = options.uprights ? null : await findUprights(view, frameCache, lastFlightMs);
+  const ballTrack = createBallTrack(
+    view,
+    frameCache.timestampsMs,
+    { restingBase, path, uprights },
+    options,
+  );
+  return { base, isMissing: false, ballTrack, flight: estimateFlight(ballTrack, options) };
+}
+
+/** Rejects only when cancelled: a kick is scored whatever becomes of its ball. */
+export async function followBall(
+  kick: TrackedKick,
+  camera: Camera,
+  frameSource: FrameSource,
+  options: AnalyzeOptions & FrameCacheOptions = {},
+): Promise<BallAnalysis> {
+  const frameCache = createFrameCache(frameSource, camera, options);
+  try {
+    return await analyzeBall(createSpotView(kick, camera), frameCache, options);
+  } catch {
+    throwIfCancelled(options.signal);
+    return UNSEEN_BALL;
+  } finally {
+    frameCache.releaseFrames();
+  }
+}
+
+/** `followBall`'s `isMissing` alone. It decodes four frames when there is a ball. */
+export async function isBallMissing(
+  kick: TrackedKick,
+  camera: Camera,
+  frameSource: FrameSource,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  const view = createSpotView(kick, camera);
+  const frameCache = createFrameCache(frameSource, camera, { signal });
+  try {
+    return (await isSpotEmpty(view, frameCache)) && (await findPath(view, frameCache)).length === 0;
+  } finally {
+    frameCache.releaseFrames();
+  }
+}
