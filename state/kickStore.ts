@@ -46,7 +46,7 @@ export interface KickState {
   /** Shows the failure even when it cannot be written. Never rejects. */
   failKick(kickId: string, errorCode: KickErrorCode): Promise<void>;
   deleteKicks(kickIds: string[]): Promise<void>;
-  /** Also removes the files that no row names. The daily count stays. */
+  /** Also removes practices, attempts and the files that no row names. The daily count stays. */
   deleteAllKicks(): Promise<void>;
   /** Removes the videos of the done kicks before `date`, and keeps the rest of each kick. */
   removeVideosBefore(date: LocalDate): Promise<void>;
@@ -88,6 +88,9 @@ export async function loadKickStore(
 
     async deleteAllKicks() {
       await deleteKicks((await get().waitForHistory()).flatMap(listKickIds));
+      for (const { date } of get().days) {
+        await updateDay(date, (day) => ({ ...day, practices: [], attempts: [] }));
+      }
       if (listKicks(get().days).length === 0) await fileStore.removePath(KICKS_DIRECTORY);
     },
 

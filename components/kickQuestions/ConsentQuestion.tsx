@@ -30,7 +30,7 @@ export function ConsentQuestion({ request }: { request: ConsentRequest }): React
         <Notice
           tone="warning"
           title={`This includes ${formatCount(request.otherKickCount, 'other kick')} that you haven’t sent`}
-          message="To keep a kick back, delete it from Home first."
+          message="To keep one back, open it from Home and delete it first."
         />
       )}
       {needsGuardian(request.level) && (

@@ -94,6 +94,16 @@ test.each([
   expect(app.listDoneKicks()).toHaveLength(2);
 });
 
+test('does not count a kick twice that format 1 dated on another day than its recording', async () => {
+  const recordingId = '56e6bb74-68f4-42ba-b880-61adeae30971';
+  const text = sample.files[DONE_PATH].replace(DONE_RECORD.recordingId, recordingId);
+  const app = await launchSample(({ files }) => files.set(DONE_PATH, text));
+
+  expect(await app.trackRecording(recordingId, [{ startMs: 1000, endMs: 3000 }])).toEqual([
+    { status: 'duplicate', kickId: DONE_ID },
+  ]);
+});
+
 test('keeps a damaged kick’s text and files', async () => {
   const app = await launchSample(({ files }) => files.set(DONE_PATH, '{"formatVersion":1,"rec'));
   const damagedKicks = app.stores.kicks.getState().days.flatMap((day) => day.damagedKicks);

@@ -1,3 +1,5 @@
+import sample from './fixtures/format2.json';
+import { installSample } from './support/storedSample';
 import { createGate, GOOD_OUTCOME, installApp, launchApp, TODAY } from './support/testApp';
 import { computeTotals } from '../../domain/progress/totals';
 import { exportKicksCsv } from '../../repositories/exportKicksCsv';
@@ -26,6 +28,14 @@ test('deleting the best kick recomputes all three totals and removes its files',
     bestScore: 70,
   });
   expect(fileStore.listFiles(`kicks/${oldestId}`)).toEqual([]);
+});
+
+test('deleting all kicks leaves no old day behind, whatever it held', async () => {
+  const app = await launchApp(await installSample(sample));
+  app.services.clock.setNow(new Date('2027-01-20T12:00'));
+  await app.stores.kicks.getState().deleteAllKicks();
+
+  expect(app.services.keyValueStore.entries.has('day.2027-01-06')).toBe(false);
 });
 
 test('an id that is not a kick’s deletes nothing', async () => {

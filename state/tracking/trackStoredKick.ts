@@ -1,9 +1,9 @@
 import { reuseTappedUprights } from './flightEdits';
 import { ClipRefusedError, type ClipRefusalCode } from '../../domain/clips/clipRefusal';
 import { getKnownGoal } from '../../domain/flight/kickFlight';
-import { findKick } from '../../domain/kicks/kickLists';
+import { findKick, listKicks } from '../../domain/kicks/kickLists';
 import { applyAnalysis } from '../../domain/kicks/kickStates';
-import { findKickAt, listRecordingKicks } from '../../domain/kicks/recordingKicks';
+import { findKickAt } from '../../domain/kicks/recordingKicks';
 import type { AnalyzeOptions } from '../../engine/KickEngine';
 import {
   attachKickFile,
@@ -68,10 +68,9 @@ async function trackClip(
 
   const { days, deleteKicks, updateKick } = kicks.getState();
   const contactMs = analysis.eventsMs.contact;
-  const recordingKicks = listRecordingKicks(days, {
-    id: kick.recordingId,
-    localDate: kick.localDate,
-  });
+  const recordingKicks = listKicks(days).filter(
+    ({ recordingId }) => recordingId === kick.recordingId,
+  );
   const savedKick = findKickAt(recordingKicks, kick.trimStartMs + contactMs);
   if (savedKick) {
     await deleteKicks([kick.id]);
