@@ -2,6 +2,7 @@
 export const MODEL_FILE_NAMES = {
   detector: 'pose_solution_packed_assets.data',
   landmarksFull: 'pose_landmark_full.tflite',
+  landmarksLite: 'pose_landmark_lite.tflite',
 } as const;
 
 export type ModelName = keyof typeof MODEL_FILE_NAMES;

@@ -7,9 +7,8 @@ import { createPoseEstimator, type PoseEstimator } from './pose/createPoseEstima
 import { createLiveDetector } from './scan/createLiveDetector';
 import { scanForKicks } from './scan/scanForKicks';
 
-/** Live detection runs during an analysis, and they share the models and input tensors. */
-function serializeCalls(poseEstimator: PoseEstimator): PoseEstimator {
-  const mutex = new Mutex();
+/** Live detection runs during an analysis, and the runtime takes one call at a time. */
+function serializeCalls(poseEstimator: PoseEstimator, mutex: Mutex): PoseEstimator {
   return (frame, frameSize) => {
     const { detectPeople, estimatePose } = poseEstimator(frame, frameSize);
     return {
@@ -20,13 +19,15 @@ function serializeCalls(poseEstimator: PoseEstimator): PoseEstimator {
 }
 
 export function createKickEngine(runtime: InferenceRuntime): KickEngine {
-  const poseEstimator = serializeCalls(createPoseEstimator(runtime));
+  const runtimeMutex = new Mutex();
+  const poseEstimator = serializeCalls(createPoseEstimator(runtime), runtimeMutex);
+  const liteEstimator = serializeCalls(createPoseEstimator(runtime, 'landmarksLite'), runtimeMutex);
   const mutex = new Mutex();
   return {
     analyzeClip: (frameSource, options) =>
       mutex.runExclusive(() => analyzeClip(poseEstimator, frameSource, options)),
     scanForKicks: (frameSource, options) =>
       mutex.runExclusive(() => scanForKicks(poseEstimator, frameSource, options)),
-    createLiveDetector: (frameSize) => createLiveDetector(poseEstimator, frameSize),
+    createLiveDetector: (frameSize) => createLiveDetector(liteEstimator, frameSize),
   };
 }

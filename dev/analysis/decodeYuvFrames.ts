@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { getYuvByteCount } from './readYuvRegion';
@@ -15,9 +15,16 @@ interface DecodeOptions {
 /** A demuxer seeks by decode time, and can land on a key frame that is displayed too late. */
 const SEEK_MARGIN_SECONDS = 0.5;
 
+/** The first frame's time in FFmpeg, which for some fragmented files is not `firstFrameMs`. */
+function readStartSeconds(clipPath: string, videoTrackIndex: number): number {
+  const options = `-v quiet -select_streams V:${videoTrackIndex} -show_entries stream=start_time`;
+  const commandArguments = [...options.split(' '), '-of', 'csv=p=0', `file:${clipPath}`];
+  return parseFloat(execFileSync('ffprobe', commandArguments, { encoding: 'utf8' }));
+}
+
 function listFfmpegArguments(
   clipPath: string,
-  { frameSize, timestampsMs, firstFrameMs, videoTrackIndex }: ContainerInfo,
+  { frameSize, timestampsMs, videoTrackIndex }: ContainerInfo,
   { firstFrameIndex = 0, framesPerSecond }: DecodeOptions,
 ): string[] {
   const { width, height } = limitFrameSize(frameSize);
@@ -26,11 +33,11 @@ function listFfmpegArguments(
   if (framesPerSecond) filters.unshift('setpts=PTS-STARTPTS', `fps=${framesPerSecond}:round=up`);
   if (firstFrameIndex > 0) {
     const boundaryMs = (timestampsMs[firstFrameIndex - 1] + timestampsMs[firstFrameIndex]) / 2;
-    const startSeconds = (firstFrameMs + boundaryMs) / 1000;
+    const startSeconds = readStartSeconds(clipPath, videoTrackIndex) + boundaryMs / 1000;
     // These flags keep the track's own timestamps. By default the earliest track would start at 0.
     inputOptions.push('-copyts', '-noaccurate_seek', '-seek_timestamp', '1');
     inputOptions.push('-ss', Math.max(0, startSeconds - SEEK_MARGIN_SECONDS).toFixed(6));
-    filters.unshift(`trim=start=${startSeconds.toFixed(6)}`);
+    filters.unshift(`select='gte(t,${startSeconds.toFixed(6)})'`);
   }
   return [
     [...inputOptions, '-i', `file:${clipPath}`],

@@ -7,11 +7,11 @@ import { limitFrameSize, type FrameSource } from '../../engine/FrameSource';
 import { readClipInfo, type ContainerInfo } from '../../services/video/readClipInfo';
 
 /** FFmpeg only decodes forwards, so the latest frames are kept for the engine's next pass. */
-const FRAME_CACHE_BYTES = 256 * 1024 * 1024;
+const FRAME_CACHE_BYTES = 512 * 1024 * 1024;
 /** To skip more frames than this, a seek is faster than decoding them. */
 const MAX_SKIPPED_FRAME_COUNT = 120;
 
-/** Needs `ffmpeg` on PATH. Calls to `decodeFrame` must not overlap. */
+/** Needs `ffmpeg` and `ffprobe` on PATH. Calls to `decodeFrame` must not overlap. */
 export function createNodeFrameSource(clipPath: string, clipInfo: ContainerInfo): FrameSource {
   const frameSize = limitFrameSize(clipInfo.frameSize);
   const cacheCapacity = Math.floor(FRAME_CACHE_BYTES / getYuvByteCount(frameSize));

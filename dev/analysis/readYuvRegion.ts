@@ -85,18 +85,24 @@ export function readYuvRegion(
   const blueOffset = frameSize.width * frameSize.height;
   const redOffset = blueOffset + chromaSize.width * chromaSize.height;
   const lumas = resizePlane(frame, frameSize, region, outputSize);
-  const blues = resizePlane(frame.subarray(blueOffset), chromaSize, chromaRegion, outputSize);
-  const reds = resizePlane(frame.subarray(redOffset), chromaSize, chromaRegion, outputSize);
+  // The output's chroma is subsampled too, as in the JPEG that a region passes through on a phone.
+  const chromaOutput = getChromaSize(outputSize);
+  const blues = resizePlane(frame.subarray(blueOffset), chromaSize, chromaRegion, chromaOutput);
+  const reds = resizePlane(frame.subarray(redOffset), chromaSize, chromaRegion, chromaOutput);
 
   const pixels = new Uint8ClampedArray(lumas.length * 4);
-  for (let index = 0; index < lumas.length; index++) {
-    const luma = 1.164 * (lumas[index] - 16);
-    const blue = blues[index] - 128;
-    const red = reds[index] - 128;
-    pixels[4 * index] = luma + 1.793 * red;
-    pixels[4 * index + 1] = luma - 0.213 * blue - 0.533 * red;
-    pixels[4 * index + 2] = luma + 2.112 * blue;
-    pixels[4 * index + 3] = 255;
+  for (let row = 0, index = 0; row < outputSize.height; row++) {
+    const chromaRowStart = (row >> 1) * chromaOutput.width;
+    for (let column = 0; column < outputSize.width; column++, index++) {
+      // The array clamps an integer much faster than it rounds a fraction.
+      const luma = 1.164 * (lumas[index] - 16) + 0.5;
+      const blue = blues[chromaRowStart + (column >> 1)] - 128;
+      const red = reds[chromaRowStart + (column >> 1)] - 128;
+      pixels[4 * index] = (luma + 1.793 * red) | 0;
+      pixels[4 * index + 1] = (luma - 0.213 * blue - 0.533 * red) | 0;
+      pixels[4 * index + 2] = (luma + 2.112 * blue) | 0;
+      pixels[4 * index + 3] = 255;
+    }
   }
   return { ...outputSize, pixels: new Uint8Array(pixels.buffer), channelOrder: 'RGBA' };
 }

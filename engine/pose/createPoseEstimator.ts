@@ -7,7 +7,7 @@ import {
 } from './tensorsToDetections';
 import { convertTensorsToPose, LANDMARK_INPUT_SIDE, type PoseEstimate } from './tensorsToPose';
 import type { DecodedFrame, Size } from '../FrameSource';
-import type { InferenceRuntime } from '../InferenceRuntime';
+import type { InferenceRuntime, ModelName } from '../InferenceRuntime';
 
 /** BlazePose on one decoded frame. Calls must not overlap: they share the input tensors. */
 export interface FramePoseEstimator {
@@ -17,7 +17,10 @@ export interface FramePoseEstimator {
 
 export type PoseEstimator = (frame: DecodedFrame, frameSize: Size) => FramePoseEstimator;
 
-export function createPoseEstimator(runtime: InferenceRuntime): PoseEstimator {
+export function createPoseEstimator(
+  runtime: InferenceRuntime,
+  landmarkModel: Exclude<ModelName, 'detector'> = 'landmarksFull',
+): PoseEstimator {
   const detectorInput = createInputTensor(DETECTOR_INPUT_SIDE, -1, 1);
   const landmarkInput = createInputTensor(LANDMARK_INPUT_SIDE, 0, 1);
 
@@ -30,7 +33,7 @@ export function createPoseEstimator(runtime: InferenceRuntime): PoseEstimator {
     async estimatePose(region) {
       await convertRegionToTensor(frame, frameSize, region, landmarkInput);
       return convertTensorsToPose(
-        await runtime.runModel('landmarksFull', landmarkInput.values),
+        await runtime.runModel(landmarkModel, landmarkInput.values),
         region,
       );
     },

@@ -11,6 +11,7 @@ import {
 } from '../kick/findCandidates';
 import { computePoseFeatures } from '../kick/poseFeatures';
 import type { PeopleTracker } from '../tracking/createPeopleTracker';
+import { computeAnkleTravel, isCrouching } from '../tracking/trackMotion';
 
 interface SelectedKick extends ScannedKick {
   candidate: KickCandidate;
@@ -27,6 +28,8 @@ export interface KickSelector {
 const STRIDE_MS = 450;
 /** In leg lengths. From behind, a straight-on kicker's feet are never this far apart. */
 const STRIDE_WIDTH = 1.1;
+/** In region sides. */
+const MIN_SWING_TRAVEL = 0.06;
 const MIN_CANDIDATE_SCORE = 2;
 /** Strides seldom reach this template score. */
 const MIN_LIKELY_SCORE = 7;
@@ -37,17 +40,27 @@ export function isLikely({ match }: KickCandidate): boolean {
   return match.score >= MIN_LIKELY_SCORE;
 }
 
+/** A weak match just before or after a kick is a stride of its approach or landing. */
+function getMinIntervalMs(candidate: KickCandidate): number {
+  return isLikely(candidate) ? MIN_KICK_INTERVAL_MS : MAX_TAIL_MS;
+}
+
 function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: number): boolean {
   return others.some((other) => Math.abs(other.match.contactMs - match.contactMs) < rangeMs);
 }
 
-/** A run across the frame fits the straight-on template. */
-function isSidewaysRun({ track, match }: KickCandidate): boolean {
+/** A holder, a person at rest and a run across the frame can all fit the straight-on template. */
+function isOtherMovement({ track, match }: KickCandidate): boolean {
   const samples = selectBetween(track, match.contactMs - STRIDE_MS, match.contactMs + STRIDE_MS);
-  return (
-    match.style === 'straight_on' &&
-    samples.some((sample) => computePoseFeatures(sample, match.foot).ankleSeparation > STRIDE_WIDTH)
+  const isAtRest = samples.every(
+    (sample) => computeAnkleTravel(samples[0], sample) < MIN_SWING_TRAVEL,
   );
+  const isSidewaysRun =
+    match.style === 'straight_on' &&
+    samples.some(
+      (sample) => computePoseFeatures(sample, match.foot).ankleSeparation > STRIDE_WIDTH,
+    );
+  return isCrouching(samples) || isAtRest || isSidewaysRun;
 }
 
 /**
@@ -68,9 +81,9 @@ export function createKickSelector(
     const { score, contactMs } = candidate.match;
     return (
       score >= MIN_CANDIDATE_SCORE &&
-      contactMs >= Math.max(startMs, previousContactMs + MIN_KICK_INTERVAL_MS) &&
+      contactMs >= Math.max(startMs, previousContactMs + getMinIntervalMs(candidate)) &&
       isSwingVisible(candidate.track, contactMs, frameSize) &&
-      !isSidewaysRun(candidate)
+      !isOtherMovement(candidate)
     );
   }
 
@@ -80,7 +93,7 @@ export function createKickSelector(
     pending = [];
     // The likeliest comes first, so that a kick rules out its own approach strides.
     for (const candidate of findCandidates(tracker.tracks).filter(isPlausible)) {
-      if (isNear(candidate, [...confirmed, ...pending], MIN_KICK_INTERVAL_MS)) continue;
+      if (isNear(candidate, [...confirmed, ...pending], getMinIntervalMs(candidate))) continue;
       if (!isCertain(candidate) && isNear(candidate, rejected, STRIDE_MS)) continue;
       if (candidate.match.contactMs >= endMs) pending.push(candidate);
       else ((await confirmKick(candidate)) ? confirmed : rejected).push(candidate);

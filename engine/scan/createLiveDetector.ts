@@ -9,7 +9,8 @@ import type { ClipFrame } from '../tracking/ClipReader';
 import { createMotionDetector, UNKNOWN_MOTION } from '../tracking/createMotionDetector';
 import { createPeopleTracker, TRACK_TIMEOUT_MS } from '../tracking/createPeopleTracker';
 import { insertFrame } from '../tracking/refineTrack';
-import type { PoseSample, Track } from '../tracking/Track';
+import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
+import { isCrouching, isMoving } from '../tracking/trackMotion';
 
 interface LiveFrame extends ClipFrame {
   image: DecodedFrame;
@@ -21,11 +22,20 @@ const MAX_IDLE_INTERVAL_MS = 450;
 const SWING_RADIUS_MS = 480;
 const SWING_SEARCH_STEP_MS = 60;
 const MIN_SWING_SCORE = 1.5;
+/** In leg lengths. A walker lifts a foot less. */
+const MIN_SWING_LIFT = 0.33;
+
+function hasRaisedFoot(sample: PoseSample): boolean {
+  const { left, right } = sample.pose;
+  return Math.abs(left.ankle.y - right.ankle.y) > MIN_SWING_LIFT * getLegLengthPx(sample);
+}
 
 /** Whether the latest poses of `track` fit some moment of a kick. */
 function isSwinging(track: Track, tMs: number): boolean {
   const [startMs, endMs] = [tMs - SWING_RADIUS_MS, tMs + SWING_RADIUS_MS];
   const samples = selectBetween(track, startMs, endMs);
+  if (isCrouching(samples) || !isMoving(track)) return false;
+  if (samples.some(hasRaisedFoot)) return true;
   const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
   return matchTemplate(samples, search).some(({ score }) => score >= MIN_SWING_SCORE);
 }

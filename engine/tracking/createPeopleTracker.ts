@@ -4,7 +4,7 @@ import { findPeople, isPartOf, isSamePerson } from './findPeople';
 import { followPerson } from './followPerson';
 import { listSearchRegions } from './searchRegions';
 import { getLastSample, type PoseSample, type Track } from './Track';
-import { canContinue, isMoving, predictRegion } from './trackMotion';
+import { canContinue, isCrouching, isMoving, predictRegion } from './trackMotion';
 import type { Size } from '../FrameSource';
 import type { Region } from '../pose/Region';
 
@@ -31,6 +31,9 @@ const STILL_SEARCH_INTERVAL_MS = 350;
 /** After this many frames with no one in them, each frame gets one search instead of all. */
 const FULL_SEARCH_FRAME_COUNT = 2;
 
+/** A person who crouches needs longer than this to stand up and kick. */
+const CROUCHING_INTERVAL_MS = 1100;
+
 function isConfirmed(sample: PoseSample): boolean {
   return sample.quality >= CONFIRMED_QUALITY;
 }
@@ -39,6 +42,16 @@ function isActive(track: Track, { tMs }: ClipFrame): boolean {
   return track
     .slice(-4)
     .some((sample) => isConfirmed(sample) && tMs - sample.tMs < TRACK_TIMEOUT_MS);
+}
+
+/** Whether the last sample of `track` can stand for the next frame, which saves an inference. */
+function canRepeat(track: Track, { tMs }: ClipFrame, motion: FrameMotion): boolean {
+  const { pose, region } = getLastSample(track);
+  if (!motion.hasPersonMoved(region)) return true;
+  const isStale = track.some(
+    (sample) => sample.pose === pose && tMs - sample.tMs > CROUCHING_INTERVAL_MS,
+  );
+  return !isStale && track.length > 1 && isCrouching(track.slice(-2));
 }
 
 /** Filmed from behind, the kicker is near the camera and moves. */
@@ -129,8 +142,8 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
       .sort((a, b) => computePriority(b) - computePriority(a));
     for (const track of activeTracks.slice(0, MAX_PERSON_COUNT)) {
       const lastSample = getLastSample(track);
-      const isStill = previousTracks.includes(track) && !motion.hasPersonMoved(lastSample.region);
-      const sample = isStill
+      const isRepeated = previousTracks.includes(track) && canRepeat(track, frame, motion);
+      const sample = isRepeated
         ? { ...lastSample, frameIndex: frame.frameIndex, tMs: frame.tMs }
         : await followPerson(frame, predictRegion(track, frame.tMs));
       if (sample) addSample(sample, [track]);

@@ -6,6 +6,9 @@ import type { Region } from '../pose/Region';
 // Distances are in region sides, about 2.5 m.
 
 const MIN_MOVING_DISTANCE = 0.03;
+/** A kicker's trunk leans half as far. */
+const MIN_CROUCHING_ROTATION_RAD = 0.58;
+const MAX_CROUCHING_DISTANCE = 0.1;
 const MAX_POSITION_ERROR = 0.2;
 const MAX_SPEED_CHANGE_PER_MS = 0.001;
 /** A sprint across the frame, for a person whose speed is not known yet. */
@@ -26,6 +29,16 @@ export function computeAnkleTravel(from: PoseSample, to: PoseSample): number {
 export function isMoving(track: Track): boolean {
   const [from, to] = track.slice(-2);
   return !to || computeAnkleTravel(from, to) > MIN_MOVING_DISTANCE;
+}
+
+/** Bent over and in one place, in all of `samples`: a holder, or a kicker who sets the ball. */
+export function isCrouching(samples: PoseSample[]): boolean {
+  return samples.every(
+    ({ region }) =>
+      Math.abs(region.rotationRad) > MIN_CROUCHING_ROTATION_RAD &&
+      computeDistance(region.center, samples[0].region.center) <
+        MAX_CROUCHING_DISTANCE * region.sidePx,
+  );
 }
 
 export function predictRegion(track: Track, tMs: number): Region {

@@ -1,4 +1,5 @@
 import landmarksFull from '@mediapipe/pose/pose_landmark_full.tflite';
+import landmarksLite from '@mediapipe/pose/pose_landmark_lite.tflite';
 import detector from '@mediapipe/pose/pose_solution_packed_assets.data';
 
 import type { ModelName } from '../../engine/InferenceRuntime';
@@ -7,4 +8,5 @@ import type { ModelName } from '../../engine/InferenceRuntime';
 export const MODEL_ASSETS: Record<ModelName, number> = {
   detector,
   landmarksFull,
+  landmarksLite,
 };
