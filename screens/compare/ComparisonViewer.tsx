@@ -13,7 +13,7 @@ import { VIDEO_COLORS } from '../../constants/colors';
 import type { KickAnalysis } from '../../schemas/analysis';
 
 /** The header, the two kicks' rows, the choice of view and the controls. */
-const RESERVED_HEIGHT = 440;
+const RESERVED_HEIGHT = 470;
 const VIEW_OPTIONS = [
   { value: false, label: 'Side by side' },
   { value: true, label: 'Overlay' },

@@ -17,7 +17,7 @@ export function CheckRow({ check, heightIn }: CheckRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = useDoubleTapGuard(() => setIsOpen(true));
   const viewModel = createCheckViewModel(check, heightIn);
-  const { label, verdict, verdictLabel, color, value, cue, readoutNote } = viewModel;
+  const { label, verdict, verdictLabel, color, value, target, cue, readoutNote } = viewModel;
 
   return (
     <>
@@ -25,17 +25,28 @@ export function CheckRow({ check, heightIn }: CheckRowProps): ReactElement {
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <Text variant="strong">{label}</Text>
-            <Text variant="caption" color="secondary">
-              <Text variant="captionStrong" color={color}>
-                {verdictLabel}
-              </Text>
-              {value && !readoutNote && ` · ${value}`}
+            <Text variant="captionStrong" color={color}>
+              {verdictLabel}
             </Text>
           </View>
           <ScoreBadge score={check.score} verdict={verdict} />
           <Icon name="chevron-forward" size={20} color="secondary" />
         </View>
-        {value && <BandGauge check={check} />}
+        {value && (
+          <View>
+            <BandGauge check={check} />
+            {!readoutNote && (
+              <View className="flex-row flex-wrap justify-between gap-x-3">
+                <Text variant="footnote" color="secondary">
+                  {value}
+                </Text>
+                <Text variant="footnote" color="success">
+                  Target {target}
+                </Text>
+              </View>
+            )}
+          </View>
+        )}
         <Text variant="caption">{cue}</Text>
       </Pressable>
       <CheckSheet

@@ -32,7 +32,7 @@ export function FlightSummary({ kick, flight }: { kick: Kick; flight: Flight }):
           />
           <View className="flex-1">
             <Text variant="title" color={outcome === 'good' ? 'success' : 'primary'}>
-              {title}
+              {outcome === 'good' ? 'It’s good' : title}
             </Text>
             {range}
           </View>

@@ -15,8 +15,8 @@ import type { KickAnalysis } from '../../schemas/analysis';
 import type { CheckResult } from '../../schemas/result';
 import { formatSeconds } from '../../utils/formatTime';
 
-/** The header, the score and the controls. */
-const RESERVED_HEIGHT = 400;
+/** The header, the score, the controls and the angles. */
+const RESERVED_HEIGHT = 425;
 /** The replay of the flight starts this long before contact. */
 const FLIGHT_LEAD_MS = 600;
 /** After this long, the swing is over and the picture cuts to the ball. */
@@ -48,16 +48,19 @@ export function KickViewer({
   const { frame, actions } = timeline;
   /** Null until the user chooses. */
   const [chosenFraming, setChosenFraming] = useState<Framing | null>(null);
+  const [isReplayingFlight, setIsReplayingFlight] = useState(false);
+  if (isReplayingFlight && timeline.mode !== 'playing') setIsReplayingFlight(false);
   const height = useViewportHeight(RESERVED_HEIGHT);
   const { ballTrack, eventsMs } = analysis;
   const isInFlight = ballTrack && frame.tMs > eventsMs.contact + SWING_END_AFTER_CONTACT_MS;
-  const framing = chosenFraming ?? (isInFlight ? 'flight' : 'kicker');
+  const framing = chosenFraming ?? (isInFlight || isReplayingFlight ? 'flight' : 'kicker');
   const isZoomed = framing === 'kicker';
 
   useImperativeHandle(ref, () => ({ showTime: actions.pauseAtTime }), [actions]);
 
   function showFlight(): void {
-    setChosenFraming('flight');
+    setChosenFraming(null);
+    setIsReplayingFlight(true);
     if (videoUri === null) actions.stepFrames(Infinity);
     else actions.playFromTime(eventsMs.contact - FLIGHT_LEAD_MS);
   }

@@ -68,7 +68,7 @@ export function OutcomeCard({ details }: { details: KickDetails }): ReactElement
       <CardActionRow
         text={
           kick.spotSource === 'detected'
-            ? `From about ${spot.distanceYd}\u00A0yd, by the video`
+            ? `From about ${spot.distanceYd}\u00A0yd`
             : `From ${describeSpot(spot)}`
         }
         label="Change"

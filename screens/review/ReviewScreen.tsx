@@ -14,6 +14,7 @@ import { ShareButton } from './ShareButton';
 import { KickFootRow } from '../../components/KickFootRow';
 import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { NewKickButton } from '../../components/NewKickButton';
+import { ScoreBadge } from '../../components/ScoreBadge';
 import { EmptyState, Notice, Row, RowGroup, Screen, Spinner } from '../../components/ui';
 import { RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import { useKickDetails } from '../../hooks/useKickDetails';
@@ -57,7 +58,12 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       title="Analysis"
       subtitle={formatDateTime(kick)}
       onBack={navigation.goBack}
-      headerActions={<ShareButton details={details} />}
+      headerActions={
+        <>
+          <ShareButton details={details} />
+          {!result && kick.scores && <ScoreBadge score={kick.scores.overallScore} />}
+        </>
+      }
       scrollRef={scrollRef}
     >
       {unfinishedKick && <KickStatusNotice unfinishedKick={unfinishedKick} />}
