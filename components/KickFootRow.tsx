@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button, Row } from './ui';
+import { applyFoot } from '../domain/flight/kickFlight';
 import { useAppStore } from '../hooks/useAppContext';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import type { Kick } from '../schemas/kick';
@@ -13,7 +14,7 @@ export function KickFootRow({ kick, foot }: { kick: Kick; foot: Foot }): ReactEl
   const updateKick = useAppStore('kicks', (state) => state.updateKick);
   const otherFoot = OTHER_FOOT[foot];
   const switchFoot = useAsyncAction(
-    () => updateKick(kick.id, () => ({ foot: otherFoot })),
+    () => updateKick(kick.id, (row) => applyFoot(row, otherFoot)),
     'The foot couldn’t be saved. Free up some space and try again.',
   );
 

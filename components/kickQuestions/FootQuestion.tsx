@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { applyFoot } from '../../domain/flight/kickFlight';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { OTHER_FOOT, type Foot } from '../../schemas/terms';
@@ -29,7 +30,7 @@ interface FootAnswersProps {
 export function FootAnswers({ observedFoot, kickIds }: FootAnswersProps): ReactElement {
   const updateKick = useAppStore('kicks', (state) => state.updateKick);
   const confirm = useAsyncAction(async (foot: Foot) => {
-    for (const kickId of kickIds) await updateKick(kickId, () => ({ foot }));
+    for (const kickId of kickIds) await updateKick(kickId, (row) => applyFoot(row, foot));
   }, 'Your answer couldn’t be saved. Try again.');
   const profileFoot = OTHER_FOOT[observedFoot];
 

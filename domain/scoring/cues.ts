@@ -29,13 +29,6 @@ export function rankChecks(checks: readonly ScoredCheck[], mainIssue: MainIssue)
   );
 }
 
-/** The one thing to change; undefined when no check is clearly off target. */
-export function findFocusCheck<Check extends { verdict: Verdict }>(
-  rankedChecks: readonly Check[],
-): Check | undefined {
-  return rankedChecks.find(({ verdict }) => isFault(verdict));
-}
-
 export function writeCue(check: ScoredCheck, style: KickStyle): string {
   const { instruction, explanation } = getCatalogueCue(check, style);
   return `${instruction} ${explanation}`;
@@ -58,7 +51,7 @@ export function writeSummary(rankedChecks: ScoredCheck[]): string {
     return 'Every check is on target. Now make this your usual swing.';
   }
   const praise = onTarget.length > 0 ? `On target: ${listLabels(onTarget)}. ` : '';
-  const focusCheck = findFocusCheck(rankedChecks);
+  const focusCheck = rankedChecks.find(({ verdict }) => isFault(verdict));
   return focusCheck
     ? `${praise}You have the most to gain from your ${listLabels([focusCheck])}.`
     : `${praise}This video shows nothing clear to change.`;

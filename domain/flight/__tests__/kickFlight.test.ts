@@ -1,4 +1,4 @@
-import { applyFlight, getCredibleFlight, getPostWidth } from '../kickFlight';
+import { applyFlight, applyFoot, getCredibleFlight, getPostWidth } from '../kickFlight';
 
 const FLIGHT = {
   directionDeg: 1,
@@ -54,4 +54,17 @@ test('a corrected outcome withdraws the crossing and the direction, and keeps th
 test('a make is never said to be good from less than its own distance', () => {
   const kick = { ...KICK, outcome: 'good', spot: USER_SPOT, measurements: { flight: FLIGHT } };
   expect(getCredibleFlight(kick).goodFromYd).toBeNull();
+});
+
+describe('in a video that the foot shows to be mirrored', () => {
+  const flight = { ...FLIGHT, directionDeg: 9, crossingM: { x: 5, y: 7 }, result: 'wide_right' };
+  const kick = applyFoot({ ...KICK, measurements: { foot: 'left', flight } }, 'right');
+
+  test('a detected miss changes side', () => {
+    expect(kick.outcome).toBe('wide_left');
+  });
+
+  test('the direction and the crossing change side', () => {
+    expect(getCredibleFlight(kick)).toMatchObject({ directionDeg: -9, crossingM: { x: -5, y: 7 } });
+  });
 });
