@@ -56,13 +56,12 @@ const checkScoreSchema = kickResultSchema.shape.checks.element.omit({
   cue: true,
   drillId: true,
 });
-export type CheckScore = z.infer<typeof checkScoreSchema>;
 
 /** The numbers of a `KickResult`, without its text. */
 export const kickScoresSchema = kickResultSchema.pick({ overallScore: true }).extend({
   checks: z.array(checkScoreSchema).length(CHECK_KEYS.length),
 });
-export type KickScores = z.infer<typeof kickScoresSchema>;
+type KickScores = z.infer<typeof kickScoresSchema>;
 
 /** A kick's row. Its clip, thumbnail, poses and coaching text are files. */
 export const kickSchema = filmingSchema

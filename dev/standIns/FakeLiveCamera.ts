@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { useEffect } from 'react';
 
 import type { DecodedFrame } from '../../engine/FrameSource';
@@ -12,6 +10,10 @@ import type {
   SegmentRecording,
 } from '../../services/camera/LiveCamera';
 import type { FileStore } from '../../services/storage/FileStore';
+
+// Read at load, so that a test's fake timers do not replace it.
+const { setImmediate } = globalThis;
+const waitUntilIdle = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
 
 function createView(feed: CameraFeed): LiveCamera['View'] {
   return function FakeCameraView({ isActive, onStart }: LiveCameraViewProps): null {
@@ -45,11 +47,11 @@ export class FakeLiveCamera implements LiveCamera, CameraFeed {
 
   /** Gives a frame at each interval, and lets the work that it starts end. */
   async advanceTime(durationMs: number): Promise<void> {
-    await setImmediate();
+    await waitUntilIdle();
     for (const endMs = this.timeMs + durationMs; this.timeMs < endMs;) {
       if (this.resolveRequest) this.settleRequest(this.createFrame());
       this.timeMs += LIVE_FRAME_INTERVAL_MS;
-      await setImmediate();
+      await waitUntilIdle();
     }
   }
 

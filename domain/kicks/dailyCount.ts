@@ -6,7 +6,7 @@ import type { KickDay } from '../../schemas/kickDay';
 import type { LocalDate } from '../../utils/localDate';
 import { countRemainingAnalyses } from '../subscription/dailyLimit';
 
-export interface DailyCountInputs {
+interface DailyCountInputs {
   /** Of every kicker: they share the limit. */
   days: readonly KickDay[];
   serverUsage: DailyUsage | null;

@@ -4,7 +4,7 @@ import type { Kick } from '../../schemas/kick';
 import type { Kicker } from '../../schemas/kicker';
 
 /** Server errors that are no fault of a kick. They pause the upload queue, and fail nothing. */
-export const PAUSE_CODES = [
+const PAUSE_CODES = [
   'unreachable',
   'unavailable',
   'unauthenticated',
