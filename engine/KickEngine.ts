@@ -3,7 +3,6 @@ import type { LiveDetector } from './scan/LiveDetector';
 import type { ScannedKick } from './scan/ScannedKick';
 import type { KickAnalysis } from '../schemas/analysis';
 import type { MeasuredCamera } from '../schemas/camera';
-import type { Uprights } from '../schemas/flight';
 import type { Foot, KickStyle } from '../schemas/terms';
 
 export type { ScannedKick };
@@ -12,7 +11,6 @@ export type { ScannedKick };
 export interface FlightOptions {
   /** Between the uprights. The default is the high-school width. */
   postWidthM?: number;
-  uprights?: Uprights;
   distanceYd?: number;
 }
 
@@ -28,6 +26,8 @@ export interface AnalyzeOptions extends FlightOptions {
   camera?: MeasuredCamera;
   /** Measures a swing with no ball, which is otherwise refused as `no_ball`. */
   allowsMissingBall?: boolean;
+  /** Called when following the ball throws. The analysis goes on without a flight. */
+  onBallError?: (error: unknown) => void;
   signal?: AbortSignal;
   /** Called with the fraction of the work that is done; it never decreases. */
   onProgress?: (fraction: number) => void;

@@ -14,7 +14,7 @@ export type TimedPoint = z.infer<typeof timedPointSchema>;
 export const uprightsSchema = z.object({ left: framePointSchema, right: framePointSchema });
 export type Uprights = z.infer<typeof uprightsSchema>;
 
-/** What the video showed, in about 1 KB: enough to draw the tracer and to fit the flight again. */
+/** What the video showed, in under 2 KB: enough to draw the tracer and to fit the flight again. */
 export const ballTrackSchema = z.object({
   /** Where the ball shows in the frame at each time. The first point is its spot, at contact. */
   path: z.array(timedPointSchema).min(2),

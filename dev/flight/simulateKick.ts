@@ -3,7 +3,7 @@
 import fc from 'fast-check';
 
 import { CROSSBAR_HEIGHT_M, POST_WIDTHS_M } from '../../domain/flight/goalPosts';
-import { METERS_PER_YARD } from '../../engine/ball/measureFlight';
+import { METERS_PER_YARD } from '../../engine/ball/fit/measureFlight';
 import type { BallTrack } from '../../schemas/flight';
 import type { OutcomeResult } from '../../schemas/terms';
 import { DEGREES_PER_RADIAN, type Point } from '../../utils/geometry';

@@ -1,11 +1,11 @@
-import { RESTING_BALL_HEIGHT_M } from './flightScene';
-import type { BallCandidate } from './pathHypotheses';
+import { RESTING_BALL_HEIGHT_M } from './fit/flightScene';
+import type { BallCandidate } from './path/pathHypotheses';
 import type { SpotView } from './SpotView';
+import type { MeasuredCamera } from '../../schemas/camera';
 import type { BallTrack, TimedPoint, Uprights } from '../../schemas/flight';
 import type { Point } from '../../utils/geometry';
 import { roundTo } from '../../utils/statistics';
 import { listSparseFrames } from '../kick/framePlan';
-import type { AnalyzeOptions } from '../KickEngine';
 
 /** In the coordinates of a `SpotView`. */
 interface BallDetections {
@@ -21,7 +21,7 @@ export function createBallTrack(
   { camera, contactMs, frameSize, pixelsPerMeter, convertToPixel }: SpotView,
   timestampsMs: readonly number[],
   { restingBase, path, uprights }: BallDetections,
-  options: AnalyzeOptions,
+  measuredCamera?: MeasuredCamera,
 ): BallTrack {
   const convertToFractions = ({ x, y }: Point): Point => ({
     x: roundTo(x / frameSize.width, FRACTION_DIGIT_COUNT),
@@ -46,11 +46,9 @@ export function createBallTrack(
     cameraShifts: [...shiftTimesMs]
       .sort((a, b) => a - b)
       .map((tMs) => ({ tMs, ...convertToFractions(camera.getShift(tMs)) })),
-    uprights:
-      options.uprights ??
-      (uprights && { left: locatePoint(uprights.left), right: locatePoint(uprights.right) }),
+    uprights: uprights && { left: locatePoint(uprights.left), right: locatePoint(uprights.right) },
     scene: {
-      ...options.camera,
+      ...measuredCamera,
       aspectRatio: frameSize.width / frameSize.height,
       spotScaleM: roundTo(frameSize.height / pixelsPerMeter, 2),
       rollDeg: roundTo(camera.rollDeg, 2),

@@ -1,11 +1,16 @@
-import { fitWithLikeliestLens } from './fitWithLikeliestLens';
-import { mapValues, type Gaussian } from './leastSquares';
-import { measureFlight, METERS_PER_YARD, type FlightQuantities } from './measureFlight';
+import { fitWithLikeliestLens } from './fit/fitWithLikeliestLens';
+import { mapValues, type Gaussian } from './fit/leastSquares';
+import { measureFlight, METERS_PER_YARD, type FlightQuantities } from './fit/measureFlight';
 import { CROSSBAR_HEIGHT_M, POST_WIDTHS_M } from '../../domain/flight/goalPosts';
 import type { BallTrack, Flight, Uprights } from '../../schemas/flight';
 import { OUTCOME_RESULTS, type OutcomeResult } from '../../schemas/terms';
 import { computeSigmoid, roundTo } from '../../utils/statistics';
 import type { FlightOptions } from '../KickEngine';
+
+interface RefitOptions extends FlightOptions {
+  /** Tapped by the user. */
+  uprights?: Uprights;
+}
 
 type Estimates = Record<keyof FlightQuantities, Gaussian>;
 
@@ -61,7 +66,7 @@ function callResult(estimates: Estimates, postWidthM: number): OutcomeResult | n
 }
 
 /** Null also for two taps that are too close together to be a goal. */
-function selectUprights(track: BallTrack, options: FlightOptions): Uprights | null {
+function selectUprights(track: BallTrack, options: RefitOptions): Uprights | null {
   const uprights = options.uprights ?? track.uprights;
   if (!uprights) return null;
   const { aspectRatio, spotScaleM } = track.scene;
@@ -70,7 +75,7 @@ function selectUprights(track: BallTrack, options: FlightOptions): Uprights | nu
 }
 
 /** Decodes no video, so it can run again whenever the user changes one of the options. */
-export function estimateFlight(track: BallTrack, options: FlightOptions = {}): Flight {
+export function estimateFlight(track: BallTrack, options: RefitOptions = {}): Flight {
   const { postWidthM = POST_WIDTHS_M.high_school, distanceYd } = options;
   const uprights = selectUprights(track, options);
   const distanceM = distanceYd === undefined ? undefined : distanceYd * METERS_PER_YARD;

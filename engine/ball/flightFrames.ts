@@ -2,6 +2,8 @@ import { listWindowFrames } from '../kick/framePlan';
 
 /** From contact, the frame that shows the background: the ball is still on its spot. */
 export const BACKGROUND_MS = -90;
+/** The kicker covers another part of the background, and a holder has already set the ball. */
+export const EARLIER_BACKGROUND_MS = -290;
 /** From contact: the ball has left the foot. */
 export const MIN_FLIGHT_MS = 70;
 

@@ -1,10 +1,10 @@
 import { createBallTrack } from './createBallTrack';
 import { estimateFlight } from './estimateFlight';
-import { findPath } from './findPath';
-import { findRestingBall } from './findRestingBall';
-import { findUprights } from './findUprights';
 import { createFrameCache, type FrameCache, type FrameCacheOptions } from './FrameCache';
-import { isSpotEmpty } from './isSpotEmpty';
+import { findUprights } from './goal/findUprights';
+import { findPath } from './path/findPath';
+import { findRestingBall } from './spot/findRestingBall';
+import { isSpotEmpty } from './spot/isSpotEmpty';
 import { createSpotView, type SpotView } from './SpotView';
 import type { BallTrack, Flight } from '../../schemas/flight';
 import { throwIfCancelled } from '../../utils/cancellation';
@@ -38,12 +38,12 @@ async function analyzeBall(
     return { ...UNSEEN_BALL, isMissing, base: isMissing ? null : base };
   }
   const lastFlightMs = path[path.length - 1].flightMs;
-  const uprights = options.uprights ? null : await findUprights(view, frameCache, lastFlightMs);
+  const uprights = await findUprights(view, frameCache, lastFlightMs);
   const ballTrack = createBallTrack(
     view,
     frameCache.timestampsMs,
     { restingBase, path, uprights },
-    options,
+    options.camera,
   );
   return { base, isMissing: false, ballTrack, flight: estimateFlight(ballTrack, options) };
 }
@@ -58,8 +58,9 @@ export async function followBall(
   const frameCache = createFrameCache(frameSource, camera, options);
   try {
     return await analyzeBall(createSpotView(kick, camera), frameCache, options);
-  } catch {
+  } catch (error) {
     throwIfCancelled(options.signal);
+    options.onBallError?.(error);
     return UNSEEN_BALL;
   } finally {
     frameCache.releaseFrames();

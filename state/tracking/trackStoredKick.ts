@@ -36,7 +36,7 @@ function isFileRefusal({ code }: ClipRefusedError): boolean {
 }
 
 async function runEngine(
-  { engine, video }: Services,
+  { engine, video, crashReporter }: Services,
   kick: Kick,
   clipUri: string,
   options: AnalyzeOptions,
@@ -46,6 +46,7 @@ async function runEngine(
     style: kick.answers.style,
     camera: kick.camera,
     ...getKnownGoal(kick),
+    onBallError: (error) => crashReporter.reportError(error, 'follow ball'),
   };
   const frameSource = await video.openFrameSource(clipUri);
   return engine

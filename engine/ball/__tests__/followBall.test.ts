@@ -30,11 +30,11 @@ async function followPaintedBall(script, options) {
 const addKickedBall = (shapes) => (tMs) => [...shapes, createBall(locateKickedBall(tMs))];
 const showUntilContact = (shape) => (tMs) => (tMs < CONTACT_MS ? [shape] : []);
 
-function expectPathOnBall(track) {
+function expectPathOnBall(track, locateBall = locateKickedBall) {
   const errorsPx = track.path
     .slice(1)
     .map((point) =>
-      measureErrorPx(convertToContactFrame(track, point, point.tMs), locateKickedBall(point.tMs)),
+      measureErrorPx(convertToContactFrame(track, point, point.tMs), locateBall(point.tMs)),
     );
   expect(Math.max(...errorsPx)).toBeLessThan(4);
   expect(track.path.at(-1).tMs).toBeGreaterThanOrEqual(CONTACT_MS + 2000);
@@ -64,8 +64,10 @@ describe('a kick through yellow posts', () => {
 
 describe('the path', () => {
   test('stays on the ball while the camera tilts up after it', async () => {
-    const getShift = (tMs) => ({ x: 0, y: clamp(0.3 * (tMs - CONTACT_MS), 0, 200) });
-    expectPathOnBall((await followPaintedBall({ getShift })).ballTrack);
+    const getShift = (tMs) => ({ x: 0, y: clamp(0.5 * (tMs - CONTACT_MS), 0, 300) });
+    const locateHighBall = (tMs) => locateKickedBall(tMs, 18);
+    const listShapes = (tMs) => [createBall(locateHighBall(tMs))];
+    expectPathOnBall((await followPaintedBall({ getShift, listShapes })).ballTrack, locateHighBall);
   });
 
   test('resumes when the ball comes back from above the frame', async () => {
@@ -81,6 +83,13 @@ describe('the path', () => {
     const listShapes = (tMs) =>
       addKickedBall([{ ...createBall(locateTee(tMs), BLACK), radiusM: 0.07 }])(tMs);
     expectPathOnBall((await followPaintedBall({ listShapes })).ballTrack);
+  });
+
+  test('does not follow a distant player when the ball is unseen', async () => {
+    const listShapes = (tMs) => [
+      { ...createBall([(tMs - CONTACT_MS) / 250, 1, 15], WHITE), radiusM: 0.2 },
+    ];
+    expect((await followPaintedBall({ listShapes })).ballTrack).toBeNull();
   });
 
   test('ends where a net stops the ball, with no result', async () => {
@@ -174,11 +183,13 @@ describe.each([
   });
 });
 
-test('a frame that cannot be decoded loses the flight and refuses nothing', async () => {
+test('a frame that cannot be decoded is reported, loses the flight and refuses nothing', async () => {
   const { kick, camera, frameSource, counts } = createPaintedClip();
   const decodeFrame = (index) =>
     index > 40 ? Promise.reject(new Error('Damaged frame')) : frameSource.decodeFrame(index);
-  const ball = await followBall(kick, camera, { ...frameSource, decodeFrame });
+  const onBallError = jest.fn();
+  const ball = await followBall(kick, camera, { ...frameSource, decodeFrame }, { onBallError });
+  expect(onBallError).toHaveBeenCalledWith(new Error('Damaged frame'));
   expect(ball).toMatchObject({ flight: null, isMissing: false });
   expect(counts.alive).toBe(0);
 });

@@ -55,10 +55,10 @@ export function listGoalRods(color = YELLOW, centerX = 0) {
 }
 
 /** A kick that passes a metre right of the middle, under a drag that is linear in speed. */
-export function locateKickedBall(tMs) {
+export function locateKickedBall(tMs, upwardMps = 15) {
   const flightS = Math.max(0, tMs - CONTACT_MS) / 1000;
   const dragS = (1 - Math.exp(-0.2 * flightS)) / 0.2;
-  return [0.8 * dragS, 0.11 + 15 * dragS - (9.81 * (flightS - dragS)) / 0.2, 20 * dragS];
+  return [0.8 * dragS, 0.11 + upwardMps * dragS - (9.81 * (flightS - dragS)) / 0.2, 20 * dragS];
 }
 
 function paintRegion(shapes, region, size, { channelOrder, gain }) {

@@ -1,8 +1,8 @@
 // The scene's origin is the lens, with `y` up and `z` level. Image points are in frame heights from
 // the centre of the frame at contact, with `y` up.
 import type { Aerodynamics, BallState, Vector3 } from './ballistics';
-import { CROSSBAR_HEIGHT_M } from '../../domain/flight/goalPosts';
-import { DEGREES_PER_RADIAN, type Point } from '../../utils/geometry';
+import { CROSSBAR_HEIGHT_M } from '../../../domain/flight/goalPosts';
+import { DEGREES_PER_RADIAN, type Point } from '../../../utils/geometry';
 
 /**
  * Stretching the scene along `z` and the focal length alike hardly changes the image. With these

@@ -1,6 +1,6 @@
-import { computeColorDistance, listCirclePoints, type AlignedImages } from './alignedImages';
-import type { Point } from '../../utils/geometry';
-import { computeMean, computeMedian } from '../../utils/statistics';
+import type { Point } from '../../../utils/geometry';
+import { computeMean, computeMedian } from '../../../utils/statistics';
+import { computeColorDistance, listCirclePoints, type AlignedImages } from '../alignedImages';
 
 export const RING_RADIUS_PX = 6;
 /** What is left of the camera's motion, and of parallax, after the frames are aligned. */

@@ -7,7 +7,7 @@ import {
   type PathFilter,
   type PathPrediction,
 } from './pathFilter';
-import { clamp } from '../../utils/clamp';
+import { clamp } from '../../../utils/clamp';
 
 /** A blob, in the coordinates of a `SpotView`. */
 export interface BallCandidate extends Blob {
@@ -43,13 +43,11 @@ export const EMPTY_HYPOTHESIS: PathHypothesis = {
 const MAX_HYPOTHESIS_COUNT = 20;
 const MISS_LOG_ODDS = -0.7;
 const MAX_SQUARED_Z_SCORE = 16;
-/** False blobs in a square metre, at an isolation of 1. They thin out with its square, and with height. */
+/** False blobs in a square metre. They thin out with height, and with the square of isolation. */
 const CLUTTER_DENSITY = 7;
-const KICKER_CLUTTER_FACTOR = 10;
 const MAX_GAP_PER_TRACKED_TIME = 1.1;
 const MAX_GAP_MS = { min: 220, max: 850 };
-const MIN_HEIGHT_M = 0.12;
-const MIN_SPOT_DISTANCE_M = 0.25;
+const MIN_SPOT_DISTANCE_M = 0.2;
 const MIN_ISOLATION = 1.3;
 const MAX_COUNTED_ISOLATION = 10;
 const MIN_CLEAR_ISOLATION = 4;
@@ -57,14 +55,22 @@ const MIN_CLEAR_ISOLATION = 4;
 const MIN_LAST_ISOLATION = 6;
 const MIN_CLEAR_COUNT = 3;
 const MIN_CONFIRMED_LOG_ODDS = 9;
+/** A distant player is a blob too, but stays at one height. */
+const MIN_HEIGHT_RANGE_M = 0.02;
+const MIN_HEIGHT_RANGE_PER_HEIGHT = 0.06;
 
-function isClear({ isolation, isOnKicker }: BallCandidate): boolean {
-  return isolation >= MIN_CLEAR_ISOLATION && !isOnKicker;
+function isClear({ isolation }: BallCandidate): boolean {
+  return isolation >= MIN_CLEAR_ISOLATION;
 }
 
-/** A foot or a hand can follow a ball's curve for a few frames, but never clear of the kicker. */
 function isConvincing(detections: BallCandidate[], logOdds: number): boolean {
-  return logOdds >= MIN_CONFIRMED_LOG_ODDS && detections.filter(isClear).length >= MIN_CLEAR_COUNT;
+  const heights = detections.filter(isClear).map(({ y }) => y);
+  return (
+    logOdds >= MIN_CONFIRMED_LOG_ODDS &&
+    heights.length >= MIN_CLEAR_COUNT &&
+    Math.max(...heights) >=
+      (1 + MIN_HEIGHT_RANGE_PER_HEIGHT) * Math.min(...heights) + MIN_HEIGHT_RANGE_M
+  );
 }
 
 /** Empty unless confirmed. An unclear blob can guide the search, but it may not be the ball. */
@@ -85,9 +91,9 @@ export function isExpired({ lastLocatedMs }: PathHypothesis, flightMs: number): 
   );
 }
 
-/** Lower blobs are the gap that the ball left, its shadow, a divot or a spare ball. */
+/** Other blobs are the gap that the ball left, its shadow, a divot or a spare ball. */
 function isAirborne({ x, y }: BallCandidate): boolean {
-  return y > MIN_HEIGHT_M && Math.hypot(x, y) > MIN_SPOT_DISTANCE_M;
+  return y > 0 && Math.hypot(x, y) > MIN_SPOT_DISTANCE_M;
 }
 
 function computeLogOdds(candidate: BallCandidate, prediction: PathPrediction): number {
@@ -97,7 +103,7 @@ function computeLogOdds(candidate: BallCandidate, prediction: PathPrediction): n
   const squareSum = zScoreX * zScoreX + zScoreY * zScoreY;
   if (squareSum > MAX_SQUARED_Z_SCORE || candidate.isolation < MIN_ISOLATION) return -Infinity;
   const clutterDensity =
-    (CLUTTER_DENSITY * (candidate.isOnKicker ? KICKER_CLUTTER_FACTOR : 1)) /
+    CLUTTER_DENSITY /
     (Math.min(candidate.isolation, MAX_COUNTED_ISOLATION) ** 2 * (1 + candidate.y));
   return -squareSum / 2 - Math.log(2 * Math.PI * deviationM.x * deviationM.y * clutterDensity);
 }

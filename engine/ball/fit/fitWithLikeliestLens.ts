@@ -1,7 +1,7 @@
 import { fitFlight, type FlightFit, type Goal } from './fitFlight';
 import type { Gaussian } from './leastSquares';
-import type { BallTrack } from '../../schemas/flight';
-import { DEGREES_PER_RADIAN } from '../../utils/geometry';
+import type { BallTrack } from '../../../schemas/flight';
+import { DEGREES_PER_RADIAN } from '../../../utils/geometry';
 
 /** In lengths of the frame's longer side: a phone's main lens films 58° to 70° along it. */
 const MAIN_LENS_FOCAL_LENGTH = 0.8;

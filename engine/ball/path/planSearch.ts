@@ -1,10 +1,10 @@
-import { computeBounds } from './alignedImages';
+import { computeBounds } from '../alignedImages';
 import { BLOB_DIAMETER_PX, BLOB_MARGIN_PX } from './findBlobs';
 import { predictPosition, type PathPrediction } from './pathFilter';
 import { EMPTY_HYPOTHESIS, type PathHypothesis } from './pathHypotheses';
-import type { SpotView } from './SpotView';
-import type { Point } from '../../utils/geometry';
-import type { PixelRect } from '../FrameSource';
+import type { Point } from '../../../utils/geometry';
+import type { PixelRect } from '../../FrameSource';
+import type { SpotView } from '../SpotView';
 
 export interface SearchArea {
   /** It can reach outside the frame. */
@@ -14,20 +14,22 @@ export interface SearchArea {
 }
 
 /** Between a football's two axes, and a soccer ball's. */
-export const BALL_DIAMETER_M = 0.21;
+const BALL_DIAMETER_M = 0.21;
 /** From contact. Later the ball is too small to find in all of the area that it can have reached. */
 export const MAX_WIDE_SEARCH_MS = 500;
-const MARGIN_M = ((BLOB_MARGIN_PX + BLOB_DIAMETER_PX) * BALL_DIAMETER_M) / BLOB_DIAMETER_PX;
-const GATE_DEVIATION_COUNT = 2.2;
+/** In metres at the ball's distance. No blob is found this near the edge of an image. */
+export const SEARCH_MARGIN_M =
+  ((BLOB_MARGIN_PX + BLOB_DIAMETER_PX / 2) * BALL_DIAMETER_M) / BLOB_DIAMETER_PX;
+const GATE_DEVIATION_COUNT = 2.5;
 /** A hypothesis further behind the likeliest one does not widen the area. */
 const MAX_LOG_ODDS_DEFICIT = 4;
 const MAX_SCALE = 1.5;
 const MAX_PIXEL_COUNT = 70_000;
 
 function listGateCorners({ x, y, depthRatio, deviationM }: PathPrediction): Point[] {
-  const reachX = (GATE_DEVIATION_COUNT * deviationM.x + MARGIN_M) / depthRatio;
-  const reachY = (GATE_DEVIATION_COUNT * deviationM.y + MARGIN_M) / depthRatio;
-  const bottomY = Math.max(y - reachY, -MARGIN_M / depthRatio);
+  const reachX = (GATE_DEVIATION_COUNT * deviationM.x + SEARCH_MARGIN_M) / depthRatio;
+  const reachY = (GATE_DEVIATION_COUNT * deviationM.y + SEARCH_MARGIN_M) / depthRatio;
+  const bottomY = Math.max(y - reachY, -SEARCH_MARGIN_M / depthRatio);
   return [bottomY, y + reachY].flatMap((cornerY) => [
     { x: x - reachX, y: cornerY },
     { x: x + reachX, y: cornerY },

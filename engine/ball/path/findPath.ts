@@ -1,7 +1,7 @@
-import { readAlignedImages } from './alignedImages';
+import { readAlignedImages } from '../alignedImages';
 import { findBlobs } from './findBlobs';
-import { BACKGROUND_MS, listFlightTimesMs } from './flightFrames';
-import type { FrameCache } from './FrameCache';
+import { BACKGROUND_MS, EARLIER_BACKGROUND_MS, listFlightTimesMs } from '../flightFrames';
+import type { FrameCache } from '../FrameCache';
 import { predictPosition } from './pathFilter';
 import {
   EMPTY_HYPOTHESIS,
@@ -11,9 +11,8 @@ import {
   type BallCandidate,
   type PathHypothesis,
 } from './pathHypotheses';
-import { BALL_DIAMETER_M, MAX_WIDE_SEARCH_MS, planSearch, type SearchArea } from './planSearch';
-import type { SpotView } from './SpotView';
-import { computeDistance } from '../../utils/geometry';
+import { MAX_WIDE_SEARCH_MS, planSearch, SEARCH_MARGIN_M, type SearchArea } from './planSearch';
+import type { SpotView } from '../SpotView';
 
 const MAX_UNCONFIRMED_MS = 900;
 
@@ -23,17 +22,16 @@ function isLost(best: PathHypothesis, flightMs: number): boolean {
   return flightMs > (isPromising ? MAX_UNCONFIRMED_MS : MAX_WIDE_SEARCH_MS);
 }
 
-/** A high kick leaves by the top, and comes back. */
-function hasLeftFrame(view: SpotView, best: PathHypothesis, flightMs: number): boolean {
+/** Whether the ball's place at `flightMs` lies above the frame at `offsetMs` from contact. */
+function isAboveFrame(
+  view: SpotView,
+  best: PathHypothesis,
+  flightMs: number,
+  offsetMs: number,
+): boolean {
   const prediction = predictPosition(best.filter, flightMs);
-  return best.isConfirmed && view.convertToPixel(prediction, view.contactMs + flightMs).y < 0;
-}
-
-/** A frame in which the ball shows at about the same place cannot serve as its background. */
-function hasMovedClear({ logOdds, filter }: PathHypothesis, fromMs: number, toMs: number): boolean {
-  if (logOdds <= 0) return true;
-  const to = predictPosition(filter, toMs);
-  return computeDistance(predictPosition(filter, fromMs), to) * to.depthRatio > 2 * BALL_DIAMETER_M;
+  const top = { x: prediction.x, y: prediction.y + SEARCH_MARGIN_M / prediction.depthRatio };
+  return best.isConfirmed && view.convertToPixel(top, view.contactMs + offsetMs).y < 0;
 }
 
 /** What the first frame has and the others lack. `offsetsMs` count from contact. */
@@ -56,18 +54,21 @@ async function findCandidates(
 /** Where the ball shows after contact, in time order. Empty when it is not found. */
 export async function findPath(view: SpotView, frameCache: FrameCache): Promise<BallCandidate[]> {
   let hypotheses = [EMPTY_HYPOTHESIS];
-  let previousMs: number | undefined;
+  let previousMs = BACKGROUND_MS;
   for (const tMs of listFlightTimesMs(frameCache.timestampsMs, view.contactMs)) {
     const flightMs = tMs - view.contactMs;
-    if (isLost(hypotheses[0], flightMs)) break;
-    if (hasLeftFrame(view, hypotheses[0], flightMs)) {
-      hypotheses = [{ ...hypotheses[0], lastLocatedMs: flightMs }];
-      previousMs = undefined;
+    const [best] = hypotheses;
+    if (isLost(best, flightMs)) break;
+    if (isAboveFrame(view, best, flightMs, flightMs)) {
+      hypotheses = [{ ...best, lastLocatedMs: flightMs }];
       continue;
     }
-    const offsetsMs = [flightMs, BACKGROUND_MS];
-    if (previousMs && hasMovedClear(hypotheses[0], previousMs, flightMs))
-      offsetsMs.push(previousMs);
+    // A camera that tilts up after the ball shows sky that it did not show before the kick.
+    const isNewSky = isAboveFrame(view, best, flightMs, BACKGROUND_MS);
+    const offsetsMs = [
+      flightMs,
+      ...(isNewSky ? [previousMs] : [EARLIER_BACKGROUND_MS, BACKGROUND_MS]),
+    ];
     const area = planSearch(view, hypotheses, flightMs);
     const candidates = await findCandidates(view, frameCache, offsetsMs, area);
     hypotheses = extendHypotheses(hypotheses, candidates, flightMs);

@@ -1,6 +1,6 @@
 import type { Ridge } from './ridges';
-import { computeDistance, type Point } from '../../utils/geometry';
-import { interpolatePoint } from '../pose/interpolation';
+import { computeDistance, type Point } from '../../../utils/geometry';
+import { interpolatePoint } from '../../pose/interpolation';
 
 /** Where the line of a vertical ridge meets that of a horizontal one. */
 export interface Junction extends Point {

@@ -1,8 +1,8 @@
 import { advanceBall, type Vector3 } from './ballistics';
 import { createFlightScene, type FlightScene, type SceneParameters } from './flightScene';
-import { CROSSBAR_HEIGHT_M } from '../../domain/flight/goalPosts';
-import { DEGREES_PER_RADIAN } from '../../utils/geometry';
-import { findBracket, interpolateAt } from '../../utils/timeSeries';
+import { CROSSBAR_HEIGHT_M } from '../../../domain/flight/goalPosts';
+import { DEGREES_PER_RADIAN } from '../../../utils/geometry';
+import { findBracket, interpolateAt } from '../../../utils/timeSeries';
 
 export type FlightQuantities = {
   directionDeg: number;

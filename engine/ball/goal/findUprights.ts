@@ -1,11 +1,11 @@
-import { computeBounds, readAlignedImages, type ShiftedFrame } from './alignedImages';
+import { computeBounds, readAlignedImages, type ShiftedFrame } from '../alignedImages';
 import { detectGoalPosts } from './detectGoalPosts';
-import { BACKGROUND_MS } from './flightFrames';
-import type { FrameCache } from './FrameCache';
-import type { SpotView } from './SpotView';
-import { CROSSBAR_HEIGHT_M, POST_WIDTHS_M } from '../../domain/flight/goalPosts';
-import type { Uprights } from '../../schemas/flight';
-import { computeDistance, computeMidpoint, type Point } from '../../utils/geometry';
+import { CROSSBAR_HEIGHT_M, POST_WIDTHS_M } from '../../../domain/flight/goalPosts';
+import type { Uprights } from '../../../schemas/flight';
+import { computeDistance, computeMidpoint, type Point } from '../../../utils/geometry';
+import { BACKGROUND_MS } from '../flightFrames';
+import type { FrameCache } from '../FrameCache';
+import type { SpotView } from '../SpotView';
 
 // In the coordinates of a `SpotView`.
 const SEARCH_CORNERS = [-0.1, 3].flatMap((y) => [-3, 3].map((x) => ({ x, y })));

@@ -1,14 +1,12 @@
-import { computeColorDistance, type AlignedImages } from './alignedImages';
-import { BACKGROUND_MS, listFlightTimesMs } from './flightFrames';
-import type { FrameCache } from './FrameCache';
+import { clamp } from '../../../utils/clamp';
+import type { Point } from '../../../utils/geometry';
+import { findMaxBy } from '../../../utils/statistics';
+import { computeColorDistance, type AlignedImages } from '../alignedImages';
+import { BACKGROUND_MS, EARLIER_BACKGROUND_MS, listFlightTimesMs } from '../flightFrames';
+import type { FrameCache } from '../FrameCache';
 import { listSpotPatches, readSpotImages, type SpotPatch } from './spotPatches';
-import type { SpotView } from './SpotView';
-import { clamp } from '../../utils/clamp';
-import type { Point } from '../../utils/geometry';
-import { findMaxBy } from '../../utils/statistics';
+import type { SpotView } from '../SpotView';
 
-/** From contact: the kicker's legs are elsewhere, and a holder has already set the ball. */
-const EARLIER_MS = -290;
 const MIN_SCORE = 35;
 const MAX_RADIUS_PX = 10;
 
@@ -44,7 +42,7 @@ export async function findRestingBall(
   const { contactMs } = view;
   const [afterMs] = listFlightTimesMs(frameCache.timestampsMs, contactMs);
   if (afterMs === undefined) return null;
-  const timesMs = [contactMs + EARLIER_MS, contactMs + BACKGROUND_MS, afterMs];
+  const timesMs = [contactMs + EARLIER_BACKGROUND_MS, contactMs + BACKGROUND_MS, afterMs];
   const images = await readSpotImages(view, await frameCache.getFrames(timesMs));
   if (!images) return null;
   const patches = listSpotPatches(view, images, 2).filter(

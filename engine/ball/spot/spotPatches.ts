@@ -1,3 +1,5 @@
+import type { Point } from '../../../utils/geometry';
+import { computeGaussianWeight } from '../../../utils/statistics';
 import {
   computeBounds,
   computeColorDistance,
@@ -7,10 +9,8 @@ import {
   type Color,
   type AlignedImages,
   type ShiftedFrame,
-} from './alignedImages';
-import type { SpotView } from './SpotView';
-import type { Point } from '../../utils/geometry';
-import { computeGaussianWeight } from '../../utils/statistics';
+} from '../alignedImages';
+import type { SpotView } from '../SpotView';
 
 /** How a patch looks in one frame before the kick. The numbers are colour distances. */
 export interface PatchAppearance {

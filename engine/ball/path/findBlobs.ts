@@ -1,12 +1,11 @@
-import { computeColorDistance, type AlignedImages } from './alignedImages';
+import { computeColorDistance, type AlignedImages } from '../alignedImages';
 import { createIsolationMeter, MAX_MISALIGNMENT_PX, RING_RADIUS_PX } from './createIsolationMeter';
-import { computeDistance, type Point } from '../../utils/geometry';
+import { computeDistance, type Point } from '../../../utils/geometry';
 
 /** A ball-sized patch that differs from its surroundings, and from the same place in other frames. */
 export interface Blob extends Point {
   /** See `createIsolationMeter`. */
   isolation: number;
-  isOnKicker: boolean;
 }
 
 interface Seed extends Point {
@@ -18,9 +17,8 @@ export const BLOB_DIAMETER_PX = 5;
 const CENTROID_RADIUS_PX = 3;
 export const BLOB_MARGIN_PX = RING_RADIUS_PX + MAX_MISALIGNMENT_PX + CENTROID_RADIUS_PX;
 const SEED_STEP_PX = 2;
-const MAX_PEAK_COUNT = 48;
-const MAX_CLEAR_COUNT = 10;
-const MAX_KICKER_COUNT = 4;
+const MAX_PEAK_COUNT = 64;
+const MAX_BLOB_COUNT = 12;
 /** A colour distance. */
 const MIN_CONTRAST = 24;
 
@@ -89,17 +87,9 @@ function locateCentroid(
 /** The blobs of the first image that none of the others has, in pixels of its frame. */
 export function findBlobs(images: AlignedImages, isOnKicker: (pixel: Point) => boolean): Blob[] {
   const measureIsolation = createIsolationMeter(images);
-  const peaks = selectPeaks(listSeeds(images));
-  const kickerPeaks = peaks.filter((peak) => isOnKicker(images.convertToFrame(peak)));
-  const clearPeaks = peaks.filter((peak) => !kickerPeaks.includes(peak));
-  return [...clearPeaks.slice(0, MAX_CLEAR_COUNT), ...kickerPeaks.slice(0, MAX_KICKER_COUNT)].map(
-    (peak) => {
-      const center = locateCentroid(images, peak);
-      return {
-        ...images.convertToFrame(center),
-        isolation: measureIsolation(center),
-        isOnKicker: kickerPeaks.includes(peak),
-      };
-    },
-  );
+  return selectPeaks(listSeeds(images))
+    .filter((peak) => !isOnKicker(images.convertToFrame(peak)))
+    .slice(0, MAX_BLOB_COUNT)
+    .map((peak) => locateCentroid(images, peak))
+    .map((center) => ({ ...images.convertToFrame(center), isolation: measureIsolation(center) }));
 }

@@ -1,10 +1,10 @@
-import { readColor } from './alignedImages';
+import { readColor } from '../alignedImages';
 import { computeDirection, isClosedBy, listGoalOutlines, type GoalOutline } from './goalOutlines';
 import { createRidgeMeter, findRidges, isYellow, MIN_RIDGE_CONTRAST, type Ridge } from './ridges';
-import type { Uprights } from '../../schemas/flight';
-import { computeDistance, computeMidpoint, type Point } from '../../utils/geometry';
-import { computeMedian, findMaxBy } from '../../utils/statistics';
-import type { PixelImage } from '../FrameSource';
+import type { Uprights } from '../../../schemas/flight';
+import { computeDistance, computeMidpoint, type Point } from '../../../utils/geometry';
+import { computeMedian, findMaxBy } from '../../../utils/statistics';
+import type { PixelImage } from '../../FrameSource';
 
 /** Points are pixels of `image`. */
 export interface GoalSearch {

@@ -1,8 +1,8 @@
 // Thin white or yellow lines that stand out from what lies on both sides of them.
-import type { Color } from './alignedImages';
-import type { Point } from '../../utils/geometry';
-import { findNearestIndex } from '../../utils/timeSeries';
-import type { PixelImage } from '../FrameSource';
+import type { Point } from '../../../utils/geometry';
+import { findNearestIndex } from '../../../utils/timeSeries';
+import type { PixelImage } from '../../FrameSource';
+import type { Color } from '../alignedImages';
 
 export type Orientation = 'horizontal' | 'vertical';
 

@@ -1,6 +1,9 @@
-import { readColor, type Color } from './alignedImages';
-import { MIN_FLIGHT_MS } from './flightFrames';
-import type { FrameCache } from './FrameCache';
+import type { Point } from '../../../utils/geometry';
+import { computeMedian } from '../../../utils/statistics';
+import type { PixelImage } from '../../FrameSource';
+import { readColor, type Color } from '../alignedImages';
+import { MIN_FLIGHT_MS } from '../flightFrames';
+import type { FrameCache } from '../FrameCache';
 import {
   listSpotPatches,
   readSpotImages,
@@ -8,10 +11,7 @@ import {
   type PatchAppearance,
   type SpotPatch,
 } from './spotPatches';
-import type { SpotView } from './SpotView';
-import type { Point } from '../../utils/geometry';
-import { computeMedian } from '../../utils/statistics';
-import type { PixelImage } from '../FrameSource';
+import type { SpotView } from '../SpotView';
 
 interface Ground {
   brightness: number;

@@ -1,10 +1,10 @@
 import { advanceBall } from './ballistics';
 import { createFlightScene, type FlightScene, type SceneParameters } from './flightScene';
 import { computeZScore, solveLeastSquares, type Gaussian, type Solution } from './leastSquares';
-import { convertToContactFrame } from '../../domain/flight/tracer';
-import type { BallTrack } from '../../schemas/flight';
-import { computeDistance, computeMidpoint, type Point } from '../../utils/geometry';
-import { computeMean } from '../../utils/statistics';
+import { convertToContactFrame } from '../../../domain/flight/tracer';
+import type { BallTrack } from '../../../schemas/flight';
+import { computeDistance, computeMidpoint, type Point } from '../../../utils/geometry';
+import { computeMean } from '../../../utils/statistics';
 
 export interface Goal {
   postWidthM: number;
