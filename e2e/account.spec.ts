@@ -69,6 +69,14 @@ test('acceptance 3: after a monthly purchase, a guest’s Home shows the week’
   }
 });
 
+test('on a small phone, the Paywall shows Restore, Privacy and Terms without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page, { user: 'prospect' });
+  for (const name of [/^Buy/, 'Restore', 'Privacy', 'Terms']) {
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('acceptance 11: deleting the server account signs out, and keeps History and the entitlement', async ({
   page,
 }) => {

@@ -94,6 +94,7 @@ test.each([
   ['a role', 'accounts', { role: 'admin' }],
   ['a usage count', 'usage', { finishedJobIds: [] }],
   ['a result', 'jobs', { state: { status: 'done' } }],
+  ['a tombstone', 'tombstones', { expiresAtMs: 0 }],
 ])('an owner cannot write %s', async (_, name, fields) => {
   await assertFails(setDoc(doc(databases.owner, name, OWNER_ID), fields, { merge: true }));
 });

@@ -44,6 +44,7 @@ export interface KickSpec {
   thumbnailUri?: string;
   measured?: Partial<KickAnalysis['measured']>;
   analysis?: KickAnalysis;
+  observations?: KickResult['observations'];
   outcome?: KickSpot & { result: OutcomeResult };
   /** Changes to `TEST_ANSWERS`. The kick is scored under them. */
   answers?: Partial<KickerAnswers>;
@@ -81,6 +82,7 @@ export function createTestKick(spec: KickSpec, id: string, variant = 0): TestKic
     createTestAnalysis({ measured: { ...createMeasured(baseScore, variant), ...spec.measured } });
   const result = createTestResult(analysis.measured, answers, analysis.evidence);
   result.overallScore = overallScore ?? result.overallScore;
+  result.observations = spec.observations;
 
   const kick: Kick = {
     ...applyFlight(createDraftKick(id, recording, TRIM), analysis.flight),

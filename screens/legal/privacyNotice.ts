@@ -9,7 +9,8 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'On your phone',
       paragraphs: [
         'Your answers, plan, videos, body tracking, scores, makes and misses are saved on this phone. Signing in does not copy them to another one. Your phone’s own backup may include them.',
-        'The camera is used only to record a kick, without sound. From your photo library, Uprights reads only the video that you pick.',
+        'The camera is used only to record kicks, without sound. From your photo library, Uprights reads only the video that you pick.',
+        'In a hands-free practice the camera records all the time, and footage with no kick in it is deleted as you go. Every kick in view is sent for scoring, so a practice asks for its own consent. Uprights also reads the phone’s tilt, to level the picture.',
       ],
     },
     {

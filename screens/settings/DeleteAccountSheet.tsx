@@ -9,7 +9,7 @@ import type { DeletionFailure, DeletionStatus } from '../../state/accountStore';
 const FAILURE_NOTICES: Record<DeletionFailure, { title: string; message: string }> = {
   session_ended: {
     title: 'Sign in again',
-    message: 'Your sign-in has ended. Show that it’s you, and your account is deleted.',
+    message: 'Your sign-in has ended. We need to know it’s you before we delete your account.',
   },
   other_account: {
     title: 'That’s a different account',
