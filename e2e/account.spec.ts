@@ -69,7 +69,9 @@ test('acceptance 3: after a monthly purchase, a guest’s Home shows the week’
   }
 });
 
-test('on a small phone, the Paywall shows Restore, Privacy and Terms without scrolling', async ({ page }) => {
+test('on a small phone, the Paywall shows Restore, Privacy and Terms without scrolling', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await launchApp(page, { user: 'prospect' });
   for (const name of [/^Buy/, 'Restore', 'Privacy', 'Terms']) {

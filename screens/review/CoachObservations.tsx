@@ -4,8 +4,10 @@ import { Pressable, View } from 'react-native';
 import { DrillLink } from './DrillLink';
 import { Card, Icon, Section, Text, useDoubleTapGuard } from '../../components/ui';
 import { PHASE_LABELS } from '../../domain/scoring/checkWording';
+import type { PoseFrame } from '../../schemas/analysis';
 import type { Observation } from '../../schemas/observation';
 import { formatSeconds } from '../../utils/formatTime';
+import { findNearestIndex } from '../../utils/timeSeries';
 
 const KINDS = {
   strength: { label: 'Keep', color: 'success' },
@@ -56,6 +58,15 @@ function ObservationCard({ observation, onSeek }: ObservationCardProps): ReactEl
 interface CoachObservationsProps extends Pick<ObservationCardProps, 'onSeek'> {
   /** Null when the model failed; undefined for a result that predates observations. */
   observations: Observation[] | null | undefined;
+  /** Absent when the pose file cannot be read. */
+  frames?: PoseFrame[];
+}
+
+/** `tMs` can fall between two frames, where the viewer would show another time and phase. */
+function snapToFrame(observation: Observation, frames: PoseFrame[]): Observation {
+  const timesMs = frames.filter(({ phase }) => phase === observation.phase).map(({ tMs }) => tMs);
+  if (timesMs.length === 0) return observation;
+  return { ...observation, tMs: timesMs[findNearestIndex(timesMs, observation.tMs)] };
 }
 
 function describeObservations(observations: Observation[] | null): string {
@@ -67,13 +78,18 @@ function describeObservations(observations: Observation[] | null): string {
 
 export function CoachObservations({
   observations,
+  frames = [],
   onSeek,
 }: CoachObservationsProps): ReactElement | null {
   if (observations === undefined) return null;
   return (
     <Section title="What the AI coach saw" footnote={describeObservations(observations)}>
       {observations?.map((observation) => (
-        <ObservationCard key={observation.id} observation={observation} onSeek={onSeek} />
+        <ObservationCard
+          key={observation.id}
+          observation={snapToFrame(observation, frames)}
+          onSeek={onSeek}
+        />
       ))}
     </Section>
   );
