@@ -58,6 +58,14 @@ test('a make and a miss from a carried-over spot reach the field chart', async (
   await expect(getFigure(page, 'Left hash, 20–29 yards: 1 of 2 made')).toHaveText('1/2');
 });
 
+test('a tap on the season’s chart selects that practice', async ({ page }) => {
+  await launchApp(page, { user: 'subscriber', now: NOW, kicks: TWO_DAYS_OF_KICKS });
+  await openTab(page, 'Progress');
+  await pressButton(page, /^Your season/);
+  await page.getByRole('img', { name: /^Average score chart/ }).tap({ position: { x: 40, y: 80 } });
+  await expect(page.getByRole('radio', { name: 'Average score: 65' })).toBeChecked();
+});
+
 test('history exports as CSV without a subscription', async ({ page }) => {
   await launchApp(page, { user: 'prospect', now: NOW, kicks: TWO_DAYS_OF_KICKS });
   await pressButton(page, 'Settings');

@@ -54,13 +54,14 @@ function allowUnequalVariances(fit: SlopeFit): SlopeFit {
   return { ...fit, standardError: Math.max(standardError, sandwichError), degreesOfFreedom };
 }
 
-/** `x` is 1 for a miss. A kicker swings differently from far out, so distance is a covariate. */
+/** `x` is 1 for a miss. Distance and tee height change the swing, so both are held equal. */
 function listSamples(factor: Factor, kicks: SeasonKick[]): Sample[] {
   return kicks.flatMap((kick) => {
     const y = factor.getValue(kick) ?? null;
     if (y === null) return [];
     const covariate = factor.key === 'distance' ? undefined : kick.spot?.distanceYd;
-    return { x: isMake(kick) ? 0 : 1, y, covariate, stratum: kick.spot === null };
+    const stratum = [kick.spot === null, kick.answers?.teeHeightIn].join();
+    return { x: isMake(kick) ? 0 : 1, y, covariate, stratum };
   });
 }
 

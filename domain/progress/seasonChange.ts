@@ -151,6 +151,11 @@ function hasFullEvidence(kick: SeasonKick): boolean {
   return !CHECK_KEYS.some((checkKey) => hasEvidenceGap(kick, checkKey));
 }
 
+/** Longer kicks can cause this by themselves. */
+function isFormDecline({ metric, direction }: SeasonChange): boolean {
+  return metric === (direction === 'down' ? 'score' : 'score_spread');
+}
+
 /** The most important change that the season supports. `kicks` is newest first. */
 export const findSeasonChange = weakMapMemoize((kicks: readonly SeasonKick[]): Finding => {
   const season = selectSeason(kicks);
@@ -161,6 +166,8 @@ export const findSeasonChange = weakMapMemoize((kicks: readonly SeasonKick[]): F
     findFormChange('score_spread', scoredDays, computeScoreSpread),
     findDistanceChange(season),
   ].map(requireMinDifference);
-  const change = findings.find((finding) => typeof finding === 'object');
+  const changes = findings.filter((finding) => typeof finding === 'object');
+  const isHarder = changes.some(({ metric, direction }) => metric === 'distance' && direction === 'up');
+  const change = changes.find((candidate) => !(isHarder && isFormDecline(candidate)));
   return change ?? (findings.includes('no_change') ? 'no_change' : 'too_few_kicks');
 });

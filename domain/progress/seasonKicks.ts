@@ -14,7 +14,7 @@ export interface SeasonKick {
   spot: KickSpot | null;
   outcome: OutcomeResult | null;
   practiceId?: string;
-  answers?: { style: KickStyle };
+  answers?: { style: KickStyle; teeHeightIn?: number };
   foot?: Foot | null;
   measurements?: KickMeasurements | null;
   scores?: { overallScore: number; checks: Pick<CheckResult, 'checkKey' | 'band'>[] } | null;

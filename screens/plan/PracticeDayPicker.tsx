@@ -51,7 +51,7 @@ export function PracticeDayPicker(): ReactElement {
             isSelected={practicedDates.has(date)}
             onPress={() => togglePracticed(date)}
             isDisabled={date > today}
-            className="min-w-16"
+            className="min-w-[22%]"
           />
         ))}
       </View>

@@ -16,13 +16,14 @@ interface WeekRowProps {
 
 function TickCount({ count, plannedCount }: { count: number; plannedCount: number }): ReactElement {
   const isComplete = count >= plannedCount;
+  const incompleteIcon = count > 0 ? 'checkmark' : 'remove';
   const color = isComplete ? 'success' : 'secondary';
   return (
     <View
       aria-label={`${count} of ${formatCount(plannedCount, 'day')} done`}
       className="items-center"
     >
-      <Icon name={isComplete ? 'checkmark-circle' : 'ellipse-outline'} color={color} />
+      <Icon name={isComplete ? 'checkmark-circle' : incompleteIcon} color={color} />
       <Text variant="footnote" color={color} isTabular>
         {count}/{plannedCount}
       </Text>

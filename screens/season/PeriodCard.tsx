@@ -4,6 +4,7 @@ import { PeriodChart } from './PeriodChart';
 import {
   describePeriodDate,
   describePeriodKicks,
+  findFirstChartedMetric,
   formatMetric,
   SEASON_METRICS,
 } from './seasonMetrics';
@@ -22,9 +23,9 @@ const UNIT_OPTIONS: { value: PeriodUnit; label: string }[] = [
 /** `kicks` must not be empty. */
 export function PeriodCard({ kicks }: { kicks: SeasonKick[] }): ReactElement {
   const [unit, setUnit] = useState<PeriodUnit>('practice');
-  const [metric, setMetric] = useState(SEASON_METRICS[0]);
   const [requestedOffset, setOffset] = useState(0);
   const summaries = useMemo(() => summarizePeriods(kicks, unit), [kicks, unit]);
+  const [metric, setMetric] = useState(() => findFirstChartedMetric(summaries));
 
   const maxOffset = summaries.length - 1;
   const offset = Math.min(requestedOffset, maxOffset);

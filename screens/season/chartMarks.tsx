@@ -35,7 +35,8 @@ export function RateBars({ summaries, selectedIndex, toX, toY }: ChartLayout): R
               height={toY(0) - toY(percent) + 1}
               rx={4}
               fill={colors.link}
-              fillOpacity={index === selectedIndex ? 1 : 0.4}
+              stroke={colors.link}
+              fillOpacity={index === selectedIndex ? 1 : 0.3}
             />
             <Line
               x1={toX(index - width / 2)}

@@ -42,12 +42,19 @@ export const SEASON_METRICS: readonly SeasonMetric[] = [
   {
     label: 'Consistency',
     explanation: 'How much your score varies from kick to kick. Lower is steadier.',
-    emptyMessage: 'Analyse three kicks in a row to chart this.',
+    emptyMessage: 'Analyse three kicks in one practice to chart this.',
     kind: 'score',
     getValue: ({ scoreSpread }) => scoreSpread,
     formatValue: (spread) => `±${Math.round(spread)}`,
   },
 ];
+
+/** The first metric that has a value in any of `summaries`. */
+export function findFirstChartedMetric(summaries: PeriodSummary[]): SeasonMetric {
+  const hasValue = (metric: SeasonMetric): boolean =>
+    summaries.some((summary) => metric.getValue(summary) !== null);
+  return SEASON_METRICS.find(hasValue) ?? SEASON_METRICS[0];
+}
 
 export function formatMetric(metric: SeasonMetric, summary: PeriodSummary): string | null {
   const value = metric.getValue(summary);

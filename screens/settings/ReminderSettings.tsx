@@ -51,7 +51,7 @@ export function ReminderSettings(): ReactElement {
                 accessibilityLabel={name}
                 isSelected={reminder.weekdays.includes(weekday)}
                 onPress={() => toggleWeekday(weekday)}
-                className="min-w-16"
+                className="min-w-[22%]"
               />
             ))}
           </View>

@@ -115,6 +115,7 @@ test.each([
   ['an older engine version', { engineVersion: 1 }],
   ['a newer engine version', { engineVersion: 3 }],
   ['another style', { answers: { ...ANSWERS, style: 'straight_on' } }],
+  ['another tee height', { answers: { ...ANSWERS, teeHeightIn: 2 } }],
   ['another foot', { answers: { ...ANSWERS, foot: 'left' } }],
 ])('misses with %s support no cause', (_, spec) => {
   const misses = sampleKicks(10, 'wide_left', { shifts: { plant_depth: 5 }, ...spec });

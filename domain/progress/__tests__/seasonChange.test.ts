@@ -129,6 +129,15 @@ test('a make rate that falls as the distance grows reads as a change of distance
   });
 });
 
+test('a score that falls as the distance grows reads as a change of distance', () => {
+  const season = createSeason(({ index, dayIndex }) => ({
+    outcome: 'good',
+    distanceYd: 25 + 4 * dayIndex,
+    score: 85 - 3 * dayIndex + (index % 5),
+  }));
+  expect(findSeasonChange(season).metric).toBe('distance');
+});
+
 test('an improvement that longer distances hide is reported without the raw rates', () => {
   const getSpec = ({ progress }) => sampleKickFrom(30 + 12 * progress, 30 + 12 * progress);
   expect(findSeasonChange(createSeason(getSpec, { dayCount: 20 }))).toMatchObject({
