@@ -167,7 +167,9 @@ export const findSeasonChange = weakMapMemoize((kicks: readonly SeasonKick[]): F
     findDistanceChange(season),
   ].map(requireMinDifference);
   const changes = findings.filter((finding) => typeof finding === 'object');
-  const isHarder = changes.some(({ metric, direction }) => metric === 'distance' && direction === 'up');
+  const isHarder = changes.some(
+    ({ metric, direction }) => metric === 'distance' && direction === 'up',
+  );
   const change = changes.find((candidate) => !(isHarder && isFormDecline(candidate)));
   return change ?? (findings.includes('no_change') ? 'no_change' : 'too_few_kicks');
 });

@@ -4,6 +4,13 @@ import { Platform } from 'react-native';
 
 import { deviceTimePicker } from '../deviceTimePicker';
 
+// On Android the library requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
 const INITIAL_TIME = new Date(2000, 0, 1, 16, 0);
 const PICKED_TIME = new Date(2000, 0, 1, 5, 45);
 
@@ -19,7 +26,7 @@ if (Platform.OS === 'ios') {
   });
 } else {
   function pickTime(respond) {
-    jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(respond);
+    DateTimePickerAndroid.open.mockImplementation(respond);
     return deviceTimePicker.pickTime(INITIAL_TIME);
   }
 
