@@ -1,5 +1,8 @@
 import { createKickSelector } from './createKickSelector';
 import type { ScannedKick } from './ScannedKick';
+import { isBallMissing } from '../ball/followBall';
+import { createCamera } from '../camera/createCamera';
+import { assignSides } from '../kick/assignSides';
 import type { FrameSource } from '../FrameSource';
 import { examineCandidate } from '../kick/examineCandidate';
 import { isCertain, type KickCandidate } from '../kick/findCandidates';
@@ -15,10 +18,25 @@ const DENSE_FRAMES_PER_SECOND = 1;
 const MIN_DENSE_FRAME_COUNT = 8;
 const CHUNK_FRAME_COUNT = 5;
 
-async function confirmKick(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
+async function isSwing(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
   if (isCertain(candidate)) return true;
   const { evidence } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
   return evidence >= MIN_KICK_EVIDENCE;
+}
+
+function isPracticeSwing(
+  frameSource: FrameSource,
+  { track, match }: KickCandidate,
+  signal?: AbortSignal,
+): Promise<boolean> {
+  const { frameSize } = frameSource;
+  const { foot, contactMs } = match;
+  const eventsMs = { drive_step: contactMs, backswing: contactMs, contact: contactMs };
+  const kick = { foot, eventsMs, frameSize, frames: assignSides(track, match) };
+  // If the camera did move, the spot does not look empty, and the analysis decides.
+  const roll = { rollDeg: 0, rollErrorDeg: 0 };
+  const stillCamera = createCamera({ frameSize, roll, shifts: [] }, contactMs);
+  return isBallMissing(kick, stillCamera, frameSource, signal);
 }
 
 export async function scanForKicks(
@@ -36,8 +54,8 @@ export async function scanForKicks(
     Math.max(MIN_DENSE_FRAME_COUNT, Math.floor((DENSE_FRAMES_PER_SECOND * durationMs) / 1000)),
   );
   const tracker = createPeopleTracker(frameSize);
-  const selector = createKickSelector(tracker, frameSize, (candidate) =>
-    confirmKick(denseReader, candidate),
+  const selector = createKickSelector(tracker, frameSize, async (candidate) =>
+    (await isSwing(denseReader, candidate)) && !(await isPracticeSwing(frameSource, candidate, signal)),
   );
 
   const kicks: ScannedKick[] = [];
