@@ -13,6 +13,7 @@ import { hasSlowedKick, isSlowed } from './slowMotion';
 import type { TrackedKick } from './TrackedKick';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import type { Foot } from '../../schemas/terms';
+import { findFailureView, findWrongView } from '../camera/kickerView';
 import type { ClipReader } from '../tracking/ClipReader';
 import { refineTrack } from '../tracking/refineTrack';
 import { trackPeople } from '../tracking/trackPeople';
@@ -52,11 +53,14 @@ async function confirmKick(
 export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
   const { frameSize, timestampsMs } = clip;
   const { tracks, isBodyVisible } = await trackPeople(clip);
-  for (const candidate of preferLastKick(findCandidates(tracks)).slice(0, MAX_CANDIDATE_COUNT)) {
+  const candidates = findCandidates(tracks);
+  for (const candidate of preferLastKick(candidates).slice(0, MAX_CANDIDATE_COUNT)) {
     if (clip.getRemainingCount() < MIN_EXAMINATION_FRAME_COUNT) break;
     const kick = await confirmKick(clip, candidate, expectedFoot);
     if (!kick) continue;
     const { track, match, eventsMs } = kick;
+    const wrongView = findWrongView(kick);
+    if (wrongView) throw new ClipRefusedError(wrongView);
     if (isSlowed(kick)) throw new ClipRefusedError('slow_motion');
     if (!isBodyVisible(eventsMs.contact) || !isSwingVisible(track, eventsMs.contact, frameSize))
       throw new ClipRefusedError('body_not_visible');
@@ -66,5 +70,6 @@ export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<
     return { foot: match.foot, eventsMs, frameSize, frames: assignSides(track, match) };
   }
   if (!isBodyVisible(Infinity)) throw new ClipRefusedError('body_not_visible');
-  throw new ClipRefusedError((await hasSlowedKick(clip, tracks)) ? 'slow_motion' : 'no_kick');
+  if (await hasSlowedKick(clip, tracks)) throw new ClipRefusedError('slow_motion');
+  throw new ClipRefusedError(findFailureView(candidates[0]) ?? 'no_kick');
 }

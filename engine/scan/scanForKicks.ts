@@ -2,8 +2,8 @@ import { createKickSelector } from './createKickSelector';
 import type { ScannedKick } from './ScannedKick';
 import { isBallMissing } from '../ball/followBall';
 import { createCamera } from '../camera/createCamera';
-import { assignSides } from '../kick/assignSides';
 import type { FrameSource } from '../FrameSource';
+import { assignSides } from '../kick/assignSides';
 import { examineCandidate } from '../kick/examineCandidate';
 import { isCertain, type KickCandidate } from '../kick/findCandidates';
 import { listSparseFrames, SCREENING_WINDOWS } from '../kick/framePlan';
@@ -54,8 +54,12 @@ export async function scanForKicks(
     Math.max(MIN_DENSE_FRAME_COUNT, Math.floor((DENSE_FRAMES_PER_SECOND * durationMs) / 1000)),
   );
   const tracker = createPeopleTracker(frameSize);
-  const selector = createKickSelector(tracker, frameSize, async (candidate) =>
-    (await isSwing(denseReader, candidate)) && !(await isPracticeSwing(frameSource, candidate, signal)),
+  const selector = createKickSelector(
+    tracker,
+    frameSize,
+    async (candidate) =>
+      (await isSwing(denseReader, candidate)) &&
+      !(await isPracticeSwing(frameSource, candidate, signal)),
   );
 
   const kicks: ScannedKick[] = [];
