@@ -1,18 +1,16 @@
+import { callResult } from './fit/callResult';
 import { fitWithLikeliestLens } from './fit/fitWithLikeliestLens';
-import { mapValues, type Gaussian } from './fit/leastSquares';
+import { mapValues } from './fit/leastSquares';
 import { measureFlight, METERS_PER_YARD, type FlightQuantities } from './fit/measureFlight';
-import { CROSSBAR_HEIGHT_M, POST_WIDTHS_M } from '../../domain/flight/goalPosts';
+import { POST_WIDTHS_M } from '../../domain/flight/goalPosts';
 import type { BallTrack, Flight, Uprights } from '../../schemas/flight';
-import { OUTCOME_RESULTS, type OutcomeResult } from '../../schemas/terms';
-import { computeSigmoid, roundTo } from '../../utils/statistics';
+import { roundTo } from '../../utils/statistics';
 import type { FlightOptions } from '../KickEngine';
 
 interface RefitOptions extends FlightOptions {
   /** Tapped by the user. */
   uprights?: Uprights;
 }
-
-type Estimates = Record<keyof FlightQuantities, Gaussian>;
 
 /** A quantity with a greater standard deviation is withheld. */
 const MAX_DEVIATIONS: Record<keyof FlightQuantities, (value: number) => number> = {
@@ -26,44 +24,9 @@ const MAX_DEVIATIONS: Record<keyof FlightQuantities, (value: number) => number> 
 };
 /** A ball that is lost sooner may have hit a net or a lineman. */
 const MIN_CALLED_FLIGHT_MS = 600;
-const MIN_RESULT_PROBABILITY = 0.9;
-/** A ball that passes this near the posts can hit them. */
-const BALL_RADIUS_M = 0.12;
 /** What a goal 70 yd away spans at the spot, for a lens 3 m behind it. */
 const MIN_WIDTH_AT_SPOT_M = 0.25;
 const MAX_RMS_RESIDUAL = 3;
-/** With this slope the sigmoid is within 0.01 of the normal distribution function. */
-const PROBIT_SLOPE = 1.702;
-
-function computeProbabilityAbove({ mean, deviation }: Gaussian, limitM: number): number {
-  return computeSigmoid((PROBIT_SLOPE * (mean - limitM)) / Math.hypot(deviation, BALL_RADIUS_M));
-}
-
-/** Posts that are narrower than the setting look further away, and a good kick then looks short. */
-function isShortOfNarrowPosts({ goodFromYd, distanceYd }: Estimates, postWidthM: number): boolean {
-  return !(
-    goodFromYd.mean + goodFromYd.deviation / 2 >
-    (distanceYd.mean * POST_WIDTHS_M.college) / postWidthM
-  );
-}
-
-function callResult(estimates: Estimates, postWidthM: number): OutcomeResult | null {
-  const { crossingX, crossingY } = estimates;
-  const reachProbability = computeProbabilityAbove(crossingY, 0);
-  const leftProbability = 1 - computeProbabilityAbove(crossingX, -postWidthM / 2);
-  const rightProbability = computeProbabilityAbove(crossingX, postWidthM / 2);
-  const wideProbability = leftProbability + rightProbability;
-  const good = (1 - wideProbability) * computeProbabilityAbove(crossingY, CROSSBAR_HEIGHT_M);
-  const probabilities: Record<OutcomeResult, number> = {
-    good,
-    short: isShortOfNarrowPosts(estimates, postWidthM)
-      ? 1 - good - reachProbability * wideProbability
-      : 0,
-    wide_left: reachProbability * leftProbability,
-    wide_right: reachProbability * rightProbability,
-  };
-  return OUTCOME_RESULTS.find((result) => probabilities[result] >= MIN_RESULT_PROBABILITY) ?? null;
-}
 
 /** Null also for two taps that are too close together to be a goal. */
 function selectUprights(track: BallTrack, options: RefitOptions): Uprights | null {

@@ -9,12 +9,11 @@ export const MIN_FLIGHT_MS = 70;
 
 /** On the grid of the tracked frames, where the camera's shift is measured and not interpolated. */
 const FLIGHT_WINDOWS = [
-  { startMs: MIN_FLIGHT_MS, endMs: 469, intervalMs: 200 / 3 },
-  { startMs: 500, endMs: 1099, intervalMs: 200 },
-  { startMs: 1100, endMs: 2499, intervalMs: 400 },
+  { startMs: MIN_FLIGHT_MS, endMs: 470, intervalMs: 200 / 3 },
+  { startMs: 510, endMs: 3300, intervalMs: 200 },
 ];
 
-/** The times of at most 13 frames. */
+/** The frames in which the ball may be looked for. */
 export function listFlightTimesMs(timestampsMs: readonly number[], contactMs: number): number[] {
   return listWindowFrames(timestampsMs, { contactMs, timeScale: 1 }, FLIGHT_WINDOWS)
     .map((frameIndex) => timestampsMs[frameIndex])

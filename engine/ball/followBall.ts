@@ -23,6 +23,8 @@ export interface BallAnalysis {
   flight: Flight | null;
 }
 
+/** A shorter path shows that a ball was kicked, and says too little about where it went. */
+const MIN_TRACED_MS = 350;
 const UNSEEN_BALL: BallAnalysis = { base: null, isMissing: false, ballTrack: null, flight: null };
 
 async function analyzeBall(
@@ -38,6 +40,7 @@ async function analyzeBall(
     return { ...UNSEEN_BALL, isMissing, base: isMissing ? null : base };
   }
   const lastFlightMs = path[path.length - 1].flightMs;
+  if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_BALL, base };
   const uprights = await findUprights(view, frameCache, lastFlightMs);
   const ballTrack = createBallTrack(
     view,

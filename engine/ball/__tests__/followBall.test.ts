@@ -93,7 +93,7 @@ describe('the path', () => {
   });
 
   test('ends where a net stops the ball, with no result', async () => {
-    const netMs = CONTACT_MS + 350;
+    const netMs = CONTACT_MS + 420;
     function locateNettedBall(tMs) {
       const [x, y, z] = locateKickedBall(Math.min(tMs, netMs));
       return [x, Math.max(0.11, y - 4.9 * (Math.max(0, tMs - netMs) / 1000) ** 2), z];

@@ -15,11 +15,20 @@ import { MAX_WIDE_SEARCH_MS, planSearch, SEARCH_MARGIN_M, type SearchArea } from
 import type { SpotView } from '../SpotView';
 
 const MAX_UNCONFIRMED_MS = 900;
+const MAX_FRAME_COUNT = 13;
+/** A ball that is being followed is next looked for after this share of its time of flight. */
+const STEP_PER_FLIGHT_TIME = 0.3;
+const MAX_STEP_MS = 350;
 
 function isLost(best: PathHypothesis, flightMs: number): boolean {
   if (best.isConfirmed) return isExpired(best, flightMs);
   const isPromising = best.logOdds > 0 && !isExpired(best, flightMs);
   return flightMs > (isPromising ? MAX_UNCONFIRMED_MS : MAX_WIDE_SEARCH_MS);
+}
+
+function isDue({ isConfirmed, lastLocatedMs = 0 }: PathHypothesis, flightMs: number): boolean {
+  const stepMs = Math.min(STEP_PER_FLIGHT_TIME * lastLocatedMs, MAX_STEP_MS);
+  return !isConfirmed || flightMs >= lastLocatedMs + stepMs;
 }
 
 /** Whether the ball's place at `flightMs` lies above the frame at `offsetMs` from contact. */
@@ -53,12 +62,15 @@ async function findCandidates(
 
 /** Where the ball shows after contact, in time order. Empty when it is not found. */
 export async function findPath(view: SpotView, frameCache: FrameCache): Promise<BallCandidate[]> {
+  const timesMs = listFlightTimesMs(frameCache.timestampsMs, view.contactMs);
   let hypotheses = [EMPTY_HYPOTHESIS];
   let previousMs = BACKGROUND_MS;
-  for (const tMs of listFlightTimesMs(frameCache.timestampsMs, view.contactMs)) {
+  let frameCount = 0;
+  for (const tMs of timesMs) {
     const flightMs = tMs - view.contactMs;
     const [best] = hypotheses;
-    if (isLost(best, flightMs)) break;
+    if (isLost(best, flightMs) || frameCount === MAX_FRAME_COUNT) break;
+    if (!isDue(best, flightMs) && tMs !== timesMs[timesMs.length - 1]) continue;
     if (isAboveFrame(view, best, flightMs, flightMs)) {
       hypotheses = [{ ...best, lastLocatedMs: flightMs }];
       continue;
@@ -73,6 +85,7 @@ export async function findPath(view: SpotView, frameCache: FrameCache): Promise<
     const candidates = await findCandidates(view, frameCache, offsetsMs, area);
     hypotheses = extendHypotheses(hypotheses, candidates, flightMs);
     previousMs = flightMs;
+    frameCount += 1;
   }
   return listTrustedDetections(hypotheses[0]);
 }

@@ -51,8 +51,7 @@ const MIN_SPOT_DISTANCE_M = 0.2;
 const MIN_ISOLATION = 1.3;
 const MAX_COUNTED_ISOLATION = 10;
 const MIN_CLEAR_ISOLATION = 4;
-/** No later detection supports the last one, and it weighs most in the result. */
-const MIN_LAST_ISOLATION = 6;
+const MIN_LAST_ISOLATION_SHARE = 0.6;
 const MIN_CLEAR_COUNT = 3;
 const MIN_CONFIRMED_LOG_ODDS = 9;
 /** A distant player is a blob too, but stays at one height. */
@@ -75,11 +74,15 @@ function isConvincing(detections: BallCandidate[], logOdds: number): boolean {
 
 /** Empty unless confirmed. An unclear blob can guide the search, but it may not be the ball. */
 export function listTrustedDetections(hypothesis: PathHypothesis): BallCandidate[] {
-  const detections = hypothesis.isConfirmed ? hypothesis.detections.filter(isClear) : [];
+  if (!hypothesis.isConfirmed) return [];
+  const detections = hypothesis.detections.filter(isClear);
+  const [previous, last] = detections.slice(-2).map(({ isolation }) => isolation);
+  // No later detection supports the last one, and it weighs most in the result.
   const isLastDoubtful =
-    detections.length > MIN_CLEAR_COUNT &&
-    detections[detections.length - 1].isolation < MIN_LAST_ISOLATION;
-  return isLastDoubtful ? detections.slice(0, -1) : detections;
+    last < MIN_LAST_ISOLATION_SHARE * Math.min(previous, MAX_COUNTED_ISOLATION);
+  return isLastDoubtful && detections.length > MIN_CLEAR_COUNT
+    ? detections.slice(0, -1)
+    : detections;
 }
 
 /** After a longer gap, a ball that a net stopped and dropped would fit the path too. */

@@ -14,7 +14,7 @@ export interface SearchArea {
 }
 
 /** Between a football's two axes, and a soccer ball's. */
-const BALL_DIAMETER_M = 0.21;
+const BALL_DIAMETER_M = 0.2;
 /** From contact. Later the ball is too small to find in all of the area that it can have reached. */
 export const MAX_WIDE_SEARCH_MS = 500;
 /** In metres at the ball's distance. No blob is found this near the edge of an image. */
@@ -23,7 +23,7 @@ export const SEARCH_MARGIN_M =
 const GATE_DEVIATION_COUNT = 2.5;
 /** A hypothesis further behind the likeliest one does not widen the area. */
 const MAX_LOG_ODDS_DEFICIT = 4;
-const MAX_SCALE = 1.5;
+const MAX_SCALE = 2;
 const MAX_PIXEL_COUNT = 70_000;
 
 function listGateCorners({ x, y, depthRatio, deviationM }: PathPrediction): Point[] {
