@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { getScoreTone } from './ScoreBadge';
+import { getKickTone } from './ScoreBadge';
 import { FontScaleLimit, Text } from './ui';
+import { TONES } from './ui/tones';
 import { useTheme } from '../hooks/useTheme';
+import type { KickScores } from '../schemas/kick';
 
 const SIZE = 88;
 const RING_WIDTH = 6;
@@ -12,9 +14,10 @@ const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - RING_WIDTH) / 2, strokeWid
 const RING_LENGTH = 2 * Math.PI * RING.r;
 
 /** The score inside a ring that it fills clockwise. */
-export function OverallScore({ score }: { score: number }): ReactElement {
+export function OverallScore({ scores }: { scores: KickScores }): ReactElement {
   const { colors } = useTheme();
-  const color = getScoreTone(score);
+  const score = scores.overallScore;
+  const { color } = TONES[getKickTone(scores)];
   return (
     <View accessible role="group" aria-label={`Overall score ${score} out of 100`}>
       <Svg width={SIZE} height={SIZE} fill="none">

@@ -61,7 +61,7 @@ const checkScoreSchema = kickResultSchema.shape.checks.element.omit({
 export const kickScoresSchema = kickResultSchema.pick({ overallScore: true }).extend({
   checks: z.array(checkScoreSchema).length(CHECK_KEYS.length),
 });
-type KickScores = z.infer<typeof kickScoresSchema>;
+export type KickScores = z.infer<typeof kickScoresSchema>;
 
 /** A kick's row. Its clip, thumbnail, poses and coaching text are files. */
 export const kickSchema = filmingSchema

@@ -31,7 +31,7 @@ export function KickRow({ kick, kickNumber, subtitle, onSelect }: KickRowProps):
           )}
         </View>
       }
-      trailing={kick.scores && <ScoreBadge score={kick.scores.overallScore} />}
+      trailing={kick.scores && <ScoreBadge scores={kick.scores} />}
       onPress={() => onSelect(kick.id)}
     />
   );

@@ -26,6 +26,6 @@ export function writeHeadline(checks: readonly CheckResult[]): Headline {
   return {
     label: 'This kick',
     title: 'Nothing clear to change',
-    detail: `The camera couldn’t call ${unclearCount} of the ${checks.length} checks.`,
+    detail: `The camera couldn’t call ${unclearCount} of the ${checks.length}\u00A0checks.`,
   };
 }

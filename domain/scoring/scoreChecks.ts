@@ -22,8 +22,6 @@ export interface ScoredCheck {
 
 const MAX_SCORE = 100;
 const BAND_EDGE_SCORE = 85;
-/** The lowest overall score that is shown as good. A kick with two faults cannot reach it. */
-export const MIN_GOOD_SCORE = 90;
 
 /** The distance outside the band at which a check scores 0, in its unit. */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {

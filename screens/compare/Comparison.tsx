@@ -45,21 +45,21 @@ export function Comparison({
     );
   }
 
-  const score = details.kick.scores?.overallScore;
-  const referenceScore = reference.kick.scores?.overallScore;
-  const isNewBest = (score ?? 0) > (referenceScore ?? 0);
+  const { scores } = details.kick;
+  const referenceScores = reference.kick.scores;
+  const isNewBest = (scores?.overallScore ?? 0) > (referenceScores?.overallScore ?? 0);
   const bestLabel = isNewBest ? 'Next best' : 'Personal best';
   const referenceLabel = isBestOther ? bestLabel : 'Other kick';
   return (
     <>
       <RowGroup>
         <Row
-          leading={score !== undefined && <ScoreBadge score={score} />}
+          leading={scores && <ScoreBadge scores={scores} />}
           title="This kick"
           subtitle={formatDateTime(details.kick)}
         />
         <Row
-          leading={referenceScore !== undefined && <ScoreBadge score={referenceScore} />}
+          leading={referenceScores && <ScoreBadge scores={referenceScores} />}
           title={referenceLabel}
           subtitle={formatDateTime(reference.kick)}
           trailing={

@@ -77,7 +77,19 @@ export function KickViewer({
             height={height}
             framing={framing}
           />
-          <View className="absolute inset-x-2 top-2 flex-row items-start justify-between gap-2">
+          {ballTrack && timeline.mode !== 'playing' && (
+            <View className="absolute left-2 top-2">
+              <FlightButton label={flightLabel} onPress={showFlight} />
+            </View>
+          )}
+          <View className="absolute right-2 top-2">
+            <IconButton
+              icon={isZoomed ? 'contract' : 'expand'}
+              label={isZoomed ? 'Zoom out' : 'Zoom to the kicker'}
+              onPress={() => setChosenFraming(isZoomed ? 'flight' : 'kicker')}
+            />
+          </View>
+          <View className="absolute inset-x-2 bottom-2 flex-row">
             <VideoCaption
               text={
                 videoUri === null
@@ -85,17 +97,7 @@ export function KickViewer({
                   : formatSeconds(frame.tMs, 2)
               }
             />
-            <IconButton
-              icon={isZoomed ? 'contract' : 'expand'}
-              label={isZoomed ? 'Zoom out' : 'Zoom to the kicker'}
-              onPress={() => setChosenFraming(isZoomed ? 'flight' : 'kicker')}
-            />
           </View>
-          {ballTrack && timeline.mode !== 'playing' && (
-            <View className="absolute bottom-2 right-2">
-              <FlightButton label={flightLabel} onPress={showFlight} />
-            </View>
-          )}
         </View>
         <PlaybackControls analysis={analysis} timeline={timeline} hasVideo={videoUri !== null} />
       </View>

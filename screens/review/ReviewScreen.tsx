@@ -38,7 +38,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
 
   if (typeof details === 'string') {
     return (
-      <Screen title="Analysis" onBack={navigation.goBack}>
+      <Screen title="Analysis" onBack={navigation.goBack} scrollRef={scrollRef}>
         {details === 'loading' ? (
           <Spinner label="Opening the kick" />
         ) : (
@@ -61,7 +61,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       headerActions={
         <>
           <ShareButton details={details} />
-          {!result && kick.scores && <ScoreBadge score={kick.scores.overallScore} />}
+          {!result && kick.scores && <ScoreBadge scores={kick.scores} />}
         </>
       }
       scrollRef={scrollRef}
@@ -90,7 +90,11 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       <OutcomeCard details={details} />
       {!(unfinishedKick && needsUserAction(unfinishedKick)) && <NewKickButton />}
       {result && <CheckList result={result} heightIn={heightIn} />}
-      <CoachObservations observations={result?.observations} onSeek={showTime} />
+      <CoachObservations
+        observations={result?.observations}
+        frames={analysis?.frames}
+        onSeek={showTime}
+      />
       {kick.measurements && (
         <KickReadouts readouts={kick.measurements.readouts} heightIn={heightIn} />
       )}

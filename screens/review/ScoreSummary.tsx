@@ -13,7 +13,7 @@ export function ScoreSummary({ result }: { result: KickResult }): ReactElement {
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-4">
-        <OverallScore score={result.overallScore} />
+        <OverallScore scores={result} />
         <View className="flex-1 gap-0.5">
           <FontScaleLimit maxScale={MAX_BAR_FONT_SCALE}>
             <Text variant="label" color="link">
