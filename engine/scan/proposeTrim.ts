@@ -15,7 +15,7 @@ interface TrimLimits {
 /** From the stance to contact. */
 export const MAX_LEAD_MS = 2100;
 /** From contact until the ball has reached the uprights. */
-export const MAX_TAIL_MS = 2500;
+export const MAX_TAIL_MS = 3000;
 const MIN_MARGIN_MS = MIN_TRIM_DURATION_MS / 2;
 
 /** A valid trim of one kick and its flight, which starts once the whole kicker is in view. */

@@ -6,8 +6,9 @@ import type { Region } from '../pose/Region';
 // Distances are in region sides, about 2.5 m.
 
 const MIN_MOVING_DISTANCE = 0.03;
-/** A kicker's trunk leans half as far. */
 const MIN_CROUCHING_ROTATION_RAD = 0.58;
+/** A kicker can lean as far as a holder before the first step, but on straight legs. */
+const MAX_CROUCHING_HIP_HEIGHT = 0.275;
 const MAX_CROUCHING_DISTANCE = 0.1;
 const MAX_POSITION_ERROR = 0.2;
 const MAX_SPEED_CHANGE_PER_MS = 0.001;
@@ -31,14 +32,20 @@ export function isMoving(track: Track): boolean {
   return !to || computeAnkleTravel(from, to) > MIN_MOVING_DISTANCE;
 }
 
-/** Bent over and in one place, in all of `samples`: a holder, or a kicker who sets the ball. */
-export function isCrouching(samples: PoseSample[]): boolean {
-  return samples.every(
-    ({ region }) =>
-      Math.abs(region.rotationRad) > MIN_CROUCHING_ROTATION_RAD &&
-      computeDistance(region.center, samples[0].region.center) <
-        MAX_CROUCHING_DISTANCE * region.sidePx,
+function isBentLow({ pose: { left, right }, region }: PoseSample): boolean {
+  const hipHeight = (Math.max(left.ankle.y, right.ankle.y) - region.center.y) / region.sidePx;
+  return (
+    Math.abs(region.rotationRad) > MIN_CROUCHING_ROTATION_RAD &&
+    hipHeight < MAX_CROUCHING_HIP_HEIGHT
   );
+}
+
+/** In one place, in all of `samples`: a holder, or a kicker who sets the ball. */
+export function isCrouching(samples: PoseSample[]): boolean {
+  const isInPlace = ({ region }: PoseSample): boolean =>
+    computeDistance(region.center, samples[0].region.center) <
+    MAX_CROUCHING_DISTANCE * region.sidePx;
+  return samples.every(isBentLow) && samples.every(isInPlace);
 }
 
 export function predictRegion(track: Track, tMs: number): Region {

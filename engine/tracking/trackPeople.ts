@@ -13,7 +13,7 @@ interface TrackedPeople {
 
 /** From contact. The camera can follow the ball then, so the kicker need not show. */
 const FLIGHT_START_MS = 500;
-const FLIGHT_END_MS = 2700;
+const FLIGHT_END_MS = 3200;
 
 /** The sparse pass. It rejects with `ClipRefusedError` once too many frames lack a full body. */
 export async function trackPeople(clip: ClipReader): Promise<TrackedPeople> {

@@ -83,7 +83,7 @@ describe('a kick between two rests', () => {
 
   test('is reported within half a second of the end of its flight', () => {
     const { tMs, kicks } = result.updates.find((update) => update.kicks.length > 0);
-    expect(kicks[0].range.endMs - kicks[0].contactMs).toBe(2500);
+    expect(kicks[0].range.endMs - kicks[0].contactMs).toBe(3000);
     expect(tMs - kicks[0].range.endMs).toBeLessThan(500);
   });
 
