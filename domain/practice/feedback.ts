@@ -1,11 +1,12 @@
 import { findFocusStep, type FocusStep } from './focus';
 import { FOCUS_WORDING } from './focusWording';
 import type { KickMeasurements } from '../../schemas/analysis';
+import type { KickSpot } from '../../schemas/kick';
 import type { KickStyle, OutcomeResult } from '../../schemas/terms';
 import { formatCount } from '../../utils/formatCount';
 import { CLIP_REFUSAL_MESSAGES, type ClipRefusalCode } from '../clips/clipRefusal';
 import { describeDirection } from '../flight/flightWording';
-import { RESULT_LABELS } from '../kicks/outcomeWording';
+import { HASH_LABELS, RESULT_LABELS } from '../kicks/outcomeWording';
 import type { KickerCategory } from '../scoring/bands';
 import { getCatalogueCue } from '../scoring/cuesCatalogue';
 import { scoreChecks } from '../scoring/scoreChecks';
@@ -25,6 +26,11 @@ export interface KickFeedback {
   direction: string | null;
   remark: FocusRemark | null;
   speech: string;
+}
+
+/** Results depend on the distance, so it is read back while the kicker is still at the phone. */
+export function describeStart({ distanceYd, hash }: KickSpot): string {
+  return `Kicking from ${distanceYd} yards, ${HASH_LABELS[hash].toLowerCase()}.`;
 }
 
 function describeSpokenDirection(directionDeg: number): string {

@@ -28,7 +28,7 @@ export function PracticeOverlay({
 
   if (stage === 'setup' && !pauseReason) {
     return (
-      <FramingOverlay caption="Prop the phone behind the ball, facing the posts">
+      <FramingOverlay caption="Prop the phone behind the ball">
         {detail !== null && <VideoCaption text={detail} />}
       </FramingOverlay>
     );

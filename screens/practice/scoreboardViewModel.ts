@@ -18,7 +18,8 @@ export interface ScoreboardViewModel {
 function listKickPhrases({ result, headline, direction, remark }: KickFeedback): Phrase[] {
   const missColor = result ? 'danger' : 'primary';
   const phrases: Phrase[] = [{ text: headline, color: result === 'good' ? 'success' : missColor }];
-  if (direction) phrases.push({ text: direction, color: 'primary' });
+  // Without its no-break space the direction can wrap, which allows larger type.
+  if (direction) phrases.push({ text: direction.replace('\u00A0', ' '), color: 'primary' });
   if (remark)
     phrases.push({ text: remark.headline, color: remark.isPraise ? 'success' : 'warning' });
   return phrases;

@@ -7,6 +7,7 @@ import type { StoreContext, Stores } from '../loadStores';
 import { closePractice, hasFootage, openPractice } from './practiceRecord';
 import { recoverSegments, saveKick } from './saveSegment';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
+import { describeStart } from '../../domain/practice/feedback';
 import { PAUSE_WORDING, type PauseReason } from '../../domain/practice/pauses';
 import { MIN_FREE_BYTE_COUNT } from '../../domain/practice/segments';
 import { createSegment, getSegmentVideoPath, removeSegment } from '../../repositories/segmentFiles';
@@ -71,6 +72,7 @@ export function createPracticeStores(
       practice = await openPractice(context);
       if (get().stage !== 'setup') return;
       set({ stage: 'running' });
+      speak(describeStart(get().spot));
       void restartCapture();
     },
 

@@ -12,7 +12,7 @@ import type {
 } from '../../../services/camera/LiveCamera';
 import type { FileStore } from '../../../services/storage/FileStore';
 import { findNearestIndex } from '../../../utils/timeSeries';
-import sampleClip from '../../clips/right_foot_kick.mp4';
+import sampleClip from '../../clips/field_goal.mp4';
 
 /** The sample clip's first frame is held this long before each repeat. */
 const STANCE_MS = 8_000;

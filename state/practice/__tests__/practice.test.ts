@@ -32,6 +32,12 @@ describe('set-up', () => {
     ]);
   });
 
+  test('ends by reading back the spot', async () => {
+    const app = await setUpPractice();
+    await app.startPractice();
+    expect(app.speaker.spokenTexts).toEqual(['Kicking from 35 yards, left hash.']);
+  });
+
   test('records nothing', async () => {
     const app = await setUpPractice();
     await app.strikeKick();

@@ -39,5 +39,6 @@ export async function startPractice(scenario = {}) {
   const app = await setUpPractice(scenario);
   await app.startPractice();
   await waitUntilIdle();
+  app.speaker.spokenTexts.length = 0;
   return app;
 }
