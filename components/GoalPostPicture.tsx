@@ -21,7 +21,7 @@ export interface Crossing {
 }
 
 interface GoalPostPictureProps {
-  /** The last one is drawn larger. One outside the picture is drawn at its edge. */
+  /** One outside the picture is drawn at its edge. */
   crossings: Crossing[];
   postWidthM: number;
   /** The side of the square, in points. */
@@ -54,7 +54,7 @@ export function GoalPostPicture({
           strokeWidth={LINE_WIDTH}
         />
         {crossings.map(({ pointM, isGood }, index) => {
-          const radius = index === crossings.length - 1 ? 6 : 3.5;
+          const radius = crossings.length === 1 ? 6 : 3.5;
           const margin = radius + LINE_WIDTH;
           const x = clamp(toX(pointM.x), margin, size - margin);
           const y = clamp(toY(pointM.y), margin, size - margin);

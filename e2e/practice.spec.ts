@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
+import { getVisibleText, launchApp, pressButton } from './support/app';
 import { expectAfterTracking, uploadClip } from './support/kickFlow';
 import { getSampleClipPath } from '../dev/analysis/sampleClips';
 import { runFfmpeg } from '../dev/testing/testClips';
@@ -34,8 +34,9 @@ test('Analyse all scores each kick of one recording', async ({ page }, testInfo)
 
   await pressButton(page, 'Analyse all 2');
 
-  await expectAfterTracking(page.getByRole('heading', { name: 'History' })).toBeVisible();
-  await openTab(page, 'Home');
+  await expectAfterTracking(page.getByRole('heading', { name: 'Practice summary' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Open kick \d, score/ })).toHaveCount(2);
+  await pressButton(page, 'Back');
   await expect(getVisibleText(page, '58 of 60 left')).toBeVisible();
 });
 

@@ -31,7 +31,10 @@ export type StackParamList = {
   Capture: { refusalCode?: ClipRefusalCode } | undefined;
   Record: undefined;
   Practice: undefined;
+  /** `practiceId` is as `getPracticeId` returns it. */
   PracticeSummary: { practiceId: string };
+  /** `practiceId` is that of a hands-free practice to add to. */
+  Chart: { practiceId?: string } | undefined;
   Trim: { recordingId: string };
   Analysing: { kickId: string };
   Review: { kickId: string };

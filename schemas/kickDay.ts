@@ -2,12 +2,15 @@ import { z } from 'zod';
 
 import { kickSchema, kickSpotSchema, timestampSchema } from './kick';
 import { OUTCOME_RESULTS } from './terms';
+import { PAUSE_REASONS } from '../domain/practice/pauses';
 
 /** Its kicks and attempts name it in `practiceId`. They can belong to several kickers. */
 const practiceSchema = timestampSchema.extend({
   id: z.uuid(),
   /** Null while the practice runs, and after a crash during it. */
   endedAt: z.iso.datetime().nullable(),
+  /** Why the practice was paused when it ended. Absent when it was running. */
+  endReason: z.enum(PAUSE_REASONS).optional(),
 });
 export type Practice = z.infer<typeof practiceSchema>;
 

@@ -15,6 +15,7 @@ import { createTrackingQueue, type TrackingState } from './tracking/trackingQueu
 import { startUploadQueue, type UploadState } from './upload/uploadQueue';
 import { migrateStorage } from '../repositories/migration/migrateStorage';
 import type { Services } from '../services/Services';
+import { startPracticeCleanup } from './practice/practiceCleanup';
 import { recoverSegments } from './practice/saveSegment';
 
 export interface StoreStates {
@@ -61,5 +62,6 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
   const tracking = createTrackingQueue({ services, ...stores, scans, uploads });
   const allStores = { ...stores, preferences, reminder, scans, tracking, uploads };
   startRecordingCleanup(services, allStores);
+  startPracticeCleanup({ services, kicks, recordings });
   return allStores;
 }

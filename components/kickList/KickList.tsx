@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
 import { DamagedKickRow } from './DamagedKickRow';
-import type { HistorySection } from './historyViewModel';
+import type { HistoryItem, HistorySection } from './historyViewModel';
 import { KickRow } from './KickRow';
+import { PracticeRow } from './PracticeRow';
 import { useKickSections } from './useKickSections';
 import { Spinner, Text } from '../ui';
 
@@ -36,6 +37,23 @@ function SectionHeader({ section, hasCount }: SectionHeaderProps): ReactElement 
   );
 }
 
+function getCardEdgeClassName(items: readonly HistoryItem[], index: number): string {
+  const isOnCard = (other?: HistoryItem): boolean =>
+    other !== undefined && other.practiceId === items[index].practiceId;
+  const topClassName = index === 0 ? 'rounded-t-card' : 'mt-3 rounded-t-card';
+  return `${isOnCard(items[index - 1]) ? '' : topClassName} ${isOnCard(items[index + 1]) ? '' : 'rounded-b-card border-b'}`;
+}
+
+function ItemRow({
+  item,
+  onSelect,
+}: { item: HistoryItem } & Pick<KickListProps, 'onSelect'>): ReactElement {
+  if (!('kick' in item)) return <PracticeRow item={item} />;
+  const { id, kick, subtitle, kickNumber } = item;
+  if (!kick) return <DamagedKickRow kickId={id} subtitle={subtitle} />;
+  return <KickRow kick={kick} kickNumber={kickNumber} subtitle={subtitle} onSelect={onSelect} />;
+}
+
 /** A virtualised list that fills its parent, and loads more kicks as it scrolls. */
 export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps): ReactElement {
   const { sections, hasMore, loadNextPage } = useKickSections(excludedKickId);
@@ -49,16 +67,12 @@ export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps
       renderSectionHeader={({ section }) => (
         <SectionHeader section={section} hasCount={excludedKickId === undefined} />
       )}
-      renderItem={({ item: { id, kick, subtitle, kickNumber }, index, section }) => (
-        // The rows of a section draw one card between them.
+      renderItem={({ item, index, section }) => (
+        // The rows of a practice draw one card between them.
         <View
-          className={`mx-5 overflow-hidden border-x border-t border-divider bg-surface ${index === 0 ? 'rounded-t-card' : ''} ${index === section.data.length - 1 ? 'rounded-b-card border-b' : ''}`}
+          className={`mx-5 overflow-hidden border-x border-t border-divider bg-surface ${getCardEdgeClassName(section.data, index)}`}
         >
-          {kick ? (
-            <KickRow kick={kick} kickNumber={kickNumber} subtitle={subtitle} onSelect={onSelect} />
-          ) : (
-            <DamagedKickRow kickId={id} subtitle={subtitle} />
-          )}
+          <ItemRow item={item} onSelect={onSelect} />
         </View>
       )}
       windowSize={7}

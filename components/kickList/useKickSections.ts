@@ -4,16 +4,13 @@ import {
   buildDaySections,
   buildHistorySections,
   HISTORY_PAGE_SIZE,
-  type HistorySection,
+  type HistoryPage,
 } from './historyViewModel';
-import { listDoneKicks, listKicks } from '../../domain/kicks/kickLists';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useKickDays } from '../../hooks/useKicks';
 import { useUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 
-interface KickSections {
-  sections: HistorySection[];
-  hasMore: boolean;
+interface KickSections extends HistoryPage {
   loadNextPage: () => void;
 }
 
@@ -22,22 +19,16 @@ export function useKickSections(excludedKickId: string | undefined): KickSection
   const today = useAppStore('device', (state) => state.today);
   const days = useKickDays();
   const unfinishedKicks = useUnfinishedKicks();
-  const [kickCount, setKickCount] = useState(HISTORY_PAGE_SIZE);
-  const hasMore = kickCount < listDoneKicks(listKicks(days)).length;
+  const [rowCount, setRowCount] = useState(HISTORY_PAGE_SIZE);
 
-  const sections = useMemo(() => {
-    const inputs = { days, kickCount, today };
+  const { sections, hasMore } = useMemo(() => {
+    const inputs = { days, rowCount, today };
     if (excludedKickId === undefined) return buildHistorySections(inputs, unfinishedKicks);
-    return buildDaySections(inputs)
-      .map((section) => ({
-        ...section,
-        data: section.data.filter(({ id }) => id !== excludedKickId),
-      }))
-      .filter(({ data }) => data.length > 0);
-  }, [days, kickCount, today, unfinishedKicks, excludedKickId]);
+    return buildDaySections(inputs, (item) => 'kick' in item && item.id !== excludedKickId);
+  }, [days, rowCount, today, unfinishedKicks, excludedKickId]);
 
   function loadNextPage(): void {
-    if (hasMore) setKickCount(kickCount + HISTORY_PAGE_SIZE);
+    if (hasMore) setRowCount(rowCount + HISTORY_PAGE_SIZE);
   }
 
   return { sections, hasMore, loadNextPage };

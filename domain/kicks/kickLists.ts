@@ -76,7 +76,7 @@ export function findBestKick(kicks: readonly DoneKick[]): DoneKick | undefined {
 }
 
 /** The spot of the newest kick that has one. */
-export function findLastSpot(kicks: readonly Kick[]): KickSpot {
+export function findLastSpot(kicks: readonly Pick<Kick, 'spot'>[]): KickSpot {
   return kicks.find(({ spot }) => spot)?.spot ?? DEFAULT_SPOT;
 }
 

@@ -1,4 +1,4 @@
-import type { Hash, KickSpot } from '../../schemas/kick';
+import type { Hash, Kick, KickSpot } from '../../schemas/kick';
 import type { OutcomeResult } from '../../schemas/terms';
 
 export const RESULT_LABELS: Record<OutcomeResult, string> = {
@@ -17,4 +17,10 @@ export const HASH_LABELS: Record<Hash, string> = {
 /** Such as "35 yd, left hash". */
 export function describeSpot({ distanceYd, hash }: KickSpot): string {
   return `${distanceYd} yd, ${HASH_LABELS[hash].toLowerCase()}`;
+}
+
+/** Such as "Good from 35 yd". Null without an outcome. */
+export function describeOutcome({ outcome, spot }: Kick): string | null {
+  if (!outcome) return null;
+  return RESULT_LABELS[outcome] + (spot ? ` from ${spot.distanceYd}\u00A0yd` : '');
 }

@@ -9,7 +9,7 @@ export interface Fault {
   verdict: 'low' | 'high';
 }
 
-type KickChecks = readonly Pick<ScoredCheck, 'checkKey' | 'verdict' | 'score'>[];
+export type KickChecks = readonly Pick<ScoredCheck, 'checkKey' | 'verdict' | 'score'>[];
 
 /** What a kick means for the focus. */
 export interface FocusStep {
@@ -20,17 +20,17 @@ export interface FocusStep {
   verdict: Verdict;
 }
 
-const PATTERN_WINDOW_KICK_COUNT = 5;
-const PATTERN_KICK_COUNT = 3;
+export const PATTERN_WINDOW_KICK_COUNT = 5;
+export const PATTERN_KICK_COUNT = 3;
 const FIXED_KICK_COUNT = 3;
 /** A fault that showed only once may have been chance, so its absence is no fix. */
-const MIN_FIXABLE_KICK_COUNT = 2;
+export const MIN_FIXABLE_KICK_COUNT = 2;
 
 function getVerdict(checks: KickChecks, { checkKey }: Fault): Verdict {
   return checks.find((check) => check.checkKey === checkKey)?.verdict ?? 'unclear';
 }
 
-function countFault(kicks: readonly KickChecks[], fault: Fault): number {
+export function countFault(kicks: readonly KickChecks[], fault: Fault): number {
   return kicks.filter((checks) => getVerdict(checks, fault) === fault.verdict).length;
 }
 
@@ -45,7 +45,7 @@ function findLeadingFault(recentKicks: readonly KickChecks[]): Fault | undefined
 }
 
 /** Unclear verdicts neither count nor break the run. */
-function hasGoodRun(kicks: readonly KickChecks[], focus: Fault): boolean {
+export function hasGoodRun(kicks: readonly KickChecks[], focus: Fault): boolean {
   const verdicts = kicks.map((checks) => getVerdict(checks, focus));
   const lastVerdicts = verdicts.filter((verdict) => verdict !== 'unclear').slice(-FIXED_KICK_COUNT);
   return lastVerdicts.every((verdict) => verdict === 'within');

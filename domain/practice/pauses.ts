@@ -1,5 +1,8 @@
-export type CameraInterruption = 'background' | 'camera_in_use' | 'heat' | 'camera_failed';
-export type PauseReason = CameraInterruption | 'storage_full' | 'daily_limit';
+const CAMERA_INTERRUPTIONS = ['background', 'camera_in_use', 'heat', 'camera_failed'] as const;
+export type CameraInterruption = (typeof CAMERA_INTERRUPTIONS)[number];
+
+export const PAUSE_REASONS = [...CAMERA_INTERRUPTIONS, 'storage_full', 'daily_limit'] as const;
+export type PauseReason = (typeof PAUSE_REASONS)[number];
 
 export const PAUSE_WORDING: Record<PauseReason, { title: string; message: string }> = {
   background: {

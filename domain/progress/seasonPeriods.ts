@@ -15,6 +15,7 @@ import { hasSameScale, selectNewestScale, type SeasonKick, type ScoredKick } fro
 import { groupBy } from '../../utils/groupBy';
 import { toLocalDate, type LocalDate } from '../../utils/localDate';
 import { computeMean } from '../../utils/statistics';
+import { getPracticeId } from '../practice/entries';
 
 export type PeriodUnit = 'practice' | 'week';
 
@@ -55,9 +56,8 @@ function listWeeks(kicks: readonly SeasonKick[]): Period[] {
   return weeks;
 }
 
-/** A day's kicks outside any practice count as one practice. */
 function listPractices(kicks: readonly SeasonKick[]): Period[] {
-  const groups = groupBy(kicks, ({ practiceId, localDate }) => practiceId ?? localDate);
+  const groups = groupBy(kicks, getPracticeId);
   return [...groups.values()].map((group) => ({
     startDate: group[group.length - 1].localDate,
     kicks: group,

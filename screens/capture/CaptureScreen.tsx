@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FilmingGuide } from './FilmingGuide';
 import { pickVideo, requestLibraryAccess } from './videoLibrary';
 import { PermissionNotice, type Permission } from '../../components/PermissionNotice';
-import { Button, Notice, Screen, Text } from '../../components/ui';
+import { Button, Notice, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { SCOPE_DISCLAIMER } from '../../constants/disclaimers';
 import { MAX_CLIP_DURATION_MS } from '../../domain/clips/clipLimits';
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
@@ -87,6 +87,14 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       )}
       {deniedPermission && <PermissionNotice permission={deniedPermission} />}
       <FilmingGuide isAfterRefusal={refusalCode !== undefined} />
+      <RowGroup>
+        <Row
+          icon="clipboard-outline"
+          title="Chart without video"
+          subtitle="One tap a kick. Uses no analyses."
+          onPress={() => navigation.replace('Chart')}
+        />
+      </RowGroup>
       <Text variant="caption" color="secondary">
         Videos can be up to {MAX_CLIP_DURATION_MS / 1000} seconds long. {SCOPE_DISCLAIMER}
       </Text>

@@ -3,12 +3,22 @@ import type { ReactElement } from 'react';
 
 import { KickList } from '../../components/kickList/KickList';
 import { NewKickButton } from '../../components/NewKickButton';
-import { EmptyState, Screen } from '../../components/ui';
+import { EmptyState, IconButton, Screen } from '../../components/ui';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen title="History" isScrollable={false}>
+    <Screen
+      title="History"
+      isScrollable={false}
+      headerActions={
+        <IconButton
+          icon="clipboard-outline"
+          label="Chart without video"
+          onPress={() => navigation.navigate('Chart')}
+        />
+      }
+    >
       <KickList
         onSelect={(kickId) => navigation.navigate('Review', { kickId })}
         emptyState={

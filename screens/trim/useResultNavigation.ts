@@ -4,7 +4,9 @@ import { describeRejection } from './trimViewModel';
 import { needsAnswer } from '../../components/kickQuestions/userAction';
 import type { ClipRefusalCode } from '../../domain/clips/clipRefusal';
 import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
+import { getPracticeId } from '../../domain/practice/entries';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useKick } from '../../hooks/useKicks';
 import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
 import type { TrackingResult } from '../../state/tracking/trackStoredKick';
@@ -26,15 +28,20 @@ export function useResultNavigation(
   const waitingKicks = unfinishedKicks.filter(
     (entry) => kickIds.includes(entry.kick.id) && needsAnswer(entry),
   );
+  const firstKick = useKick(kickIds[0]);
   const isSettled = results.length > 0 && waitingKicks.length === 0;
 
   const leaveTrim = useEffectEvent(() => {
     const [result] = results;
-    if (results.length > 1 && kickIds.length > 0) {
+    if (results.length > 1 && firstKick) {
       const rejection = results.map(describeRejection).find(Boolean);
       const summary = `${kickIds.length} of ${results.length} kicks saved.`;
       showToast(rejection ? `${summary} ${rejection}` : summary, rejection ? 'danger' : 'success');
-      navigation.popTo('Tabs', { screen: 'History' });
+      const params = { practiceId: getPracticeId(firstKick) };
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Tabs' }, { name: 'PracticeSummary', params }],
+      });
     } else if ('kickId' in result) {
       if (result.status === 'duplicate') showToast('This kick was already saved', 'info');
       // Back from the review then leads to Home, not to a trim that is finished.

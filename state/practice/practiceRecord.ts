@@ -26,13 +26,17 @@ export function hasFootage({ kicks, recordings }: PracticeContext, { id }: Pract
 }
 
 /** Records the end of the practice, or removes a practice in which nothing was filmed. */
-export function closePractice(context: PracticeContext, practice: Practice): Promise<void> {
+export function closePractice(
+  context: PracticeContext,
+  practice: Practice,
+  endReason: Practice['endReason'],
+): Promise<void> {
   const endedAt = context.services.clock.getNow().toISOString();
   const isKept = hasFootage(context, practice);
   return context.kicks.getState().updateDay(practice.localDate, (day) => ({
     ...day,
     practices: day.practices
       .filter(({ id }) => isKept || id !== practice.id)
-      .map((other) => (other.id === practice.id ? { ...other, endedAt } : other)),
+      .map((other) => (other.id === practice.id ? { ...other, endedAt, endReason } : other)),
   }));
 }

@@ -78,11 +78,12 @@ export function createPracticeStores(
 
     async endPractice() {
       const wasRunning = get().stage === 'running';
+      const endReason = get().pauseReason ?? undefined;
       set({ stage: 'ended' });
       endController.abort();
       await restartCapture();
       if (!practice || !wasRunning) return null;
-      await closePractice(context, practice).catch((error) =>
+      await closePractice(context, practice, endReason).catch((error) =>
         crashReporter.reportError(error, 'end practice'),
       );
       return hasFootage(context, practice) ? practice.id : null;

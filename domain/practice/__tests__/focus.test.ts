@@ -1,15 +1,8 @@
+import { createKickChecks } from './createKickChecks';
 import { findFocusStep } from '../focus';
 
-const VERDICTS = { L: 'low', H: 'high', '.': 'within', '?': 'unclear' };
-
-/** Each character is one kick's verdict. A plant fault scores worse than a finish fault. */
-function findStep(plant, finish = '.'.repeat(plant.length)) {
-  const step = findFocusStep(
-    [...plant].map((_, index) => [
-      { checkKey: 'follow_through_height', verdict: VERDICTS[finish[index]], score: 60 },
-      { checkKey: 'plant_depth', verdict: VERDICTS[plant[index]], score: 40 },
-    ]),
-  );
+function findStep(plant, finish) {
+  const step = findFocusStep(createKickChecks(plant, finish));
   return step && `${step.change} ${step.focus.checkKey} ${step.focus.verdict}`;
 }
 

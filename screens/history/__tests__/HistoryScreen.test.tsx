@@ -44,6 +44,18 @@ test('numbers the kicks of each day from its first', async () => {
   ]);
 });
 
+test('groups a day’s kicks by practice', async () => {
+  const outcome = { result: 'good', distanceYd: 30, hash: 'left' };
+  await openHistory([
+    { createdAt: '2027-01-07T09:00', practiceId: 'morning', overallScore: 60 },
+    { createdAt: '2027-01-07T09:01', practiceId: 'morning', overallScore: 70 },
+    { createdAt: '2027-01-07T16:00', practiceId: 'afternoon', overallScore: 90, outcome },
+  ]);
+  const [afternoon, morning] = screen.getAllByRole('button', { name: /^Practice/ });
+  expect(afternoon).toHaveTextContent(/4:00.PM.*1 of 1 made · average.90/);
+  expect(morning).toHaveTextContent(/9:00.AM.*2 kicks · average.65/);
+});
+
 test('loads the rest at the end of the first page', async () => {
   await openHistory(Array(30).fill({ createdAt: '2027-01-06T09:00' }));
   expect(screen.getByLabelText('Loading more kicks')).toBeOnTheScreen();

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GoalPad } from './GoalPad';
+import { useCharting } from './useCharting';
+import { KeepAwake } from '../../components/KeepAwake';
+import { MakeTally } from '../../components/results/MakeTally';
+import { ResultStrip } from '../../components/results/ResultStrip';
+import { SpotSheet } from '../../components/SpotSheet';
+import { Button, IconButton, Notice, Screen, Text } from '../../components/ui';
+import { describeSpot } from '../../domain/kicks/outcomeWording';
+import { computeMakeRate } from '../../domain/progress/makeRate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactElement {
+  const charting = useCharting(route.params?.practiceId);
+  const { practiceId, entries, spot, restAdvice } = charting;
+  const [isEditingSpot, setIsEditingSpot] = useState(false);
+  const makeRate = computeMakeRate(entries);
+  const hasResults = makeRate.attemptCount > 0;
+  useAnnouncement(hasResults ? `${makeRate.makeCount} of ${makeRate.attemptCount} made` : null);
+
+  // In the footer, the pad stays under the thumb however the tally above it grows.
+  const footer = (
+    <>
+      <GoalPad entries={entries} onChart={charting.chartKick} />
+      <View className="mt-2 flex-row gap-3">
+        <Button
+          variant="outlined"
+          label={describeSpot(spot)}
+          accessibilityLabel={`From ${describeSpot(spot)}. Change distance and hash`}
+          icon="pencil"
+          className="shrink"
+          onPress={() => setIsEditingSpot(true)}
+        />
+        <Button
+          label="Finish"
+          className="min-w-28 grow"
+          isDisabled={entries.length === 0}
+          onPress={() => navigation.popTo('PracticeSummary', { practiceId })}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Chart kicks"
+      subtitle="Tap where each ball goes"
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <KeepAwake />
+      {restAdvice !== null && (
+        <Notice tone="warning" icon="battery-half" title={restAdvice} isAnnounced />
+      )}
+      <View className="flex-row items-center justify-between gap-3">
+        <MakeTally makeRate={makeRate} />
+        <View className="items-center gap-1">
+          <IconButton
+            icon="arrow-undo"
+            label="Undo last kick"
+            isDisabled={!charting.canUndo}
+            onPress={charting.undoKick}
+          />
+          <Text aria-hidden variant="footnote" color="secondary">
+            Undo
+          </Text>
+        </View>
+      </View>
+      {hasResults ? (
+        <ResultStrip entries={entries} />
+      ) : (
+        <Text variant="caption" color="secondary">
+          These kicks count in your make rates and your weekly load. They use no analyses.
+        </Text>
+      )}
+      <SpotSheet
+        isVisible={isEditingSpot}
+        spot={spot}
+        onSave={charting.setSpot}
+        onClose={() => setIsEditingSpot(false)}
+      />
+    </Screen>
+  );
+}
