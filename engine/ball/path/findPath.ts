@@ -15,7 +15,7 @@ import { MAX_WIDE_SEARCH_MS, planSearch, SEARCH_MARGIN_M, type SearchArea } from
 import type { SpotView } from '../SpotView';
 
 const MAX_UNCONFIRMED_MS = 900;
-const MAX_FRAME_COUNT = 13;
+const MAX_FRAME_COUNT = 12;
 /** A ball that is being followed is next looked for after this share of its time of flight. */
 const STEP_PER_FLIGHT_TIME = 0.3;
 const MAX_STEP_MS = 350;

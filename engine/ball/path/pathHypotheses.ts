@@ -8,6 +8,7 @@ import {
   type PathPrediction,
 } from './pathFilter';
 import { clamp } from '../../../utils/clamp';
+import { computeDistance } from '../../../utils/geometry';
 
 /** A blob, in the coordinates of a `SpotView`. */
 export interface BallCandidate extends Blob {
@@ -48,6 +49,7 @@ const CLUTTER_DENSITY = 7;
 const MAX_GAP_PER_TRACKED_TIME = 1.1;
 const MAX_GAP_MS = { min: 220, max: 850 };
 const MIN_SPOT_DISTANCE_M = 0.2;
+const MIN_STEP_M = 0.02;
 const MIN_ISOLATION = 1.3;
 const MAX_COUNTED_ISOLATION = 10;
 const MIN_CLEAR_ISOLATION = 4;
@@ -99,6 +101,11 @@ function isAirborne({ x, y }: BallCandidate): boolean {
   return y > 0 && Math.hypot(x, y) > MIN_SPOT_DISTANCE_M;
 }
 
+/** What the kicker hid in both backgrounds is a blob too, but it stays where it is. */
+function isStationary({ detections, isConfirmed }: PathHypothesis, candidate: BallCandidate): boolean {
+  return !isConfirmed && detections.some((detection) => computeDistance(detection, candidate) < MIN_STEP_M);
+}
+
 function computeLogOdds(candidate: BallCandidate, prediction: PathPrediction): number {
   const { depthRatio, deviationM } = prediction;
   const zScoreX = ((candidate.x - prediction.x) * depthRatio) / deviationM.x;
@@ -140,7 +147,7 @@ export function extendHypotheses(
     const prediction = predictPosition(parent.filter, flightMs);
     for (const candidate of airborneCandidates) {
       const logOdds = parent.logOdds + computeLogOdds(candidate, prediction);
-      if (logOdds > -Infinity) choices.push({ parent, candidate, logOdds });
+      if (logOdds > -Infinity && !isStationary(parent, candidate)) { choices.push({ parent, candidate, logOdds }); }
     }
   }
   return choices
