@@ -32,6 +32,7 @@ const SCENARIOS: Record<string, [Partial<Conditions>, Estimator?]> = {
   'headwind 6 m/s': [{ tailwindMps: -6 }],
   'tailwind 6 m/s': [{ tailwindMps: 6 }],
   'crosswind 6 m/s': [{ crosswindMps: 6 }],
+  'a child, 80% of an adult': [{ kickerSize: 0.8 }],
   '0.8 s of flight': [{ trackedMs: 800 }],
   'wrong post width': [{ postWidthM: 5.639 }],
   'zoom 0.5x': [{ zoom: 0.5 }],

@@ -18,6 +18,8 @@ export interface Conditions {
   tailwindMps: number;
   crosswindMps: number;
   zoom: number;
+  /** Over an adult's. It scales the kick's speed and distance too. */
+  kickerSize: number;
   trackedMs: number;
   postWidthM: number;
 }
@@ -41,6 +43,7 @@ const DEFAULT_CONDITIONS: Conditions = {
   tailwindMps: 0,
   crosswindMps: 0,
   zoom: 1,
+  kickerSize: 1,
   trackedMs: 2400,
   postWidthM: POST_WIDTHS_M.high_school,
 };
@@ -93,11 +96,15 @@ function classifyCrossing(crossing: Vector | undefined, postWidthM: number): Out
 export function simulateKick(seed: number, overrides: Partial<Conditions> = {}): SimulatedKick {
   const sample = createUniformSampler(seed);
   const conditions = { ...DEFAULT_CONDITIONS, ...overrides };
-  const [directionDeg, launchAngleDeg, speedMps] = [sample(-9, 9), sample(26, 44), sample(20, 29)];
+  const [directionDeg, launchAngleDeg, speedMps] = [
+    sample(-9, 9),
+    sample(26, 44),
+    conditions.kickerSize * sample(20, 29),
+  ];
   const [forwardMps, upwardMps] = rotatePair(speedMps, 0, launchAngleDeg);
   const [vz, vx] = rotatePair(forwardMps, 0, directionDeg);
   const positions = integrateFlight([vx, upwardMps, vz], conditions);
-  const distanceYd = Math.round(sample(20, 45));
+  const distanceYd = Math.round(conditions.kickerSize ** 2 * sample(20, 45));
   const distanceM = distanceYd * METERS_PER_YARD;
 
   const eye = { x: sample(-1, 1), y: sample(0.15, 1.6), z: -sample(4, 7) };
@@ -130,7 +137,7 @@ export function simulateKick(seed: number, overrides: Partial<Conditions> = {}):
       uprights: { left: projectCorner(-1), right: projectCorner(1) },
       scene: {
         aspectRatio: ASPECT_RATIO,
-        spotScaleM: (sample(0.85, 1.15) * -eye.z) / focalLength,
+        spotScaleM: (sample(0.85, 1.15) * -eye.z) / focalLength / conditions.kickerSize,
         rollDeg: rollDeg + sample(-1, 1),
         rollErrorDeg: 0.5,
       },

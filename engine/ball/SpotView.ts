@@ -7,8 +7,8 @@ import type { Size } from '../FrameSource';
 import type { TrackedFrame, TrackedKick } from '../kick/TrackedKick';
 
 /**
- * The level, steady picture in metres at the kicker's distance, with `y` up. Its origin is where the
- * feet suggest that the middle of the ball rests.
+ * The level, steady picture in metres at the kicker's distance, with `y` up. Its origin is where
+ * the feet suggest that the middle of the ball rests.
  */
 export interface SpotView {
   contactMs: number;

@@ -16,11 +16,11 @@ interface RefitOptions extends FlightOptions {
 const MAX_DEVIATIONS: Record<keyof FlightQuantities, (value: number) => number> = {
   directionDeg: () => 1.5,
   launchAngleDeg: () => 3,
-  speedMps: (value) => 0.1 * value,
+  speedMps: (value) => 0.11 * value,
   distanceYd: (value) => 0.1 * value,
   goodFromYd: (value) => 0.135 * value,
   crossingX: () => 0.8,
-  crossingY: () => 2.5,
+  crossingY: (value) => Math.max(2, 0.4 * value),
 };
 /** A ball that is lost sooner may have hit a net or a lineman. */
 const MIN_CALLED_FLIGHT_MS = 600;
@@ -42,7 +42,8 @@ export function estimateFlight(track: BallTrack, options: RefitOptions = {}): Fl
   const { postWidthM = POST_WIDTHS_M.high_school, distanceYd } = options;
   const uprights = selectUprights(track, options);
   const distanceM = distanceYd === undefined ? undefined : distanceYd * METERS_PER_YARD;
-  const fit = fitWithLikeliestLens({ ...track, uprights }, { postWidthM, distanceM });
+  const goal = { postWidthM, distanceM, isTapped: options.uprights !== undefined };
+  const fit = fitWithLikeliestLens({ ...track, uprights }, goal);
   const errorFactor = fit.rmsResidual <= MAX_RMS_RESIDUAL ? Math.max(1, fit.rmsResidual) : Infinity;
   const estimates = mapValues(fit.propagateErrors(measureFlight), ({ mean, deviation }) => ({
     mean,

@@ -96,10 +96,12 @@ test('without uprights there is no direction, distance, crossing or result', () 
   });
 });
 
-test('uprights that were tapped in either order give the flight of found ones', () => {
+test('uprights that were tapped in either order give one flight', () => {
   const { track } = simulateKick(1);
   const uprights = { left: track.uprights.right, right: track.uprights.left };
-  expect(estimateFlight({ ...track, uprights: null }, { uprights })).toEqual(estimateFlight(track));
+  expect(estimateFlight({ ...track, uprights: null }, { uprights })).toEqual(
+    estimateFlight(track, { uprights: track.uprights }),
+  );
 });
 
 test.each([

@@ -9,10 +9,11 @@ import { computeMean } from '../../../utils/statistics';
 export interface Goal {
   postWidthM: number;
   distanceM?: number;
+  isTapped: boolean;
 }
 
 export interface FlightFit extends Solution<keyof SceneParameters> {
-  /** Of the path and the uprights, in standard deviations: 1 or less when the model explains them. */
+  /** Of the path and the uprights, in standard deviations: 1 or less for a good fit. */
   rmsResidual: number;
   /** How far each point of the path after the spot lies from the fit, in standard deviations. */
   pathErrors: number[];
@@ -42,8 +43,7 @@ const TYPICAL_GOAL_SCALE_M = 45;
 const KNOWN_DISTANCE_DEVIATION = 0.03;
 const MEASURED_PITCH_DEVIATION_DEG = 1;
 const IMAGE_DEVIATION = 0.0005;
-/** A tap, or a corner that is inferred from the other one. */
-const CORNER_DEVIATION = 0.0015;
+const CORNER_DEVIATIONS = { found: 0.0015, tapped: 0.005 };
 /** The ball is not round, and a hand-held lens does not stay at the origin. */
 const BALL_DEVIATION_M = 0.02;
 /** Aligning frame after frame gathers error as the camera moves. */
@@ -80,7 +80,7 @@ function createPriors(
     rollDeg: { mean: rollDeg, deviation: 2 * rollErrorDeg },
     spotX: { mean: spot.x, deviation: SPOT_DEVIATION_M / spotScaleM },
     spotY: { mean: spot.y, deviation: SPOT_DEVIATION_M / spotScaleM },
-    logSpotScale: { mean: Math.log(spotScaleM), deviation: 0.1 },
+    logSpotScale: { mean: Math.log(spotScaleM), deviation: 0.14 },
     goalX: { mean: left ? computeMidpoint(left, right).x : 0, deviation: 0.5 },
     logGoalScale: { mean: Math.log(goalScaleM), deviation: 1 },
     velocityX: { mean: 0, deviation: 8 },
@@ -113,16 +113,17 @@ function listPathResiduals(scene: FlightScene, path: BallObservation[], leadS: n
   return residuals;
 }
 
-function listCornerResiduals(scene: FlightScene, corners: Point[], { postWidthM }: Goal): number[] {
+function listCornerResiduals(scene: FlightScene, corners: Point[], goal: Goal): number[] {
   const { goalCenter, goalBearingRad } = scene;
+  const deviation = CORNER_DEVIATIONS[goal.isTapped ? 'tapped' : 'found'];
   return corners.flatMap(({ x, y }, index) => {
-    const offsetM = (index - 0.5) * postWidthM;
+    const offsetM = (index - 0.5) * goal.postWidthM;
     const expected = scene.projectPoint({
       x: goalCenter.x + offsetM * Math.cos(goalBearingRad),
       y: goalCenter.y,
       z: goalCenter.z - offsetM * Math.sin(goalBearingRad),
     });
-    return [(expected.x - x) / CORNER_DEVIATION, (expected.y - y) / CORNER_DEVIATION];
+    return [(expected.x - x) / deviation, (expected.y - y) / deviation];
   });
 }
 

@@ -30,7 +30,7 @@ function removeOutlier(track: BallTrack, { pathErrors }: FlightFit): BallTrack {
   return { ...track, path: track.path.filter((_, index) => pathErrors[index - 1] !== maxError) };
 }
 
-/** Assumes the phone's main lens, unless the lens was measured or the kick is implausible with it. */
+/** Assumes a phone's main lens, unless the lens was measured or that makes the kick implausible. */
 export function fitWithLikeliestLens(fullTrack: BallTrack, goal: Goal): FlightFit {
   const { scene, uprights } = fullTrack;
   const anyLens = createLensPrior(scene, FOCAL_DEVIATIONS.anyLens);

@@ -21,7 +21,7 @@ export interface Solution<Name extends string> {
 
 /** In prior deviations. */
 const GRADIENT_STEP = 1e-4;
-/** The library has no test of convergence. The flight's model needs four or five iterations. */
+/** The library has no test of convergence, so it runs a fixed number of iterations. */
 const COLD_ITERATION_COUNT = 6;
 const WARM_ITERATION_COUNT = 3;
 const MAX_Z_SCORE = 8;

@@ -17,7 +17,7 @@ const MAX_GROUND_Y = 2;
 
 /** A post is then two or three pixels thick. */
 const MAX_LONGER_SIDE_PX = 900;
-/** Video has colour at half of its resolution, so a yellow post is never thinner than two pixels. */
+/** Video has colour at half resolution, so a yellow post is never thinner than two pixels. */
 const MAX_SCALE = 0.8;
 /** From contact: the kicker still stands to the side. */
 const STANCE_MS = -1000;

@@ -26,8 +26,8 @@ const SHIFT_POINTS = listSquarePoints(MAX_MISALIGNMENT_PX, 1).sort(
 );
 
 /**
- * Measures a patch of the first image: its contrast, with its surroundings and with the other images,
- * over the change around it. That is about 3 for a hand or a shoe, and 20 for a ball in the sky.
+ * Measures a patch of the first image: its contrast, with its surroundings and with the other
+ * images, over the change around it. That is about 3 for a hand, and 20 for a ball in the sky.
  */
 export function createIsolationMeter({ width, colors }: AlignedImages): (center: Point) => number {
   const [image, ...references] = colors;

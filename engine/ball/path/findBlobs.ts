@@ -2,7 +2,7 @@ import { computeColorDistance, type AlignedImages } from '../alignedImages';
 import { createIsolationMeter, MAX_MISALIGNMENT_PX, RING_RADIUS_PX } from './createIsolationMeter';
 import { computeDistance, type Point } from '../../../utils/geometry';
 
-/** A ball-sized patch that differs from its surroundings, and from the same place in other frames. */
+/** A ball-sized patch that differs from its surroundings, and from the background frames. */
 export interface Blob extends Point {
   /** See `createIsolationMeter`. */
   isolation: number;

@@ -31,7 +31,7 @@ function isDue({ isConfirmed, lastLocatedMs = 0 }: PathHypothesis, flightMs: num
   return !isConfirmed || flightMs >= lastLocatedMs + stepMs;
 }
 
-/** Whether the ball's place at `flightMs` lies above the frame at `offsetMs` from contact. */
+/** Whether the ball's position at `flightMs` lies above the frame at `offsetMs` from contact. */
 function isAboveFrame(
   view: SpotView,
   best: PathHypothesis,

@@ -1,6 +1,6 @@
 // A Kalman filter for the ball's path in a `SpotView`. Each coordinate is
-// (start + velocity * t + acceleration * t² / 2) / (1 + depthRate * t), which is linear in all seven
-// unknowns once it is multiplied out.
+// (start + velocity * t + acceleration * t² / 2) / (1 + depthRate * t), which is linear in all
+// seven unknowns once it is multiplied out.
 import type { Point } from '../../../utils/geometry';
 import type { Gaussian } from '../fit/leastSquares';
 

@@ -102,8 +102,14 @@ function isAirborne({ x, y }: BallCandidate): boolean {
 }
 
 /** What the kicker hid in both backgrounds is a blob too, but it stays where it is. */
-function isStationary({ detections, isConfirmed }: PathHypothesis, candidate: BallCandidate): boolean {
-  return !isConfirmed && detections.some((detection) => computeDistance(detection, candidate) < MIN_STEP_M);
+function isStationary(
+  { detections, isConfirmed }: PathHypothesis,
+  candidate: BallCandidate,
+): boolean {
+  return (
+    !isConfirmed &&
+    detections.some((detection) => computeDistance(detection, candidate) < MIN_STEP_M)
+  );
 }
 
 function computeLogOdds(candidate: BallCandidate, prediction: PathPrediction): number {
@@ -147,7 +153,9 @@ export function extendHypotheses(
     const prediction = predictPosition(parent.filter, flightMs);
     for (const candidate of airborneCandidates) {
       const logOdds = parent.logOdds + computeLogOdds(candidate, prediction);
-      if (logOdds > -Infinity && !isStationary(parent, candidate)) { choices.push({ parent, candidate, logOdds }); }
+      if (logOdds > -Infinity && !isStationary(parent, candidate)) {
+        choices.push({ parent, candidate, logOdds });
+      }
     }
   }
   return choices

@@ -15,7 +15,7 @@ export interface SearchArea {
 
 /** Between a football's two axes, and a soccer ball's. */
 const BALL_DIAMETER_M = 0.2;
-/** From contact. Later the ball is too small to find in all of the area that it can have reached. */
+/** From contact. Later the ball is too small to find in the whole area that it can reach. */
 export const MAX_WIDE_SEARCH_MS = 500;
 /** In metres at the ball's distance. No blob is found this near the edge of an image. */
 export const SEARCH_MARGIN_M =

@@ -9,6 +9,8 @@ import type { SpotView } from '../SpotView';
 
 const MIN_SCORE = 35;
 const MAX_RADIUS_PX = 10;
+/** A pixel whose share of the ball's colour lies between these is on the ball's edge. */
+const EDGE_SHARES = { min: 0.3, max: 0.63 };
 
 function scorePatch({ weight, appearances: [first, second] }: SpotPatch): number {
   // The swinging leg can cover the ball, or touch it, in one of the two frames.
@@ -17,7 +19,7 @@ function scorePatch({ weight, appearances: [first, second] }: SpotPatch): number
 
 /** How far the ball reaches from `center`, in steps of `step`. */
 function measureReach({ width, colors }: AlignedImages, center: Point, step: Point): number {
-  const [before, earlier, after] = colors;
+  const [earlier, before, after] = colors;
   const centerOffset = 4 * (Math.round(center.y) * width + Math.round(center.x));
   let reach = 0.5;
   let coverage = 1;
@@ -28,7 +30,14 @@ function measureReach({ width, colors }: AlignedImages, center: Point, step: Poi
       const change = computeColorDistance(image, offset, after, offset);
       return change / (change + computeColorDistance(image, offset, image, centerOffset) + 1);
     });
-    coverage = Math.min(coverage, clamp(3 * Math.min(...ballShares) - 0.9, 0, 1));
+    coverage = Math.min(
+      coverage,
+      clamp(
+        (Math.min(...ballShares) - EDGE_SHARES.min) / (EDGE_SHARES.max - EDGE_SHARES.min),
+        0,
+        1,
+      ),
+    );
     reach += coverage;
   }
   return reach;

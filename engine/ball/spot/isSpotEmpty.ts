@@ -70,7 +70,7 @@ function scoreAppearances(appearances: PatchAppearance[], ground: Ground): numbe
   );
 }
 
-/** True only when the spot is in plain view, and nothing of a ball's size left it with the swing. */
+/** True only when the spot is in plain view, and nothing ball-sized left it with the swing. */
 export async function isSpotEmpty(view: SpotView, frameCache: FrameCache): Promise<boolean> {
   const { contactMs } = view;
   const timesMs = [...BEFORE_TIMES_MS, AFTER_MS].map((offsetMs) => contactMs + offsetMs);
