@@ -39,7 +39,7 @@ export function DiscardRecordingSheet({
     <ConfirmSheet
       {...sheetProps}
       title={isSingle ? 'Discard this video?' : `Discard ${recordings.length} videos?`}
-      message={`${isSingle ? 'It' : 'They'} will be removed from Uprights${unsentClause}. Kicks that you have already analysed stay, and so does anything in your photo library.`}
+      message={`${isSingle ? 'It' : 'They'} will be removed from Uprights${unsentClause}. Your ${unsentCount > 0 ? 'other' : 'analysed'} kicks stay, and so does anything in your photo library.`}
       confirmLabel={isSingle ? 'Discard video' : 'Discard videos'}
       onConfirm={discardRecordings}
       successMessage={isSingle ? 'Video discarded' : 'Videos discarded'}
