@@ -12,11 +12,11 @@ export type KickerCategory = Pick<Answers, 'level' | 'style' | 'teeHeightIn'>;
 
 // For a ball on the ground. docs/scoring.md gives the basis of each figure.
 const SOCCER_STYLE_BANDS: Record<CheckKey, Band> = {
-  plant_depth: { min: -8, max: 9 },
+  plant_depth: { min: -3, max: 13 },
   plant_knee_flex: { min: 23, max: 47 },
-  hip_rotation: { min: 15, max: 31 },
-  backswing_height: { min: 65, max: 99 },
-  contact_trunk_lean: { min: -10, max: 6 },
+  hip_rotation: { min: 5, max: 22 },
+  backswing_height: { min: 73, max: 109 },
+  contact_trunk_lean: { min: -14, max: 4 },
   follow_through_height: { min: 92, max: 180 },
 };
 
@@ -25,7 +25,7 @@ const COLLEGE_BANDS: Record<KickStyle, Record<CheckKey, Band>> = {
   straight_on: {
     ...SOCCER_STYLE_BANDS,
     plant_depth: { min: -35, max: -17 },
-    hip_rotation: { min: -4, max: 13 },
+    hip_rotation: { min: -4, max: 11 },
     contact_trunk_lean: { min: -4, max: 4 },
   },
 };

@@ -73,7 +73,7 @@ test.each(EVIDENCE_GAPS)('a check with %s is scored and has no verdict', (gap) =
   });
 });
 
-test.each([-6, 0, 3])('a trunk lean of %d°, as trained kickers have, is on target', (leanDeg) => {
+test.each([-11, -2, 0])('a trunk lean of %d°, as trained kickers have, is on target', (leanDeg) => {
   expect(scoreValue('contact_trunk_lean', leanDeg).verdict).toBe('within');
 });
 
