@@ -47,7 +47,9 @@ export function ChoiceCard({
       />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="strong">{label}</Text>
+          <Text variant="strong" className="max-w-full">
+            {label}
+          </Text>
           {detail !== undefined && <Text variant="strong">{detail}</Text>}
         </View>
         {description !== undefined && (

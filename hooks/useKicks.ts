@@ -1,5 +1,5 @@
 import { useAppStore } from './useAppContext';
-import { useKicker } from './useKicker';
+import { useKicker, useKickers } from './useKicker';
 import { filterKickerDays, findKick, listKicks } from '../domain/kicks/kickLists';
 import type { Kick } from '../schemas/kick';
 import type { KickDay } from '../schemas/kickDay';
@@ -7,8 +7,7 @@ import type { KickDay } from '../schemas/kickDay';
 /** Newest first, with only the active kicker's kicks and attempts. */
 export function useKickDays(): KickDay[] {
   const days = useAppStore('kicks', (state) => state.days);
-  const kickers = useAppStore('kickers', (state) => state.kickers);
-  return filterKickerDays(days, kickers, useKicker());
+  return filterKickerDays(days, useKickers(), useKicker());
 }
 
 /** The active kicker's kicks, newest first. */

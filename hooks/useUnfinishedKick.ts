@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
 import { useAppStore } from './useAppContext';
+import { useKickers } from './useKicker';
 import { useKickDays } from './useKicks';
 import { getActivity, type UnfinishedKick } from '../domain/kicks/kickActivity';
 import { listUnfinishedKicks } from '../domain/kicks/kickLists';
 import type { KickDay } from '../schemas/kickDay';
 
 function useActivities(days: KickDay[]): UnfinishedKick[] {
-  const kickers = useAppStore('kickers', (state) => state.kickers);
+  const kickers = useKickers();
   const isOnline = useAppStore('device', (state) => state.isOnline);
   const pauseCode = useAppStore('uploads', (state) => state.pauseCode);
   return useMemo(

@@ -9,6 +9,9 @@ import { COLORS, type ColorScheme } from '../constants/colors';
 import { useAppStore } from '../hooks/useAppContext';
 import { useTheme } from '../hooks/useTheme';
 import { AccountChoiceScreen } from '../screens/account/AccountChoiceScreen';
+import { AddKickerScreen } from '../screens/kickers/AddKickerScreen';
+import { EditKickerScreen } from '../screens/kickers/EditKickerScreen';
+import { KickersScreen } from '../screens/kickers/KickersScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import { EditAnswersScreen } from '../screens/onboarding/EditAnswersScreen';
@@ -17,6 +20,9 @@ import { QuestionnaireScreen } from '../screens/onboarding/QuestionnaireScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+
+/** iOS's back swipe would show the previous screen, not the previous question. */
+const QUESTIONNAIRE_OPTIONS = { gestureEnabled: false };
 
 function createNavigationTheme(scheme: ColorScheme): Theme {
   const colors = COLORS[scheme];
@@ -44,11 +50,10 @@ function renderStageScreens(stage: AccessStage, isEntitled: boolean): ReactEleme
       return (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
-          {/* iOS's back swipe would show Welcome, not the previous question. */}
           <Stack.Screen
             name="Questionnaire"
             component={QuestionnaireScreen}
-            options={{ gestureEnabled: false }}
+            options={QUESTIONNAIRE_OPTIONS}
           />
           {!isEntitled && paywall}
         </>
@@ -94,7 +99,18 @@ export function RootNavigator(): ReactElement {
         <Stack.Group navigationKey={stage}>
           {renderStageScreens(stage, isEntitled)}
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          {hasProfile && <Stack.Screen name="EditAnswers" component={EditAnswersScreen} />}
+          {hasProfile && (
+            <>
+              <Stack.Screen name="EditAnswers" component={EditAnswersScreen} />
+              <Stack.Screen name="Kickers" component={KickersScreen} />
+              <Stack.Screen
+                name="AddKicker"
+                component={AddKickerScreen}
+                options={QUESTIONNAIRE_OPTIONS}
+              />
+              <Stack.Screen name="EditKicker" component={EditKickerScreen} />
+            </>
+          )}
           <Stack.Screen name="Privacy" component={LegalScreen} />
           <Stack.Screen name="Terms" component={LegalScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -20,6 +20,9 @@ export type StackParamList = {
 
   Settings: undefined;
   EditAnswers: undefined;
+  Kickers: undefined;
+  AddKicker: undefined;
+  EditKicker: { kickerId: string };
   Privacy: undefined;
   Terms: undefined;
   Licences: undefined;

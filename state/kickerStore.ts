@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { normalizeName } from '../domain/kickers/kickerNames';
 import { findKicker } from '../domain/kicks/kickLists';
 import { generateWeeks } from '../domain/plan/generateWeeks';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
@@ -17,7 +18,11 @@ export interface KickerState extends Roster {
   /** True when the stored kickers could not be read, so that the user must answer again. */
   isDamaged: boolean;
   /** Makes the new kicker the active one. */
-  addKicker(answers: KickerAnswers): Promise<void>;
+  addKicker(answers: KickerAnswers, name?: string): Promise<void>;
+  switchKicker(kickerId: string): Promise<void>;
+  renameKicker(kickerId: string, name: string): Promise<void>;
+  /** Commits the changes that `update` returns. Calls run one at a time. */
+  updateRoster(update: (roster: Roster) => Partial<Roster>): Promise<void>;
   /** Records consent that was given for `level`. Null withdraws it. */
   setConsent(
     kickerId: string,
@@ -37,8 +42,8 @@ export interface KickerState extends Roster {
 export type KickerStore = StoreApi<KickerState>;
 
 /** For code that runs only once the questionnaire is answered. */
-export function selectKicker({ kickers, activeKickerId }: Roster): Kicker {
-  const kicker = findKicker(kickers, activeKickerId);
+export function selectKicker(roster: Roster, kickerId = roster.activeKickerId): Kicker {
+  const kicker = findKicker(roster.kickers, kickerId);
   if (!kicker) throw new Error('selectKicker was called while kickers is empty.');
   return kicker;
 }
@@ -72,13 +77,17 @@ export async function loadKickerStore(
     return {
       ...(record ?? { kickers: [], activeKickerId: null }),
       isDamaged,
+      updateRoster,
+      switchKicker: (activeKickerId) => updateRoster(() => ({ activeKickerId })),
+      renameKicker: (kickerId, name) =>
+        updateKicker(kickerId, () => ({ name: normalizeName(name) })),
 
-      addKicker(answers) {
+      addKicker(answers, name = '') {
         const now = clock.getNow();
         const kicker: Kicker = {
           id: createUuid(),
           createdAt: now.toISOString(),
-          name: '',
+          name: normalizeName(name),
           answers,
           plan: { startDate: toLocalDate(now), isStarted: false, weeks: generateWeeks(answers) },
           practiceDates: [],

@@ -1,7 +1,9 @@
-// Removals that span the kick store and the recording store.
+// Removals that span several stores.
 import type { Stores } from './loadStores';
 import { listUnclearedKicks } from '../domain/kicks/consent';
+import { findKicker, isOwnedBy, listKicks } from '../domain/kicks/kickLists';
 import { isRecordingNeeded, listRecordingKicks } from '../domain/kicks/recordingKicks';
+import type { Kicker } from '../schemas/kicker';
 import type { Recording } from '../schemas/recording';
 import type { Services } from '../services/Services';
 import type { LocalDate } from '../utils/localDate';
@@ -26,6 +28,33 @@ export async function deleteAllAnalyses({ kicks, recordings, tracking }: Stores)
   for (const { id } of recordings.getState().recordings) tracking.getState().cancelTracking(id);
   await kicks.getState().deleteAllKicks();
   await recordings.getState().removeAllRecordings();
+}
+
+/** The roster changes last: kicks that outlived their kicker would pass to the first one. */
+export async function deleteKicker(stores: Stores, kicker: Kicker): Promise<void> {
+  const { kickers, updateRoster } = stores.kickers.getState();
+  const { waitForHistory, deleteKicks, updateDay } = stores.kicks.getState();
+  const { recordings, removeRecording } = stores.recordings.getState();
+  const isOwn = (row: { kickerId: string }): boolean => isOwnedBy(row, kicker, kickers);
+
+  for (const { id } of recordings.filter(isOwn)) await removeRecording(id);
+  const days = await waitForHistory();
+  await deleteKicks(
+    listKicks(days)
+      .filter(isOwn)
+      .map(({ id }) => id),
+  );
+  for (const { date } of days.filter(({ attempts }) => attempts.some(isOwn))) {
+    await updateDay(date, (day) => ({
+      ...day,
+      attempts: day.attempts.filter((row) => !isOwn(row)),
+    }));
+  }
+  await updateRoster((roster) => {
+    const otherKickers = roster.kickers.filter(({ id }) => id !== kicker.id);
+    const activeKickerId = findKicker(otherKickers, roster.activeKickerId)?.id ?? null;
+    return { kickers: otherKickers, activeKickerId };
+  });
 }
 
 /** Removes each recording as soon as that can lose no kick. */

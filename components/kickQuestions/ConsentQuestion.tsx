@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { needsGuardian, type ConsentRequest } from '../../domain/kicks/consent';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useKickerName } from '../../hooks/useKicker';
 import { formatCount } from '../../utils/formatCount';
 import { FeatureList, type Feature } from '../FeatureList';
 import { Button, Notice } from '../ui';
@@ -24,8 +25,10 @@ const FACTS: Feature[] = [
 ];
 
 export function ConsentQuestion({ request }: { request: ConsentRequest }): ReactElement {
+  const name = useKickerName(request.kickerId);
   return (
     <>
+      {name !== null && <Notice icon="person" title={`For ${name} only`} />}
       {request.otherKickCount > 0 && (
         <Notice
           tone="warning"

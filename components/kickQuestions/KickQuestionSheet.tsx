@@ -6,6 +6,7 @@ import { createConsentRequest } from '../../domain/kicks/consent';
 import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
 import { listUnfinishedKicks } from '../../domain/kicks/kickLists';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useKickers } from '../../hooks/useKicker';
 import { Sheet } from '../ui';
 
 interface KickQuestionSheetProps {
@@ -20,7 +21,7 @@ export function KickQuestionSheet({
   waitingKicks,
   onDecline,
 }: KickQuestionSheetProps): ReactElement {
-  const kickers = useAppStore('kickers', (state) => state.kickers);
+  const kickers = useKickers();
   const unfinishedKicks = useAppStore('kicks', (state) => listUnfinishedKicks(state.days));
   const askedKicks = waitingKicks.map(({ kick }) => kick);
   const request = createConsentRequest(askedKicks, unfinishedKicks, kickers);

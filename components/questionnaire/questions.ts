@@ -81,3 +81,9 @@ export function describeAnswers(answers: Answers): Record<QuestionKey, string> {
     daysPerWeek: `${formatCount(answers.daysPerWeek, 'day')} a week`,
   };
 }
+
+/** Such as "Right foot · High school · Soccer style". */
+export function summarizeAnswers(answers: Answers): string {
+  const { foot, level, style } = describeAnswers(answers);
+  return `${foot} foot · ${level} · ${style}`;
+}

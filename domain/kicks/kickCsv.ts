@@ -4,12 +4,15 @@ import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
 import { CHECK_LABELS, CHECK_UNITS } from '../scoring/checkWording';
 import { getCheckResult } from '../scoring/getCheckResult';
 
-type CsvKick = DoneKick & { nextFocus: string | undefined };
+type CsvKick = DoneKick & { nextFocus: string | undefined; kickerName: string };
 type Cell = string | number | null | undefined;
 type Column = [heading: string, getCell: (kick: CsvKick) => Cell];
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
+/** A spreadsheet would read a name such as "007", "May 5" or "True" as another type. */
+const NON_TEXT_NAME_START =
+  /^(?=[^a-z]*\d|(jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)[a-z]*\W*\d|(true|false)$)/i;
 const UNIT_NAMES = { '%': '% of leg', '°': 'degrees' };
 
 function createCheckColumns(checkKey: CheckKey): Column[] {
@@ -34,6 +37,7 @@ const COLUMNS: Column[] = [
   ['Plant width (% of leg)', ({ measurements }) => measurements.readouts.plantWidthPercent],
   ['First step to contact (ms)', ({ measurements }) => measurements.readouts.firstStepToContactMs],
   ['Next focus', ({ nextFocus }) => nextFocus],
+  ['Kicker', ({ kickerName }) => kickerName.replace(NON_TEXT_NAME_START, "'")],
 ];
 
 function formatCell(cell: Cell): string {

@@ -44,12 +44,20 @@ export function findKicker(
   return kickers.find(({ id }) => id === kickerId) ?? kickers[0];
 }
 
+/** `row` is a kick, an attempt or a recording. */
+export function isOwnedBy(
+  row: { kickerId: string },
+  kicker: Kicker,
+  kickers: readonly Kicker[],
+): boolean {
+  return findKicker(kickers, row.kickerId)?.id === kicker.id;
+}
+
 /** `days` with only the kicks and attempts of `kicker`. */
 export const filterKickerDays = weakMapMemoize(
   (days: KickDay[], kickers: readonly Kicker[], kicker: Kicker): KickDay[] => {
     if (kickers.length === 1) return days;
-    const isOwn = ({ kickerId }: { kickerId: string }): boolean =>
-      findKicker(kickers, kickerId) === kicker;
+    const isOwn = (row: { kickerId: string }): boolean => isOwnedBy(row, kicker, kickers);
     return days.map((day) => ({
       ...day,
       kicks: day.kicks.filter(isOwn),

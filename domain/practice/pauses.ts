@@ -1,7 +1,7 @@
 const CAMERA_INTERRUPTIONS = ['background', 'camera_in_use', 'heat', 'camera_failed'] as const;
 export type CameraInterruption = (typeof CAMERA_INTERRUPTIONS)[number];
 
-export const PAUSE_REASONS = [...CAMERA_INTERRUPTIONS, 'storage_full', 'daily_limit'] as const;
+export const PAUSE_REASONS = [...CAMERA_INTERRUPTIONS, 'storage_full', 'daily_limit', 'needs_consent'] as const;
 export type PauseReason = (typeof PAUSE_REASONS)[number];
 
 export const PAUSE_WORDING: Record<PauseReason, { title: string; message: string }> = {
@@ -28,5 +28,9 @@ export const PAUSE_WORDING: Record<PauseReason, { title: string; message: string
   daily_limit: {
     title: 'Daily limit reached',
     message: 'No more kicks are filmed or analysed until midnight.',
+  },
+  needs_consent: {
+    title: 'This kicker’s consent is needed',
+    message: 'Nothing is filmed until it is given, or you switch kicker.',
   },
 };

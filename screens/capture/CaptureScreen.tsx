@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { FilmingGuide } from './FilmingGuide';
 import { pickVideo, requestLibraryAccess } from './videoLibrary';
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { PermissionNotice, type Permission } from '../../components/PermissionNotice';
 import { Button, Notice, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { SCOPE_DISCLAIMER } from '../../constants/disclaimers';
@@ -48,6 +49,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       key={refusalCode ?? deniedPermission}
       title="New kick"
       onBack={navigation.goBack}
+      headerActions={<KickerButton />}
       footer={
         <>
           <Button

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { KickList } from '../../components/kickList/KickList';
 import { NewKickButton } from '../../components/NewKickButton';
 import { EmptyState, IconButton, Screen } from '../../components/ui';
@@ -12,11 +13,11 @@ export function HistoryScreen(): ReactElement {
       title="History"
       isScrollable={false}
       headerActions={
-        <IconButton
+        <><KickerButton /><IconButton
           icon="clipboard-outline"
           label="Chart without video"
           onPress={() => navigation.navigate('Chart')}
-        />
+        /></>
       }
     >
       <KickList

@@ -5,20 +5,20 @@ import { CollapsedRowGroup } from './CollapsedRowGroup';
 import { buildRecordingRow } from './recordingViewModel';
 import { DiscardRecordingSheet } from '../../components/DiscardRecordingSheet';
 import { Button, Row } from '../../components/ui';
-import { findKicker } from '../../domain/kicks/kickLists';
+import { isOwnedBy } from '../../domain/kicks/kickLists';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useKicker } from '../../hooks/useKicker';
+import { useKicker, useKickers } from '../../hooks/useKicker';
 import { formatCount } from '../../utils/formatCount';
 import { formatDateTime } from '../../utils/formatTime';
 
 export function RecordingList(): ReactElement {
   const navigation = useNavigation();
   const kicker = useKicker();
-  const kickers = useAppStore('kickers', (state) => state.kickers);
+  const kickers = useKickers();
   const days = useAppStore('kicks', (state) => state.days);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const rows = useAppStore('recordings', (state) => state.recordings)
-    .filter(({ kickerId }) => findKicker(kickers, kickerId) === kicker)
+    .filter((recording) => isOwnedBy(recording, kicker, kickers))
     .map((recording) => buildRecordingRow(recording, days));
   const finishedRecordings = rows.filter((row) => row.isFinished).map((row) => row.recording);
 

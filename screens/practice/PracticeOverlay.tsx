@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Scoreboard } from './Scoreboard';
 import { buildScoreboard } from './scoreboardViewModel';
+import { StartButton } from './StartButton';
 import { FramingOverlay } from '../../components/camera/FramingOverlay';
 import { Level } from '../../components/camera/Level';
 import { Button, Notice, Text } from '../../components/ui';
@@ -49,7 +50,8 @@ export function PracticeOverlay({
       )}
       {pauseReason && (
         <Notice tone="warning" isAnnounced {...PAUSE_WORDING[pauseReason]}>
-          {pauseReason !== 'daily_limit' && (
+          {pauseReason === 'needs_consent' && <StartButton />}
+          {pauseReason !== 'needs_consent' && pauseReason !== 'daily_limit' && (
             <Button variant="outlined" label="Resume" onPress={onResume} />
           )}
         </Notice>

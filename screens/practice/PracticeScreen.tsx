@@ -10,6 +10,7 @@ import { StartButton } from './StartButton';
 import { useCameraPermission } from './useCameraPermission';
 import { usePractice } from './usePractice';
 import { CameraScreen } from '../../components/camera/CameraScreen';
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { SpotSheet } from '../../components/SpotSheet';
 import { Button } from '../../components/ui';
@@ -81,6 +82,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
       headerActions={<SpeechButton />}
       footer={footer}
     >
+      <KickerButton className="mx-5 mb-3" />
       {hasPermission === false ? (
         <View className="px-5">
           <PermissionNotice permission="camera" />

@@ -13,8 +13,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useKicker } from '../../hooks/useKicker';
 
 interface StartButtonProps {
-  isDisabled: boolean;
-  onStart: () => Promise<void>;
+  isDisabled?: boolean;
+  /** A practice that is paused for consent needs none: it resumes by itself. */
+  onStart?: () => Promise<void>;
 }
 
 /** Asks for consent first, because nobody is at the phone when a kick is sent. */
@@ -27,7 +28,7 @@ export function StartButton({ isDisabled, onStart }: StartButtonProps): ReactEle
   const start = useAsyncAction(async () => {
     if (isAsking) await setConsent(kicker.id, request.level, { coversPractice: true });
     setIsAsking(false);
-    await onStart();
+    await onStart?.();
   }, 'The practice couldn’t start. Free up some space and try again.');
 
   return (

@@ -6,6 +6,7 @@ import { buildProgressViewModel } from './progressViewModel';
 import { SeasonCard } from './SeasonCard';
 import { TotalsCard } from './TotalsCard';
 import { TrendCard } from './TrendCard';
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { NewKickButton } from '../../components/NewKickButton';
 import { EmptyState, Screen, Section, Spinner, Text } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
@@ -47,7 +48,7 @@ function ProgressContent(): ReactElement {
 export function ProgressScreen(): ReactElement {
   const isHistoryLoaded = useAppStore('kicks', (state) => state.isHistoryLoaded);
   return (
-    <Screen title="Progress">
+    <Screen title="Progress" headerActions={<KickerButton />}>
       {isHistoryLoaded ? <ProgressContent /> : <Spinner label="Loading your kicks" />}
     </Screen>
   );

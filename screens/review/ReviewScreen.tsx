@@ -5,6 +5,7 @@ import { CameraAngleNotice } from './CameraAngleNotice';
 import { CheckList } from './CheckList';
 import { CoachObservations } from './CoachObservations';
 import { DeleteKickButton } from './DeleteKickButton';
+import { KickerRow } from './KickerRow';
 import { KickReadouts } from './KickReadouts';
 import { KickStatusNotice } from './KickStatusNotice';
 import { KickViewer, type KickViewerHandle } from './KickViewer';
@@ -27,7 +28,9 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
   const { kickId } = route.params;
   const details = useKickDetails(kickId);
   const unfinishedKick = useUnfinishedKick(kickId);
-  const { heightIn } = useKicker().answers;
+  const kicker = useKicker(typeof details === 'string' ? undefined : details.kick.kickerId);
+  const isOfActiveKicker = kicker === useKicker();
+  const { heightIn } = kicker.answers;
   const scrollRef = useRef<ScrollView>(null);
   const viewerRef = useRef<KickViewerHandle>(null);
 
@@ -100,15 +103,18 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
       )}
       {analysis && (
         <RowGroup>
-          <Row
-            icon="git-compare-outline"
-            title="Compare"
-            subtitle="With your best kick, or any other"
-            onPress={() => navigation.navigate('Compare', { kickId })}
-          />
+          {isOfActiveKicker && (
+            <Row
+              icon="git-compare-outline"
+              title="Compare"
+              subtitle="With your best kick, or any other"
+              onPress={() => navigation.navigate('Compare', { kickId })}
+            />
+          )}
           {kick.foot && <KickFootRow kick={kick} foot={kick.foot} />}
         </RowGroup>
       )}
+      <KickerRow kick={kick} />
       <DeleteKickButton kickId={kickId} />
     </Screen>
   );

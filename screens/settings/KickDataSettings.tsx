@@ -7,6 +7,7 @@ import { ConfirmSheet, Row, RowGroup, Spinner, Text } from '../../components/ui'
 import { listDoneKicks, listKicks } from '../../domain/kicks/kickLists';
 import { useAppStore, useServices, useStores } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useKickers } from '../../hooks/useKicker';
 import { exportKicksCsv } from '../../repositories/exportKicksCsv';
 import { deleteAllAnalyses } from '../../state/removal';
 import { formatCount } from '../../utils/formatCount';
@@ -32,9 +33,11 @@ function ExportRow(): ReactElement {
   const today = useAppStore('device', (state) => state.today);
   const kickCount = useAppStore('kicks', (state) => listDoneKicks(listKicks(state.days)).length);
   const waitForHistory = useAppStore('kicks', (state) => state.waitForHistory);
+  const kickers = useKickers();
   const csvExport = useAsyncAction(async () => {
     const kicks = listDoneKicks(listKicks(await waitForHistory()));
-    await sharing.shareCsv(await exportKicksCsv(fileStore, kicks), `uprights-kicks-${today}.csv`);
+    const csv = await exportKicksCsv(fileStore, kicks, kickers);
+    await sharing.shareCsv(csv, `uprights-kicks-${today}.csv`);
   }, 'Your history couldn’t be exported. Try again.');
 
   return (
@@ -55,12 +58,13 @@ function ExportRow(): ReactElement {
 
 export function KickDataSettings(): ReactElement {
   const stores = useStores();
+  const hasSeveralKickers = useKickers().length > 1;
   const [openSheet, setOpenSheet] = useState<'remove_videos' | 'delete_all' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
-      <RowGroup title="Kicks on this phone">
+      <RowGroup title={hasSeveralKickers ? 'Kicks of all kickers' : 'Kicks on this phone'}>
         <SpaceUsedRow />
         <Row
           icon="film-outline"
@@ -79,7 +83,7 @@ export function KickDataSettings(): ReactElement {
       <RemoveVideosSheet isVisible={openSheet === 'remove_videos'} onClose={closeSheet} />
       <ConfirmSheet
         isVisible={openSheet === 'delete_all'}
-        title="Delete all local analyses?"
+        title={`Delete all local analyses${hasSeveralKickers ? ' of every kicker' : ''}?`}
         message="This removes every kick and saved recording from this phone for good, with their videos and scores. Your plan, your account and your subscription stay."
         confirmLabel="Delete all"
         onConfirm={() => deleteAllAnalyses(stores)}

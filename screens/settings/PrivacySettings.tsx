@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { Row, RowGroup } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useOptionalKicker } from '../../hooks/useKicker';
+import { useKickerName, useOptionalKicker } from '../../hooks/useKicker';
 
 export function PrivacySettings(): ReactElement {
   const navigation = useNavigation();
   const kicker = useOptionalKicker();
+  const name = useKickerName();
   const hasConsent = Boolean(kicker?.consent);
   const setConsent = useAppStore('kickers', (state) => state.setConsent);
   const showToast = useAppStore('toasts', (state) => state.showToast);
@@ -22,7 +23,7 @@ export function PrivacySettings(): ReactElement {
     <RowGroup title="Privacy and terms">
       <Row
         icon="cloud-offline-outline"
-        title="Withdraw upload consent"
+        title={`Withdraw upload consent${name === null ? '' : ` for ${name}`}`}
         subtitle={
           hasConsent
             ? 'Stops all uploads, waiting kicks too'

@@ -9,26 +9,37 @@ import { KickerSetupSettings } from './KickerSetupSettings';
 import { PrivacySettings } from './PrivacySettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
-import { describeAnswers } from '../../components/questionnaire/questions';
+import { KickerButton } from '../../components/kickers/KickerButton';
+import { summarizeAnswers } from '../../components/questionnaire/questions';
 import { Button, Row, RowGroup, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { ESTIMATE_DISCLAIMER, SCOPE_DISCLAIMER } from '../../constants/disclaimers';
-import { useOptionalKicker } from '../../hooks/useKicker';
+import { useKickers, useOptionalKicker } from '../../hooks/useKicker';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const kicker = useOptionalKicker();
-  const answers = kicker && describeAnswers(kicker.answers);
+  const kickerCount = useKickers().length;
 
   return (
-    <Screen title="Settings" onBack={navigation.goBack}>
-      {answers && (
+    <Screen title="Settings" onBack={navigation.goBack} headerActions={<KickerButton />}>
+      {kicker && (
         <RowGroup title="Kicker">
           <Row
             icon="american-football-outline"
             title="Your answers"
-            subtitle={`${answers.foot} foot · ${answers.level} · ${answers.style}`}
+            subtitle={summarizeAnswers(kicker.answers)}
             onPress={() => navigation.navigate('EditAnswers')}
+          />
+          <Row
+            icon="people-outline"
+            title="Kickers"
+            subtitle={
+              kickerCount > 1
+                ? `${kickerCount} on this phone`
+                : 'Share this phone with other kickers'
+            }
+            onPress={() => navigation.navigate('Kickers')}
           />
         </RowGroup>
       )}

@@ -75,7 +75,7 @@ test('a launch after AsyncStorage was lost removes no file', async () => {
 test('a kick is saved while the CSV export is reading', async () => {
   const { app, fileStore } = await installThreeKicks();
   jest.spyOn(fileStore, 'readText').mockReturnValueOnce(createGate().promise);
-  void exportKicksCsv(fileStore, app.listDoneKicks());
+  void exportKicksCsv(fileStore, app.listDoneKicks(), []);
   const { kickId } = await app.analyzeKick();
 
   expect(app.getKick(kickId).status).toBe('done');

@@ -17,6 +17,7 @@ import {
 import { findRestAdvice } from '../../domain/practice/restAdvice';
 import type { KickMeasurements } from '../../schemas/analysis';
 import type { Kick } from '../../schemas/kick';
+import { toLocalDate } from '../../utils/localDate';
 import { selectKicker } from '../kickerStore';
 import type { StoreContext } from '../loadStores';
 
@@ -25,7 +26,9 @@ export type Announcement =
   | { kind: 'kick'; feedback: KickFeedback }
   | { kind: 'unmeasured'; message: string };
 
-/** What one practice shows and says. */
+const INITIAL_ANNOUNCEMENT: Announcement = { kind: 'framing', framing: 'nobody' };
+
+/** What one practice shows and says. Each kicker has their own count and focus. */
 export interface FeedbackState {
   announcement: Announcement;
   /** A kick that is newer than `announcement` is being analysed. */
@@ -49,12 +52,12 @@ export function createFeedbackStore(
 ): FeedbackStore {
   const { services, kickers, kicks, preferences, recordings, tracking } = context;
   const { crashReporter, speaker } = services;
-  const measuredKicks: KickMeasurements[] = [];
+  const measuredKicksByKickerId: Record<string, KickMeasurements[] | undefined> = {};
   let framingState = INITIAL_FRAMING;
   let lastStruckKick: SavedKick | undefined;
 
   const store = createStore<FeedbackState>((set, get) => ({
-    announcement: { kind: 'framing', framing: 'nobody' },
+    announcement: INITIAL_ANNOUNCEMENT,
     isMeasuring: false,
     kickCount: 0,
     restAdvice: null,
@@ -101,13 +104,23 @@ export function createFeedbackStore(
     }
   }
 
-  function announceKick({ measurements, answers, localDate }: Kick, isLate: boolean): void {
+  function findActiveRestAdvice(): string | null {
+    const roster = kickers.getState();
+    const kicker = selectKicker(roster);
+    const days = filterKickerDays(kicks.getState().days, roster.kickers, kicker);
+    return findRestAdvice(days, kicker.answers.level, toLocalDate(services.clock.getNow()));
+  }
+
+  function announceKick({ measurements, answers, kickerId }: Kick, isLate: boolean): void {
     if (!measurements) return;
+    const measuredKicks = (measuredKicksByKickerId[kickerId] ??= []);
     measuredKicks.push(measurements);
     const feedback = createKickFeedback(measuredKicks, answers, isLate);
-    const roster = kickers.getState();
-    const days = filterKickerDays(kicks.getState().days, roster.kickers, selectKicker(roster));
-    const restAdvice = findRestAdvice(days, answers.level, localDate);
+    // No name is spoken, because a speech engine may send its text to a server.
+    if (kickerId !== selectKicker(kickers.getState()).id) {
+      return speak(`Previous kicker. ${feedback.speech}`);
+    }
+    const restAdvice = findActiveRestAdvice();
     speak(feedback.speech);
     if (restAdvice && !store.getState().restAdvice) speak(restAdvice);
     store.setState({
@@ -117,6 +130,20 @@ export function createFeedbackStore(
       restAdvice,
     });
   }
+
+  const unsubscribe = kickers.subscribe((roster, previousRoster) => {
+    const { id } = selectKicker(roster);
+    if (id === selectKicker(previousRoster).id) return;
+    const restAdvice = findActiveRestAdvice();
+    if (restAdvice) speak(restAdvice);
+    framingState = INITIAL_FRAMING;
+    store.setState({
+      announcement: INITIAL_ANNOUNCEMENT,
+      kickCount: measuredKicksByKickerId[id]?.length ?? 0,
+      restAdvice,
+    });
+  });
+  stopSignal.addEventListener('abort', unsubscribe);
 
   return store;
 }

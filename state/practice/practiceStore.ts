@@ -6,6 +6,7 @@ import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
 import type { StoreContext, Stores } from '../loadStores';
 import { closePractice, hasFootage, openPractice } from './practiceRecord';
 import { recoverSegments, saveKick } from './saveSegment';
+import { hasPracticeConsent } from '../../domain/kicks/consent';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
 import { describeStart } from '../../domain/practice/feedback';
 import { PAUSE_WORDING, type PauseReason } from '../../domain/practice/pauses';
@@ -13,6 +14,7 @@ import { MIN_FREE_BYTE_COUNT } from '../../domain/practice/segments';
 import { createSegment, getSegmentVideoPath, removeSegment } from '../../repositories/segmentFiles';
 import type { Filming, KickSpot } from '../../schemas/kick';
 import type { Practice } from '../../schemas/kickDay';
+import type { Kicker } from '../../schemas/kicker';
 import type { CameraFeed } from '../../services/camera/LiveCamera';
 import { createTimestamp, toLocalDate } from '../../utils/localDate';
 import { selectKicker } from '../kickerStore';
@@ -114,8 +116,7 @@ export function createPracticeStores(
     return (await fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT;
   }
 
-  function describeFilming(): Filming {
-    const { id: kickerId, answers } = selectKicker(kickers.getState());
+  function describeFilming({ id: kickerId, answers }: Kicker): Filming {
     const { spot } = store.getState();
     return {
       ...createTimestamp(clock.getNow()),
@@ -126,12 +127,12 @@ export function createPracticeStores(
     };
   }
 
-  async function recordSegment(capture: Capture): Promise<void> {
+  async function recordSegment(capture: Capture, kicker: Kicker): Promise<void> {
     if (await isStorageLow()) return pausePractice('storage_full');
     const segmentId = services.createUuid();
-    await createSegment(fileStore, segmentId, describeFilming());
+    await createSegment(fileStore, segmentId, describeFilming(kicker));
     const segment = await captureSegment(services, capture, getSegmentVideoPath(segmentId));
-    const filming = { ...describeFilming(), camera: segment.camera };
+    const filming = { ...describeFilming(kicker), camera: segment.camera };
     for (const kick of segment.kicks) {
       void analyzeKick(await saveKick(context, segmentId, kick, filming)).then(pauseAtDailyLimit);
     }
@@ -146,10 +147,14 @@ export function createPracticeStores(
     const { stage, pauseReason } = store.getState();
     if (!feed || pauseReason || stage === 'ended') return;
     const capture = { feed, signal, onFraming: reportFraming };
+    const kicker = selectKicker(kickers.getState());
+    if (stage === 'running' && !hasPracticeConsent(kicker)) return pausePractice('needs_consent');
     pauseAtDailyLimit();
     try {
       while (!signal.aborted) {
-        await (stage === 'setup' ? detectKicks(services.engine, capture) : recordSegment(capture));
+        await (stage === 'setup'
+          ? detectKicks(services.engine, capture)
+          : recordSegment(capture, kicker));
       }
     } catch (error) {
       crashReporter.reportError(error, 'capture practice');
@@ -166,6 +171,14 @@ export function createPracticeStores(
     const { signal } = captureController;
     return captureMutex.runExclusive(() => runCapture(signal));
   }
+
+  // A segment has one kicker, so a kick that was struck before a switch stays with the previous one.
+  const unsubscribe = kickers.subscribe((roster, previousRoster) => {
+    if (selectKicker(roster) === selectKicker(previousRoster)) return;
+    if (store.getState().pauseReason === 'needs_consent') store.setState({ pauseReason: null });
+    void restartCapture();
+  });
+  endController.signal.addEventListener('abort', unsubscribe);
 
   return { practice: store, feedback };
 }

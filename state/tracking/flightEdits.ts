@@ -1,11 +1,13 @@
-// What the user says about a kick's goal, and the refits of the flight that follow.
+// What the user says about a kick's goal and kicker, and the refits of the flight that follow.
 import { applyFlight, getKnownGoal } from '../../domain/flight/kickFlight';
+import { assignKick } from '../../domain/kickers/assignKick';
 import { estimateFlight } from '../../engine/ball/estimateFlight';
 import { readBackground, transferUprights } from '../../engine/ball/transferUprights';
 import type { GrayImage } from '../../engine/camera/GrayImage';
 import { getKickPath, readPoseFile } from '../../repositories/kickFiles';
 import type { Uprights } from '../../schemas/flight';
 import type { Kick, KickSpot } from '../../schemas/kick';
+import type { Kicker } from '../../schemas/kicker';
 import type { StoreContext } from '../loadStores';
 
 type FlightContext = StoreContext<'kicks'>;
@@ -13,15 +15,15 @@ type FlightContext = StoreContext<'kicks'>;
 function refitKick(
   { services, kicks }: FlightContext,
   kickId: string,
-  changes: Partial<Kick>,
+  update: (kick: Kick) => Partial<Kick>,
 ): Promise<Kick> {
   return kicks.getState().updateKick(kickId, async (storedKick) => {
-    const kick = { ...storedKick, ...changes };
+    const kick = { ...storedKick, ...update(storedKick) };
     const { measurements, tappedUprights } = kick;
     if (!measurements?.flight) return kick;
-    // An unreadable pose file, which the review reports, must not block `changes`.
+    // An unreadable pose file, which the review reports, must not block `update`.
     const analysis = await readPoseFile(services.fileStore, kickId).catch(() => null);
-    if (!analysis?.ballTrack) return kick;
+    if (!analysis?.ballTrack) return applyFlight(kick, measurements.flight);
     const flight = estimateFlight(analysis.ballTrack, {
       ...getKnownGoal(kick),
       uprights: tappedUprights,
@@ -35,7 +37,12 @@ export async function saveKickSpot(
   kickId: string,
   spot: KickSpot,
 ): Promise<void> {
-  await refitKick(context, kickId, { spot, spotSource: undefined });
+  await refitKick(context, kickId, () => ({ spot, spotSource: undefined }));
+}
+
+/** The kicker's goal posts and foot can change an unscored kick's flight. */
+export function moveKick(context: FlightContext, kickId: string, kicker: Kicker): Promise<Kick> {
+  return refitKick(context, kickId, (kick) => assignKick(kick, kicker));
 }
 
 async function readContactBackground({ services }: FlightContext, kick: Kick): Promise<GrayImage> {
@@ -61,7 +68,7 @@ async function copyUprights(context: FlightContext, source: Kick, targets: Kick[
       sourceBackground ??= await readContactBackground(context, source);
       const background = await readContactBackground(context, target);
       const tappedUprights = transferUprights(source.tappedUprights, sourceBackground, background);
-      if (tappedUprights) await refitKick(context, target.id, { tappedUprights });
+      if (tappedUprights) await refitKick(context, target.id, () => ({ tappedUprights }));
     } catch (error) {
       crashReporter.reportError(error, 'copy tapped uprights');
     }
@@ -79,7 +86,7 @@ export async function saveTappedUprights(
   kickId: string,
   tappedUprights: Uprights,
 ): Promise<Kick> {
-  const kick = await refitKick(context, kickId, { tappedUprights });
+  const kick = await refitKick(context, kickId, () => ({ tappedUprights }));
   void copyUprights(context, kick, await listOtherDayKicks(context, kick));
   return kick;
 }

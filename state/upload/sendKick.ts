@@ -1,3 +1,4 @@
+import { findKick } from '../../domain/kicks/kickLists';
 import { retryFailedKick, transitionKick } from '../../domain/kicks/kickStates';
 import { getKickPath, readPoseFile, writeResultFile } from '../../repositories/kickFiles';
 import type { DailyUsage } from '../../schemas/api';
@@ -68,10 +69,15 @@ async function submitKick(context: SendContext, kick: Kick): Promise<string> {
     throw new KickFailedError('pose_data_missing', { cause });
   });
   const jobId = kick.remoteJobId ?? (await uploadClip(context, kick.id));
-  const foot = kick.foot ?? analysis.foot;
+  // The kick can move to another kicker at any time. Its row ends with the answers that were sent.
+  const currentKick = findKick(kicks.getState().days, kick.id) ?? kick;
+  const { answers } = currentKick;
+  const foot = currentKick.foot ?? analysis.foot;
   throwIfCancelled(signal);
-  await services.server.submitKick(jobId, { ...analysis, foot }, { ...kick.answers, foot });
-  await kicks.getState().updateKick(kick.id, (row) => transitionKick(row, 'accept_upload'));
+  await services.server.submitKick(jobId, { ...analysis, foot }, { ...answers, foot });
+  await kicks
+    .getState()
+    .updateKick(kick.id, (row) => transitionKick(row, 'accept_upload', { answers }));
   return jobId;
 }
 

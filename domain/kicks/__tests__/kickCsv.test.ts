@@ -1,14 +1,15 @@
 import { createTestKick } from '../../../dev/testing/seedKicks';
 import { CSV_HEADER, formatCsvRow } from '../kickCsv';
 
-function formatRow({ nextFocus = 'Stay tall', outcome = undefined } = {}) {
+function formatRow({ nextFocus = 'Stay tall', kickerName = '', outcome = undefined } = {}) {
   const spec = {
     createdAt: '2027-01-07T16:05:09',
     measured: { plant_depth: -4.26 },
     overallScore: 74,
     outcome,
   };
-  const csv = CSV_HEADER + formatCsvRow({ ...createTestKick(spec, 'kick').kick, nextFocus });
+  const csv =
+    CSV_HEADER + formatCsvRow({ ...createTestKick(spec, 'kick').kick, nextFocus, kickerName });
   const [header, row] = csv.split('\r\n');
   return { header, row };
 }
@@ -47,6 +48,12 @@ test.each([
   ['One\nTwo', ',"One\nTwo"'],
   ['=1+1', ",'=1+1"],
   ['- Lean less', ",'- Lean less"],
-])('keeps %j as the text of one cell', (nextFocus, expectedEnd) => {
-  expect(formatRow({ nextFocus }).row.slice(-expectedEnd.length)).toBe(expectedEnd);
+  ['@sam', ",'@sam"],
+  ['007', ",'007"],
+  ['May 5', ",'May 5"],
+  ['True', ",'True"],
+  ['Kicker 2', ',Kicker 2'],
+  ['Zoë 李 🏈', ',Zoë 李 🏈'],
+])('keeps %j as the text of one cell', (kickerName, expectedEnd) => {
+  expect(formatRow({ kickerName }).row.slice(-expectedEnd.length)).toBe(expectedEnd);
 });

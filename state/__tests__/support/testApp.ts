@@ -63,6 +63,8 @@ export async function launchApp(services) {
     listDoneKicks: () => listDoneKicks(app.listKicks()),
     listUnfinishedKicks: () => listUnfinishedKicks(getDays()),
     listRecordings: () => stores.recordings.getState().recordings,
+    listKickers: () => stores.kickers.getState().kickers,
+    switchKicker: (index) => stores.kickers.getState().switchKicker(app.listKickers()[index].id),
     getKick: (kickId) => findKick(getDays(), kickId),
     getActivities: () => listActivities().map(({ activity }) => activity),
     describeKicks: () => listActivities().map(describeActivity),
@@ -108,11 +110,12 @@ export function scriptKicks({ engine, video }, ranges = RANGES) {
 /** A subscriber who has consented, at noon on `TODAY`. */
 export async function installApp(scenario: Scenario = {}, services = createTestServices()) {
   const defaults = { user: 'subscriber', hasConsent: true, now: `${TODAY}T12:00` } as const;
-  const kicks = scenario.kicks?.map((spec) => ({
+  const addFiles = (kicker) => ({ ...kicker, kicks: kicker.kicks?.map((spec) => ({
     videoUri: services.fileStore.createTemporaryFile(),
     thumbnailUri: services.fileStore.createTemporaryFile('image'),
     ...spec,
-  }));
-  await applyScenario(services, { ...defaults, ...scenario, kicks });
+  })) });
+  const otherKickers = scenario.otherKickers?.map(addFiles);
+  await applyScenario(services, { ...defaults, ...addFiles(scenario), otherKickers });
   return launchApp(services);
 }

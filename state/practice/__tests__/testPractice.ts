@@ -14,6 +14,10 @@ export async function setUpPractice(scenario = {}) {
   const app = await installApp(scenario);
   const { services, stores } = app;
   const { engine, fileStore, liveCamera } = services;
+  for (const { id, consent } of stores.kickers.getState().kickers) {
+    if (consent)
+      await stores.kickers.getState().setConsent(id, consent.level, { coversPractice: true });
+  }
   const { practice, feedback } = createPracticeStores({ ...stores, services }, SPOT);
   practice.getState().connectCamera(liveCamera);
   await waitUntilIdle();
@@ -23,6 +27,7 @@ export async function setUpPractice(scenario = {}) {
     ...services,
     ...practice.getState(),
     getPauseReason: () => practice.getState().pauseReason,
+    getFeedback: () => feedback.getState(),
     getAnnouncement: () => feedback.getState().announcement,
     listTemporaryPaths: () =>
       [...fileStore.files.keys()].filter((path) => !path.startsWith('kicks/')),

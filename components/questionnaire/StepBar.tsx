@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { QUESTION_KEYS } from '../../components/questionnaire/questions';
-import { Text } from '../../components/ui';
+import { QUESTION_KEYS } from './questions';
+import { Text } from '../ui';
 
 export function StepBar({ stepIndex }: { stepIndex: number }): ReactElement {
   return (
