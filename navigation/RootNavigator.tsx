@@ -9,6 +9,7 @@ import { COLORS, type ColorScheme } from '../constants/colors';
 import { useAppStore } from '../hooks/useAppContext';
 import { useTheme } from '../hooks/useTheme';
 import { AccountChoiceScreen } from '../screens/account/AccountChoiceScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { AddKickerScreen } from '../screens/kickers/AddKickerScreen';
 import { EditKickerScreen } from '../screens/kickers/EditKickerScreen';
 import { KickersScreen } from '../screens/kickers/KickersScreen';
@@ -115,6 +116,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Terms" component={LegalScreen} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
         </Stack.Group>
+        {/* A restore can change the stage, and must stay open when it does. */}
+        <Stack.Screen name="Backup" component={BackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -23,6 +23,7 @@ export type StackParamList = {
   Kickers: undefined;
   AddKicker: undefined;
   EditKicker: { kickerId: string };
+  Backup: undefined;
   Privacy: undefined;
   Terms: undefined;
   Licences: undefined;

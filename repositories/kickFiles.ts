@@ -15,6 +15,8 @@ const FILE_NAMES = {
   video: 'clip.mp4',
   thumbnail: 'thumbnail.jpg',
 } as const;
+type KickFile = keyof typeof FILE_NAMES;
+export const KICK_FILES = Object.keys(FILE_NAMES) as KickFile[];
 
 /** Below this, a failed write is attributed to the disk: a 10 s clip can need as much. */
 const LOW_STORAGE_BYTE_COUNT = 50_000_000;
@@ -31,7 +33,7 @@ export function getKickDirectory(kickId: string): string {
   return `${KICKS_DIRECTORY}/${kickId}`;
 }
 
-export function getKickPath(kickId: string, file: keyof typeof FILE_NAMES): string {
+export function getKickPath(kickId: string, file: KickFile): string {
   return `${getKickDirectory(kickId)}/${FILE_NAMES[file]}`;
 }
 

@@ -20,6 +20,7 @@ const KICK_ERROR_CODES = [
   'scoring_failed',
   'too_large',
   'invalid_request',
+  'restored',
 ] as const;
 export type KickErrorCode = (typeof KICK_ERROR_CODES)[number];
 

@@ -6,6 +6,8 @@ import { LEVELS } from './terms';
 
 export const kickerSchema = z.object({
   id: z.uuid(),
+  /** The ids that the same person has in restored backups. */
+  aliasIds: z.array(z.uuid()).optional(),
   createdAt: z.iso.datetime(),
   /** Empty until the user gives one. */
   name: z.string(),

@@ -1,3 +1,4 @@
+import type { ArchiveService } from './archive/ArchiveService';
 import type { CameraRecorder } from './camera/CameraRecorder';
 import type { CrashReporter } from './crashReports/CrashReporter';
 import type { PutFile } from './media/PutFile';
@@ -14,6 +15,7 @@ import type { Speaker } from './speech/Speaker';
 
 /** The dependencies that are implemented by native libraries. */
 export interface PlatformAdapters {
+  archives: ArchiveService;
   cameraRecorder: CameraRecorder;
   crashReporter: CrashReporter;
   fileStore: FileStore;

@@ -1,3 +1,4 @@
+import type { ArchiveService } from './archive/ArchiveService';
 import type { AuthService } from './auth/AuthService';
 import type { BillingService } from './billing/BillingService';
 import type { CameraRecorder } from './camera/CameraRecorder';
@@ -19,6 +20,7 @@ import type { Speaker } from './speech/Speaker';
 
 /** Every external dependency of the app. An entry point builds them and passes them to `App`. */
 export interface Services {
+  archives: ArchiveService;
   auth: AuthService;
   billing: BillingService;
   cameraRecorder: CameraRecorder;

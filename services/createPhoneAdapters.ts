@@ -1,3 +1,4 @@
+import { deviceArchives } from './archive/deviceArchives';
 import { createPhoneLiveCamera } from './camera/createPhoneLiveCamera';
 import { phoneCameraRecorder } from './camera/phoneCameraRecorder';
 import { createCrashlyticsReporter } from './crashReports/createCrashlyticsReporter';
@@ -17,6 +18,7 @@ import { deviceVideoService } from './video/deviceVideoService';
 export function createPhoneAdapters(): PlatformAdapters {
   const crashReporter = createCrashlyticsReporter();
   return {
+    archives: deviceArchives,
     cameraRecorder: phoneCameraRecorder,
     crashReporter,
     fileStore: deviceFileStore,

@@ -12,6 +12,7 @@ type EntryServices = Pick<Services, 'auth' | 'billing' | 'clock' | 'connectivity
 export function createServices(adapters: PlatformAdapters, entryServices: EntryServices): Services {
   return {
     ...entryServices,
+    archives: adapters.archives,
     cameraRecorder: adapters.cameraRecorder,
     crashReporter: adapters.crashReporter,
     createUuid: randomUUID,

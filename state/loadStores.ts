@@ -17,6 +17,7 @@ import { migrateStorage } from '../repositories/migration/migrateStorage';
 import type { Services } from '../services/Services';
 import { startPracticeCleanup } from './practice/practiceCleanup';
 import { recoverSegments } from './practice/saveSegment';
+import { removeStagedFiles } from '../repositories/backupFiles';
 
 export interface StoreStates {
   account: AccountState;
@@ -50,6 +51,7 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
     loadKickStore(services, stopSignal),
     loadPreferencesStore(services),
     loadReminderStore(services, stopSignal),
+    removeStagedFiles(services),
     services.video
       .removeTemporaryFiles()
       .catch((error) => services.crashReporter.reportError(error, 'remove temporary files')),

@@ -22,6 +22,8 @@ export interface RecordingState {
    * to the active kicker and the current time.
    */
   importRecording(uri: string, filming?: Partial<Filming>): Promise<Recording>;
+  /** Adds a recording of a backup, and takes over its file at `uri`. */
+  restoreRecording(recording: Recording, uri: string): Promise<void>;
   updateRecording(recordingId: string, changes: Partial<Recording>): Promise<void>;
   removeRecording(recordingId: string): Promise<void>;
   /** Also removes the files that could not be read. */
@@ -51,6 +53,14 @@ export async function loadRecordingStore(
       const videoPath = createRecordingPath(services, uri);
       await fileStore.moveFile(uri, videoPath);
       return addRecording(videoPath, clipInfo, filming);
+    },
+
+    async restoreRecording(recording, uri) {
+      // A launch drops a record without a file, but gives a file without one to the active kicker.
+      await repository.writeRecord([recording, ...get().recordings]);
+      await fileStore.removePath(recording.videoPath);
+      await fileStore.moveFile(uri, recording.videoPath);
+      await saveRecordings([recording, ...get().recordings]);
     },
 
     updateRecording: (recordingId, changes) =>

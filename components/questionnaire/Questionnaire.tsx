@@ -47,7 +47,9 @@ export function Questionnaire({
 
   // Both the Back button and Android's back gesture return to the previous question.
   const hasPreviousStep = stepIndex > 0 || onExit !== undefined;
-  usePreventRemove(hasPreviousStep && !isSubmitted, () => stepIndex > 0 ? showStep(stepIndex - 1) : onExit?.());
+  usePreventRemove(hasPreviousStep && !isSubmitted, () =>
+    stepIndex > 0 ? showStep(stepIndex - 1) : onExit?.(),
+  );
 
   return (
     <Screen

@@ -1,3 +1,6 @@
+import { strFromU8, strToU8 } from 'fflate';
+
+import type { BinaryFileStore } from './createZipArchives';
 import type { FileStore } from '../../services/storage/FileStore';
 
 const URI_PREFIX = 'memory:///';
@@ -5,7 +8,7 @@ const FREE_BYTE_COUNT = 10_000_000_000;
 
 const TEMPORARY_DIRECTORY = 'temporary';
 
-export class InMemoryFileStore implements FileStore {
+export class InMemoryFileStore implements FileStore, BinaryFileStore {
   /** Contents by path. */
   readonly files = new Map<string, string>();
   /** While true, a write stores half of its text and rejects. */
@@ -44,6 +47,18 @@ export class InMemoryFileStore implements FileStore {
     if (this.files.has(path)) throw new Error(`Cannot move a file to ${path}: it exists.`);
     this.files.set(path, this.readUri(sourceUri));
     this.files.delete(sourceUri.slice(URI_PREFIX.length));
+  }
+
+  copyFile(sourcePath: string, path: string): Promise<void> {
+    return this.writeText(path, this.readUri(this.getUri(sourcePath)));
+  }
+
+  async readBytes(path: string): Promise<Uint8Array> {
+    return strToU8(this.readUri(this.getUri(path)));
+  }
+
+  writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return this.writeText(path, strFromU8(bytes));
   }
 
   async removePath(path: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Services } from '../../services/Services';
+import { createInMemoryArchives, type InMemoryArchives } from '../standIns/createInMemoryArchives';
 import { FakeAuthService } from '../standIns/FakeAuthService';
 import { FakeBillingService } from '../standIns/FakeBillingService';
 import { FakeClock } from '../standIns/FakeClock';
@@ -18,6 +19,7 @@ import { InMemorySharingService } from '../standIns/InMemorySharingService';
 import { InMemorySpeaker } from '../standIns/InMemorySpeaker';
 
 export interface TestServices extends Services {
+  archives: InMemoryArchives;
   auth: FakeAuthService;
   billing: FakeBillingService;
   clock: FakeClock;
@@ -48,6 +50,7 @@ export function createTestServices(createUuid = (): string => crypto.randomUUID(
   };
   return {
     ...device,
+    archives: createInMemoryArchives(fileStore),
     auth: new FakeAuthService(),
     billing: new FakeBillingService(device),
     cameraRecorder: {

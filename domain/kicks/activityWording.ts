@@ -55,6 +55,7 @@ const ERROR_MESSAGES: Record<KickErrorCode, string> = {
   scoring_failed: 'Scoring didn’t finish.',
   too_large: 'This clip is too large to send. Delete it and use a shorter trim.',
   invalid_request: 'The scoring service couldn’t read this kick. Update the app, then retry.',
+  restored: 'This kick came from a backup without a score. Retry sends it.',
 };
 
 /** What the kick is doing, or why it failed, in the user's words. */

@@ -9,6 +9,8 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'On your phone',
       paragraphs: [
         'Your answers, plan, videos, body tracking, scores, makes and misses are saved on this phone. Signing in does not copy them to another one. Your phone’s own backup may include them.',
+        'Kickers’ names are never sent to us. They leave this phone only in a CSV or a backup that you share, or in your phone’s own backup.',
+        'An Uprights backup is a file that goes only where you send it. It holds every kicker’s name, answers, plan, kicks, thumbnails and body tracking, the clips of unscored kicks, and the other videos if you choose. A saved recording in it keeps any sound and location that it came with. The file is not encrypted, and holds no subscription, sign-in or consent.',
         'The camera is used only to record kicks, without sound. From your photo library, Uprights reads only the video that you pick.',
         'In a hands-free practice the camera records all the time, and footage with no kick in it is deleted as you go. Every kick in view is sent for scoring, so a practice asks for its own consent. Uprights also reads the phone’s tilt, to level the picture.',
       ],
@@ -32,19 +34,19 @@ export const PRIVACY_NOTICE: LegalDocument = {
     {
       heading: 'Crash reports',
       paragraphs: [
-        'When something goes wrong, a report may go to Firebase Crashlytics. It holds the error, your phone’s model and system version, and a random installation ID. It holds no video or body tracking.',
+        'When something goes wrong, a report may go to Firebase Crashlytics. It holds the error, your phone’s model and system version, and a random installation ID. It holds no name, video or body tracking.',
       ],
     },
     {
       heading: 'Young kickers',
       paragraphs: [
-        'For youth and high-school kickers, a parent or guardian must agree before any clip is sent. They can withdraw that consent at any time.',
+        'For youth and high-school kickers, a parent or guardian must agree before any clip is sent. Each kicker on a phone needs their own consent, and it can be withdrawn at any time.',
       ],
     },
     {
       heading: 'Your choices',
       paragraphs: [
-        'In Settings you can withdraw upload consent, export your history, delete all local analyses and delete your server account. None of these needs a subscription.',
+        'In Settings you can withdraw upload consent, export or back up your history, delete a kicker, delete all local analyses and delete your server account. None of these needs a subscription.',
         'For questions, use the support contact on the Uprights page of your app store.',
       ],
     },

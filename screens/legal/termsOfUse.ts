@@ -37,7 +37,7 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'Your videos',
       paragraphs: [
         'Your videos are yours. You allow us to process the clips that you send, only to score and coach them. Film only people who have agreed to it.',
-        'We keep no backup of your kicks. Deleting the app deletes them, so export or share what you want to keep.',
+        'We keep no backup of your kicks. Deleting the app deletes them, so make a backup in Settings of what you want to keep.',
       ],
     },
     {

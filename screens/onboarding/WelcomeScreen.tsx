@@ -23,7 +23,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
   return (
     <Screen
-      footer={<Button label="Get started" onPress={() => navigation.navigate('Questionnaire')} />}
+      footer={
+        <>
+          <Button label="Get started" onPress={() => navigation.navigate('Questionnaire')} />
+          <Button
+            variant="text"
+            label="Restore a backup"
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </>
+      }
     >
       <View className="min-h-12 flex-row items-center justify-between">
         <Wordmark />

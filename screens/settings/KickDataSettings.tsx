@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { formatByteCount } from './formatByteCount';
 import { RemoveVideosSheet } from './RemoveVideosSheet';
 import { useStorageUse } from './useStorageUse';
 import { ConfirmSheet, Row, RowGroup, Spinner, Text } from '../../components/ui';
@@ -10,6 +10,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useKickers } from '../../hooks/useKicker';
 import { exportKicksCsv } from '../../repositories/exportKicksCsv';
 import { deleteAllAnalyses } from '../../state/removal';
+import { formatByteCount } from '../../utils/formatByteCount';
 import { formatCount } from '../../utils/formatCount';
 
 function SpaceUsedRow(): ReactElement {
@@ -57,6 +58,7 @@ function ExportRow(): ReactElement {
 }
 
 export function KickDataSettings(): ReactElement {
+  const navigation = useNavigation();
   const stores = useStores();
   const hasSeveralKickers = useKickers().length > 1;
   const [openSheet, setOpenSheet] = useState<'remove_videos' | 'delete_all' | null>(null);
@@ -71,6 +73,12 @@ export function KickDataSettings(): ReactElement {
           title="Remove old videos"
           subtitle="Frees space and keeps the scores"
           onPress={() => setOpenSheet('remove_videos')}
+        />
+        <Row
+          icon="archive-outline"
+          title="Backup and restore"
+          subtitle="Keep a copy, or move to a new phone"
+          onPress={() => navigation.navigate('Backup')}
         />
         <ExportRow />
         <Row

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatByteCount } from './formatByteCount';
 import { useStorageUse } from './useStorageUse';
 import { ChoiceCard } from '../../components/ChoiceCard';
 import { Button, Sheet, Text } from '../../components/ui';
 import { useAppStore, useStores } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { removeOldVideos } from '../../state/removal';
+import { formatByteCount } from '../../utils/formatByteCount';
 import { addLocalDays } from '../../utils/localDate';
 
 const AGE_OPTIONS_DAYS = [90, 30, 7];

@@ -22,6 +22,12 @@ export const deviceSharing: SharingService = {
     await shareAsync(file.uri, { mimeType: 'text/csv' });
   },
 
+  async shareArchive(uri, fileName) {
+    const file = prepareTemporaryFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/zip' });
+  },
+
   async shareViewImage(viewRef, fileName) {
     // The library's own temporary file can lie outside the directories that Expo may access.
     const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });

@@ -14,6 +14,8 @@ export interface FileStore {
    * Rejects when `path` exists.
    */
   moveFile(sourceUri: string, path: string): Promise<void>;
+  /** Not atomic. `path` must not exist. */
+  copyFile(sourcePath: string, path: string): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   removePath(path: string): Promise<void>;
   /** The names in a directory, in no particular order; empty when it does not exist. */

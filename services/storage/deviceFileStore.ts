@@ -31,6 +31,12 @@ export const deviceFileStore: FileStore = {
     await new File(sourceUri).move(destination);
   },
 
+  async copyFile(sourcePath, path) {
+    const destination = getFile(path);
+    createParentDirectory(destination);
+    await getFile(sourcePath).copy(destination);
+  },
+
   async removePath(path) {
     // `exists` is false for an entry of the other type.
     deleteIfExists(getFile(path));

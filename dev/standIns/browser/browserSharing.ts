@@ -9,6 +9,7 @@ async function downloadFile(url: string, fileName: string): Promise<void> {
 /** A download stands in for the share sheet. */
 export const browserSharing: SharingService = {
   shareVideo: downloadFile,
+  shareArchive: downloadFile,
   shareCsv: (text, fileName) =>
     downloadFile(URL.createObjectURL(new Blob([text], { type: 'text/csv' })), fileName),
   shareViewImage: async (viewRef, fileName) =>

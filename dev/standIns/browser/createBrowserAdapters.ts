@@ -13,11 +13,13 @@ import { createVideoFileCamera } from './createVideoFileCamera';
 import { deviceSpeaker } from '../../../services/speech/deviceSpeaker';
 import { FakeGravitySensor } from '../FakeGravitySensor';
 import { InMemorySpeaker } from '../InMemorySpeaker';
+import { createBrowserArchives } from './createBrowserArchives';
 
 /** Stand-ins for the native libraries. Crash reports and reminders go to the console. */
 export async function createBrowserAdapters(): Promise<PlatformAdapters> {
   const fileStore = await createBrowserFileStore();
   return {
+    archives: createBrowserArchives(fileStore),
     cameraRecorder: browserCameraRecorder,
     crashReporter: {
       reportError: (error, context) => console.warn(`Crash report: ${context}`, error),

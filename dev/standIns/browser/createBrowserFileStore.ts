@@ -2,9 +2,10 @@ import { createStore, delMany, entries, set } from 'idb-keyval';
 
 import { fetchBlob } from './fetchBlob';
 import type { FileStore } from '../../../services/storage/FileStore';
+import type { BinaryFileStore } from '../createZipArchives';
 
 /** Files are blobs in IndexedDB. Their object URLs are created up front: `getUri` cannot wait. */
-export async function createBrowserFileStore(): Promise<FileStore> {
+export async function createBrowserFileStore(): Promise<FileStore & BinaryFileStore> {
   const database = createStore('uprights-files', 'files');
   const files = new Map<string, { blob: Blob; uri: string }>();
 
@@ -15,6 +16,12 @@ export async function createBrowserFileStore(): Promise<FileStore> {
   async function writeFile(path: string, blob: Blob): Promise<void> {
     await set(path, blob, database);
     addFile(path, blob);
+  }
+
+  function getBlob(path: string): Blob {
+    const file = files.get(path);
+    if (!file) throw new Error(`No file exists at ${path}.`);
+    return file.blob;
   }
 
   async function deleteFiles(isMatch: (path: string, uri: string) => boolean): Promise<void> {
@@ -33,6 +40,10 @@ export async function createBrowserFileStore(): Promise<FileStore> {
     getUri: (path) => files.get(path)?.uri ?? `blob:missing/${path}`,
     readText: async (path) => files.get(path)?.blob.text() ?? null,
     writeText: (path, text) => writeFile(path, new Blob([text])),
+    readBytes: async (path) => new Uint8Array(await getBlob(path).arrayBuffer()),
+    writeBytes: (path, bytes) => writeFile(path, new Blob([bytes as BlobPart])),
+    copyFile: (sourcePath, path) => writeFile(path, getBlob(sourcePath)),
+    listFiles: (directory) => [...files.keys()].filter((path) => path.startsWith(`${directory}/`)),
 
     async moveFile(sourceUri, path) {
       if (files.has(path)) throw new Error(`Cannot move a file to ${path}: it exists.`);

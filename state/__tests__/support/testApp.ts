@@ -110,11 +110,14 @@ export function scriptKicks({ engine, video }, ranges = RANGES) {
 /** A subscriber who has consented, at noon on `TODAY`. */
 export async function installApp(scenario: Scenario = {}, services = createTestServices()) {
   const defaults = { user: 'subscriber', hasConsent: true, now: `${TODAY}T12:00` } as const;
-  const addFiles = (kicker) => ({ ...kicker, kicks: kicker.kicks?.map((spec) => ({
-    videoUri: services.fileStore.createTemporaryFile(),
-    thumbnailUri: services.fileStore.createTemporaryFile('image'),
-    ...spec,
-  })) });
+  const addFiles = (kicker) => ({
+    ...kicker,
+    kicks: kicker.kicks?.map((spec) => ({
+      videoUri: services.fileStore.createTemporaryFile(),
+      thumbnailUri: services.fileStore.createTemporaryFile('image'),
+      ...spec,
+    })),
+  });
   const otherKickers = scenario.otherKickers?.map(addFiles);
   await applyScenario(services, { ...defaults, ...addFiles(scenario), otherKickers });
   return launchApp(services);
