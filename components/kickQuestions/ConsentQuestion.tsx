@@ -28,7 +28,7 @@ export function ConsentQuestion({ request }: { request: ConsentRequest }): React
   const name = useKickerName(request.kickerId);
   return (
     <>
-      {name !== null && <Notice icon="person" title={`For ${name} only`} />}
+      {name !== null && <Notice icon="person" title={`Consent for ${name}`} />}
       {request.otherKickCount > 0 && (
         <Notice
           tone="warning"

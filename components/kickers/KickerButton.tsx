@@ -10,13 +10,18 @@ import { useKickerName, useKickers, useOptionalKicker } from '../../hooks/useKic
 import type { Kicker } from '../../schemas/kicker';
 import { Button, Icon, Sheet, Text, useDoubleTapGuard } from '../ui';
 
-/** Names the active kicker and switches to another. A lone kicker sees nothing. */
-export function KickerButton({
-  className = 'max-w-[42%]',
-}: {
+interface KickerButtonProps {
   /** Layout only. The default leaves room for a header's title. */
   className?: string;
-}): ReactElement | null {
+  /** With it, the sheet does not offer to add a kicker, which would switch without calling it. */
+  onSwitch?: (kicker: Kicker) => Promise<void>;
+}
+
+/** Names the active kicker and switches to another. A lone kicker sees nothing. */
+export function KickerButton({
+  className = 'max-w-[40%]',
+  onSwitch,
+}: KickerButtonProps): ReactElement | null {
   const navigation = useNavigation();
   const kickers = useKickers();
   const activeKicker = useOptionalKicker();
@@ -25,8 +30,9 @@ export function KickerButton({
   const switchKicker = useAppStore('kickers', (state) => state.switchKicker);
   const [isOpen, setIsOpen] = useState(false);
   const handlePress = useDoubleTapGuard(() => setIsOpen(true));
-  const selection = useAsyncAction(async ({ id }: Kicker) => {
-    await switchKicker(id);
+  const selection = useAsyncAction(async (kicker: Kicker) => {
+    await switchKicker(kicker.id);
+    await onSwitch?.(kicker);
     setIsOpen(false);
   }, 'The kicker couldn’t be switched. Free up some space and try again.');
 
@@ -59,7 +65,9 @@ export function KickerButton({
         title="Who’s kicking?"
         onClose={() => setIsOpen(false)}
         footer={
-          <Button variant="outlined" icon="add" label="Add a kicker" onPress={openAddKicker} />
+          !onSwitch && (
+            <Button variant="outlined" icon="add" label="Add a kicker" onPress={openAddKicker} />
+          )
         }
       >
         <KickerChoices

@@ -1,7 +1,12 @@
 const CAMERA_INTERRUPTIONS = ['background', 'camera_in_use', 'heat', 'camera_failed'] as const;
 export type CameraInterruption = (typeof CAMERA_INTERRUPTIONS)[number];
 
-export const PAUSE_REASONS = [...CAMERA_INTERRUPTIONS, 'storage_full', 'daily_limit', 'needs_consent'] as const;
+export const PAUSE_REASONS = [
+  ...CAMERA_INTERRUPTIONS,
+  'storage_full',
+  'daily_limit',
+  'needs_consent',
+] as const;
 export type PauseReason = (typeof PAUSE_REASONS)[number];
 
 export const PAUSE_WORDING: Record<PauseReason, { title: string; message: string }> = {

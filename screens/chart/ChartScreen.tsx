@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GoalPad } from './GoalPad';
 import { useCharting } from './useCharting';
 import { KeepAwake } from '../../components/KeepAwake';
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { MakeTally } from '../../components/results/MakeTally';
 import { ResultStrip } from '../../components/results/ResultStrip';
 import { SpotSheet } from '../../components/SpotSheet';
@@ -49,6 +50,7 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
       title="Chart kicks"
       subtitle="Tap where each ball goes"
       onBack={navigation.goBack}
+      headerActions={<KickerButton />}
       footer={footer}
     >
       <KeepAwake />

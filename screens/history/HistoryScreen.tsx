@@ -13,11 +13,14 @@ export function HistoryScreen(): ReactElement {
       title="History"
       isScrollable={false}
       headerActions={
-        <><KickerButton /><IconButton
-          icon="clipboard-outline"
-          label="Chart without video"
-          onPress={() => navigation.navigate('Chart')}
-        /></>
+        <>
+          <KickerButton />
+          <IconButton
+            icon="clipboard-outline"
+            label="Chart without video"
+            onPress={() => navigation.navigate('Chart')}
+          />
+        </>
       }
     >
       <KickList

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PracticeConsentSheet } from './PracticeConsentSheet';
 import { Scoreboard } from './Scoreboard';
 import { buildScoreboard } from './scoreboardViewModel';
-import { StartButton } from './StartButton';
 import { FramingOverlay } from '../../components/camera/FramingOverlay';
 import { Level } from '../../components/camera/Level';
 import { Button, Notice, Text } from '../../components/ui';
@@ -16,6 +16,17 @@ interface PracticeOverlayProps {
   practice: PracticeState;
   feedback: FeedbackState;
   onResume: () => void;
+}
+
+/** The practice resumes by itself once consent is saved. */
+function ConsentButton(): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button variant="outlined" label="Give consent" onPress={() => setIsAsking(true)} />
+      <PracticeConsentSheet isVisible={isAsking} onClose={() => setIsAsking(false)} />
+    </>
+  );
 }
 
 /** Over the camera's picture: the framing guide during set-up, then the scoreboard. */
@@ -50,7 +61,7 @@ export function PracticeOverlay({
       )}
       {pauseReason && (
         <Notice tone="warning" isAnnounced {...PAUSE_WORDING[pauseReason]}>
-          {pauseReason === 'needs_consent' && <StartButton />}
+          {pauseReason === 'needs_consent' && <ConsentButton />}
           {pauseReason !== 'needs_consent' && pauseReason !== 'daily_limit' && (
             <Button variant="outlined" label="Resume" onPress={onResume} />
           )}

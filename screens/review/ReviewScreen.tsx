@@ -5,13 +5,13 @@ import { CameraAngleNotice } from './CameraAngleNotice';
 import { CheckList } from './CheckList';
 import { CoachObservations } from './CoachObservations';
 import { DeleteKickButton } from './DeleteKickButton';
-import { KickerRow } from './KickerRow';
 import { KickReadouts } from './KickReadouts';
 import { KickStatusNotice } from './KickStatusNotice';
 import { KickViewer, type KickViewerHandle } from './KickViewer';
 import { OutcomeCard } from './OutcomeCard';
 import { ScoreSummary } from './ScoreSummary';
 import { ShareButton } from './ShareButton';
+import { MoveKicksButton } from '../../components/kickers/MoveKicksButton';
 import { KickFootRow } from '../../components/KickFootRow';
 import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { NewKickButton } from '../../components/NewKickButton';
@@ -114,7 +114,7 @@ export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): Reac
           {kick.foot && <KickFootRow kick={kick} foot={kick.foot} />}
         </RowGroup>
       )}
-      <KickerRow kick={kick} />
+      <MoveKicksButton entries={[kick]} onMoved={navigation.goBack} />
       <DeleteKickButton kickId={kickId} />
     </Screen>
   );

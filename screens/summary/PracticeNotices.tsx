@@ -6,11 +6,11 @@ import { needsUserAction } from '../../components/kickQuestions/userAction';
 import { Button, Notice, Row, RowGroup } from '../../components/ui';
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
 import { describeActivity } from '../../domain/kicks/activityWording';
-import { findKicker } from '../../domain/kicks/kickLists';
+import { isOwnedBy } from '../../domain/kicks/kickLists';
 import { listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import { findPractice, getPracticeId } from '../../domain/practice/entries';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useKicker } from '../../hooks/useKicker';
+import { useKicker, useKickers } from '../../hooks/useKicker';
 import { useUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import { formatCount } from '../../utils/formatCount';
 import { formatClockTime } from '../../utils/formatTime';
@@ -60,13 +60,13 @@ export function UnscoredNotice({ practiceId }: PracticeProps): ReactElement | nu
 export function DoubtfulRecordings({ practiceId }: PracticeProps): ReactElement | null {
   const navigation = useNavigation();
   const kicker = useKicker();
-  const kickers = useAppStore('kickers', (state) => state.kickers);
+  const kickers = useKickers();
   const days = useAppStore('kicks', (state) => state.days);
   const progressByRecordingId = useAppStore('tracking', (state) => state.progressByRecordingId);
   const recordings = useAppStore('recordings', (state) => state.recordings).filter(
     (recording) =>
       recording.practiceId === practiceId &&
-      findKicker(kickers, recording.kickerId) === kicker &&
+      isOwnedBy(recording, kicker, kickers) &&
       listRecordingKicks(days, recording).length === 0,
   );
   if (recordings.length === 0) return null;

@@ -5,6 +5,7 @@ import { Overview } from './Overview';
 import { SelectionBar } from './SelectionBar';
 import { ShareSummaryButton } from './ShareSummaryButton';
 import { useEntryEditor } from './useEntryEditor';
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { SpotSheet } from '../../components/SpotSheet';
 import { Button, Screen } from '../../components/ui';
 import { findLastSpot } from '../../domain/kicks/kickLists';
@@ -40,6 +41,7 @@ export function PracticeSummaryScreen({
         )
       }
     >
+      <KickerButton className="mx-5 mb-2" />
       <EntryTable
         entries={entries}
         editor={editor}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { EntryEditor } from './useEntryEditor';
+import { MoveKicksButton } from '../../components/kickers/MoveKicksButton';
 import { RESULT_ORDER, SHORT_RESULT_LABELS } from '../../components/results/resultStyles';
 import { ChipGroup, ConfirmSheet, IconButton, Button, Text } from '../../components/ui';
 import { RESULT_LABELS } from '../../domain/kicks/outcomeWording';
@@ -43,6 +44,7 @@ export function SelectionBar({ editor }: { editor: EntryEditor }): ReactElement 
         onSelect={(result) => editor.saveOutcome(selectedEntries, result)}
         chipClassName="grow"
       />
+      <MoveKicksButton entries={selectedEntries} onMoved={editor.clearSelection} />
       <ConfirmSheet
         isVisible={isConfirming}
         title={`Delete ${countLabel}?`}

@@ -28,6 +28,7 @@ const END_REASON_MESSAGES: Record<PauseReason, string> = {
   camera_failed: 'The camera stopped.',
   storage_full: 'The phone ran out of space.',
   daily_limit: 'You reached the daily limit of analyses.',
+  needs_consent: 'A kicker’s consent was needed.',
 };
 
 /** Null for a practice that the user ended while it ran. */

@@ -10,6 +10,7 @@ import { useKickScan } from './useKickScan';
 import { useResultNavigation } from './useResultNavigation';
 import { useTracking } from './useTracking';
 import { useTrimSelection } from './useTrimSelection';
+import { KickerButton } from '../../components/kickers/KickerButton';
 import { KickQuestionSheet } from '../../components/kickQuestions/KickQuestionSheet';
 import { Screen } from '../../components/ui';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
@@ -31,6 +32,7 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   const tracking = useTracking(id);
   const waitingKicks = useResultNavigation(tracking.results, navigation);
   const isRemoved = useAppStore('recordings', (state) => !selectRecording(state, id));
+  const updateRecording = useAppStore('recordings', (state) => state.updateRecording);
 
   const firstNewKick = scan.newKicks.at(0);
   const proposeKick = useEffectEvent((kick: FoundKick) => {
@@ -46,7 +48,16 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
     <Screen
       title="Trim"
       onBack={navigation.goBack}
-      headerActions={!tracking.progress && <DiscardRecordingButton recording={recording} />}
+      headerActions={
+        !tracking.progress && (
+          <>
+            <KickerButton
+              onSwitch={({ id: kickerId, answers }) => updateRecording(id, { kickerId, answers })}
+            />
+            <DiscardRecordingButton recording={recording} />
+          </>
+        )
+      }
       footer={
         tracking.progress ? (
           <TrackingStatus progress={tracking.progress} onCancel={tracking.cancelTracking} />

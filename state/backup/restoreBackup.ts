@@ -107,6 +107,13 @@ export async function restoreBackup(
 
     // The kickers go first: a kick without its kicker would fall under another's consent.
     const assignKicker = await restoreKickers(context, manifest, isSameKicker);
+    // A practice without a kick or a recording is removed, so the recordings go before the days.
+    const { recordings, restoreRecording } = context.recordings.getState();
+    for (const recording of listNewRows(recordings, manifest.recordings)) {
+      const stagedPath = `${directory}/${recording.videoPath}`;
+      if (!(await fileStore.getByteCount(stagedPath))) continue;
+      await restoreRecording(assignKicker(recording), fileStore.getUri(stagedPath));
+    }
     for (const [index, day] of days.entries()) {
       task.onProgress?.('merging', index / days.length);
       await restoreDay(context, directory, {
@@ -114,12 +121,6 @@ export async function restoreBackup(
         kicks: day.kicks.map(assignKicker),
         attempts: day.attempts.map(assignKicker),
       });
-    }
-    const { recordings, restoreRecording } = context.recordings.getState();
-    for (const recording of listNewRows(recordings, manifest.recordings)) {
-      const stagedPath = `${directory}/${recording.videoPath}`;
-      if (!(await fileStore.getByteCount(stagedPath))) continue;
-      await restoreRecording(assignKicker(recording), fileStore.getUri(stagedPath));
     }
   });
 

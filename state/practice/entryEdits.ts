@@ -3,10 +3,11 @@ import { listKicks, suggestSpot } from '../../domain/kicks/kickLists';
 import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
 import type { Kick, KickSpot } from '../../schemas/kick';
 import type { Attempt, KickDay } from '../../schemas/kickDay';
+import type { Kicker } from '../../schemas/kicker';
 import type { OutcomeResult } from '../../schemas/terms';
 import { createTimestamp, type LocalDate } from '../../utils/localDate';
 import type { StoreContext } from '../loadStores';
-import { saveKickSpot } from '../tracking/flightEdits';
+import { moveKick, saveKickSpot } from '../tracking/flightEdits';
 
 type EditContext = StoreContext<'kicks'>;
 type AttemptOwner = Pick<Attempt, 'kickerId' | 'practiceId'>;
@@ -78,6 +79,19 @@ export async function saveSpot(
     attempts: attempts.map((attempt) => (isTarget(attempt) ? { ...attempt, spot } : attempt)),
   }));
   for (const { id } of entries.filter(isFilmed)) await saveKickSpot(context, id, spot);
+}
+
+export async function moveEntries(
+  context: EditContext,
+  entries: readonly PracticeEntry[],
+  kicker: Kicker,
+): Promise<void> {
+  for (const { id } of entries.filter(isFilmed)) await moveKick(context, id, kicker);
+  await updateEntryDays(context, entries, ({ attempts }, isTarget) => ({
+    attempts: attempts.map((attempt) =>
+      isTarget(attempt) ? { ...attempt, kickerId: kicker.id } : attempt,
+    ),
+  }));
 }
 
 export async function deleteEntries(

@@ -4,9 +4,10 @@ import { createTestServices } from '../../../dev/testing/createTestServices';
 import { dragSlider } from '../../../dev/testing/dragSlider';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { loadProfileStore } from '../../../state/profileStore';
+import { loadKickerStore, selectKicker } from '../../../state/kickerStore';
 
-const readProfile = async (services) => (await loadProfileStore(services)).getState().profile;
+const readProfile = async (services) =>
+  selectKicker((await loadKickerStore(services)).getState()).answers;
 
 async function openDistanceQuestion() {
   await pressButton('Get started');
@@ -87,7 +88,7 @@ test('a failed save is shown and keeps the answers for another try', async () =>
 
 test('Welcome explains why damaged answers are asked for again', async () => {
   const services = createTestServices();
-  await services.keyValueStore.setItem('profile', '{');
+  await services.keyValueStore.setItem('kickers', '{');
   await renderApp({}, services);
   expect(await screen.findByText('Your answers couldn’t be read')).toBeOnTheScreen();
 });
