@@ -28,6 +28,13 @@ test('a toast over a sheet is announced once', async () => {
   expect(announce.mock.calls).toEqual([['Your plan couldn’t be restarted. Try again.']]);
 });
 
+test('the screen is kept awake during a scan', async () => {
+  const services = await renderApp({ user: 'subscriber' });
+  jest.spyOn(services.engine, 'scanForKicks').mockReturnValue(new Promise(() => {}));
+  await openTrim(services);
+  expect(screen.UNSAFE_queryAllByType(KeepAwake)).toHaveLength(1);
+});
+
 test('the screen is kept awake while a kick is tracked, and no longer', async () => {
   const services = await renderApp({ user: 'subscriber' });
   services.engine.gate = new Promise(() => {});

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { HeroViewModel } from './homeViewModel';
+import { StartPracticeButton } from './StartPracticeButton';
 import { DrillRow } from '../../components/drills/DrillRow';
 import { DrillSheet } from '../../components/drills/DrillSheet';
 import { FieldDrawing } from '../../components/FieldDrawing';
@@ -28,7 +29,12 @@ export function HeroCard({ hero }: { hero: HeroViewModel }): ReactElement {
       </View>
       <FieldDrawing />
       <View className="gap-2 px-4 pb-3 pt-4">
-        <NewKickButton />
+        <View className="flex-row flex-wrap gap-2">
+          <View className="grow">
+            <NewKickButton />
+          </View>
+          <StartPracticeButton />
+        </View>
         <View accessible className="flex-row flex-wrap justify-between gap-x-3 px-1">
           <Text variant="caption" color="secondary">
             {hero.isLimitReached ? 'Resets at midnight' : 'Today’s analyses'}

@@ -1,0 +1,104 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createTestServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/pressControl';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const AGREE_LABEL = 'Parent or guardian: agree and start';
+let services;
+
+async function openPractice() {
+  await renderApp({ user: 'subscriber', hasConsent: true }, services);
+  await pressButton('Start practice');
+}
+
+async function startPractice() {
+  await openPractice();
+  await pressButton('Start');
+  await pressButton(AGREE_LABEL);
+}
+
+async function strikeKick() {
+  services.engine.liveKicks.push({
+    contactMs: 800,
+    range: { startMs: 0, endMs: 2000 },
+    isLikely: true,
+  });
+  await act(() => services.liveCamera.advanceTime(2400));
+}
+
+async function setAppState(status) {
+  AppState.currentState = status;
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(status)),
+  );
+}
+
+beforeEach(() => {
+  services = createTestServices();
+});
+
+test('the first practice asks afresh, and records nothing when declined', async () => {
+  await openPractice();
+  await pressButton('Start');
+  expect(screen.getByText(/every kick in view is sent by itself/)).toBeVisible();
+  await pressButton('Not now');
+  expect(services.liveCamera.recordingCount).toBe(0);
+});
+
+test('the second practice starts without a question', async () => {
+  await startPractice();
+  await pressButton('End practice');
+  await pressButton('Start practice');
+  await pressButton('Start');
+  expect(screen.getByRole('button', { name: 'End practice' })).toBeVisible();
+});
+
+test('set-up shows which way to tilt the phone', async () => {
+  await openPractice();
+  expect(screen.getByText('Level')).toBeVisible();
+  act(() => services.gravity.setAngle(4));
+  expect(screen.getByText('Tilt 4° left')).toBeVisible();
+});
+
+test('a kick is shown without a touch', async () => {
+  await startPractice();
+  await strikeKick();
+  expect(screen.getByText('Kick 1')).toBeVisible();
+  expect(screen.getByText('1 kick saved')).toBeVisible();
+});
+
+test.each(['End practice', 'Back'])('%s opens the summary', async (name) => {
+  await startPractice();
+  await strikeKick();
+  await pressButton(name);
+  expect(await screen.findByRole('heading', { name: 'Practice summary' })).toBeVisible();
+});
+
+test('the background pauses the practice until the app returns', async () => {
+  await startPractice();
+  await setAppState('background');
+  expect(screen.getByText('Uprights was in the background')).toBeVisible();
+  await setAppState('active');
+  await strikeKick();
+  expect(screen.getByText('1 kick saved')).toBeVisible();
+});
+
+test('Resume goes on once there is space', async () => {
+  const getFreeByteCount = jest
+    .spyOn(services.fileStore, 'getFreeByteCount')
+    .mockResolvedValue(1e8);
+  await startPractice();
+  expect(screen.getByText('The phone is almost full')).toBeVisible();
+  getFreeByteCount.mockRestore();
+  await pressButton('Resume');
+  expect(services.liveCamera.recordingCount).toBe(1);
+});
+
+test('a refused camera leads to Settings', async () => {
+  services.liveCamera.isPermitted = false;
+  await openPractice();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
