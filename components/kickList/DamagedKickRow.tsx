@@ -3,19 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { DeleteKickSheet } from '../DeleteKickSheet';
 import { Icon, IconButton, Row } from '../ui';
 
-interface DamagedKickRowProps {
-  kickId: string;
-  subtitle: string;
-}
-
-export function DamagedKickRow({ kickId, subtitle }: DamagedKickRowProps): ReactElement {
+export function DamagedKickRow({ kickId }: { kickId: string }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <Row
         title="This kick can’t be opened"
-        subtitle={subtitle}
+        subtitle="Your other kicks are not affected."
         leading={<Icon name="alert-circle-outline" size={24} color="danger" />}
         trailing={
           <IconButton

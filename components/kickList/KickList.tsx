@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
-import { DamagedKickRow } from './DamagedKickRow';
+import { HistoryRow } from './HistoryRow';
 import type { HistoryItem, HistorySection } from './historyViewModel';
-import { KickRow } from './KickRow';
-import { PracticeRow } from './PracticeRow';
 import { useKickSections } from './useKickSections';
+import { useUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import { Spinner, Text } from '../ui';
 
 interface KickListProps {
@@ -44,19 +43,10 @@ function getCardEdgeClassName(items: readonly HistoryItem[], index: number): str
   return `${isOnCard(items[index - 1]) ? '' : topClassName} ${isOnCard(items[index + 1]) ? '' : 'rounded-b-card border-b'}`;
 }
 
-function ItemRow({
-  item,
-  onSelect,
-}: { item: HistoryItem } & Pick<KickListProps, 'onSelect'>): ReactElement {
-  if (!('kick' in item)) return <PracticeRow item={item} />;
-  const { id, kick, subtitle, kickNumber } = item;
-  if (!kick) return <DamagedKickRow kickId={id} subtitle={subtitle} />;
-  return <KickRow kick={kick} kickNumber={kickNumber} subtitle={subtitle} onSelect={onSelect} />;
-}
-
 /** A virtualised list that fills its parent, and loads more kicks as it scrolls. */
 export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps): ReactElement {
   const { sections, hasMore, loadNextPage } = useKickSections(excludedKickId);
+  const unfinishedKicks = useUnfinishedKicks();
 
   return (
     <SectionList
@@ -72,7 +62,7 @@ export function KickList({ onSelect, excludedKickId, emptyState }: KickListProps
         <View
           className={`mx-5 overflow-hidden border-x border-t border-divider bg-surface ${getCardEdgeClassName(section.data, index)}`}
         >
-          <ItemRow item={item} onSelect={onSelect} />
+          <HistoryRow item={item} unfinishedKicks={unfinishedKicks} onSelect={onSelect} />
         </View>
       )}
       windowSize={7}

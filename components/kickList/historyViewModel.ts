@@ -1,9 +1,6 @@
 import { weakMapMemoize } from 'reselect';
 
-import { describeActivity } from '../../domain/kicks/activityWording';
-import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
 import { listDoneKicks } from '../../domain/kicks/kickLists';
-import { describeOutcome } from '../../domain/kicks/outcomeWording';
 import {
   getPracticeId,
   isFilmed,
@@ -12,9 +9,7 @@ import {
 } from '../../domain/practice/entries';
 import { computeMakeRate } from '../../domain/progress/makeRate';
 import { computeAverageScore } from '../../domain/progress/scoreStatistics';
-import { CHECK_LABELS } from '../../domain/scoring/checkWording';
-import { getVerdict, isFault } from '../../domain/scoring/verdicts';
-import { isDoneKick, type DoneKick, type Kick } from '../../schemas/kick';
+import { isDoneKick, type Kick } from '../../schemas/kick';
 import type { KickDay } from '../../schemas/kickDay';
 import { formatCount } from '../../utils/formatCount';
 import { formatLocalDate } from '../../utils/formatLocalDate';
@@ -27,31 +22,37 @@ export const HISTORY_PAGE_SIZE = 20;
 
 interface HistoryInputs {
   days: readonly KickDay[];
-  /** How many practices and done kicks to list. */
+  /** How many practices and kicks to list. */
   rowCount: number;
   today: LocalDate;
 }
 
-interface KickItem {
+/** Neighbouring items of one practice share a card. */
+interface BaseItem {
   id: string;
-  /** Null when the record is damaged. */
-  kick: Kick | null;
-  subtitle: string;
-  /** Neighbouring items of one practice share a card. */
   practiceId?: string;
+}
+
+interface KickItem extends BaseItem {
+  kind: 'kick';
+  kick: Kick;
   /** Within its practice, from 1. Kicks from one recording all show the same time. */
-  kickNumber?: number;
+  kickNumber: number;
+}
+
+interface DamagedItem extends BaseItem {
+  kind: 'damaged';
 }
 
 /** Heads a practice's kicks, and stands for those that have no video. */
-export interface PracticeItem {
-  id: string;
+export interface PracticeItem extends BaseItem {
+  kind: 'practice';
   practiceId: string;
   title: string;
   subtitle: string;
 }
 
-export type HistoryItem = KickItem | PracticeItem;
+export type HistoryItem = KickItem | DamagedItem | PracticeItem;
 
 export interface HistorySection {
   key: string;
@@ -72,16 +73,6 @@ function describeDay(date: LocalDate, today: LocalDate): string {
   return formatLocalDate(date, isThisYear ? 'EEEE, MMM d' : 'EEE, MMM d, yyyy');
 }
 
-function describeChecks({ scores }: DoneKick): string {
-  const topCheck = scores.checks.find((check) => isFault(getVerdict(check)));
-  if (!topCheck) return 'Nothing clear to change';
-  return `Work on ${CHECK_LABELS[topCheck.checkKey].toLowerCase()}`;
-}
-
-function createSection(title: string, data: HistoryItem[]): HistorySection {
-  return { key: title, title, countLabel: formatCount(data.length, 'kick'), data };
-}
-
 /** `entries` is newest first. */
 function createPracticeItem(practiceId: string, entries: PracticeEntry[]): PracticeItem {
   const firstEntry = entries[entries.length - 1];
@@ -89,26 +80,36 @@ function createPracticeItem(practiceId: string, entries: PracticeEntry[]): Pract
   const unfilmedCount = entries.length - filmedKicks.length;
   const { makeCount, attemptCount } = computeMakeRate(entries);
   const averageScore = computeAverageScore(listDoneKicks(filmedKicks));
-  const facts = [
-    attemptCount > 0 ? `${makeCount} of ${attemptCount} made` : formatCount(entries.length, 'kick'),
-    averageScore !== null && `average\u00A0${Math.round(averageScore)}`,
-    unfilmedCount > 0 && `${unfilmedCount}\u00A0without\u00A0video`,
+  const tally =
+    attemptCount > 0 ? `${makeCount} of ${attemptCount} made` : formatCount(entries.length, 'kick');
+  const lines = [
+    averageScore === null ? tally : `${tally}, average\u00A0${Math.round(averageScore)}`,
+    unfilmedCount > 0 && `${unfilmedCount} without video`,
   ];
   return {
+    kind: 'practice',
     id: `practice-${firstEntry.id}`,
     practiceId,
     title: `Practice · ${formatClockTime(firstEntry)}`,
-    subtitle: facts.filter(Boolean).join(' · '),
+    subtitle: lines.filter(Boolean).join('\n'),
   };
 }
 
 /** A day's only filmed kick is no practice, unless it was filmed hands-free. */
 function listPracticeItems(practiceId: string, entries: PracticeEntry[]): HistoryItem[] {
-  const kickItems = entries.flatMap((entry, index) => {
-    if (!isFilmed(entry) || !isDoneKick(entry)) return [];
-    const subtitle = describeOutcome(entry) ?? describeChecks(entry);
-    return { id: entry.id, kick: entry, subtitle, practiceId, kickNumber: entries.length - index };
-  });
+  const kickItems = entries.flatMap((entry, index): KickItem[] =>
+    isFilmed(entry)
+      ? [
+          {
+            kind: 'kick',
+            id: entry.id,
+            kick: entry,
+            practiceId,
+            kickNumber: entries.length - index,
+          },
+        ]
+      : [],
+  );
   const isLoneKick = entries.length === 1 && isFilmed(entries[0]) && !entries[0].practiceId;
   return isLoneKick ? kickItems : [createPracticeItem(practiceId, entries), ...kickItems];
 }
@@ -119,10 +120,10 @@ const listDayItems = weakMapMemoize((day: KickDay): HistoryItem[] =>
   ),
 );
 
-/** The newest practices and done kicks, by day. */
-export function buildDaySections(
+/** The newest practices and kicks, by day. */
+function buildDaySections(
   { days, rowCount, today }: HistoryInputs,
-  isListed: (item: HistoryItem) => boolean = () => true,
+  isListed: (item: HistoryItem) => boolean,
 ): HistoryPage {
   const sections: HistorySection[] = [];
   let remainingCount = rowCount;
@@ -139,22 +140,23 @@ export function buildDaySections(
   return { sections, hasMore: remainingCount < 0 };
 }
 
-export function buildHistorySections(
-  inputs: HistoryInputs,
-  unfinishedKicks: readonly UnfinishedKick[],
-): HistoryPage {
-  const unfinishedItems = unfinishedKicks.map((unfinished) => ({
-    id: unfinished.kick.id,
-    kick: unfinished.kick,
-    subtitle: describeActivity(unfinished),
-  }));
-  const damagedItems = inputs.days
+export function buildHistorySections(inputs: HistoryInputs): HistoryPage {
+  const page = buildDaySections(inputs, () => true);
+  const data = inputs.days
     .flatMap((day) => day.damagedKicks)
-    .map(({ id }) => ({ id, kick: null, subtitle: 'Your other kicks are not affected.' }));
-  const { sections, hasMore } = buildDaySections(inputs);
-  const leadingSections = [
-    createSection('Not scored yet', unfinishedItems.reverse()),
-    createSection('Damaged', damagedItems),
-  ].filter(({ data }) => data.length > 0);
-  return { sections: [...leadingSections, ...sections], hasMore };
+    .map(({ id }): DamagedItem => ({ kind: 'damaged', id }));
+  if (data.length === 0) return page;
+  const countLabel = formatCount(data.length, 'kick');
+  return {
+    ...page,
+    sections: [{ key: 'damaged', title: 'Damaged', countLabel, data }, ...page.sections],
+  };
+}
+
+/** Only the done kicks, other than one. */
+export function buildPickerSections(inputs: HistoryInputs, excludedKickId: string): HistoryPage {
+  return buildDaySections(
+    inputs,
+    (item) => item.kind === 'kick' && isDoneKick(item.kick) && item.id !== excludedKickId,
+  );
 }

@@ -10,7 +10,6 @@ import {
   type KickChecks,
 } from './focus';
 import { CHECK_KEYS, type CheckKey, type Verdict } from '../../schemas/terms';
-import { findMaxBy } from '../../utils/statistics';
 import { isFault, type Deviation } from '../scoring/verdicts';
 
 export interface CheckPattern {
@@ -32,11 +31,22 @@ export interface NextFocus {
   verdict: Deviation;
 }
 
-function hasCluster(kicks: readonly KickChecks[], fault: Fault): boolean {
-  return kicks.some((_, index) => {
-    const windowKicks = kicks.slice(index, index + PATTERN_WINDOW_KICK_COUNT);
-    return countFault(windowKicks, fault) >= PATTERN_KICK_COUNT;
-  });
+/** Where the last window of kicks starts in which `fault` is a pattern, or -1. */
+function findLastClusterIndex(kicks: readonly KickChecks[], fault: Fault): number {
+  return kicks
+    .map((_, index) => kicks.slice(index, index + PATTERN_WINDOW_KICK_COUNT))
+    .map((windowKicks) => countFault(windowKicks, fault) >= PATTERN_KICK_COUNT)
+    .lastIndexOf(true);
+}
+
+/** The later cluster ranks first, so that an overcorrection is not advised further. */
+function chooseFault(kicks: readonly KickChecks[], checkKey: CheckKey): Fault {
+  const low: Fault = { checkKey, verdict: 'low' };
+  const high: Fault = { checkKey, verdict: 'high' };
+  const rankDifference =
+    findLastClusterIndex(kicks, high) - findLastClusterIndex(kicks, low) ||
+    countFault(kicks, high) - countFault(kicks, low);
+  return rankDifference > 0 ? high : low;
 }
 
 function findCheckPattern(kicks: readonly KickChecks[], checkKey: CheckKey): CheckPattern {
@@ -46,8 +56,9 @@ function findCheckPattern(kicks: readonly KickChecks[], checkKey: CheckKey): Che
   const countVerdict = (verdict: Verdict): number =>
     verdicts.filter((other) => other === verdict).length;
   const clearKickCount = verdicts.length - countVerdict('unclear');
-  const fault = { checkKey, verdict: findMaxBy(['low', 'high'] as const, countVerdict) };
-  const isRecurring = hasCluster(kicks, fault) || countVerdict('within') <= clearKickCount / 2;
+  const fault = chooseFault(kicks, checkKey);
+  const isRecurring =
+    findLastClusterIndex(kicks, fault) >= 0 || countVerdict('within') <= clearKickCount / 2;
   const clearVerdict = isRecurring ? fault.verdict : 'within';
   const verdict = clearKickCount === 0 ? 'unclear' : clearVerdict;
   const isFixed = isFault(verdict) && hasGoodRun(kicks, fault);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GoalPad } from './GoalPad';
@@ -7,9 +7,8 @@ import { KeepAwake } from '../../components/KeepAwake';
 import { KickerButton } from '../../components/kickers/KickerButton';
 import { MakeTally } from '../../components/results/MakeTally';
 import { ResultStrip } from '../../components/results/ResultStrip';
-import { SpotSheet } from '../../components/SpotSheet';
+import { SpotButton } from '../../components/SpotButton';
 import { Button, IconButton, Notice, Screen, Text } from '../../components/ui';
-import { describeSpot } from '../../domain/kicks/outcomeWording';
 import { computeMakeRate } from '../../domain/progress/makeRate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,7 +16,6 @@ import type { ScreenProps } from '../../navigation/routes';
 export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactElement {
   const charting = useCharting(route.params?.practiceId);
   const { practiceId, entries, spot, restAdvice } = charting;
-  const [isEditingSpot, setIsEditingSpot] = useState(false);
   const makeRate = computeMakeRate(entries);
   const hasResults = makeRate.attemptCount > 0;
   useAnnouncement(hasResults ? `${makeRate.makeCount} of ${makeRate.attemptCount} made` : null);
@@ -27,14 +25,7 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
     <>
       <GoalPad entries={entries} onChart={charting.chartKick} />
       <View className="mt-2 flex-row gap-3">
-        <Button
-          variant="outlined"
-          label={describeSpot(spot)}
-          accessibilityLabel={`From ${describeSpot(spot)}. Change distance and hash`}
-          icon="pencil"
-          className="shrink"
-          onPress={() => setIsEditingSpot(true)}
-        />
+        <SpotButton spot={spot} onSave={charting.setSpot} />
         <Button
           label="Finish"
           className="min-w-28 grow"
@@ -54,9 +45,6 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
       footer={footer}
     >
       <KeepAwake />
-      {restAdvice !== null && (
-        <Notice tone="warning" icon="battery-half" title={restAdvice} isAnnounced />
-      )}
       <View className="flex-row items-center justify-between gap-3">
         <MakeTally makeRate={makeRate} />
         <View className="items-center gap-1">
@@ -71,19 +59,16 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
           </Text>
         </View>
       </View>
+      {restAdvice !== null && (
+        <Notice tone="warning" icon="battery-half" title={restAdvice} isAnnounced />
+      )}
       {hasResults ? (
         <ResultStrip entries={entries} />
       ) : (
         <Text variant="caption" color="secondary">
-          These kicks count in your make rates and your weekly load. They use no analyses.
+          These kicks count in your make rates and your safe weekly count. They use no analyses.
         </Text>
       )}
-      <SpotSheet
-        isVisible={isEditingSpot}
-        spot={spot}
-        onSave={charting.setSpot}
-        onClose={() => setIsEditingSpot(false)}
-      />
     </Screen>
   );
 }

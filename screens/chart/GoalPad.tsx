@@ -11,8 +11,8 @@ import type { OutcomeResult } from '../../schemas/terms';
 import { clamp } from '../../utils/clamp';
 
 /** The header, the tally and the controls around the pad. */
-const HEIGHT_AROUND_PAD = 440;
-const PAD_HEIGHT = { min: 200, max: 360 };
+const HEIGHT_AROUND_PAD = 460;
+const PAD_HEIGHT = { min: 190, max: 400 };
 
 interface GoalPadProps {
   entries: readonly PracticeEntry[];
@@ -70,7 +70,7 @@ export function GoalPad(props: GoalPadProps): ReactElement {
         <Zone {...props} result="wide_left" className="mb-2 flex-[3] gap-1" />
         <View className="flex-[5]">
           <View className="grow border-x-[6px] border-b-[6px] border-primary">
-            <Zone {...props} result="good" className="grow gap-1" />
+            <Zone {...props} result="good" className="grow" />
           </View>
           <View className="h-8 w-1.5 self-center bg-primary" />
         </View>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { KickerButton } from '../../components/kickers/KickerButton';
 import { KickList } from '../../components/kickList/KickList';
 import { NewKickButton } from '../../components/NewKickButton';
-import { EmptyState, IconButton, Screen } from '../../components/ui';
+import { Button, EmptyState, Screen } from '../../components/ui';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
@@ -14,12 +14,14 @@ export function HistoryScreen(): ReactElement {
       isScrollable={false}
       headerActions={
         <>
-          <KickerButton />
-          <IconButton
-            icon="clipboard-outline"
-            label="Chart without video"
+          <Button
+            variant="text"
+            icon="add"
+            label="Chart"
+            accessibilityLabel="Chart without video"
             onPress={() => navigation.navigate('Chart')}
           />
+          <KickerButton />
         </>
       }
     >

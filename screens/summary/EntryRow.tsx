@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
 import { RESULT_ICONS, RESULT_ORDER } from '../../components/results/resultStyles';
+import { getKickTone } from '../../components/ScoreBadge';
 import { Icon, Text, useDoubleTapGuard } from '../../components/ui';
+import { TONES } from '../../components/ui/tones';
 import { describeSpot, RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
 import type { Hash } from '../../schemas/kick';
@@ -81,20 +83,23 @@ function ScoreCell({
       </View>
     );
   }
-  const score = entry.scores?.overallScore;
+  const { scores } = entry;
+  const { fillClassName, color } = TONES[scores ? getKickTone(scores) : 'info'];
   return (
     <Cell
       role="button"
-      aria-label={`Open kick ${kickNumber}, ${score === undefined ? 'not scored yet' : `score ${score}`}`}
+      aria-label={`Open kick ${kickNumber}, ${scores ? `score ${scores.overallScore}` : 'not scored yet'}`}
       onPress={() => navigation.navigate('Review', { kickId: entry.id })}
     >
-      {score === undefined ? (
-        <Icon name="play-circle-outline" color="link" />
-      ) : (
-        <Text variant="strong" color="link" isTabular>
-          {score}
-        </Text>
-      )}
+      <View className={`h-7 w-8 items-center justify-center rounded-lg ${fillClassName}`}>
+        {scores ? (
+          <Text variant="captionStrong" color={color} isTabular>
+            {scores.overallScore}
+          </Text>
+        ) : (
+          <Icon name="play" size={14} />
+        )}
+      </View>
     </Cell>
   );
 }
@@ -109,7 +114,7 @@ export function EntryRow({
 }: EntryRowProps): ReactElement {
   const { spot, outcome } = entry;
   return (
-    <View className={`flex-row ${isSelected ? 'bg-tint' : 'bg-surface'}`}>
+    <View className={`flex-row ${isSelected ? 'bg-muted' : 'bg-surface'}`}>
       <Cell
         role="checkbox"
         aria-label={`Select kick ${kickNumber}`}

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { PracticeResults } from './PracticeResults';
 import { writeAdvice } from './summaryWording';
-import { Text } from '../../components/ui';
+import { Notice, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { ESTIMATE_DISCLAIMER } from '../../constants/disclaimers';
 import { getDrill } from '../../domain/drills/library';
 import type { PracticeSummary } from '../../domain/practice/summary';
+import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import { useKicker } from '../../hooks/useKicker';
 import { formatLocalDate } from '../../utils/formatLocalDate';
 
@@ -20,6 +21,9 @@ interface SummaryImageProps {
 export function SummaryImage({ ref, summary }: SummaryImageProps): ReactElement {
   const { name, answers } = useKicker();
   const advice = writeAdvice(summary, answers.style);
+  const fixedLabels = summary.patterns
+    .filter(({ isFixed }) => isFixed)
+    .map(({ checkKey }) => CHECK_LABELS[checkKey].toLowerCase());
 
   return (
     // Android can capture only a view that it has not flattened into its parent.
@@ -34,8 +38,15 @@ export function SummaryImage({ ref, summary }: SummaryImageProps): ReactElement 
       </View>
       <View className="gap-4 p-4">
         <PracticeResults summary={summary} />
+        {fixedLabels.length > 0 && (
+          <Notice
+            tone="success"
+            icon="trending-up"
+            title={`Fixed in this practice: ${fixedLabels.join(', ')}`}
+          />
+        )}
         {advice && (
-          <View className="gap-0.5 border-t border-divider pt-3">
+          <View className="gap-0.5 rounded-control bg-tint p-4">
             <Text variant="label" color="link">
               For next time
             </Text>

@@ -6,7 +6,6 @@ import type { PracticeEntry } from '../../domain/practice/entries';
 import { FOCUS_WORDING } from '../../domain/practice/focusWording';
 import type { PauseReason } from '../../domain/practice/pauses';
 import type { PracticeSummary } from '../../domain/practice/summary';
-import { countOutcomes } from '../../domain/progress/makeRate';
 import { CHECK_LABELS } from '../../domain/scoring/checkWording';
 import { getCatalogueCue } from '../../domain/scoring/cuesCatalogue';
 import { describeVerdict } from '../../domain/scoring/verdictWording';
@@ -37,12 +36,14 @@ export function describeEarlyEnd({ endedAt, endReason }: Practice): string | nul
   return endedAt === null ? 'Uprights closed before you tapped End.' : null;
 }
 
-/** Such as "3 wide left", for each kind of miss that occurred. */
-export function listMissCounts(entries: readonly PracticeEntry[]): string[] {
-  return RESULT_ORDER.flatMap((result) => {
-    const count = result === 'good' ? 0 : countOutcomes(entries, result);
-    return count > 0 ? `${count} ${RESULT_LABELS[result].toLowerCase()}` : [];
+/** One line, such as "3 wide left", for each kind of kick that was not made. */
+export function describeMisses(entries: readonly PracticeEntry[]): string {
+  const lines = [...RESULT_ORDER, null].flatMap((result) => {
+    const count = entries.filter(({ outcome }) => outcome === result).length;
+    if (result === 'good' || count === 0) return [];
+    return `${count} ${result ? RESULT_LABELS[result].toLowerCase() : 'with no result'}`;
   });
+  return lines.join('\n') || 'No misses';
 }
 
 export function describePattern(pattern: CheckPattern): string {

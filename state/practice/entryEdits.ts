@@ -13,6 +13,10 @@ type EditContext = StoreContext<'kicks'>;
 type AttemptOwner = Pick<Attempt, 'kickerId' | 'practiceId'>;
 type EntryFilter = (entry: PracticeEntry) => boolean;
 
+function listAttempts(entries: readonly PracticeEntry[]): PracticeEntry[] {
+  return entries.filter((entry) => !isFilmed(entry));
+}
+
 /** One write for each day that holds any of `entries`. */
 async function updateEntryDays(
   { kicks }: EditContext,
@@ -75,7 +79,7 @@ export async function saveSpot(
   entries: readonly PracticeEntry[],
   spot: KickSpot,
 ): Promise<void> {
-  await updateEntryDays(context, entries, ({ attempts }, isTarget) => ({
+  await updateEntryDays(context, listAttempts(entries), ({ attempts }, isTarget) => ({
     attempts: attempts.map((attempt) => (isTarget(attempt) ? { ...attempt, spot } : attempt)),
   }));
   for (const { id } of entries.filter(isFilmed)) await saveKickSpot(context, id, spot);
@@ -99,7 +103,7 @@ export async function deleteEntries(
   entries: readonly PracticeEntry[],
 ): Promise<void> {
   await context.kicks.getState().deleteKicks(entries.filter(isFilmed).map(({ id }) => id));
-  await updateEntryDays(context, entries, ({ attempts }, isTarget) => ({
+  await updateEntryDays(context, listAttempts(entries), ({ attempts }, isTarget) => ({
     attempts: attempts.filter((attempt) => !isTarget(attempt)),
   }));
 }

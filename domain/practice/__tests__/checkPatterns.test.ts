@@ -7,6 +7,7 @@ test.each([
   ['is on target despite scattered faults', 'L....L....L', { verdict: 'within', kickCount: 8 }],
   ['is a fault that shows in 3 of 5 kicks', '......H.HH', { verdict: 'high', isFixed: false }],
   ['is the commoner side of two faults', 'LH.HL.H', { verdict: 'high', kickCount: 3 }],
+  ['follows an overcorrection', 'LLLLLHHH', { verdict: 'high', kickCount: 3 }],
   ['is fixed by three good kicks', 'LLL...', { verdict: 'low', isFixed: true }],
   ['is not fixed by unclear kicks', 'LLL.??', { verdict: 'low', isFixed: false }],
 ])('a check’s pattern %s', (_, plant, expected) => {

@@ -96,7 +96,7 @@ describe('a charted kick', () => {
   test('shows in History', async () => {
     await chartOneKick();
     await openTab('History');
-    expect(screen.getByText('1 of 1 made · 1 without video')).toBeVisible();
+    expect(screen.getByText('1 of 1 made 1 without video')).toBeVisible();
   });
 
   test('goes with "Delete all local analyses"', async () => {

@@ -52,8 +52,16 @@ test('groups a day’s kicks by practice', async () => {
     { createdAt: '2027-01-07T16:00', practiceId: 'afternoon', overallScore: 90, outcome },
   ]);
   const [afternoon, morning] = screen.getAllByRole('button', { name: /^Practice/ });
-  expect(afternoon).toHaveTextContent(/4:00.PM.*1 of 1 made · average.90/);
-  expect(morning).toHaveTextContent(/9:00.AM.*2 kicks · average.65/);
+  expect(afternoon).toHaveTextContent(/4:00.PM.*1 of 1 made, average.90/);
+  expect(morning).toHaveTextContent(/9:00.AM.*2 kicks, average.65/);
+});
+
+test('a kick that waits for its score stays under its practice', async () => {
+  const kick = { createdAt: '2027-01-07T09:00' };
+  await openHistory([kick, { ...kick, createdAt: '2027-01-07T09:01', status: 'failed' }]);
+  const [practice, waitingKick] = screen.getAllByRole('button', { name: /9:0/ });
+  expect(practice).toHaveTextContent(/2 kicks/);
+  expect(waitingKick).toHaveTextContent(/out of space/);
 });
 
 test('loads the rest at the end of the first page', async () => {

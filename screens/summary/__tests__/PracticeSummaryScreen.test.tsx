@@ -21,7 +21,7 @@ test('counts makes with and without video, and leaves out a kick with no result'
     attempts: createSpecs(['good'], [{ distanceYd: 42 }], 17),
   });
   expect(screen.getByLabelText('2 of 3 made')).toBeVisible();
-  expect(screen.getByText('1 wide left · 1 with no result')).toBeVisible();
+  expect(screen.getByText('1 wide left 1 with no result')).toBeVisible();
   expect(screen.getByLabelText('Longest make: 42 yd')).toBeVisible();
 });
 
@@ -61,10 +61,10 @@ test('scores fill in on reconnect', async () => {
 test('a crossing leaves the goal when its result is corrected', async () => {
   const changes = Array(2).fill({ analysis: createFlightAnalysis() });
   await openSummary({ kicks: createSpecs([undefined, undefined], changes) });
-  expect(screen.getByLabelText('Where 2 balls crossed the goal')).toBeVisible();
+  expect(screen.getByLabelText('Where 2 balls went')).toBeVisible();
 
   await selectOption('Kick 1: Wide left');
-  expect(screen.getByLabelText('Where 1 ball crossed the goal')).toBeVisible();
+  expect(screen.getByLabelText('Where 1 ball went')).toBeVisible();
 });
 
 test('Share sends one image', async () => {

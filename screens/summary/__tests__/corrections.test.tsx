@@ -41,7 +41,7 @@ test('one result is set on all selected kicks', async () => {
   await openThreeKicks();
   await selectLastTwoKicks();
   await selectOption('Wide right');
-  expect(screen.getByText('2 wide right · 1 short')).toBeVisible();
+  expect(screen.getByText('2 wide right 1 short')).toBeVisible();
 });
 
 test('one spot is set on all selected kicks', async () => {
