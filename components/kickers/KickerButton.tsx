@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { KickerChoices } from './KickerChoices';
 import { usePendingWork } from './usePendingWork';
@@ -18,11 +18,9 @@ interface KickerButtonProps {
 }
 
 /** Names the active kicker and switches to another. A lone kicker sees nothing. */
-export function KickerButton({
-  className = 'max-w-[40%]',
-  onSwitch,
-}: KickerButtonProps): ReactElement | null {
+export function KickerButton({ className, onSwitch }: KickerButtonProps): ReactElement | null {
   const navigation = useNavigation();
+  const headerClassName = useWindowDimensions().fontScale > 1.1 ? 'max-w-[30%]' : 'max-w-[40%]';
   const kickers = useKickers();
   const activeKicker = useOptionalKicker();
   const name = useKickerName();
@@ -52,7 +50,7 @@ export function KickerButton({
         role="button"
         aria-label={`${name}. Switch kicker${hasOtherWork ? '. Another has something waiting' : ''}`}
         onPress={handlePress}
-        className={`min-h-11 flex-row items-center gap-1.5 rounded-full border border-divider bg-surface pl-4 pr-3 active:bg-muted ${className}`}
+        className={`min-h-11 flex-row items-center gap-1.5 rounded-full border border-divider bg-surface pl-4 pr-3 active:bg-muted ${className ?? headerClassName}`}
       >
         <Text variant="strong" numberOfLines={1} className="shrink grow">
           {name}

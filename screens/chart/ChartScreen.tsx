@@ -41,10 +41,10 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
       title="Chart kicks"
       subtitle="Tap where each ball goes"
       onBack={navigation.goBack}
-      headerActions={<KickerButton />}
       footer={footer}
     >
       <KeepAwake />
+      <KickerButton className="self-stretch" />
       <View className="flex-row items-center justify-between gap-3">
         <MakeTally makeRate={makeRate} />
         <View className="items-center gap-1">

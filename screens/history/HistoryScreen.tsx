@@ -13,18 +13,16 @@ export function HistoryScreen(): ReactElement {
       title="History"
       isScrollable={false}
       headerActions={
-        <>
-          <Button
-            variant="text"
-            icon="add"
-            label="Chart"
-            accessibilityLabel="Chart without video"
-            onPress={() => navigation.navigate('Chart')}
-          />
-          <KickerButton />
-        </>
+        <Button
+          variant="text"
+          icon="add"
+          label="Chart"
+          accessibilityLabel="Chart without video"
+          onPress={() => navigation.navigate('Chart')}
+        />
       }
     >
+      <KickerButton className="mx-5" />
       <KickList
         onSelect={(kickId) => navigation.navigate('Review', { kickId })}
         emptyState={

@@ -51,7 +51,7 @@ function openArchive(file: File): PickedArchive {
     readHeader(byteCount) {
       const handle = file.open(FileMode.ReadOnly);
       try {
-        return handle.readBytes(Math.min(byteCount, file.size));
+        return handle.readBytes(byteCount);
       } finally {
         handle.close();
       }
