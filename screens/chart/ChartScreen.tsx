@@ -38,8 +38,7 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
 
   return (
     <Screen
-      title="Chart kicks"
-      subtitle="Tap where each ball goes"
+      title="Chart"
       onBack={navigation.goBack}
       footer={footer}
     >
@@ -66,7 +65,8 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
         <ResultStrip entries={entries} />
       ) : (
         <Text variant="caption" color="secondary">
-          These kicks count in your make rates and your safe weekly count. They use no analyses.
+          Tap where each ball goes. These kicks count in your make rates and your safe weekly count.
+          They use no analyses.
         </Text>
       )}
     </Screen>

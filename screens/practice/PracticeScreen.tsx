@@ -12,9 +12,8 @@ import { usePractice } from './usePractice';
 import { CameraScreen } from '../../components/camera/CameraScreen';
 import { KickerButton } from '../../components/kickers/KickerButton';
 import { PermissionNotice } from '../../components/PermissionNotice';
-import { SpotSheet } from '../../components/SpotSheet';
+import { SpotButton } from '../../components/SpotButton';
 import { Button } from '../../components/ui';
-import { describeSpot } from '../../domain/kicks/outcomeWording';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 
@@ -23,7 +22,6 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
   const practice = useStore(stores.practice);
   const feedback = useStore(stores.feedback);
   const hasPermission = useCameraPermission();
-  const [isEditingSpot, setIsEditingSpot] = useState(false);
   const [resumeCount, setResumeCount] = useState(0);
   const [ending, setEnding] = useState<{ practiceId: string | null }>();
   const { stage, spot, pauseReason } = practice;
@@ -43,14 +41,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
 
   const footer = (
     <View className="flex-row gap-3">
-      <Button
-        variant="outlined"
-        label={describeSpot(spot)}
-        accessibilityLabel={`From ${describeSpot(spot)}. Change distance and hash`}
-        icon="pencil"
-        className="shrink"
-        onPress={() => setIsEditingSpot(true)}
-      />
+      <SpotButton spot={spot} onSave={practice.setSpot} />
       <View className="min-w-28 grow">
         {stage === 'setup' ? (
           <StartButton
@@ -97,12 +88,6 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
           />
         </View>
       )}
-      <SpotSheet
-        isVisible={isEditingSpot}
-        spot={spot}
-        onSave={practice.setSpot}
-        onClose={() => setIsEditingSpot(false)}
-      />
     </CameraScreen>
   );
 }

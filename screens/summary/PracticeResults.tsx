@@ -32,18 +32,17 @@ export function PracticeResults({ summary }: { summary: PracticeSummary }): Reac
       {hasResults && <ResultStrip entries={entries} />}
       <View className="flex-row gap-2 border-t border-divider pt-3">
         <FontScaleLimit maxScale={MAX_BAR_FONT_SCALE}>
-          <Figure
-            variant="title"
-            label="Made"
-            value={hasResults ? `${makeRate.percent}%` : null}
-            className="grow"
-          />
-          <Figure
-            variant="title"
-            label="Longest make"
-            value={longestMakeYd && `${longestMakeYd} yd`}
-            className="grow"
-          />
+          {hasResults && (
+            <Figure variant="title" label="Made" value={`${makeRate.percent}%`} className="grow" />
+          )}
+          {longestMakeYd !== null && (
+            <Figure
+              variant="title"
+              label="Longest make"
+              value={`${longestMakeYd} yd`}
+              className="grow"
+            />
+          )}
           {filmedKicks.length > 0 && (
             <Figure
               variant="title"

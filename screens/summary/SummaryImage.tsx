@@ -59,7 +59,7 @@ export function SummaryImage({ ref, summary }: SummaryImageProps): ReactElement 
       </View>
       <View className="gap-1 bg-background px-4 py-3">
         <Wordmark />
-        {summary.averageScore !== null && (
+        {summary.filmedKicks.length > 0 && (
           <Text variant="footnote" color="secondary">
             A score rates kicking form, out of 100. {ESTIMATE_DISCLAIMER}
           </Text>

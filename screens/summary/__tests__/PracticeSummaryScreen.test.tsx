@@ -67,6 +67,16 @@ test('a crossing leaves the goal when its result is corrected', async () => {
   expect(screen.getByLabelText('Where 1 ball went')).toBeVisible();
 });
 
+test('a shared practice shows one kicker at a time', async () => {
+  const otherKickers = [{ name: 'Jo', attempts: createSpecs(['good', 'short', 'short']) }];
+  await openSummary({ name: 'Sam', attempts: createSpecs(['good']), otherKickers });
+  expect(screen.getByLabelText('1 of 1 made')).toBeVisible();
+
+  await pressButton(/^Sam. Switch kicker/);
+  await selectOption(/^Jo/);
+  expect(screen.getByLabelText('1 of 3 made')).toBeVisible();
+});
+
 test('Share sends one image', async () => {
   const { sharing } = await openSummary({ attempts: createSpecs(['good']) });
   await pressButton('Share summary');
