@@ -3,15 +3,18 @@ import type { LiveDetector } from './scan/LiveDetector';
 import type { ScannedKick } from './scan/ScannedKick';
 import type { KickAnalysis } from '../schemas/analysis';
 import type { MeasuredCamera } from '../schemas/camera';
-import type { Foot, KickStyle } from '../schemas/terms';
+import type { Foot, KickStyle, Level } from '../schemas/terms';
 
 export type { ScannedKick };
 
-/** What the user knows about the goal. Each value replaces an estimate. */
+/** What the user knows about the kick. Each value replaces an estimate. */
 export interface FlightOptions {
   /** Between the uprights. The default is the high-school width. */
   postWidthM?: number;
   distanceYd?: number;
+  /** The kicker's. Without it, `level` gives a typical one. */
+  heightIn?: number;
+  level?: Level;
 }
 
 export interface AnalyzeOptions extends FlightOptions {

@@ -14,6 +14,8 @@ type Vector = [x: number, y: number, z: number];
 export interface Conditions {
   dragPerM: number;
   liftPerM: number;
+  /** A further lift that is linear in air speed. */
+  liftPerS: number;
   /** At a height of 10 m. */
   tailwindMps: number;
   crosswindMps: number;
@@ -40,6 +42,7 @@ export interface SimulatedKick {
 const DEFAULT_CONDITIONS: Conditions = {
   dragPerM: 0.012,
   liftPerM: 0.005,
+  liftPerS: 0,
   tailwindMps: 0,
   crosswindMps: 0,
   zoom: 1,
@@ -77,7 +80,7 @@ function integrateFlight([vx, vy, vz]: Vector, conditions: Conditions): Vector[]
     const airSpeed = Math.hypot(airX, vy, airZ);
     const drag =
       airSpeed * conditions.dragPerM * (1 + 0.5 * Math.sin(60 * positions.length * stepS));
-    const lift = airSpeed * conditions.liftPerM;
+    const lift = airSpeed * conditions.liftPerM + conditions.liftPerS;
     vx -= stepS * drag * airX;
     vz -= stepS * (drag * airZ + lift * vy);
     vy -= stepS * (drag * vy - lift * airZ + 9.81);
@@ -137,7 +140,7 @@ export function simulateKick(seed: number, overrides: Partial<Conditions> = {}):
       uprights: { left: projectCorner(-1), right: projectCorner(1) },
       scene: {
         aspectRatio: ASPECT_RATIO,
-        spotScaleM: (sample(0.85, 1.15) * -eye.z) / focalLength / conditions.kickerSize,
+        spotScaleM: (sample(0.88, 1.12) * -eye.z) / focalLength / conditions.kickerSize,
         rollDeg: rollDeg + sample(-1, 1),
         rollErrorDeg: 0.5,
       },

@@ -16,14 +16,16 @@ export function getPostWidth({ postWidth, level }: KickerAnswers): PostWidth {
   return postWidth ?? DEFAULT_POST_WIDTHS[level];
 }
 
-/** What the user has said about the kick's goal. */
-export function getKnownGoal({ answers, spot, spotSource }: Kick): {
+/** What the user has said about the goal and the kicker. */
+export function getFlightOptions({ answers, spot, spotSource }: Kick): {
   postWidthM: number;
   distanceYd?: number;
-} {
+} & Pick<KickerAnswers, 'level' | 'heightIn'> {
   return {
     postWidthM: POST_WIDTHS_M[getPostWidth(answers)],
     distanceYd: spotSource ? undefined : spot?.distanceYd,
+    level: answers.level,
+    heightIn: answers.heightIn,
   };
 }
 
@@ -44,7 +46,7 @@ export function applyFlight(kick: Kick, flight: Flight | null | undefined): Kick
   const outcome = flight ? unmirrorFlight(kick, flight).result : null;
   const changes: Partial<Kick> =
     kick.outcomeSource === 'user' ? {} : { outcome, outcomeSource: outcome && 'detected' };
-  if (flight?.distanceYd && getKnownGoal(kick).distanceYd === undefined) {
+  if (flight?.distanceYd && getFlightOptions(kick).distanceYd === undefined) {
     const distanceYd = clamp(Math.round(flight.distanceYd), MAKE_RANGE_YD.min, MAKE_RANGE_YD.max);
     changes.spot = { distanceYd, hash: kick.spot?.hash ?? 'middle' };
     changes.spotSource = 'detected';

@@ -1,6 +1,6 @@
 import { callResult } from './fit/callResult';
 import { fitWithLikeliestLens } from './fit/fitWithLikeliestLens';
-import { mapValues } from './fit/leastSquares';
+import { mapValues, type Gaussian } from './fit/leastSquares';
 import { measureFlight, METERS_PER_YARD, type FlightQuantities } from './fit/measureFlight';
 import { POST_WIDTHS_M } from '../../domain/flight/goalPosts';
 import type { BallTrack, Flight, Uprights } from '../../schemas/flight';
@@ -26,7 +26,16 @@ const MAX_DEVIATIONS: Record<keyof FlightQuantities, (value: number) => number> 
 const MIN_CALLED_FLIGHT_MS = 600;
 /** What a goal 70 yd away spans at the spot, for a lens 3 m behind it. */
 const MIN_WIDTH_AT_SPOT_M = 0.25;
-const MAX_RMS_RESIDUAL = 3;
+const MAX_RMS_RESIDUAL = 4;
+const ADULT_HEIGHT_IN = 70;
+
+/** The kicker's size sets the scene's scale, and with it whether the ball reached the posts. */
+function estimateLogSize({ level, heightIn }: FlightOptions): Gaussian {
+  if (heightIn) return { mean: Math.log(heightIn / ADULT_HEIGHT_IN), deviation: 0.05 };
+  return level === 'youth'
+    ? { mean: Math.log(0.87), deviation: 0.12 }
+    : { mean: 0, deviation: 0.07 };
+}
 
 /** Null also for two taps that are too close together to be a goal. */
 function selectUprights(track: BallTrack, options: RefitOptions): Uprights | null {
@@ -42,8 +51,13 @@ export function estimateFlight(track: BallTrack, options: RefitOptions = {}): Fl
   const { postWidthM = POST_WIDTHS_M.high_school, distanceYd } = options;
   const uprights = selectUprights(track, options);
   const distanceM = distanceYd === undefined ? undefined : distanceYd * METERS_PER_YARD;
-  const goal = { postWidthM, distanceM, isTapped: options.uprights !== undefined };
-  const fit = fitWithLikeliestLens({ ...track, uprights }, goal);
+  const setup = {
+    postWidthM,
+    distanceM,
+    isTapped: options.uprights !== undefined,
+    logKickerSize: estimateLogSize(options),
+  };
+  const fit = fitWithLikeliestLens({ ...track, uprights }, setup);
   const errorFactor = fit.rmsResidual <= MAX_RMS_RESIDUAL ? Math.max(1, fit.rmsResidual) : Infinity;
   const estimates = mapValues(fit.propagateErrors(measureFlight), ({ mean, deviation }) => ({
     mean,

@@ -5,7 +5,7 @@ import { FlightFigures } from './FlightFigures';
 import { GoalPostPicture } from '../../components/GoalPostPicture';
 import { FontScaleLimit, MAX_BAR_FONT_SCALE, Text } from '../../components/ui';
 import { describeRange } from '../../domain/flight/flightWording';
-import { getKnownGoal } from '../../domain/flight/kickFlight';
+import { getFlightOptions } from '../../domain/flight/kickFlight';
 import { RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import type { Flight } from '../../schemas/flight';
 import type { Kick } from '../../schemas/kick';
@@ -27,7 +27,7 @@ export function FlightSummary({ kick, flight }: { kick: Kick; flight: Flight }):
           <GoalPostPicture
             label={`Where the ball crossed the posts: ${title}`}
             crossings={[{ pointM: crossingM, isGood: outcome && outcome === 'good' }]}
-            postWidthM={getKnownGoal(kick).postWidthM}
+            postWidthM={getFlightOptions(kick).postWidthM}
             size={PICTURE_SIZE}
           />
           <View className="flex-1">

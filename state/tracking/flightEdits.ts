@@ -1,5 +1,5 @@
 // What the user says about a kick's goal and kicker, and the refits of the flight that follow.
-import { applyFlight, getKnownGoal } from '../../domain/flight/kickFlight';
+import { applyFlight, getFlightOptions } from '../../domain/flight/kickFlight';
 import { assignKick } from '../../domain/kickers/assignKick';
 import { estimateFlight } from '../../engine/ball/estimateFlight';
 import { readBackground, transferUprights } from '../../engine/ball/transferUprights';
@@ -25,7 +25,7 @@ function refitKick(
     const analysis = await readPoseFile(services.fileStore, kickId).catch(() => null);
     if (!analysis?.ballTrack) return applyFlight(kick, measurements.flight);
     const flight = estimateFlight(analysis.ballTrack, {
-      ...getKnownGoal(kick),
+      ...getFlightOptions(kick),
       uprights: tappedUprights,
     });
     return applyFlight({ ...kick, measurements: { ...measurements, flight } }, flight);

@@ -1,6 +1,6 @@
 import { reuseTappedUprights } from './flightEdits';
 import { ClipRefusedError, type ClipRefusalCode } from '../../domain/clips/clipRefusal';
-import { getKnownGoal } from '../../domain/flight/kickFlight';
+import { getFlightOptions } from '../../domain/flight/kickFlight';
 import { findKick, listKicks } from '../../domain/kicks/kickLists';
 import { applyAnalysis } from '../../domain/kicks/kickStates';
 import { findKickAt } from '../../domain/kicks/recordingKicks';
@@ -45,7 +45,7 @@ async function runEngine(
     expectedFoot: kick.answers.foot,
     style: kick.answers.style,
     camera: kick.camera,
-    ...getKnownGoal(kick),
+    ...getFlightOptions(kick),
     onBallError: (error) => crashReporter.reportError(error, 'follow ball'),
   };
   const frameSource = await video.openFrameSource(clipUri);

@@ -72,6 +72,11 @@ test("the user's distance replaces the estimate", () => {
   expect(estimateFlight(track, { distanceYd }).distanceYd).toBe(distanceYd);
 });
 
+test.each([{ level: 'youth' }, { heightIn: 56 }])("%j keeps a child's speed true", (options) => {
+  const kicks = estimateKicks({ kickerSize: 0.8 }, ({ track }) => estimateFlight(track, options));
+  expectMeanError(kicks, 'speedMps', 1.2);
+});
+
 test('the post width scales the distance', () => {
   const postWidthM = POST_WIDTHS_M.college;
   const kicks = estimateKicks({ postWidthM }, ({ track }) => estimateFlight(track, { postWidthM }));

@@ -6,7 +6,7 @@ import { computeSigmoid } from '../../../utils/statistics';
 
 type Estimates = Record<keyof FlightQuantities, Gaussian>;
 
-const MIN_RESULT_PROBABILITY = 0.9;
+const MIN_RESULT_PROBABILITY = 0.85;
 /** A ball that is surely off line has missed either way, so its length can be less certain. */
 const MIN_REACH_PROBABILITY = 0.65;
 /** A ball that passes this near the posts can hit them. */

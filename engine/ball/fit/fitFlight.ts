@@ -6,10 +6,13 @@ import type { BallTrack } from '../../../schemas/flight';
 import { computeDistance, computeMidpoint, type Point } from '../../../utils/geometry';
 import { computeMean } from '../../../utils/statistics';
 
-export interface Goal {
+/** What is known apart from the video. */
+export interface KickSetup {
   postWidthM: number;
   distanceM?: number;
   isTapped: boolean;
+  /** Over the adult's that `spotScaleM` assumes. */
+  logKickerSize: Gaussian;
 }
 
 export interface FlightFit extends Solution<keyof SceneParameters> {
@@ -42,12 +45,13 @@ const TYPICAL_GOAL_SCALE_M = 45;
 /** Relative. From a hash mark the posts look up to 6% further away than they are. */
 const KNOWN_DISTANCE_DEVIATION = 0.03;
 const MEASURED_PITCH_DEVIATION_DEG = 1;
-const IMAGE_DEVIATION = 0.0005;
-const CORNER_DEVIATIONS = { found: 0.0015, tapped: 0.005 };
+const IMAGE_DEVIATION = 0.00025;
+const CORNER_DEVIATIONS = { found: 0.001, tapped: 0.005 };
 /** The ball is not round, and a hand-held lens does not stay at the origin. */
-const BALL_DEVIATION_M = 0.02;
+const BALL_DEVIATION_M = 0.012;
 /** Aligning frame after frame gathers error as the camera moves. */
 const DEVIATION_PER_ROOT_SHIFT = 0.02;
+const DEVIATION_PER_MEAN_ERROR = 1.25;
 const SPOT_DEVIATION_M = 0.1;
 
 function listObservations(track: BallTrack): Observations {
@@ -70,17 +74,17 @@ function listObservations(track: BallTrack): Observations {
 function createPriors(
   { spotScaleM, rollDeg, rollErrorDeg }: BallTrack['scene'],
   { spot, corners: [left, right] }: Observations,
-  { postWidthM }: Goal,
+  { postWidthM, logKickerSize }: KickSetup,
   logFocalLength: Gaussian,
 ): Record<keyof SceneParameters, Gaussian> {
   const goalScaleM = left ? postWidthM / computeDistance(left, right) : TYPICAL_GOAL_SCALE_M;
   return {
     logFocalLength,
     horizonY: { mean: spot.y + CAMERA_HEIGHT_M.mean / spotScaleM, deviation: 0.5 },
-    rollDeg: { mean: rollDeg, deviation: 2 * rollErrorDeg },
+    rollDeg: { mean: rollDeg, deviation: DEVIATION_PER_MEAN_ERROR * rollErrorDeg },
     spotX: { mean: spot.x, deviation: SPOT_DEVIATION_M / spotScaleM },
     spotY: { mean: spot.y, deviation: SPOT_DEVIATION_M / spotScaleM },
-    logSpotScale: { mean: Math.log(spotScaleM), deviation: 0.14 },
+    logSpotScale: { ...logKickerSize, mean: Math.log(spotScaleM) + logKickerSize.mean },
     goalX: { mean: left ? computeMidpoint(left, right).x : 0, deviation: 0.5 },
     logGoalScale: { mean: Math.log(goalScaleM), deviation: 1 },
     velocityX: { mean: 0, deviation: 8 },
@@ -113,11 +117,11 @@ function listPathResiduals(scene: FlightScene, path: BallObservation[], leadS: n
   return residuals;
 }
 
-function listCornerResiduals(scene: FlightScene, corners: Point[], goal: Goal): number[] {
+function listCornerResiduals(scene: FlightScene, corners: Point[], setup: KickSetup): number[] {
   const { goalCenter, goalBearingRad } = scene;
-  const deviation = CORNER_DEVIATIONS[goal.isTapped ? 'tapped' : 'found'];
+  const deviation = CORNER_DEVIATIONS[setup.isTapped ? 'tapped' : 'found'];
   return corners.flatMap(({ x, y }, index) => {
-    const offsetM = (index - 0.5) * goal.postWidthM;
+    const offsetM = (index - 0.5) * setup.postWidthM;
     const expected = scene.projectPoint({
       x: goalCenter.x + offsetM * Math.cos(goalBearingRad),
       y: goalCenter.y,
@@ -127,7 +131,11 @@ function listCornerResiduals(scene: FlightScene, corners: Point[], goal: Goal): 
   });
 }
 
-function listSceneResiduals(scene: FlightScene, { distanceM }: Goal, pitchDeg?: number): number[] {
+function listSceneResiduals(
+  scene: FlightScene,
+  { distanceM }: KickSetup,
+  pitchDeg?: number,
+): number[] {
   const logGoalDistanceM =
     distanceM === undefined
       ? LOG_GOAL_DISTANCE_M
@@ -144,22 +152,22 @@ function listSceneResiduals(scene: FlightScene, { distanceM }: Goal, pitchDeg?: 
 /** Fits the camera and the flight together. `logFocalLength` is in frame heights. */
 export function fitFlight(
   track: BallTrack,
-  goal: Goal,
+  setup: KickSetup,
   logFocalLength: Gaussian,
   start?: SceneParameters,
 ): FlightFit {
   const observations = listObservations(track);
   const listImageResiduals = (scene: FlightScene, { launchLeadS }: SceneParameters): number[] =>
     listPathResiduals(scene, observations.path, launchLeadS).concat(
-      listCornerResiduals(scene, observations.corners, goal),
+      listCornerResiduals(scene, observations.corners, setup),
     );
-  const priors = createPriors(track.scene, observations, goal, logFocalLength);
+  const priors = createPriors(track.scene, observations, setup, logFocalLength);
   const solution = solveLeastSquares(
     priors,
     (parameters) => {
       const scene = createFlightScene(parameters);
       return listImageResiduals(scene, parameters).concat(
-        listSceneResiduals(scene, goal, track.scene.pitchDeg),
+        listSceneResiduals(scene, setup, track.scene.pitchDeg),
       );
     },
     start,

@@ -1,4 +1,4 @@
-import { fitFlight, type FlightFit, type Goal } from './fitFlight';
+import { fitFlight, type FlightFit, type KickSetup } from './fitFlight';
 import type { Gaussian } from './leastSquares';
 import type { BallTrack } from '../../../schemas/flight';
 import { DEGREES_PER_RADIAN } from '../../../utils/geometry';
@@ -11,7 +11,7 @@ const FOCAL_DEVIATIONS = { measured: 0.02, mainLens: 0.075, anyLens: 0.6 };
 const MAIN_LENS_DEVIANCE_MARGIN = 2;
 
 /** In standard deviations. A point further from the fit is not the ball, or only part of it. */
-const MAX_PATH_ERROR = 2.5;
+const MAX_PATH_ERROR = 3;
 
 function createLensPrior(
   { aspectRatio, verticalFovDeg }: BallTrack['scene'],
@@ -31,18 +31,18 @@ function removeOutlier(track: BallTrack, { pathErrors }: FlightFit): BallTrack {
 }
 
 /** Assumes a phone's main lens, unless the lens was measured or that makes the kick implausible. */
-export function fitWithLikeliestLens(fullTrack: BallTrack, goal: Goal): FlightFit {
+export function fitWithLikeliestLens(fullTrack: BallTrack, setup: KickSetup): FlightFit {
   const { scene, uprights } = fullTrack;
   const anyLens = createLensPrior(scene, FOCAL_DEVIATIONS.anyLens);
-  const firstFit = fitFlight(fullTrack, goal, anyLens);
+  const firstFit = fitFlight(fullTrack, setup, anyLens);
   const track = removeOutlier(fullTrack, firstFit);
   const anyLensFit =
-    track === fullTrack ? firstFit : fitFlight(track, goal, anyLens, firstFit.values);
+    track === fullTrack ? firstFit : fitFlight(track, setup, anyLens, firstFit.values);
   // Without uprights there is no horizon, and too little else would expose a zoom.
   if (scene.verticalFovDeg !== undefined || !uprights) return anyLensFit;
 
   const mainLens = createLensPrior(scene, FOCAL_DEVIATIONS.mainLens);
-  const mainLensFit = fitFlight(track, goal, mainLens, anyLensFit.values);
+  const mainLensFit = fitFlight(track, setup, mainLens, anyLensFit.values);
   const isMainLens = mainLensFit.deviance < anyLensFit.deviance + MAIN_LENS_DEVIANCE_MARGIN;
   return isMainLens ? mainLensFit : anyLensFit;
 }
