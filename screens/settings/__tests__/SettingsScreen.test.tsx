@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { COLORS } from '../../../constants/colors';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { loadProfileStore } from '../../../state/profileStore';
+import { loadKickerStore } from '../../../state/kickerStore';
 
 async function openSettings(scenario = { user: 'prospect' }) {
   const services = await renderApp(scenario);
@@ -54,7 +54,7 @@ test('a failed deletion is shown and leaves the user signed in', async () => {
 test('Withdraw upload consent clears the stored consent', async () => {
   const services = await openSettings({ user: 'prospect', hasConsent: true });
   await pressButton('Withdraw upload consent');
-  expect((await loadProfileStore(services)).getState().profile.uploadConsentAt).toBeNull();
+  expect((await loadKickerStore(services)).getState().kickers[0].consent).toBeNull();
   expect(screen.getByRole('button', { name: 'Withdraw upload consent' })).toBeDisabled();
 });
 
