@@ -53,6 +53,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
             label="End"
             accessibilityLabel="End practice"
             icon="stop"
+            className="grow"
             isBusy={stage === 'ended'}
             onPress={endPractice}
           />
