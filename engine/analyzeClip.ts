@@ -24,7 +24,7 @@ export async function analyzeClip(
   frameSource: FrameSource,
   options: AnalyzeOptions = {},
 ): Promise<KickAnalysis> {
-  const { expectedFoot, camera: measuredCamera, signal, onProgress } = options;
+  const { camera: measuredCamera, signal, onProgress } = options;
   const { frameSize, timestampsMs } = frameSource;
   const plannedCount =
     listSparseFrames(timestampsMs).length + USUAL_REFINED_FRAME_COUNT + USUAL_BALL_FRAME_COUNT;
@@ -40,14 +40,19 @@ export async function analyzeClip(
     observeFrame: cameraTracker.observeFrame,
     onFrameRead,
   });
-  const kick = await trackKick(clip, expectedFoot);
+  const kick = await trackKick(clip, options);
   const camera = createCamera(cameraTracker.getEstimate(), kick.eventsMs.contact);
   const ball = await followBall(kick, camera, frameSource, { ...options, onFrameRead });
   if (ball.isMissing && !options.allowsMissingBall) throw new ClipRefusedError('no_ball');
-  const checks = await measureChecks(levelKick(kick, camera), frameSource);
+  const checks = measureChecks(levelKick(kick, camera), ball);
   throwIfCancelled(signal);
   const measurements = { foot: kick.foot, eventsMs: kick.eventsMs, ...checks };
-  const frames = buildPoseFrames(kick, timestampsMs, listPhases(measurements, timestampsMs));
+  const frames = buildPoseFrames(
+    kick,
+    timestampsMs,
+    listPhases(measurements, timestampsMs),
+    camera.rollDeg,
+  );
   onProgress?.(1);
   return { ...measurements, flight: ball.flight, frameSize, frames, ballTrack: ball.ballTrack };
 }

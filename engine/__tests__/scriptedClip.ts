@@ -28,20 +28,25 @@ export function createLandmark(x, y, fields = {}) {
 
 /** Still before the sample's first frame and after its last. */
 export function getKickPose(tMs, { isArmWide = false } = {}) {
-  // The recorded joints have no arms: they hang, or the left one swings out before contact.
-  const reachPx = isArmWide ? 90 * computeGaussianWeight(tMs - TRUE_EVENTS_MS.drive_step, 130) : 0;
+  // The recorded joints have no arms: the left one swings out before contact, as in the clip.
+  const reachPx =
+    (isArmWide ? 110 : 75) * computeGaussianWeight(tMs - TRUE_EVENTS_MS.drive_step, 130);
   const row = JOINT_ROWS[findNearestIndex(TRUE_TIMES_MS, tMs)];
   const readCell = (columnName) => Number(row[COLUMN_NAMES.indexOf(columnName)]);
   const readLandmark = (name, offsetX = 0, offsetY = 0) =>
     createLandmark(readCell(`${name}_x`) + offsetX, readCell(`${name}_y`) + offsetY);
-  const readSide = (side, outwardsPx) =>
+  const readSide = (side, outwardsPx, wristDropPx = 100) =>
     createSide((joint) => {
       if (joint === 'elbow') return readLandmark(`${side}_shoulder`, outwardsPx, 50);
-      if (joint === 'wrist') return readLandmark(`${side}_shoulder`, outwardsPx, 100);
+      if (joint === 'wrist') return readLandmark(`${side}_shoulder`, outwardsPx, wristDropPx);
       return readLandmark(`${side}_${joint === 'heel' ? 'ankle' : joint}`);
     });
   const nose = readLandmark('left_shoulder', 35, -40);
-  return { nose, left: readSide('left', -15 - reachPx), right: readSide('right', 15) };
+  return {
+    nose,
+    left: readSide('left', -15 - reachPx, 100 - 0.7 * reachPx),
+    right: readSide('right', 15),
+  };
 }
 
 function mapPose(pose, mapLandmark) {

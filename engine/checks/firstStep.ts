@@ -1,6 +1,6 @@
-import type { ViewFrame } from './ViewFrame';
-import { computeDistance, computeMidpoint } from '../../utils/geometry';
+import { computeDistance } from '../../utils/geometry';
 import { interpolate } from '../../utils/statistics';
+import { computeCenter, type BodyFrame } from '../estimators/kickView';
 
 // Movements are in trunk lengths, which scale with the kicker's distance from the camera.
 
@@ -12,19 +12,22 @@ const STEP_CENTER_MOVEMENT = 0.25;
 const MIN_STANCE_DURATION_MS = 350;
 
 /** 1 or more when `frame` is a step away from `stance`. */
-function measureMovement(stance: ViewFrame, frame: ViewFrame): number {
-  const [from, to] = [stance, frame].map(({ plantAnkle, kickingAnkle }) => ({
-    x: kickingAnkle.x - plantAnkle.x,
-    y: kickingAnkle.y - plantAnkle.y,
+function measureMovement(stance: BodyFrame, frame: BodyFrame): number {
+  const [from, to] = [stance, frame].map(({ plant, kicking }) => ({
+    x: kicking.ankle.x - plant.ankle.x,
+    y: kicking.ankle.y - plant.ankle.y,
   }));
   // The pose model can swap the legs of a kicker who has not moved.
   const swapped = { x: -to.x, y: -to.y };
   const ankleMovement = Math.min(computeDistance(from, to), computeDistance(from, swapped));
   const centerMovement = computeDistance(
-    computeMidpoint(stance.plantAnkle, stance.kickingAnkle),
-    computeMidpoint(frame.plantAnkle, frame.kickingAnkle),
+    computeCenter(stance, 'ankle'),
+    computeCenter(frame, 'ankle'),
   );
-  const trunkLength = computeDistance(stance.hips, stance.shoulders);
+  const trunkLength = computeDistance(
+    computeCenter(stance, 'hip'),
+    computeCenter(stance, 'shoulder'),
+  );
   return (
     Math.max(ankleMovement / STEP_ANKLE_MOVEMENT, centerMovement / STEP_CENTER_MOVEMENT) /
     trunkLength
@@ -32,7 +35,7 @@ function measureMovement(stance: ViewFrame, frame: ViewFrame): number {
 }
 
 /** When the kicker leaves the stance of `frames[0]`; null when it is not held for long enough. */
-function findStanceEndMs(frames: ViewFrame[]): number | null {
+function findStanceEndMs(frames: BodyFrame[]): number | null {
   const [stance] = frames;
   const stepIndex = frames.findIndex((frame) => measureMovement(stance, frame) >= 1);
   if (stepIndex < 0) return null;
@@ -46,7 +49,7 @@ function findStanceEndMs(frames: ViewFrame[]): number | null {
  * Null unless the clip starts with the kicker still. A kicker who then paces back from the ball
  * stands still again, so the first step is the one that ends the last stance.
  */
-export function measureFirstStepToContactMs(frames: ViewFrame[]): number | null {
+export function measureFirstStepToContactMs(frames: BodyFrame[]): number | null {
   const approach = frames.filter(({ tMs }) => tMs <= 0);
   let firstStepMs = findStanceEndMs(approach);
   if (firstStepMs === null) return null;

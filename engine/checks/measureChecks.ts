@@ -1,24 +1,57 @@
-import CHECK_MODELS from './calibration.json';
-import { measureFeatures } from './checkFeatures';
-import { applyCheckModel } from './checkModel';
-import { createKickScene } from './kickScene';
-import { measureReadouts } from './readouts';
-import type { KickMeasurements } from '../../schemas/analysis';
-import { CHECK_KEYS } from '../../schemas/terms';
+import { findEvidenceGap } from './findEvidenceGap';
+import { measureFirstStepToContactMs } from './firstStep';
+import { CHECK_LIMITS } from '../../domain/scoring/checkLimits';
+import type { CheckEvidence, KickMeasurements } from '../../schemas/analysis';
+import { CHECK_KEYS, type CheckKey } from '../../schemas/terms';
+import { clamp } from '../../utils/clamp';
+import { createRecord } from '../../utils/createRecord';
 import { roundTo } from '../../utils/statistics';
-import type { FrameSource } from '../FrameSource';
-import type { TrackedKick } from '../kick/TrackedKick';
+import type { BallAnalysis } from '../ball/followBall';
+import type { LevelKick } from '../camera/levelKick';
+import { estimateForm } from '../estimators/estimateForm';
+import FORM_MODEL from '../estimators/fitted/formModel.json';
+import { createKickView } from '../estimators/kickView';
+import { computeViewFeatures } from '../estimators/viewFeatures';
 
-/** Decodes two of the tracked frames again, to find the ball. */
-export async function measureChecks(
-  kick: TrackedKick,
-  frameSource: FrameSource,
-): Promise<Pick<KickMeasurements, 'measured' | 'readouts'>> {
-  const scene = await createKickScene(kick, frameSource);
-  const features = measureFeatures(scene);
-  const entries = CHECK_KEYS.map((checkKey) => [
-    checkKey,
-    roundTo(applyCheckModel(checkKey, CHECK_MODELS[checkKey], features[checkKey]), 1),
-  ]);
-  return { measured: Object.fromEntries(entries), readouts: measureReadouts(scene) };
+/** Stored with each kick. Raise it in a release that changes the measured values. */
+export const ENGINE_VERSION = 2;
+
+type Checks = Required<
+  Pick<KickMeasurements, 'engineVersion' | 'measured' | 'evidence' | 'readouts'>
+>;
+
+export function measureChecks(
+  { frames, foot, eventsMs, rollErrorDeg }: Omit<LevelKick, 'frameSize'>,
+  ball: Pick<BallAnalysis, 'base' | 'isMissing'>,
+): Checks {
+  const view = createKickView(frames, { foot, contactMs: eventsMs.contact }, ball.base);
+  const estimates = estimateForm(FORM_MODEL, computeViewFeatures(view));
+  const conditions = {
+    isBallMissing: ball.isMissing,
+    isNovel: estimates.novelty > FORM_MODEL.maxNovelty,
+  };
+
+  function getValue(checkKey: CheckKey): number {
+    const { min, max } = CHECK_LIMITS[checkKey];
+    return roundTo(clamp(estimates[checkKey].value, min, max), 1);
+  }
+
+  function getEvidence(checkKey: CheckKey): CheckEvidence {
+    const cameraError = checkKey === 'contact_trunk_lean' ? rollErrorDeg : 0;
+    return {
+      expectedError: roundTo(Math.hypot(estimates[checkKey].error, cameraError), 1),
+      gap: findEvidenceGap(checkKey, view.frames, conditions),
+    };
+  }
+
+  return {
+    engineVersion: ENGINE_VERSION,
+    measured: createRecord(CHECK_KEYS, getValue),
+    evidence: createRecord(CHECK_KEYS, getEvidence),
+    readouts: {
+      plantWidthPercent: ball.base && roundTo(estimates.plant_width.value, 1),
+      firstStepToContactMs: measureFirstStepToContactMs(view.frames),
+      cameraAngleDeg: Math.round(Math.abs(estimates.camera_azimuth.value)),
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import { findSwaps } from './findSwaps';
-import type { KickMatch } from './matchTemplate';
+import type { KickHypothesis } from './matchTemplate';
 import type { TrackedFrame } from './TrackedKick';
 import { OTHER_FOOT } from '../../schemas/terms';
 import { computeDistance } from '../../utils/geometry';
@@ -36,7 +36,10 @@ function computeChangeCost(from: PoseSample, to: PoseSample, joints: SideJoint[]
   return (weight * computeMean(extraDistancesPx)) / getLegLengthPx(to);
 }
 
-function computeLegSwapCost(sample: PoseSample, { foot, contactMs, timeScale }: KickMatch): number {
+function computeLegSwapCost(
+  sample: PoseSample,
+  { foot, contactMs, timeScale }: KickHypothesis,
+): number {
   const kicking = sample.pose[foot].ankle;
   const plant = sample.pose[OTHER_FOOT[foot]].ankle;
   const bracket = findBracket(SWING_TIMES_MS, (sample.tMs - contactMs) / timeScale);
@@ -48,7 +51,7 @@ function computeLegSwapCost(sample: PoseSample, { foot, contactMs, timeScale }: 
 }
 
 /** Names each side of the body for its part in the kick, undoing the model's left-right swaps. */
-export function assignSides(track: Track, match: KickMatch): TrackedFrame[] {
+export function assignSides(track: Track, match: KickHypothesis): TrackedFrame[] {
   function listSwaps(joints: SideJoint[], getSwapCost: (sample: PoseSample) => number): boolean[] {
     return findSwaps(
       track.map((sample, index) => ({

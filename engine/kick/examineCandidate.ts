@@ -1,28 +1,25 @@
-import { assignSides } from './assignSides';
 import type { KickCandidate } from './findCandidates';
-import { findEvents, measureDownswingMs } from './findEvents';
+import { findEvents } from './findEvents';
 import { listWindowFrames, type FrameWindow } from './framePlan';
-import { computeKickEvidence } from './kickEvidence';
+import { computeKickEvidence, SCORE_TEMPERATURE } from './kickEvidence';
 import { matchTemplate, type KickMatch } from './matchTemplate';
-import { createSwing } from './swing';
-import { FEET, type EventKey, type Foot } from '../../schemas/terms';
+import { FEET, type EventKey } from '../../schemas/terms';
 import { computeWeightedMean, findMaxBy } from '../../utils/statistics';
+import type { AnalyzeOptions } from '../KickEngine';
 import type { ClipReader } from '../tracking/ClipReader';
 import { refineTrack } from '../tracking/refineTrack';
-import { getSteadySidePx, LEG_LENGTHS_PER_REGION_SIDE, type Track } from '../tracking/Track';
+
+export type KickerHints = Pick<AnalyzeOptions, 'expectedFoot' | 'style'>;
 
 export interface Examination extends KickCandidate {
   eventsMs: Record<EventKey, number>;
-  downswingMs: number;
   evidence: number;
 }
 
 const REMATCH_RANGE_MS = 120;
 const REMATCH_STEP_MS = 10;
 /** The lead in evidence by which a clip plainly shows the other foot than expected. */
-const PLAIN_FOOT_MARGIN = 4;
-/** The features overlap, so their summed score overstates the evidence about this many times. */
-const SCORE_TEMPERATURE = 2;
+const MIN_FOOT_OVERRIDE_MARGIN = 8;
 
 function combineMatches(matches: KickMatch[]): KickMatch {
   const best = findMaxBy(matches, ({ score }) => score);
@@ -32,49 +29,45 @@ function combineMatches(matches: KickMatch[]): KickMatch {
   return { ...best, contactMs: computeWeightedMean(timesMs, weights) };
 }
 
-function examineMatch(track: Track, match: KickMatch): Examination {
-  const legLengthPx = getSteadySidePx(track, match.contactMs) / LEG_LENGTHS_PER_REGION_SIDE;
-  const swing = createSwing(assignSides(track, match), match, legLengthPx);
-  const events = findEvents(swing);
-  const convertTime = (tMs: number): number =>
-    Math.max(0, Math.round(match.contactMs + tMs * match.timeScale));
-  return {
-    track,
-    match,
-    eventsMs: {
-      drive_step: convertTime(events.drive_step),
-      backswing: convertTime(events.backswing),
-      contact: convertTime(events.contact),
-    },
-    downswingMs: measureDownswingMs(swing, events.contact) * match.timeScale,
-    evidence: computeKickEvidence(swing, events.contact, match),
-  };
-}
-
-/** Infers the frames of `windows` around a candidate, then reads its foot and events again. */
-export async function examineCandidate(
-  clip: ClipReader,
+/** Reads a candidate's foot and events from the frames that its track has. */
+export function examineTrack(
   { track, match }: KickCandidate,
-  windows: FrameWindow[],
-  expectedFoot?: Foot,
-): Promise<Examination> {
-  const frameIndices = listWindowFrames(clip.timestampsMs, match, windows);
-  // The model sees every kick as right-footed, so that its errors are the same for both feet.
-  await refineTrack(clip, track, frameIndices, match.foot === 'left');
-
+  { expectedFoot, style }: KickerHints = {},
+): Examination {
   const matches = matchTemplate(track, {
     startMs: match.contactMs - REMATCH_RANGE_MS * match.timeScale,
     endMs: match.contactMs + REMATCH_RANGE_MS * match.timeScale,
     stepMs: REMATCH_STEP_MS,
     timeScales: [match.timeScale],
+    expectedStyle: style,
   });
-  const examinations = FEET.map((foot) =>
-    examineMatch(track, combineMatches(matches.filter((other) => other.foot === foot))),
-  );
-  // The template tells a soccer-style kicker's foot; for a straight-on kicker only the arc does.
+  const examinations = FEET.map((foot): Examination => {
+    const footMatch = combineMatches(matches.filter((other) => other.foot === foot));
+    const events = findEvents(track, footMatch);
+    return {
+      track,
+      match: { ...footMatch, contactMs: events.eventsMs.contact },
+      eventsMs: events.eventsMs,
+      evidence: computeKickEvidence(track, footMatch, events),
+    };
+  });
   return findMaxBy(
     examinations,
-    ({ match: { foot, score }, evidence }) =>
-      Math.max(score, evidence) + (foot === expectedFoot ? PLAIN_FOOT_MARGIN : 0),
+    ({ match: { foot }, evidence }) =>
+      evidence + (foot === expectedFoot ? MIN_FOOT_OVERRIDE_MARGIN : 0),
   );
+}
+
+/** Infers the frames of `windows` around a candidate, then examines it. */
+export async function examineCandidate(
+  clip: ClipReader,
+  candidate: KickCandidate,
+  windows: FrameWindow[],
+  hints?: KickerHints,
+): Promise<Examination> {
+  const { track, match } = candidate;
+  const frameIndices = listWindowFrames(clip.timestampsMs, match, windows);
+  // The model sees every kick as right-footed, so that its errors are the same for both feet.
+  await refineTrack(clip, track, frameIndices, match.foot === 'left');
+  return examineTrack(candidate, hints);
 }

@@ -1,4 +1,5 @@
 import { matchTemplate, type KickMatch } from './matchTemplate';
+import type { KickStyle } from '../../schemas/terms';
 import { getLastSample, type Track } from '../tracking/Track';
 
 export interface KickCandidate {
@@ -24,10 +25,14 @@ function isSameMovement(a: KickCandidate, b: KickCandidate): boolean {
 }
 
 /** The moments of sparse tracks that look like a kick, the likeliest first. */
-export function findCandidates(tracks: Track[], timeScales = [1]): KickCandidate[] {
+export function findCandidates(
+  tracks: Track[],
+  timeScales = [1],
+  expectedStyle?: KickStyle,
+): KickCandidate[] {
   const matches = tracks.flatMap((track) => {
     const range = { startMs: track[0].tMs, endMs: getLastSample(track).tMs };
-    return matchTemplate(track, { ...range, stepMs: SEARCH_STEP_MS, timeScales })
+    return matchTemplate(track, { ...range, stepMs: SEARCH_STEP_MS, timeScales, expectedStyle })
       .filter(({ score }) => score >= MIN_SCORE)
       .map((match) => ({ track, match }));
   });

@@ -24,7 +24,7 @@ export const MEASURING_WINDOWS = [
   { startMs: 170, endMs: 470, intervalMs: MEDIUM_INTERVAL_MS },
 ];
 
-/** `measureChecks` decodes these to find the ball. */
+/** Decoded to find the ball at rest. */
 const RESERVED_FRAME_COUNT = 2;
 /** In region sides: over a longer step, an interpolated leg visibly leaves the body. */
 const MAX_INTERPOLATED_TRAVEL = 0.08;

@@ -16,8 +16,11 @@ export interface KickTiming {
   timeScale: number;
 }
 
-export interface KickMatch extends KickTiming {
+export interface KickHypothesis extends KickTiming {
   foot: Foot;
+}
+
+export interface KickMatch extends KickHypothesis {
   style: KickStyle;
   /** The log of how much likelier the poses are in this kick than at any other time. */
   score: number;
@@ -29,6 +32,7 @@ interface MatchSearch {
   endMs: number;
   stepMs: number;
   timeScales: number[];
+  expectedStyle?: KickStyle;
 }
 
 interface Observation {
@@ -41,7 +45,7 @@ interface Observation {
 
 /** Poses closer together than this repeat each other's evidence, and share one weight. */
 const INDEPENDENT_INTERVAL_MS = 170;
-/** The straight-on template is the vaguer one, so it must fit clearly better to be chosen. */
+/** The straight-on template is the vaguer one, so it must fit clearly better unless it is expected. */
 const STYLE_LOG_PRIORS: Record<KickStyle, number> = { soccer: 0, straight_on: -4 };
 
 /** Student's t with 4 degrees of freedom: one misplaced joint cannot outweigh the rest. */
@@ -79,7 +83,7 @@ function computeScore(
   style: KickStyle,
   { contactMs, timeScale }: KickTiming,
 ): number {
-  let score = STYLE_LOG_PRIORS[style];
+  let score = 0;
   for (const { tMs, durationMs, values, backgroundLogDensity } of observations) {
     const offsetMs = (tMs - contactMs) / timeScale;
     if (offsetMs < TEMPLATE_START_MS) continue;
@@ -98,7 +102,8 @@ export function matchTemplate(track: Track, search: MatchSearch): KickMatch[] {
     return search.timeScales.flatMap((timeScale) =>
       listTimesMs(search.startMs, search.endMs, search.stepMs * timeScale).flatMap((contactMs) =>
         KICK_STYLES.map((style) => {
-          const score = computeScore(observations, style, { contactMs, timeScale });
+          const logPrior = style === search.expectedStyle ? 0 : STYLE_LOG_PRIORS[style];
+          const score = logPrior + computeScore(observations, style, { contactMs, timeScale });
           return { foot, style, contactMs, timeScale, score };
         }),
       ),

@@ -1,6 +1,6 @@
 import { assignSides } from './assignSides';
 import { isSwingVisible } from './bodyVisibility';
-import { examineCandidate, type Examination } from './examineCandidate';
+import { examineCandidate, type Examination, type KickerHints } from './examineCandidate';
 import {
   findCandidates,
   isCertain,
@@ -12,14 +12,13 @@ import { MIN_KICK_EVIDENCE } from './kickEvidence';
 import { hasSlowedKick, isSlowed } from './slowMotion';
 import type { TrackedKick } from './TrackedKick';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
-import type { Foot } from '../../schemas/terms';
 import { findFailureView, findWrongView } from '../camera/kickerView';
 import type { ClipReader } from '../tracking/ClipReader';
 import { refineTrack } from '../tracking/refineTrack';
 import { trackPeople } from '../tracking/trackPeople';
 
 const MAX_CANDIDATE_COUNT = 3;
-/** Lower than `MIN_KICK_EVIDENCE`: the screening frames can miss the bottom of the arc. */
+/** Lower than `MIN_KICK_EVIDENCE`: the screening frames can miss a part of the swing. */
 const MIN_SCREENING_EVIDENCE = 0;
 /** With fewer frames left in the budget, the swing could not be measured. */
 const MIN_EXAMINATION_FRAME_COUNT = 14;
@@ -41,22 +40,22 @@ function preferLastKick(candidates: KickCandidate[]): KickCandidate[] {
 async function confirmKick(
   clip: ClipReader,
   candidate: KickCandidate,
-  expectedFoot?: Foot,
+  hints?: KickerHints,
 ): Promise<Examination | null> {
-  const screened = await examineCandidate(clip, candidate, SCREENING_WINDOWS, expectedFoot);
+  const screened = await examineCandidate(clip, candidate, SCREENING_WINDOWS, hints);
   if (Math.max(screened.evidence, screened.match.score) < MIN_SCREENING_EVIDENCE) return null;
-  const measured = await examineCandidate(clip, screened, MEASURING_WINDOWS, expectedFoot);
+  const measured = await examineCandidate(clip, screened, MEASURING_WINDOWS, hints);
   return measured.evidence >= MIN_KICK_EVIDENCE ? measured : null;
 }
 
 /** Finds the kick in a trimmed clip, or rejects with `ClipRefusedError`. */
-export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<TrackedKick> {
+export async function findKick(clip: ClipReader, hints?: KickerHints): Promise<Examination> {
   const { frameSize, timestampsMs } = clip;
   const { tracks, isBodyVisible } = await trackPeople(clip);
-  const candidates = findCandidates(tracks);
+  const candidates = findCandidates(tracks, [1], hints?.style);
   for (const candidate of preferLastKick(candidates).slice(0, MAX_CANDIDATE_COUNT)) {
     if (clip.getRemainingCount() < MIN_EXAMINATION_FRAME_COUNT) break;
-    const kick = await confirmKick(clip, candidate, expectedFoot);
+    const kick = await confirmKick(clip, candidate, hints);
     if (!kick) continue;
     const { track, match, eventsMs } = kick;
     const wrongView = findWrongView(kick);
@@ -67,9 +66,19 @@ export async function trackKick(clip: ClipReader, expectedFoot?: Foot): Promise<
 
     const gapFrames = listGapFrames(timestampsMs, track, eventsMs.contact);
     await refineTrack(clip, track, gapFrames.slice(0, MAX_GAP_FRAME_COUNT), match.foot === 'left');
-    return { foot: match.foot, eventsMs, frameSize, frames: assignSides(track, match) };
+    return kick;
   }
   if (!isBodyVisible(Infinity)) throw new ClipRefusedError('body_not_visible');
   if (await hasSlowedKick(clip, tracks)) throw new ClipRefusedError('slow_motion');
   throw new ClipRefusedError(findFailureView(candidates[0]) ?? 'no_kick');
+}
+
+export async function trackKick(clip: ClipReader, hints?: KickerHints): Promise<TrackedKick> {
+  const { track, match, eventsMs } = await findKick(clip, hints);
+  return {
+    foot: match.foot,
+    eventsMs,
+    frameSize: clip.frameSize,
+    frames: assignSides(track, match),
+  };
 }

@@ -31,6 +31,7 @@ export function buildPoseFrames(
   kick: TrackedKick,
   timestampsMs: readonly number[],
   phases: Phase[],
+  cameraRollDeg: number,
 ): PoseFrame[] {
   const inferredFrames = fillHiddenJoints(kick.frames);
   const inferredTimesMs = inferredFrames.map((frame) => frame.tMs);
@@ -49,7 +50,7 @@ export function buildPoseFrames(
       tMs: Math.round(tMs),
       phase: phases[frameIndex],
       joints: convertPoseToJoints({ nose, left, right }, kick.frameSize, isFound),
-      angles: isFound ? computeJointAngles({ plant, kicking }) : {},
+      angles: isFound ? computeJointAngles({ plant, kicking }, cameraRollDeg) : {},
       isInterpolated: frameIndex !== from.frameIndex && frameIndex !== to.frameIndex,
     };
   });

@@ -1,7 +1,7 @@
 import { MIN_SEEN_PEAK } from './fillHiddenJoints';
 import type { PoseFrame } from '../../schemas/analysis';
 import { ANGLE_KEYS, type AngleKey } from '../../schemas/terms';
-import { computeAngleDeg, computeMidpoint } from '../../utils/geometry';
+import { computeAngleDeg, computeMidpoint, DEGREES_PER_RADIAN } from '../../utils/geometry';
 import { roundTo } from '../../utils/statistics';
 import type { TrackedFrame } from '../kick/TrackedKick';
 import type { Landmark } from '../pose/Pose';
@@ -15,30 +15,43 @@ export function getConfidence({ visibility, heatmapPeak }: Landmark): number {
   return roundTo(Math.min(visibility, (MIN_CONFIDENCE * heatmapPeak) / MIN_SEEN_PEAK), 2);
 }
 
-/** It is as confident as the less confident of `a` and `b`. */
-function getMidpoint(a: Landmark, b: Landmark): Landmark {
-  return { ...(getConfidence(a) < getConfidence(b) ? a : b), ...computeMidpoint(a, b) };
-}
-
 /** Each angle is at the second point, between the first and the third: 180 is a straight line. */
-const ANGLE_POINTS: Record<AngleKey, (body: Body) => [Landmark, Landmark, Landmark]> = {
+const ANGLE_POINTS: Record<
+  Exclude<AngleKey, 'trunk_lean'>,
+  (body: Body) => [Landmark, Landmark, Landmark]
+> = {
   plant_knee: ({ plant }) => [plant.hip, plant.knee, plant.ankle],
   kicking_hip: ({ kicking }) => [kicking.shoulder, kicking.hip, kicking.knee],
   kicking_knee: ({ kicking }) => [kicking.hip, kicking.knee, kicking.ankle],
-  // From the image's vertical, so 0 is upright.
-  trunk_lean: ({ plant, kicking }) => {
-    const hips = getMidpoint(plant.hip, kicking.hip);
-    return [getMidpoint(plant.shoulder, kicking.shoulder), hips, { ...hips, y: hips.y - 1 }];
-  },
 };
 
+function isConfident(landmark: Landmark): boolean {
+  return getConfidence(landmark) >= MIN_CONFIDENCE;
+}
+
+/** From the true vertical; positive when the shoulders are toward the right of the image. */
+function measureTrunkLeanDeg({ plant, kicking }: Body, cameraRollDeg: number): number | null {
+  if (![plant.shoulder, kicking.shoulder, plant.hip, kicking.hip].every(isConfident)) return null;
+  const shoulders = computeMidpoint(plant.shoulder, kicking.shoulder);
+  const hips = computeMidpoint(plant.hip, kicking.hip);
+  return (
+    Math.atan2(shoulders.x - hips.x, hips.y - shoulders.y) * DEGREES_PER_RADIAN + cameraRollDeg
+  );
+}
+
+function measureAngleDeg(angleKey: AngleKey, body: Body, cameraRollDeg: number): number | null {
+  if (angleKey === 'trunk_lean') return measureTrunkLeanDeg(body, cameraRollDeg);
+  const points = ANGLE_POINTS[angleKey](body);
+  return points.every(isConfident) ? computeAngleDeg(...points) : null;
+}
+
 /** Angles in the image plane, without those that have a joint of low confidence. */
-export function computeJointAngles(body: Body): PoseFrame['angles'] {
+export function computeJointAngles(body: Body, cameraRollDeg: number): PoseFrame['angles'] {
   const anglesDeg: PoseFrame['angles'] = {};
   for (const angleKey of ANGLE_KEYS) {
-    const [a, b, c] = ANGLE_POINTS[angleKey](body);
-    if ([a, b, c].some((point) => getConfidence(point) < MIN_CONFIDENCE)) continue;
-    anglesDeg[angleKey] = Math.round(computeAngleDeg(a, b, c));
+    const angleDeg = measureAngleDeg(angleKey, body, cameraRollDeg);
+    // `|| 0` replaces -0, which JSON does not preserve.
+    if (angleDeg !== null) anglesDeg[angleKey] = Math.round(angleDeg) || 0;
   }
   return anglesDeg;
 }

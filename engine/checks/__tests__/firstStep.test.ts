@@ -1,5 +1,5 @@
-import { createViewFrames } from './testScene';
 import { listTimesMs } from '../../../utils/timeSeries';
+import { createViewFrames } from '../../__tests__/createViewFrames';
 import { measureFirstStepToContactMs } from '../firstStep';
 
 const TIMES_MS = listTimesMs(-5000, 0, 200);
