@@ -20,7 +20,9 @@ const CHUNK_FRAME_COUNT = 5;
 
 async function isSwing(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
   if (isCertain(candidate)) return true;
-  const { evidence } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
+  const { evidence, match } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
+  // The extra frames give a more accurate foot and contact time.
+  candidate.match = match;
   return evidence >= MIN_KICK_EVIDENCE;
 }
 
