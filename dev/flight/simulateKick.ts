@@ -47,11 +47,11 @@ const DEFAULT_CONDITIONS: Conditions = {
   crosswindMps: 0,
   zoom: 1,
   kickerSize: 1,
-  trackedMs: 2400,
+  trackedMs: 3000,
   postWidthM: POST_WIDTHS_M.high_school,
 };
 const STEP_MS = 2;
-const PATH_TIMES_MS = [100, 166, 234, 300, 434, 600, 800, 1000, 1400, 1800, 2200];
+const PATH_TIMES_MS = [100, 166, 234, 366, 600, 800, 1200, 1600, 2000, 2400, 2800];
 const ASPECT_RATIO = 9 / 16;
 const MAX_SAMPLE_COUNT = 64;
 const SPOT: Vector = [0, 0.14, 0];

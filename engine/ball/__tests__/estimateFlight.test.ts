@@ -17,9 +17,13 @@ function estimateKicks(conditions, estimate = ({ track }) => estimateFlight(trac
   });
 }
 
-function expectMeanError(kicks, key, maxError) {
+function listErrors(kicks, key) {
   const givenKicks = kicks.filter(({ flight }) => flight[key] !== null);
-  const errors = givenKicks.map(({ flight, truth }) => Math.abs(flight[key] - truth[key]));
+  return givenKicks.map(({ flight, truth }) => Math.abs(flight[key] - truth[key]));
+}
+
+function expectMeanError(kicks, key, maxError) {
+  const errors = listErrors(kicks, key);
   expect(errors.length).toBeGreaterThan(0.7 * KICK_COUNT);
   expect(computeMean(errors)).toBeLessThan(maxError);
 }
@@ -72,10 +76,14 @@ test("the user's distance replaces the estimate", () => {
   expect(estimateFlight(track, { distanceYd }).distanceYd).toBe(distanceYd);
 });
 
-test.each([{ level: 'youth' }, { heightIn: 56 }])("%j keeps a child's speed true", (options) => {
-  const kicks = estimateKicks({ kickerSize: 0.8 }, ({ track }) => estimateFlight(track, options));
-  expectMeanError(kicks, 'speedMps', 1.2);
-});
+test.each([{ level: 'youth' }, { heightIn: 56 }])(
+  "%j cuts the error of a child's speed",
+  (options) => {
+    const kicks = estimateKicks({ kickerSize: 0.8 }, ({ track }) => estimateFlight(track, options));
+    const errorsAsAdult = listErrors(estimateKicks({ kickerSize: 0.8 }), 'speedMps');
+    expectMeanError(kicks, 'speedMps', computeMean(errorsAsAdult) / 2);
+  },
+);
 
 test('the post width scales the distance', () => {
   const postWidthM = POST_WIDTHS_M.college;

@@ -1,4 +1,5 @@
 const GRAVITY_MPS2 = 9.81;
+const LIFT_REFERENCE_MPS = 20;
 /** Steps of this length err by centimetres over a whole flight. */
 const MAX_STEP_S = 0.45;
 
@@ -17,7 +18,7 @@ export interface BallState {
 export interface Aerodynamics {
   /** Deceleration over the square of the air speed. */
   dragPerM: number;
-  /** The same for the acceleration that backspin gives, across the path and upward. */
+  /** The same for the acceleration that backspin gives across the path, at `LIFT_REFERENCE_MPS`. */
   liftPerM: number;
   tailwindMps: number;
   /** A hook or a crosswind, which one view cannot tell apart. */
@@ -27,10 +28,13 @@ export interface Aerodynamics {
 function computeAcceleration({ x, y, z }: Vector3, air: Aerodynamics): Vector3 {
   const airZ = z - air.tailwindMps;
   const airSpeed = Math.sqrt(x * x + y * y + airZ * airZ);
+  const dragPerS = air.dragPerM * airSpeed;
+  // The spin lasts while the ball slows, so lift falls less steeply with speed than drag does.
+  const liftPerS = air.liftPerM * Math.sqrt(airSpeed * LIFT_REFERENCE_MPS);
   return {
-    x: air.sideAccelerationMps2 - airSpeed * air.dragPerM * x,
-    y: airSpeed * (air.liftPerM * airZ - air.dragPerM * y) - GRAVITY_MPS2,
-    z: -airSpeed * (air.liftPerM * y + air.dragPerM * airZ),
+    x: air.sideAccelerationMps2 - dragPerS * x,
+    y: liftPerS * airZ - dragPerS * y - GRAVITY_MPS2,
+    z: -liftPerS * y - dragPerS * airZ,
   };
 }
 

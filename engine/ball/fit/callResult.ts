@@ -20,9 +20,9 @@ function computeProbabilityAbove({ mean, deviation }: Gaussian, limitM: number):
 
 /** Posts that are narrower than the setting look further away, and a good kick then looks short. */
 function isShortOfNarrowPosts({ goodFromYd, distanceYd }: Estimates, postWidthM: number): boolean {
-  return !(
-    goodFromYd.mean + goodFromYd.deviation / 2 >
-    (distanceYd.mean * POST_WIDTHS_M.college) / postWidthM
+  const narrowDistanceYd = (distanceYd.mean * POST_WIDTHS_M.college) / postWidthM;
+  return (
+    Number.isNaN(goodFromYd.mean) || goodFromYd.mean + 2 * goodFromYd.deviation < narrowDistanceYd
   );
 }
 
