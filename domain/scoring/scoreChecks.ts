@@ -23,14 +23,17 @@ export interface ScoredCheck {
 const MAX_SCORE = 100;
 const BAND_EDGE_SCORE = 85;
 
-/** The distance outside the band at which a check scores 0, in its unit. */
+/**
+ * The distance outside the band at which a check scores 0, in its unit. Shorter ones tell kicks
+ * apart, and longer ones keep the score steady between copies of a video.
+ */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
-  plant_depth: 18,
-  plant_knee_flex: 14,
+  plant_depth: 15,
+  plant_knee_flex: 22,
   hip_rotation: 11,
-  backswing_height: 15,
-  contact_trunk_lean: 7,
-  follow_through_height: 32,
+  backswing_height: 18,
+  contact_trunk_lean: 6,
+  follow_through_height: 25,
 };
 
 /** Measurements without evidence have twice the error, so each miss costs half as much. */
