@@ -41,6 +41,10 @@ export type StoreContext<Name extends keyof Stores> = Pick<Stores, Name> & { ser
 
 /** Reads stored state without waiting for the network. Background work ends with `stopSignal`. */
 export async function loadStores(services: Services, stopSignal: AbortSignal): Promise<Stores> {
+  // First, because the migration may need the space.
+  await services.video
+    .removeTemporaryFiles()
+    .catch((error) => services.crashReporter.reportError(error, 'remove temporary files'));
   await migrateStorage(services);
   const device = createDeviceStore(services, stopSignal);
   const toasts = createToastStore();
@@ -52,9 +56,6 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
     loadPreferencesStore(services),
     loadReminderStore(services, stopSignal),
     removeStagedFiles(services),
-    services.video
-      .removeTemporaryFiles()
-      .catch((error) => services.crashReporter.reportError(error, 'remove temporary files')),
   ]);
   const recordings = await loadRecordingStore(services, kickers);
   await recoverSegments({ services, recordings });

@@ -16,6 +16,7 @@ import type { KickDay } from '../../schemas/kickDay';
 import { planSchema, practiceDatesSchema } from '../../schemas/plan';
 import type { KickResult } from '../../schemas/result';
 import type { Services } from '../../services/Services';
+import type { FileStore } from '../../services/storage/FileStore';
 import type { LocalDate } from '../../utils/localDate';
 import { listStoredDates, writeDay } from '../dayRepository';
 import { getKickDirectory, KICKS_DIRECTORY, measureKickFiles, writeResultFile } from '../kickFiles';
@@ -56,6 +57,16 @@ async function writeNewRecord(
   }
 }
 
+/** Null without a record. Empty when the read fails, as on iOS for a file that is not valid UTF-8. */
+async function readKickText(fileStore: FileStore, kickId: string): Promise<string | null> {
+  const [stagedPath, path] = listRecordPaths(kickId);
+  try {
+    return (await fileStore.readText(path)) ?? (await fileStore.readText(stagedPath));
+  } catch {
+    return '';
+  }
+}
+
 /** Writes each kick's result file, and resolves with the days. */
 async function convertKicks(
   { crashReporter, fileStore }: Services,
@@ -68,8 +79,7 @@ async function convertKicks(
   daysByDate.set(UNKNOWN_DATE, unknownDay);
 
   for (const id of kickIds) {
-    const [stagedPath, path] = listRecordPaths(id);
-    const text = (await fileStore.readText(path)) ?? (await fileStore.readText(stagedPath));
+    const text = await readKickText(fileStore, id);
     if (text === null) {
       // A deletion removed the record first.
       if (id in pendingKicks) await fileStore.removePath(getKickDirectory(id));
@@ -78,7 +88,7 @@ async function convertKicks(
     const byteCounts = await measureKickFiles(fileStore, id);
     let converted: { kick: Kick; result: KickResult | null };
     try {
-      const oldKick = parseRecord(format1KickSchema, text, path);
+      const oldKick = parseRecord(format1KickSchema, text, getKickDirectory(id));
       converted = {
         kick: convertKick({ ...oldKick, id }, profile, byteCounts),
         result: oldKick.result,
@@ -121,13 +131,16 @@ export async function migrateStorage(services: Services): Promise<void> {
   const names = await fileStore.listDirectory(KICKS_DIRECTORY);
   const kickIds = names.filter((name) => format1KickSchema.shape.id.validate(name));
   const storedDates = await listStoredDates(services);
-  for (const day of await convertKicks(services, kickIds, profile, index?.pendingKicks ?? {})) {
+  const days = await convertKicks(services, kickIds, profile, index?.pendingKicks ?? {});
+  for (const day of days) {
     if (!storedDates.includes(day.date)) await writeDay(services, day);
   }
 
   // The index goes first: with it, a kick whose record is gone would pass for a deleted one.
   for (const key of FORMAT_1_KEYS) await keyValueStore.removeItem(key);
-  for (const path of [FORMAT_1_INDEX_DIRECTORY, ...kickIds.flatMap(listRecordPaths)]) {
+  // A damaged kick keeps its record file, which may be the only copy.
+  const recordPaths = days.flatMap(({ kicks }) => kicks.flatMap(({ id }) => listRecordPaths(id)));
+  for (const path of [FORMAT_1_INDEX_DIRECTORY, ...recordPaths]) {
     await fileStore.removePath(path);
   }
   await keyValueStore.setItem(VERSION_KEY, String(FORMAT_VERSION));

@@ -109,7 +109,30 @@ test('keeps a damaged kick’s text and files', async () => {
   const damagedKicks = app.stores.kicks.getState().days.flatMap((day) => day.damagedKicks);
 
   expect(damagedKicks).toEqual([{ id: DONE_ID, text: '{"formatVersion":1,"rec' }]);
-  expect(app.services.fileStore.listFiles(`kicks/${DONE_ID}`)).toHaveLength(3);
+  expect(app.services.fileStore.listFiles(`kicks/${DONE_ID}`)).toHaveLength(4);
+});
+
+test('keeps a record that cannot be decoded as a damaged kick, with its file', async () => {
+  const services = await installSample(sample);
+  const { fileStore } = services;
+  jest.spyOn(fileStore, 'readText').mockImplementation(async (path) => {
+    if (path === DONE_PATH) throw new Error('The text encoding cannot be determined.');
+    return fileStore.files.get(path) ?? null;
+  });
+  const { days } = (await launchApp(services)).stores.kicks.getState();
+
+  expect(days.flatMap((day) => day.damagedKicks)).toMatchObject([{ id: DONE_ID }]);
+  expect(fileStore.files.has(DONE_PATH)).toBe(true);
+});
+
+test('migrates on a disk that temporary files have filled', async () => {
+  const services = await installSample(sample);
+  services.fileStore.isFull = true;
+  jest.spyOn(services.video, 'removeTemporaryFiles').mockImplementation(async () => {
+    services.fileStore.isFull = false;
+  });
+
+  expect((await launchApp(services)).listDoneKicks()).toHaveLength(1);
 });
 
 test('reads a record that a crash left as its staged copy', async () => {
