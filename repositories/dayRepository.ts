@@ -57,10 +57,19 @@ export async function readDay(services: DayServices, date: LocalDate): Promise<K
   }
 }
 
-/** One at a time, so that parsing leaves the JavaScript thread free between days. */
+/**
+ * One at a time, so that parsing leaves the JavaScript thread free between days. Reports and omits
+ * a day whose read fails.
+ */
 export async function readDays(services: DayServices, dates: LocalDate[]): Promise<KickDay[]> {
   const days: KickDay[] = [];
-  for (const date of dates) days.push(await readDay(services, date));
+  for (const date of dates) {
+    try {
+      days.push(await readDay(services, date));
+    } catch (error) {
+      services.crashReporter.reportError(error, 'read day');
+    }
+  }
   return days;
 }
 

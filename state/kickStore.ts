@@ -35,7 +35,7 @@ export interface KickState {
   days: KickDay[];
   /** False while `days` holds only the newest days. */
   isHistoryLoaded: boolean;
-  /** Resolves with all days, once they are loaded. */
+  /** Resolves with all days. Repeats a day's failed read, and rejects if it fails again. */
   waitForHistory(): Promise<KickDay[]>;
   /** Reads the day from storage unless it is in `days`. */
   loadDay(date: LocalDate): Promise<KickDay>;
@@ -68,11 +68,18 @@ export async function loadKickStore(
   const store = createStore<KickState>((_, get) => ({
     days: launchDays,
     isHistoryLoaded: false,
-    waitForHistory: () => historyLoad.then(() => get().days),
     loadDay,
     updateDay,
     updateKick,
     deleteKicks,
+
+    async waitForHistory() {
+      await historyLoad;
+      if (listUnreadDates().length > 0) await loadHistory();
+      const unreadCount = listUnreadDates().length;
+      if (unreadCount > 0) throw new Error(`The read of ${unreadCount} stored days failed.`);
+      return get().days;
+    },
 
     failKick: (kickId, errorCode) =>
       writeMutex
@@ -166,9 +173,14 @@ export async function loadKickStore(
     }
   }
 
-  /** Also finishes the deletions that a crash interrupted. */
+  function listUnreadDates(): LocalDate[] {
+    const loadedDates = new Set(store.getState().days.map(({ date }) => date));
+    return dates.filter((date) => !loadedDates.has(date));
+  }
+
+  /** Also finishes the deletions that a crash interrupted. Never rejects. */
   async function loadHistory(): Promise<void> {
-    const olderDays = await readDays(services, dates.slice(LAUNCH_DAY_COUNT));
+    const olderDays = await readDays(services, listUnreadDates());
     store.setState(({ days }) => ({ days: mergeDays(olderDays, days), isHistoryLoaded: true }));
     for (const { date, deletedKickIds } of store.getState().days) {
       if (deletedKickIds.length > 0) await updateDay(date, removeDeletedFiles).catch(reportError);
@@ -176,6 +188,5 @@ export async function loadKickStore(
   }
 
   const historyLoad = loadHistory();
-  historyLoad.catch(reportError);
   return store;
 }

@@ -19,6 +19,8 @@ import { startPracticeCleanup } from './practice/practiceCleanup';
 import { recoverSegments } from './practice/saveSegment';
 import { removeStagedFiles } from '../repositories/backupFiles';
 
+const UNREAD_HISTORY_MESSAGE = 'Some of your kicks couldn’t be read. Reopen Uprights to try again.';
+
 export interface StoreStates {
   account: AccountState;
   device: DeviceState;
@@ -66,5 +68,9 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
   const allStores = { ...stores, preferences, reminder, scans, tracking, uploads };
   startRecordingCleanup(services, allStores);
   startPracticeCleanup({ services, kicks, recordings });
+  kicks
+    .getState()
+    .waitForHistory()
+    .catch(() => toasts.getState().showToast(UNREAD_HISTORY_MESSAGE, 'danger'));
   return allStores;
 }

@@ -12,6 +12,9 @@ const THREE_KICKS = [
 ];
 const TODAY_KEY = `day.${TODAY}`;
 
+const createDailyKicks = (length) =>
+  Array.from({ length }, (_, index) => ({ createdAt: `${addLocalDays(TODAY, -index)}T09:00` }));
+
 async function installThreeKicks() {
   const app = await installApp({ kicks: THREE_KICKS });
   const [newestId, middleId, oldestId] = app.listKicks().map(({ id }) => id);
@@ -85,10 +88,7 @@ describe('while the older of 30 days are still loading,', () => {
   const OLDEST_DATE = addLocalDays(TODAY, -29);
 
   async function launchWithSlowHistory() {
-    const kicks = Array.from({ length: 30 }, (_, index) => ({
-      createdAt: `${addLocalDays(TODAY, -index)}T09:00`,
-    }));
-    const { services, stop } = await installApp({ kicks });
+    const { services, stop } = await installApp({ kicks: createDailyKicks(30) });
     stop();
     const gate = createGate();
     const { keyValueStore } = services;
@@ -121,6 +121,43 @@ describe('while the older of 30 days are still loading,', () => {
     gate.open();
 
     expect((await waitForHistory()).at(-1).kicks).toMatchObject([{ outcome: 'good' }]);
+  });
+});
+
+describe.each([
+  ['a recent', 1],
+  ['an old', 8],
+])('when the read of %s day fails,', (_, dayAge) => {
+  async function launchWithReadError() {
+    const { services, stop } = await installApp({ kicks: createDailyKicks(10) });
+    stop();
+    const { keyValueStore } = services;
+    const getItem = jest.spyOn(keyValueStore, 'getItem').mockImplementation(async (key) => {
+      if (key === `day.${addLocalDays(TODAY, -dayAge)}`) throw new Error('I/O error.');
+      return keyValueStore.entries.get(key) ?? null;
+    });
+    return { app: await launchApp(services), getItem };
+  }
+
+  test('the other days load', async () => {
+    const { app } = await launchWithReadError();
+    expect(app.listDoneKicks()).toHaveLength(9);
+  });
+
+  test('a toast says so', async () => {
+    const { app } = await launchWithReadError();
+    expect(app.stores.toasts.getState().toast.message).toContain('couldn’t be read');
+  });
+
+  test('an action on all kicks is refused', async () => {
+    const { app } = await launchWithReadError();
+    await expect(app.stores.kicks.getState().deleteAllKicks()).rejects.toThrow();
+  });
+
+  test('the next action on all kicks reads it again', async () => {
+    const { app, getItem } = await launchWithReadError();
+    getItem.mockRestore();
+    expect(await app.stores.kicks.getState().waitForHistory()).toHaveLength(10);
   });
 });
 
