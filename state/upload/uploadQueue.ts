@@ -13,7 +13,7 @@ import type { StoreContext } from '../loadStores';
 
 const FIRST_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 60_000;
-/** After this many errors, a failed kick waits for `restartQueue`, and a paused one goes last. */
+/** After this many errors, a failed kick leaves the queue, and a paused one goes last. */
 const MAX_ERROR_COUNT = 3;
 const TRANSIENT_ERROR_CODES: KickErrorCode[] = ['upload_failed', 'scoring_failed'];
 const SIGNED_OUT_MESSAGE = 'You’ve been signed out. Your kicks and subscription are still here.';
@@ -95,6 +95,13 @@ export async function startUploadQueue(
     endBackoff();
   }
 
+  /** After a success, which may have followed an outage, each failed kick gets one more attempt. */
+  function requeueFailedKicks(): void {
+    for (const kickId of errorCountsByKickId.keys()) {
+      errorCountsByKickId.set(kickId, MAX_ERROR_COUNT - 1);
+    }
+  }
+
   async function handleError(kickId: string, error: unknown): Promise<void> {
     const code = error instanceof ServerError ? error.code : '';
     // A subscription needs no account, so the kick goes on as a guest's.
@@ -119,10 +126,16 @@ export async function startUploadQueue(
     try {
       await sendKick({ ...context, signal, onProgress, onUsage }, kickId);
       if (usage) saveServerUsage(usage);
+      if (queuedKicks.length === 0) requeueFailedKicks();
       backoffMs = FIRST_BACKOFF_MS;
       store.setState({ pauseCode: null });
     } catch (error) {
-      if (!signal.aborted) await handleError(kickId, error);
+      if (!signal.aborted) {
+        await handleError(kickId, error).catch((handlerError) => {
+          services.crashReporter.reportError(handlerError, 'handle upload error');
+          startBackoff();
+        });
+      }
     }
     activeSend = undefined;
     store.setState({ progress: null });

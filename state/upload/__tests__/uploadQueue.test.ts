@@ -251,6 +251,31 @@ test('an upload that keeps failing is tried three times, and then waits for Retr
   expect(app.getErrorCodes()).toEqual(['upload_failed']);
 });
 
+test('a kick whose attempts ran out in an outage is sent once another kick succeeds', async () => {
+  jest.useFakeTimers();
+  const app = await installApp();
+  app.services.mediaStore.error = new Error('HTTP 503.');
+  await app.analyzeKick();
+  await jest.advanceTimersByTimeAsync(60_000);
+  app.services.mediaStore.error = null;
+  await app.analyzeKick();
+
+  expect(app.listDoneKicks()).toHaveLength(2);
+});
+
+test('a failed sign-out after an ended session does not block the queue', async () => {
+  jest.useFakeTimers();
+  const app = await installApp();
+  const { auth, server } = app.services;
+  await app.stores.account.getState().signIn('apple');
+  jest.spyOn(server, 'createUpload').mockRejectedValueOnce(new ServerError('session_ended', ''));
+  jest.spyOn(auth, 'signOut').mockRejectedValueOnce(new Error('The keychain is locked.'));
+  await app.analyzeKick();
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(app.listDoneKicks()).toHaveLength(1);
+});
+
 test('a kick is scored under the answers with which it was filmed', async () => {
   const app = await installApp({ isOnline: false });
   const submitKick = jest.spyOn(app.services.server, 'submitKick');
