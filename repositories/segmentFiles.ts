@@ -4,7 +4,7 @@ import { parseRecord, serializeRecord } from './recordFormat';
 import { filmingSchema, type Filming } from '../schemas/kick';
 import type { FileStore } from '../services/storage/FileStore';
 
-const SEGMENTS_DIRECTORY = 'segments';
+export const SEGMENTS_DIRECTORY = 'segments';
 
 function getFilmingPath(segmentId: string): string {
   return `${SEGMENTS_DIRECTORY}/${segmentId}/filming.json`;
@@ -23,12 +23,17 @@ export function createSegment(
   return fileStore.writeText(getFilmingPath(segmentId), serializeRecord(filming));
 }
 
+/** Empty when the record is damaged, so that the video can still be saved. */
 export async function readSegmentFilming(
   fileStore: FileStore,
   segmentId: string,
-): Promise<Filming> {
+): Promise<Partial<Filming>> {
   const path = getFilmingPath(segmentId);
-  return parseRecord(filmingSchema, (await fileStore.readText(path)) ?? '', path);
+  try {
+    return parseRecord(filmingSchema, (await fileStore.readText(path)) ?? '', path);
+  } catch {
+    return {};
+  }
 }
 
 export function listSegmentIds(fileStore: FileStore): Promise<string[]> {

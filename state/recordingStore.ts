@@ -9,6 +9,7 @@ import {
   RECORDINGS_DIRECTORY,
 } from '../repositories/recordingFiles';
 import { createRecordRepository } from '../repositories/recordRepository';
+import { SEGMENTS_DIRECTORY } from '../repositories/segmentFiles';
 import type { Filming } from '../schemas/kick';
 import { recordingSchema, type Recording } from '../schemas/recording';
 import type { Services } from '../services/Services';
@@ -26,7 +27,7 @@ export interface RecordingState {
   restoreRecording(recording: Recording, uri: string): Promise<void>;
   updateRecording(recordingId: string, changes: Partial<Recording>): Promise<void>;
   removeRecording(recordingId: string): Promise<void>;
-  /** Also removes the files that could not be read. */
+  /** Also removes the files that could not be read, and a practice's uncut segments. */
   removeAllRecordings(): Promise<void>;
 }
 
@@ -79,6 +80,7 @@ export async function loadRecordingStore(
 
     async removeAllRecordings() {
       await fileStore.removePath(RECORDINGS_DIRECTORY);
+      await fileStore.removePath(SEGMENTS_DIRECTORY);
       await saveRecordings([]);
     },
   }));

@@ -1,4 +1,5 @@
-import { discardRecording, removeOldVideos } from '../removal';
+import { getSegmentVideoPath } from '../../repositories/segmentFiles';
+import { deleteAllAnalyses, discardRecording, removeOldVideos } from '../removal';
 import { createGate, installApp, RANGES, scriptKicks, waitUntilIdle } from './support/testApp';
 
 test('a recording survives a restart', async () => {
@@ -97,4 +98,12 @@ test('removing old videos takes old recordings and clips, and keeps scores and n
   );
   expect(videoPaths.sort()).toEqual([`kicks/${kickId}/clip.mp4`, recording.videoPath]);
   expect(app.listDoneKicks()).toHaveLength(2);
+});
+
+test('deleting all analyses removes the segment that a full disk left uncut', async () => {
+  const { services, stores } = await installApp();
+  await services.fileStore.writeText(getSegmentVideoPath('1'), 'video');
+  await deleteAllAnalyses(stores);
+
+  expect(services.fileStore.files.size).toBe(0);
 });

@@ -26,7 +26,7 @@ async function saveRange(
   { services: { fileStore, video }, recordings }: SegmentContext,
   segmentId: string,
   range: TimeRange,
-  filming: Filming,
+  filming: Partial<Filming>,
 ): Promise<Recording> {
   const copyUri = await video.copyClip(fileStore.getUri(getSegmentVideoPath(segmentId)), range);
   return recordings.getState().importRecording(copyUri, filming);

@@ -91,6 +91,13 @@ describe('after a crash', () => {
     expect([...app.fileStore.files.values()]).toEqual(['segment 1 from 130000 to 150000 ms']);
   });
 
+  test('a segment whose record is damaged is still saved', async () => {
+    const app = await startPracticeInFlight();
+    const [segmentId] = await app.fileStore.listDirectory('segments');
+    await app.fileStore.writeText(`segments/${segmentId}/filming.json`, '');
+    expect((await app.restart()).listRecordings()).toHaveLength(1);
+  });
+
   test('a segment that cannot be read is removed', async () => {
     const app = await startPracticeInFlight();
     app.video.error = new ClipRefusedError('damaged_file');
