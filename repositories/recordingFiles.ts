@@ -10,16 +10,25 @@ export const RECORDINGS_DIRECTORY = 'recordings';
 
 /** <id>_<epoch ms> */
 const FILE_NAME_PATTERN = /([\da-f-]{36})_(\d{1,15})/i;
+/** An unset creation time reads as 1904 or 1970, and a camera's unset clock as about 2000. */
+const MIN_CREATION_TIME_MS = Date.UTC(2010, 0);
 
 export async function listRecordingPaths({ fileStore }: Services): Promise<string[]> {
   const fileNames = await fileStore.listDirectory(RECORDINGS_DIRECTORY);
   return fileNames.map((fileName) => `${RECORDINGS_DIRECTORY}/${fileName}`);
 }
 
-export function createRecordingPath(services: Services, sourceUri: string): string {
+/** The current time replaces a `creationTimeMs` that is absent, unset or in the future. */
+export function createRecordingPath(
+  services: Services,
+  sourceUri: string,
+  creationTimeMs = 0,
+): string {
+  const nowMs = services.clock.getNow().getTime();
+  const timeMs = creationTimeMs >= MIN_CREATION_TIME_MS ? Math.min(creationTimeMs, nowMs) : nowMs;
   // iOS chooses the demuxer by the file's extension.
   const extension = /\.(mov|m4v|3gp|webm|mkv)$/i.exec(sourceUri)?.[1].toLowerCase() ?? 'mp4';
-  const baseName = `${services.createUuid()}_${services.clock.getNow().getTime()}`;
+  const baseName = `${services.createUuid()}_${timeMs}`;
   return `${RECORDINGS_DIRECTORY}/${baseName}.${extension}`;
 }
 

@@ -20,7 +20,7 @@ export interface RecordingState {
   recordings: Recording[];
   /**
    * Takes over the temporary file at `uri`, or rejects with `ClipRefusedError`. `filming` defaults
-   * to the active kicker and the current time.
+   * to the active kicker and the current time. Without it, the file's container gives the time.
    */
   importRecording(uri: string, filming?: Partial<Filming>): Promise<Recording>;
   /** Adds a recording of a backup, and takes over its file at `uri`. */
@@ -51,7 +51,8 @@ export async function loadRecordingStore(
 
     async importRecording(uri, filming) {
       const clipInfo = await video.readClipInfo(uri);
-      const videoPath = createRecordingPath(services, uri);
+      const creationTimeMs = filming ? undefined : clipInfo.creationTimeMs;
+      const videoPath = createRecordingPath(services, uri, creationTimeMs);
       await fileStore.moveFile(uri, videoPath);
       return addRecording(videoPath, clipInfo, filming);
     },

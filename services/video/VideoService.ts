@@ -7,6 +7,8 @@ export interface ClipInfo {
   frameSize: Size;
   /** Ascending and unrounded, 0 for the first displayed frame. */
   timestampsMs: number[];
+  /** In epoch milliseconds, where the container states it. */
+  creationTimeMs?: number;
 }
 
 /** Each method rejects with `ClipRefusedError` when the file at `uri` is at fault. */

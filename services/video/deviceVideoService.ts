@@ -8,6 +8,7 @@ import { createFileSource } from './createFileSource';
 import { openFrameDecoder } from './openFrameDecoder';
 import { readClipInfo } from './readClipInfo';
 import { readImageRegion } from './readImageRegion';
+import { readMovieHeaderTime } from './readMovieHeaderTime';
 import { saveJpeg } from './saveJpeg';
 import { trimClip } from './trimClip';
 import type { VideoService } from './VideoService';
@@ -21,7 +22,10 @@ const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'ImagePicker'];
 
 /** Android's decoder and FFmpeg do not percent-decode a URI: give files plain ASCII names. */
 export const deviceVideoService: VideoService = {
-  readClipInfo: async (uri, maxDurationMs) => readClipInfo(createFileSource(uri), maxDurationMs),
+  async readClipInfo(uri, maxDurationMs) {
+    const clip = await readClipInfo(createFileSource(uri), maxDurationMs);
+    return { ...clip, creationTimeMs: clip.creationTimeMs ?? readMovieHeaderTime(uri) };
+  },
 
   copyClip,
 

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns';
 import { EncodedPacketSink } from 'mediabunny';
 import type { InputVideoTrack, Source } from 'mediabunny';
 
@@ -37,10 +38,17 @@ export function readClipInfo(
       durationMs: endMs - firstFrameMs,
       frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
       timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
+      creationTimeMs: await readCreationDateTag(track),
       firstFrameMs,
       videoTrackIndex: track.number - 1,
     };
   });
+}
+
+/** Apple's tag for when the video was filmed. The movie header has the time of its last export. */
+async function readCreationDateTag({ input }: InputVideoTrack): Promise<number | undefined> {
+  const tag = (await input.getMetadataTags()).raw?.['com.apple.quicktime.creationdate'];
+  return typeof tag === 'string' ? parseISO(tag).getTime() : undefined;
 }
 
 /** `computeDuration` counts only frames whose bytes are in the file; the header counts all. */

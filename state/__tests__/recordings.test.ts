@@ -107,3 +107,30 @@ test('deleting all analyses removes the segment that a full disk left uncut', as
 
   expect(services.fileStore.files.size).toBe(0);
 });
+
+describe('a video whose container has a creation time', () => {
+  async function importVideo(creationTime, filming = undefined) {
+    const { services, stores } = await installApp({ now: '2027-01-07T12:00' });
+    services.video.clipInfo.creationTimeMs = new Date(creationTime).getTime();
+    const uri = services.fileStore.createTemporaryFile();
+    return stores.recordings.getState().importRecording(uri, filming);
+  }
+
+  test('is dated by it when picked from the library', async () => {
+    expect(await importVideo('2027-01-06T17:00')).toMatchObject({
+      localDate: '2027-01-06',
+      localTime: '17:00:00',
+    });
+  });
+
+  test.each([
+    ['in the future', '2027-01-09T17:00'],
+    ['unset', '1904-01-01T00:00Z'],
+  ])('is dated today when that time is %s', async (_, creationTime) => {
+    expect((await importVideo(creationTime)).localDate).toBe('2027-01-07');
+  });
+
+  test('is dated by the clock when the app recorded it', async () => {
+    expect((await importVideo('2027-01-06T17:00', { camera: {} })).localDate).toBe('2027-01-07');
+  });
+});

@@ -37,6 +37,21 @@ beforeEach(async () => {
   await video.removeTemporaryFiles();
 });
 
+test.each([
+  ['a movie header after the frames', '-metadata creation_time=2027-01-06T22:00:00Z'],
+  [
+    'a movie header before the frames',
+    '-metadata creation_time=2027-01-06T22:00:00Z -movflags faststart',
+  ],
+  [
+    'Apple’s tag, in an exported file',
+    '-metadata creation_time=2027-01-07T09:00:00Z -movflags use_metadata_tags -metadata com.apple.quicktime.creationdate=2027-01-06T17:00:00-0500',
+  ],
+])('reads the creation time from %s', async (_, outputArguments) => {
+  const clip = await video.readClipInfo(storeClip(createTestClip({ outputArguments })));
+  expect(clip.creationTimeMs).toBe(Date.parse('2027-01-06T22:00:00Z'));
+});
+
 describe('the frame source', () => {
   test.each([30, 240])('decodes exactly the requested frames at %i fps', async (frameRate) => {
     const source = await video.openFrameSource(storeVideo({ frameRate }));
