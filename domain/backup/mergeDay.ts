@@ -5,6 +5,7 @@ import type { Kicker } from '../../schemas/kicker';
 import { isClearedToSend } from '../kicks/consent';
 import { upsertKick } from '../kicks/kickDays';
 import { failInterruptedKick, transitionKick } from '../kicks/kickStates';
+import { findKickAt, getContactMs, listRecordingKicks } from '../kicks/recordingKicks';
 
 export function listNewRows<Row extends { id: string }>(
   rows: readonly Row[],
@@ -32,11 +33,17 @@ function suspendKick(backupKick: Kick, kickers: readonly Kicker[]): Kick {
   return { ...kick, status: 'failed', errorCode: 'restored' };
 }
 
+/** A kick that was analysed twice, as on two phones, has two ids. */
+function hasSameKick(day: KickDay, kick: Kick): boolean {
+  const recordingKicks = listRecordingKicks([day], { id: kick.recordingId, localDate: day.date });
+  return findKickAt(recordingKicks, getContactMs(kick)) !== undefined;
+}
+
 /** Adds the rows that `day` lacks. A row that both have stays as it is, unless it is damaged. */
 export function mergeDay(day: KickDay, backupDay: BackupDay, kickers: readonly Kicker[]): KickDay {
-  const newKicks = listNewRows(day.kicks, backupDay.kicks).map((kick) =>
-    suspendKick(kick, kickers),
-  );
+  const newKicks = listNewRows(day.kicks, backupDay.kicks)
+    .filter((kick) => !hasSameKick(day, kick))
+    .map((kick) => suspendKick(kick, kickers));
   const newIds = new Set(newKicks.map(({ id }) => id));
   return {
     ...newKicks.reduce(upsertKick, day),

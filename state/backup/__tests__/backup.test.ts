@@ -157,3 +157,13 @@ test.each(['crash_before', 'crash_during', 'full_disk'] as const)(
     }
   },
 );
+
+test('a kick that was deleted and analysed again is not restored beside itself', async () => {
+  const app = await installApp();
+  const { kickId, recording } = await app.analyzeKick();
+  const file = await createBackupFile(app);
+  await app.deleteKick(kickId);
+  await app.trackRecording(recording.id);
+  await restoreFile(app, file);
+  expect(app.listKicks()).toHaveLength(1);
+});
