@@ -1,7 +1,14 @@
 import { inspect } from 'node:util';
 
 import { deleteKicker } from '../removal';
-import { createGate, GOOD_OUTCOME, installApp, TODAY, waitUntilIdle } from './support/testApp';
+import {
+  createGate,
+  GOOD_OUTCOME,
+  installApp,
+  RANGES,
+  TODAY,
+  waitUntilIdle,
+} from './support/testApp';
 import { moveKick } from '../tracking/flightEdits';
 
 const KICK = { createdAt: `${TODAY}T09:00`, outcome: GOOD_OUTCOME };
@@ -59,6 +66,30 @@ describe('moving a kick', () => {
     const app = await installSquad({ answers: { foot: 'left' } });
     await moveUploadingKick(app);
     expect(app.getActivities()).toEqual(['needs_foot']);
+  });
+});
+
+describe('when a recording moves to another kicker, its unsent kick', () => {
+  async function moveRecording() {
+    const app = await installSquad({}, { hasConsent: false });
+    const { recording } = await app.analyzeKick();
+    const { id: kickerId, answers } = app.listKickers()[1];
+    await app.stores.recordings.getState().updateRecording(recording.id, { kickerId, answers });
+    return { app, recording, kickerId };
+  }
+
+  test('follows once it is analysed again', async () => {
+    const { app, recording, kickerId } = await moveRecording();
+    await app.trackRecording(recording.id);
+    await waitUntilIdle();
+    expect(app.listKicks()).toMatchObject([{ kickerId, status: 'done' }]);
+  });
+
+  test('stays unsent when another kick of the recording is analysed', async () => {
+    const { app, recording } = await moveRecording();
+    await app.trackRecording(recording.id, [RANGES[1]]);
+    await waitUntilIdle();
+    expect(app.getActivities()).toEqual(['needs_consent']);
   });
 });
 

@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { moveKick } from './flightEdits';
+import { isClearedToSend } from '../../domain/kicks/consent';
+import { selectKicker } from '../kickerStore';
 import { trackStoredKick, type TrackingResult } from './trackStoredKick';
 import type { TimeRange } from '../../domain/clips/clipLimits';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
@@ -47,9 +50,9 @@ export interface TrackingState {
 export type TrackingQueue = StoreApi<TrackingState>;
 
 export function createTrackingQueue(
-  context: StoreContext<'device' | 'kicks' | 'recordings' | 'scans' | 'uploads'>,
+  context: StoreContext<'device' | 'kickers' | 'kicks' | 'recordings' | 'scans' | 'uploads'>,
 ): TrackingQueue {
-  const { services, device, kicks, recordings, scans, uploads } = context;
+  const { services, device, kickers, kicks, recordings, scans, uploads } = context;
   const { updateDay, updateKick, loadDay } = kicks.getState();
   const { runBeforeScans, scanRecording } = scans.getState();
   const controllersByRecordingId = new Map<string, AbortController>();
@@ -131,6 +134,14 @@ export function createTrackingQueue(
     return trackStoredKick(context, kick, options);
   }
 
+  /** A saved kick that is not cleared to send follows its recording to another kicker. */
+  async function reassignKick(kickId: string, { kickerId }: Recording): Promise<void> {
+    const roster = kickers.getState();
+    const kick = findKick(kicks.getState().days, kickId);
+    if (!kick || kick.kickerId === kickerId || isClearedToSend(kick, roster.kickers)) return;
+    await moveKick(context, kickId, selectKicker(roster, kickerId));
+  }
+
   async function trackRanges(
     recording: Recording,
     ranges: TimeRange[],
@@ -141,11 +152,11 @@ export function createTrackingQueue(
       const onProgress = (fraction: number): void =>
         setProgress(recording.id, { rangeIndex, rangeCount: ranges.length, fraction });
       onProgress(0);
-      results.push(
-        options.signal?.aborted
-          ? { status: 'cancelled' }
-          : await trackRange(recording, range, { ...options, onProgress }),
-      );
+      const result: TrackingResult = options.signal?.aborted
+        ? { status: 'cancelled' }
+        : await trackRange(recording, range, { ...options, onProgress });
+      if (result.status === 'duplicate') await reassignKick(result.kickId, recording);
+      results.push(result);
     }
     const refusalCode = results.find((result) => result.status === 'refused')?.code ?? null;
     await recordings.getState().updateRecording(recording.id, { refusalCode });
