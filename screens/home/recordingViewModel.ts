@@ -16,7 +16,9 @@ export function buildRecordingRow(recording: Recording, days: readonly KickDay[]
   const savedKicks = listRecordingKicks(days, recording).filter((kick) => kick.measurements);
   const savedCount = savedKicks.length;
   const newCount = listNewKicks(foundKicks ?? [], savedKicks).length;
-  const refusedCount = refusalCode ? 1 : 0;
+  const isTried = savedCount > 0 || refusalCode !== null;
+  // A trim that was refused with `no_kick` may have missed the kick that the scan found.
+  const refusedCount = refusalCode && refusalCode !== 'no_kick' ? 1 : 0;
 
   let status = refusalCode ? CLIP_REFUSAL_MESSAGES[refusalCode] : 'Ready to trim';
   if (savedCount > 0)
@@ -24,6 +26,6 @@ export function buildRecordingRow(recording: Recording, days: readonly KickDay[]
   return {
     recording,
     subtitle: `${formatCount(Math.round(durationMs / 1000), 'second')} · ${status}`,
-    isFinished: foundKicks !== null && savedCount + refusedCount > 0 && newCount <= refusedCount,
+    isFinished: foundKicks !== null && isTried && newCount <= refusedCount,
   };
 }
