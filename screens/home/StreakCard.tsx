@@ -10,7 +10,17 @@ import { useAppStore } from '../../hooks/useAppContext';
 import { useCurrentWeek } from '../../hooks/useCurrentWeek';
 import { usePracticeDays } from '../../hooks/usePracticeDays';
 
-export function StreakCard({ streak, days }: { streak: number; days: StripDay[] }): ReactElement {
+interface StreakCardProps {
+  streak: number | null;
+  days: StripDay[];
+}
+
+function describeStreak(streak: number | null): string {
+  if (streak === null) return 'Your streak';
+  return streak > 0 ? `${streak}-day streak` : 'No streak yet';
+}
+
+export function StreakCard({ streak, days }: StreakCardProps): ReactElement {
   const today = useAppStore('device', (state) => state.today);
   const { practicedDates, togglePracticed } = usePracticeDays();
   const countLabel = describePracticeCount(useCurrentWeek(), practicedDates);
@@ -25,12 +35,12 @@ export function StreakCard({ streak, days }: { streak: number; days: StripDay[] 
     <Card isPadded={false}>
       <View className="gap-3 px-2 py-4">
         <View className="flex-row flex-wrap items-center gap-x-2 px-2">
-          <Icon name="flame" color={streak > 0 ? 'link' : 'outline'} />
+          <Icon name="flame" color={streak === 0 ? 'outline' : 'link'} />
           <Text role="heading" variant="heading" className="shrink grow">
-            {streak > 0 ? `${streak}-day streak` : 'No streak yet'}
+            {describeStreak(streak)}
           </Text>
           <Text variant="caption" color="secondary">
-            {streak > 0 ? 'Kicks by day' : 'One kick starts it'}
+            {streak === 0 ? 'One kick starts it' : 'Kicks by day'}
           </Text>
         </View>
         <DayStrip days={days} />

@@ -28,6 +28,7 @@ interface HomeInputs {
   currentWeek: CurrentWeek;
   /** The active kicker's. */
   days: readonly KickDay[];
+  isHistoryLoaded: boolean;
   analysesLeftCount: number;
 }
 
@@ -48,7 +49,8 @@ export interface HeroViewModel {
 export interface HomeViewModel {
   dateLabel: string;
   hero: HeroViewModel;
-  streak: number;
+  /** Null while it may reach into days that are not loaded. */
+  streak: number | null;
   /** Null when every kick is scored. */
   backlogMessage: string | null;
   /** The last seven days, ending with today. */
@@ -86,11 +88,13 @@ function describeExcessVolume({ category, days }: HomeInputs, dates: LocalDate[]
 }
 
 export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
-  const { today, currentWeek, days, analysesLeftCount } = inputs;
+  const { today, currentWeek, days, isHistoryLoaded, analysesLeftCount } = inputs;
   const kicks = listKicks(days);
   const waitingCount = listUnfinishedKicks(days).length;
   const streak = computeStreak(listDoneKicks(kicks), today);
   const finalStreak = waitingCount > 0 ? computeStreak(kicks, today) : streak;
+  const streakStartDate = addLocalDays(today, -finalStreak);
+  const isStreakKnown = isHistoryLoaded || days.some(({ date }) => date < streakStartDate);
   const recentDates = listWeekDates(addLocalDays(today, 1 - daysInWeek));
   const stripDays = recentDates.map((date) => ({
     date,
@@ -106,8 +110,13 @@ export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
       isLimitReached: analysesLeftCount === 0,
       drills: listDrills(inputs),
     },
-    streak,
-    backlogMessage: describeBacklog({ waitingCount, analysesLeftCount, streak, finalStreak }),
+    streak: isStreakKnown ? streak : null,
+    backlogMessage: describeBacklog({
+      waitingCount,
+      analysesLeftCount,
+      streak,
+      finalStreak: isStreakKnown ? finalStreak : streak,
+    }),
     stripDays,
     volumeMessage: describeExcessVolume(inputs, recentDates),
   };

@@ -11,6 +11,7 @@ export function useHomeViewModel(): HomeViewModel {
     category: useKicker().answers,
     currentWeek: useCurrentWeek(),
     days: useKickDays(),
+    isHistoryLoaded: useAppStore('kicks', (state) => state.isHistoryLoaded),
     analysesLeftCount: useDailyCount().analysesLeftCount,
   });
 }

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../../dev/testing/createTestServices';
 import { pressButton } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { applyScenario } from '../../../dev/testing/scenario';
 
 const NOW = '2027-03-10T18:00';
 const LOW_BACKSWING_KICK = { createdAt: '2027-03-08T16:00', measured: { backswing_height: 10 } };
@@ -88,4 +90,29 @@ test.each([
     kicks: [kick, ...createKickSpecs(40, '2027-03-06'), ...createKickSpecs(35, '2027-03-09')],
   });
   expect(screen.queryAllByText(/kicks in seven days, past the 75/)).toHaveLength(expectedCount);
+});
+
+describe('while older days are loading,', () => {
+  async function renderBeforeHistory(daysOfMonth) {
+    const services = createTestServices();
+    const kicks = daysOfMonth.map((day) => ({ createdAt: `2027-03-0${day}T16:00` }));
+    await applyScenario(services, { user: 'subscriber', now: NOW, kicks });
+    const { keyValueStore } = services;
+    jest
+      .spyOn(keyValueStore, 'getItem')
+      .mockImplementation(async (key) =>
+        key === 'day.2027-03-01' ? new Promise(() => {}) : (keyValueStore.entries.get(key) ?? null),
+      );
+    await renderApp({}, services);
+  }
+
+  test('a streak that may reach into them shows no number', async () => {
+    await renderBeforeHistory([1, 2, 3, 4, 5, 6, 7, 8, 9]);
+    expect(screen.getByRole('heading', { name: 'Your streak' })).toBeVisible();
+  });
+
+  test('a streak that starts after them shows at once', async () => {
+    await renderBeforeHistory([1, 2, 3, 4, 5, 6, 8, 9]);
+    expect(screen.getByRole('heading', { name: '2-day streak' })).toBeVisible();
+  });
 });
