@@ -1,13 +1,33 @@
-import { useAppStore } from './useAppContext';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useAppStore, useStores } from './useAppContext';
 import { useKicker, useKickers } from './useKicker';
 import { filterKickerDays, findKick, listKicks } from '../domain/kicks/kickLists';
 import type { Kick } from '../schemas/kick';
 import type { KickDay } from '../schemas/kickDay';
 
+/** Renders no hidden screen: the tabs stay mounted, and a practice needs the JavaScript thread. */
+function useDaysWhileFocused(): KickDay[] {
+  const { kicks } = useStores();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const unsubscribeFromKicks = kicks.subscribe(() => navigation.isFocused() && listener());
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      return () => {
+        unsubscribeFromKicks();
+        unsubscribeFromFocus();
+      };
+    },
+    [kicks, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => kicks.getState().days);
+}
+
 /** Newest first, with only the active kicker's kicks and attempts. */
 export function useKickDays(): KickDay[] {
-  const days = useAppStore('kicks', (state) => state.days);
-  return filterKickerDays(days, useKickers(), useKicker());
+  return filterKickerDays(useDaysWhileFocused(), useKickers(), useKicker());
 }
 
 /** The active kicker's kicks, newest first. */

@@ -53,17 +53,17 @@ export function isOwnedBy(
   return findKicker(kickers, row.kickerId)?.id === kicker.id;
 }
 
+const filterKickerDay = weakMapMemoize(
+  (day: KickDay, kickers: readonly Kicker[], kicker: Kicker): KickDay => {
+    const isOwn = (row: { kickerId: string }): boolean => isOwnedBy(row, kicker, kickers);
+    return { ...day, kicks: day.kicks.filter(isOwn), attempts: day.attempts.filter(isOwn) };
+  },
+);
+
 /** `days` with only the kicks and attempts of `kicker`. */
 export const filterKickerDays = weakMapMemoize(
-  (days: KickDay[], kickers: readonly Kicker[], kicker: Kicker): KickDay[] => {
-    if (kickers.length === 1) return days;
-    const isOwn = (row: { kickerId: string }): boolean => isOwnedBy(row, kicker, kickers);
-    return days.map((day) => ({
-      ...day,
-      kicks: day.kicks.filter(isOwn),
-      attempts: day.attempts.filter(isOwn),
-    }));
-  },
+  (days: KickDay[], kickers: readonly Kicker[], kicker: Kicker): KickDay[] =>
+    kickers.length === 1 ? days : days.map((day) => filterKickerDay(day, kickers, kicker)),
 );
 
 /** The last seven done kicks. Kicks that a wrong clock dated in the future rank as the oldest. */

@@ -1,4 +1,4 @@
-import { listRecentKicks, suggestSpot } from '../kickLists';
+import { filterKickerDays, listRecentKicks, suggestSpot } from '../kickLists';
 
 const createDoneKicks = (length, localDate) => Array(length).fill({ status: 'done', localDate });
 
@@ -28,4 +28,13 @@ describe('the suggested spot', () => {
   test('of a new kick is that of the kick before it, whatever an older one has', () => {
     expect(suggestSpot(kicks, newKick)).toEqual(lastKick.spot);
   });
+});
+
+test('a change to one day filters no other day again', () => {
+  const kickers = [{ id: 'a' }, { id: 'b' }];
+  const createDay = () => ({ kicks: [{ kickerId: 'a' }, { kickerId: 'b' }], attempts: [] });
+  const oldDay = createDay();
+  const filterOldDay = () => filterKickerDays([createDay(), oldDay], kickers, kickers[0])[1];
+
+  expect(filterOldDay()).toBe(filterOldDay());
 });
