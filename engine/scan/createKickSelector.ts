@@ -33,6 +33,9 @@ const MIN_SWING_TRAVEL = 0.06;
 const MIN_CANDIDATE_SCORE = 2;
 /** Strides seldom reach this template score. */
 const MIN_LIKELY_SCORE = 7;
+/** This near a kick, another one needs this fraction of its score. */
+const LANDING_MS = 2000;
+const MIN_NEIGHBOR_SCORE_RATIO = 0.6;
 /** Calls overlap by this much, since a candidate's contact time varies from one to the next. */
 const OVERLAP_MS = 200;
 
@@ -40,9 +43,10 @@ export function isLikely({ match }: KickCandidate): boolean {
   return match.score >= MIN_LIKELY_SCORE;
 }
 
-/** A weak match just before or after a kick is a stride of its approach or landing. */
-function getMinIntervalMs(candidate: KickCandidate): number {
-  return isLikely(candidate) ? MIN_KICK_INTERVAL_MS : MAX_TAIL_MS;
+/** Whether `candidate` is a stride of the approach to `kick`, or of the landing. */
+function isPartOfKick(candidate: KickCandidate, kick: KickCandidate): boolean {
+  const isAsStrong = isLikely(candidate) && candidate.match.score >= MIN_NEIGHBOR_SCORE_RATIO * kick.match.score;
+  return isNear(candidate, [kick], isAsStrong ? MIN_KICK_INTERVAL_MS : LANDING_MS);
 }
 
 function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: number): boolean {
@@ -73,7 +77,7 @@ export function createKickSelector(
   confirmKick: (candidate: KickCandidate) => Promise<boolean>,
 ): KickSelector {
   let startMs = 0;
-  let previousContactMs = -Infinity;
+  let previousKick: KickCandidate | undefined;
   let rejected: KickCandidate[] = [];
   let pending: KickCandidate[] = [];
 
@@ -81,7 +85,8 @@ export function createKickSelector(
     const { score, contactMs } = candidate.match;
     return (
       score >= MIN_CANDIDATE_SCORE &&
-      contactMs >= Math.max(startMs, previousContactMs + getMinIntervalMs(candidate)) &&
+      contactMs >= startMs &&
+      !(previousKick && isPartOfKick(candidate, previousKick)) &&
       isSwingVisible(candidate.track, contactMs, frameSize) &&
       !isOtherMovement(candidate)
     );
@@ -93,7 +98,7 @@ export function createKickSelector(
     pending = [];
     // The likeliest comes first, so that a kick rules out its own approach strides.
     for (const candidate of findCandidates(tracker.tracks).filter(isPlausible)) {
-      if (isNear(candidate, [...confirmed, ...pending], getMinIntervalMs(candidate))) continue;
+      if ([...confirmed, ...pending].some((kick) => isPartOfKick(candidate, kick))) continue;
       if (!isCertain(candidate) && isNear(candidate, rejected, STRIDE_MS)) continue;
       if (candidate.match.contactMs >= endMs) pending.push(candidate);
       else ((await confirmKick(candidate)) ? confirmed : rejected).push(candidate);
@@ -104,14 +109,15 @@ export function createKickSelector(
   async function selectKicks(trackedEndMs: number, isLastCall: boolean): Promise<SelectedKick[]> {
     const endMs = isLastCall ? trackedEndMs : trackedEndMs - MAX_TAIL_MS;
     const confirmed = await confirmCandidates(endMs);
-    const contactTimesMs = [...confirmed, ...pending.filter(isLikely)].map(
+    const contactTimesMs = [...confirmed, ...pending].filter(isLikely).map(
       ({ match }) => match.contactMs,
     );
     const kicks = confirmed.map((candidate) => {
       const { contactMs } = candidate.match;
       const nextContactMs = Math.min(...contactTimesMs.filter((tMs) => tMs > contactMs));
+      const previousContactMs = previousKick?.match.contactMs ?? -Infinity;
       const limits = { previousContactMs, nextContactMs, clipEndMs: trackedEndMs };
-      previousContactMs = contactMs;
+      previousKick = candidate;
       const range = proposeTrim(candidate, frameSize, limits);
       return { candidate, contactMs: Math.round(contactMs), range };
     });

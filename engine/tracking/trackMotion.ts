@@ -9,7 +9,7 @@ const MIN_MOVING_DISTANCE = 0.03;
 const MIN_CROUCHING_ROTATION_RAD = 0.58;
 /** A kicker can lean as far as a holder before the first step, but on straight legs. */
 const MAX_CROUCHING_HIP_HEIGHT = 0.275;
-const MAX_CROUCHING_DISTANCE = 0.1;
+const MAX_CROUCHING_DISTANCE = 0.06;
 const MAX_POSITION_ERROR = 0.2;
 const MAX_SPEED_CHANGE_PER_MS = 0.001;
 /** A sprint across the frame, for a person whose speed is not known yet. */
@@ -42,9 +42,7 @@ function isBentLow({ pose: { left, right }, region }: PoseSample): boolean {
 
 /** In one place, in all of `samples`: a holder, or a kicker who sets the ball. */
 export function isCrouching(samples: PoseSample[]): boolean {
-  const isInPlace = ({ region }: PoseSample): boolean =>
-    computeDistance(region.center, samples[0].region.center) <
-    MAX_CROUCHING_DISTANCE * region.sidePx;
+  const isInPlace = (sample: PoseSample): boolean => computeAnkleTravel(samples[0], sample) < MAX_CROUCHING_DISTANCE;
   return samples.every(isBentLow) && samples.every(isInPlace);
 }
 
