@@ -36,7 +36,7 @@ export interface AnalyzeOptions extends FlightOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface ScanOptions {
+export interface ScanOptions extends Pick<AnalyzeOptions, 'style'> {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
   /** Called in time order, as soon as each kick is found. */
@@ -53,5 +53,5 @@ export interface KickEngine {
   /** Finds each kick in an untrimmed recording. */
   scanForKicks(frameSource: FrameSource, options?: ScanOptions): Promise<ScannedKick[]>;
   /** The detector does not wait for the calls above: it shares the models with them in turns. */
-  createLiveDetector(frameSize: Size): LiveDetector;
+  createLiveDetector(frameSize: Size, style?: KickStyle): LiveDetector;
 }

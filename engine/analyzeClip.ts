@@ -1,6 +1,7 @@
 import { followBall } from './ball/followBall';
 import { createCamera } from './camera/createCamera';
 import { createCameraTracker } from './camera/createCameraTracker';
+import { isPunt } from './camera/isPunt';
 import { levelKick } from './camera/levelKick';
 import { measureChecks } from './checks/measureChecks';
 import type { FrameSource } from './FrameSource';
@@ -18,6 +19,10 @@ import { throwIfCancelled } from '../utils/cancellation';
 /** The frames that follow the sparse pass when the first candidate is the kick. */
 const USUAL_REFINED_FRAME_COUNT = 20;
 const USUAL_BALL_FRAME_COUNT = 14;
+
+function isUnseenKick(error: unknown): boolean {
+  return error instanceof ClipRefusedError && ['no_kick', 'body_not_visible'].includes(error.code);
+}
 
 export async function analyzeClip(
   poseEstimator: PoseEstimator,
@@ -40,11 +45,17 @@ export async function analyzeClip(
     observeFrame: cameraTracker.observeFrame,
     onFrameRead,
   });
-  const kick = await trackKick(clip, options);
+  const kick = await trackKick(clip, options).catch((error: unknown) => {
+    throw isUnseenKick(error) && cameraTracker.isDark() ? new ClipRefusedError('too_dark') : error;
+  });
   const camera = createCamera(cameraTracker.getEstimate(), kick.eventsMs.contact);
   const ball = await followBall(kick, camera, frameSource, { ...options, onFrameRead });
-  if (ball.isMissing && !options.allowsMissingBall) throw new ClipRefusedError('no_ball');
-  const checks = measureChecks(levelKick(kick, camera), ball);
+  const steadyKick = levelKick(kick, camera);
+  if (!options.allowsMissingBall) {
+    if (ball.isMissing) throw new ClipRefusedError('no_ball');
+    if (isPunt(steadyKick, ball)) throw new ClipRefusedError('punt');
+  }
+  const checks = measureChecks(steadyKick, ball);
   throwIfCancelled(signal);
   const measurements = { foot: kick.foot, eventsMs: kick.eventsMs, ...checks };
   const frames = buildPoseFrames(

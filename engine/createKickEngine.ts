@@ -28,6 +28,6 @@ export function createKickEngine(runtime: InferenceRuntime): KickEngine {
       mutex.runExclusive(() => analyzeClip(poseEstimator, frameSource, options)),
     scanForKicks: (frameSource, options) =>
       mutex.runExclusive(() => scanForKicks(poseEstimator, frameSource, options)),
-    createLiveDetector: (frameSize) => createLiveDetector(liteEstimator, frameSize),
+    createLiveDetector: (frameSize, style) => createLiveDetector(liteEstimator, frameSize, style),
   };
 }

@@ -1,6 +1,6 @@
 import { FilePathSource } from 'mediabunny';
 
-import { detectLiveKicks } from './detectLiveKicks';
+import { detectLiveKicks, type LiveOptions } from './detectLiveKicks';
 import {
   createRefusalReport,
   createScoredReport,
@@ -23,9 +23,7 @@ export interface AllKicksReport extends Partial<RefusalReport> {
   doubtfulKicks?: (RefusalReport & { contactMs: number })[];
 }
 
-interface PracticeOptions extends AnalyzeOptions {
-  framesPerSecond?: number;
-}
+type PracticeOptions = AnalyzeOptions & LiveOptions;
 
 const WHOLE_CLIP: TimeRange = { startMs: 0, endMs: Infinity };
 
@@ -87,12 +85,12 @@ export function analyzeAllKicks(
 async function playPractice(
   engine: KickEngine,
   clipPath: string,
-  { framesPerSecond, onProgress, ...options }: PracticeOptions,
+  { onProgress, ...options }: PracticeOptions,
 ): Promise<AllKicksReport> {
   const clipInfo = await readClipInfo(new FilePathSource(clipPath), Infinity);
   const kicks: KickReport[] = [];
   const doubtfulKicks: AllKicksReport['doubtfulKicks'] = [];
-  for await (const kick of detectLiveKicks(engine, clipPath, clipInfo, framesPerSecond)) {
+  for await (const kick of detectLiveKicks(engine, clipPath, clipInfo, options)) {
     const frameSource = createNodeFrameSource(clipPath, clipInfo);
     try {
       kicks.push(await analyzeRange(engine, frameSource, kick.range, options));

@@ -24,6 +24,7 @@ export type KickReport = ScoredKickReport | RefusalReport;
 
 const REFUSAL_OUTCOMES: Partial<Record<ClipRefusalCode, RefusalReport['outcome']>> = {
   body_not_visible: 'body_not_visible',
+  too_dark: 'body_not_visible',
   no_kick: 'no_kick',
   no_ball: 'no_kick',
   front_view: 'no_kick',

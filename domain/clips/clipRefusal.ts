@@ -5,6 +5,7 @@ export const CLIP_REFUSAL_MESSAGES = {
   front_view: 'A kick can’t be measured from the front — refilm from behind the kicker',
   side_view: 'A kick can’t be measured from the side — refilm from behind the kicker',
   punt: 'This looks like a punt — film a kick from the ground or a tee',
+  too_dark: 'This video is too dark to see the kick — refilm in more light',
   slow_motion: 'This video is in slow motion — choose a copy that plays at normal speed',
   empty_file: 'This video file is empty — choose it again or refilm',
   damaged_file: 'This video file is damaged or incomplete — choose it again or refilm',
@@ -15,6 +16,9 @@ export const CLIP_REFUSAL_MESSAGES = {
 } as const;
 
 export type ClipRefusalCode = keyof typeof CLIP_REFUSAL_MESSAGES;
+
+/** The refusals that `allowsMissingBall` overrides. */
+export const MISSING_BALL_CODES: ClipRefusalCode[] = ['no_ball', 'punt'];
 
 /** The clip cannot be analysed, and a retry would not help. `message` is for the user. */
 export class ClipRefusedError extends Error {

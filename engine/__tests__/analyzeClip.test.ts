@@ -135,3 +135,8 @@ test.each([
 ])('when %s, the clip is refused with %s', async (_, code, listPoses) => {
   await expect(analyzeScript({ listPoses, durationMs: 7000 })).rejects.toMatchObject({ code });
 });
+
+test('a dark clip in which no one is found is refused as too dark', async () => {
+  const analysis = analyzeScript({ listPoses: () => [], skyLevel: 30 });
+  await expect(analysis).rejects.toMatchObject({ code: 'too_dark' });
+});

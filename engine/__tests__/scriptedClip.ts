@@ -10,6 +10,7 @@ import { findNearestIndex, listTimesMs } from '../../utils/timeSeries';
 import { createSide, LEG_JOINTS } from '../pose/Pose';
 
 export const TRUE_EVENTS_MS = truth.eventsMs;
+const SKY_HEIGHT_PX = 160;
 export const FRAME_SIZE = { width: truth.width, height: truth.height };
 
 /** One row of pixel coordinates for each frame. */
@@ -81,6 +82,7 @@ export function createScriptedClip({
   listPoses = (tMs) => [getKickPose(tMs)],
   durationMs = 1800,
   frameRate = 60,
+  skyLevel = 200,
 } = {}) {
   const timestampsMs = listTimesMs(0, durationMs - 1, 1000 / frameRate);
   const { frameSource, counts } = countFrames({
@@ -88,8 +90,16 @@ export function createScriptedClip({
     timestampsMs,
     decodeFrame: async (frameIndex) => ({
       poses: listPoses(timestampsMs[frameIndex]),
-      async readRegion(_, size) {
-        const pixels = new Uint8Array(4 * size.width * size.height);
+      async readRegion(region, size) {
+        // The ground is black, so the ball is neither seen nor plainly missing.
+        const skyRowCount = Math.floor(
+          (size.height * Math.max(0, SKY_HEIGHT_PX - region.y)) / region.height,
+        );
+        const pixels = new Uint8Array(4 * size.width * size.height).fill(
+          skyLevel,
+          0,
+          4 * size.width * skyRowCount,
+        );
         return { ...size, pixels, channelOrder: 'RGBA' };
       },
       release() {},

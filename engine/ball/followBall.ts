@@ -19,13 +19,21 @@ export interface BallAnalysis {
   base: Point | null;
   /** True only when the swing plainly had no ball. A ball that is hard to see is not missing. */
   isMissing: boolean;
+  /** True when a ball flew although none lay on the ground. */
+  hasEmptyLaunchSpot: boolean;
   ballTrack: BallTrack | null;
   flight: Flight | null;
 }
 
 /** A shorter path shows that a ball was kicked, and says too little about where it went. */
 const MIN_TRACED_MS = 350;
-const UNSEEN_BALL: BallAnalysis = { base: null, isMissing: false, ballTrack: null, flight: null };
+const UNSEEN_BALL: BallAnalysis = {
+  base: null,
+  isMissing: false,
+  hasEmptyLaunchSpot: false,
+  ballTrack: null,
+  flight: null,
+};
 
 async function analyzeBall(
   view: SpotView,
@@ -39,8 +47,9 @@ async function analyzeBall(
     const isMissing = await isSpotEmpty(view, frameCache);
     return { ...UNSEEN_BALL, isMissing, base: isMissing ? null : base };
   }
+  const hasEmptyLaunchSpot = !restingBase && (await isSpotEmpty(view, frameCache));
   const lastFlightMs = path[path.length - 1].flightMs;
-  if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_BALL, base };
+  if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_BALL, base, hasEmptyLaunchSpot };
   const uprights = await findUprights(view, frameCache, lastFlightMs);
   const ballTrack = createBallTrack(
     view,
@@ -48,7 +57,13 @@ async function analyzeBall(
     { restingBase, path, uprights },
     options.camera,
   );
-  return { base, isMissing: false, ballTrack, flight: estimateFlight(ballTrack, options) };
+  return {
+    base,
+    isMissing: false,
+    hasEmptyLaunchSpot,
+    ballTrack,
+    flight: estimateFlight(ballTrack, options),
+  };
 }
 
 /** Rejects only when cancelled: a kick is scored whatever becomes of its ball. */

@@ -12,6 +12,8 @@ export interface CameraTracker {
   observeFrame(frame: DecodedFrame, tMs: number): Promise<void>;
   /** At least one frame must have been observed. */
   getEstimate(): CameraEstimate;
+  /** Whether every observed frame is too dark for the pose model to be reliable. */
+  isDark(): boolean;
 }
 
 interface AlignedFrame extends FrameShift {
@@ -22,13 +24,23 @@ const ALIGNMENT_SIDE_PX = 160;
 /** In pixels of the aligned image. Between two frames that differ by less, none is aligned. */
 const MAX_STILL_SHIFT_PX = 0.5;
 
-const ROLL_SIDE_PX = 640;
+export const ROLL_SIDE_PX = 640;
 const SENSOR_ROLL_ERROR_DEG = 0.4;
 /** Until the roll is this certain, it is estimated again in later frames. */
 const MAX_CERTAIN_ERROR_DEG = 0.6;
 const MAX_ROLL_FRAME_COUNT = 3;
 /** Long enough for the kicker, whose legs make false edges, to have moved. */
 const ROLL_INTERVAL_MS = 500;
+
+/** In 8-bit levels. Floodlit turf is brighter. */
+const MIN_LIT_LEVEL = 55;
+const MIN_LIT_FRACTION = 0.05;
+
+function isLit({ pyramid: [{ values }] }: AlignedFrame): boolean {
+  return (
+    values.filter((level) => level >= MIN_LIT_LEVEL).length >= MIN_LIT_FRACTION * values.length
+  );
+}
 
 /** The frames show the same background, so their errors do not average out. */
 function combineRolls(rolls: Roll[]): Roll {
@@ -77,6 +89,7 @@ export function createCameraTracker(
       }
       await alignFrame(frame, tMs);
     },
+    isDark: () => !alignedFrames.some(isLit),
     getEstimate: () => ({
       frameSize,
       roll: combineRolls(rolls),

@@ -24,6 +24,8 @@ const MAX_SIDEWAYS_GROWTH = 0.1;
 const MIN_OBLIQUE_STRIDE_WIDTH = 0.9;
 /** From behind at an angle the upswing measures about 0.4, and from the side about 1. */
 const MIN_SIDE_UPSWING_WIDTH = 0.65;
+/** A runner's stride stays under this template score. */
+const MIN_KICK_LIKE_SCORE = 3;
 const MAX_FRONT_SHOULDER_WIDTH = -0.15;
 
 function measureCues({ track, match: { contactMs } }: KickCandidate): ViewCues {
@@ -55,7 +57,7 @@ export function findWrongView(kick: KickCandidate): WrongView | null {
 
 /** The view that explains why the likeliest candidate did not pass as a kick, if one does. */
 export function findFailureView(candidate: KickCandidate | undefined): WrongView | null {
-  if (!candidate || candidate.match.score < 0) return null;
+  if (!candidate || candidate.match.score < MIN_KICK_LIKE_SCORE) return null;
   const isOblique = measureCues(candidate).strideWidth > MIN_OBLIQUE_STRIDE_WIDTH;
   return findWrongView(candidate) ?? (isOblique ? 'side_view' : null);
 }

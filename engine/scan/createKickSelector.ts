@@ -1,5 +1,6 @@
 import { MAX_LEAD_MS, MAX_TAIL_MS, proposeTrim } from './proposeTrim';
 import type { ScannedKick } from './ScannedKick';
+import type { KickStyle } from '../../schemas/terms';
 import { selectBetween } from '../../utils/timeSeries';
 import type { Size } from '../FrameSource';
 import { isSwingVisible } from '../kick/bodyVisibility';
@@ -30,7 +31,7 @@ const STRIDE_MS = 450;
 const STRIDE_WIDTH = 1.1;
 /** In region sides. */
 const MIN_SWING_TRAVEL = 0.06;
-const MIN_CANDIDATE_SCORE = 2;
+const MIN_CANDIDATE_SCORE = 1;
 /** Strides seldom reach this template score. */
 const MIN_LIKELY_SCORE = 7;
 /** This near a kick, another one needs this fraction of its score. */
@@ -45,7 +46,8 @@ export function isLikely({ match }: KickCandidate): boolean {
 
 /** Whether `candidate` is a stride of the approach to `kick`, or of the landing. */
 function isPartOfKick(candidate: KickCandidate, kick: KickCandidate): boolean {
-  const isAsStrong = isLikely(candidate) && candidate.match.score >= MIN_NEIGHBOR_SCORE_RATIO * kick.match.score;
+  const isAsStrong =
+    isLikely(candidate) && candidate.match.score >= MIN_NEIGHBOR_SCORE_RATIO * kick.match.score;
   return isNear(candidate, [kick], isAsStrong ? MIN_KICK_INTERVAL_MS : LANDING_MS);
 }
 
@@ -69,12 +71,13 @@ function isOtherMovement({ track, match }: KickCandidate): boolean {
 
 /**
  * The kick detection of both the scan and a live practice. It discards the samples that it no
- * longer needs, so `tracker` holds a few seconds at most.
+ * longer needs, so `tracker` holds a few seconds at most. `confirmKick` can refine a candidate.
  */
 export function createKickSelector(
   tracker: PeopleTracker,
   frameSize: Size,
-  confirmKick: (candidate: KickCandidate) => Promise<boolean>,
+  style: KickStyle | undefined,
+  confirmKick: (candidate: KickCandidate) => Promise<KickCandidate | null>,
 ): KickSelector {
   let startMs = 0;
   let previousKick: KickCandidate | undefined;
@@ -97,11 +100,16 @@ export function createKickSelector(
     rejected = rejected.filter(({ match }) => match.contactMs >= startMs - STRIDE_MS);
     pending = [];
     // The likeliest comes first, so that a kick rules out its own approach strides.
-    for (const candidate of findCandidates(tracker.tracks).filter(isPlausible)) {
+    for (const candidate of findCandidates(tracker.tracks, [1], style).filter(isPlausible)) {
       if ([...confirmed, ...pending].some((kick) => isPartOfKick(candidate, kick))) continue;
       if (!isCertain(candidate) && isNear(candidate, rejected, STRIDE_MS)) continue;
-      if (candidate.match.contactMs >= endMs) pending.push(candidate);
-      else ((await confirmKick(candidate)) ? confirmed : rejected).push(candidate);
+      if (candidate.match.contactMs >= endMs) {
+        pending.push(candidate);
+        continue;
+      }
+      const kick = await confirmKick(candidate);
+      if (kick) confirmed.push(kick);
+      else rejected.push(candidate);
     }
     return confirmed.sort((a, b) => a.match.contactMs - b.match.contactMs);
   }
@@ -109,9 +117,9 @@ export function createKickSelector(
   async function selectKicks(trackedEndMs: number, isLastCall: boolean): Promise<SelectedKick[]> {
     const endMs = isLastCall ? trackedEndMs : trackedEndMs - MAX_TAIL_MS;
     const confirmed = await confirmCandidates(endMs);
-    const contactTimesMs = [...confirmed, ...pending].filter(isLikely).map(
-      ({ match }) => match.contactMs,
-    );
+    const contactTimesMs = [...confirmed, ...pending]
+      .filter(isLikely)
+      .map(({ match }) => match.contactMs);
     const kicks = confirmed.map((candidate) => {
       const { contactMs } = candidate.match;
       const nextContactMs = Math.min(...contactTimesMs.filter((tMs) => tMs > contactMs));

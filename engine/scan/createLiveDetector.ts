@@ -1,6 +1,7 @@
 import { createKickSelector, isLikely } from './createKickSelector';
 import { judgeFraming } from './judgeFraming';
 import type { LiveDetector, LiveKick, LiveUpdate } from './LiveDetector';
+import type { KickStyle } from '../../schemas/terms';
 import { selectBetween } from '../../utils/timeSeries';
 import type { DecodedFrame, Size } from '../FrameSource';
 import { matchTemplate } from '../kick/matchTemplate';
@@ -31,20 +32,24 @@ function hasRaisedFoot(sample: PoseSample): boolean {
 }
 
 /** Whether the latest poses of `track` fit some moment of a kick. */
-function isSwinging(track: Track, tMs: number): boolean {
+function isSwinging(track: Track, tMs: number, expectedStyle?: KickStyle): boolean {
   const [startMs, endMs] = [tMs - SWING_RADIUS_MS, tMs + SWING_RADIUS_MS];
   const samples = selectBetween(track, startMs, endMs);
   if (isCrouching(samples) || !isMoving(track)) return false;
   if (samples.some(hasRaisedFoot)) return true;
-  const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
+  const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1], expectedStyle };
   return matchTemplate(samples, search).some(({ score }) => score >= MIN_SWING_SCORE);
 }
 
 /** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
-export function createLiveDetector(poseEstimator: PoseEstimator, frameSize: Size): LiveDetector {
+export function createLiveDetector(
+  poseEstimator: PoseEstimator,
+  frameSize: Size,
+  style?: KickStyle,
+): LiveDetector {
   const tracker = createPeopleTracker(frameSize);
   // A camera offers no frames between these, so the analysis of the recording confirms the kick.
-  const selector = createKickSelector(tracker, frameSize, async () => true);
+  const selector = createKickSelector(tracker, frameSize, style, async (candidate) => candidate);
   const detectMotion = createMotionDetector(frameSize);
   let frameCount = 0;
   let previousFrameMs = -Infinity;
@@ -65,7 +70,7 @@ export function createLiveDetector(poseEstimator: PoseEstimator, frameSize: Size
     const isAfterGap = frame.tMs - trackedEndMs >= TRACK_TIMEOUT_MS;
     trackedEndMs = frame.tMs;
     samples = await tracker.trackFrame(frame, isAfterGap ? UNKNOWN_MOTION : motion);
-    swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs));
+    swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs, style));
     if (!skippedFrame) return;
     for (const track of swingingTracks) await insertFrame(track, skippedFrame, false);
   }

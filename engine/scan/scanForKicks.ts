@@ -1,5 +1,6 @@
 import { createKickSelector } from './createKickSelector';
 import type { ScannedKick } from './ScannedKick';
+import type { KickStyle } from '../../schemas/terms';
 import { isBallMissing } from '../ball/followBall';
 import { createCamera } from '../camera/createCamera';
 import type { FrameSource } from '../FrameSource';
@@ -18,12 +19,14 @@ const DENSE_FRAMES_PER_SECOND = 1;
 const MIN_DENSE_FRAME_COUNT = 8;
 const CHUNK_FRAME_COUNT = 5;
 
-async function isSwing(clip: ClipReader, candidate: KickCandidate): Promise<boolean> {
-  if (isCertain(candidate)) return true;
-  const { evidence, match } = await examineCandidate(clip, candidate, SCREENING_WINDOWS);
-  // The extra frames give a more accurate foot and contact time.
-  candidate.match = match;
-  return evidence >= MIN_KICK_EVIDENCE;
+async function confirmSwing(
+  clip: ClipReader,
+  candidate: KickCandidate,
+  style?: KickStyle,
+): Promise<KickCandidate | null> {
+  if (isCertain(candidate)) return candidate;
+  const examination = await examineCandidate(clip, candidate, SCREENING_WINDOWS, { style });
+  return examination.evidence >= MIN_KICK_EVIDENCE ? examination : null;
 }
 
 function isPracticeSwing(
@@ -44,7 +47,7 @@ function isPracticeSwing(
 export async function scanForKicks(
   poseEstimator: PoseEstimator,
   frameSource: FrameSource,
-  { signal, onProgress, onKickFound }: ScanOptions = {},
+  { style, signal, onProgress, onKickFound }: ScanOptions = {},
 ): Promise<ScannedKick[]> {
   const { frameSize, timestampsMs } = frameSource;
   const durationMs = timestampsMs[timestampsMs.length - 1];
@@ -56,13 +59,10 @@ export async function scanForKicks(
     Math.max(MIN_DENSE_FRAME_COUNT, Math.floor((DENSE_FRAMES_PER_SECOND * durationMs) / 1000)),
   );
   const tracker = createPeopleTracker(frameSize);
-  const selector = createKickSelector(
-    tracker,
-    frameSize,
-    async (candidate) =>
-      (await isSwing(denseReader, candidate)) &&
-      !(await isPracticeSwing(frameSource, candidate, signal)),
-  );
+  const selector = createKickSelector(tracker, frameSize, style, async (candidate) => {
+    const swing = await confirmSwing(denseReader, candidate, style);
+    return swing && !(await isPracticeSwing(frameSource, swing, signal)) ? swing : null;
+  });
 
   const kicks: ScannedKick[] = [];
   let trackedEndMs = 0;

@@ -42,7 +42,8 @@ function isBentLow({ pose: { left, right }, region }: PoseSample): boolean {
 
 /** In one place, in all of `samples`: a holder, or a kicker who sets the ball. */
 export function isCrouching(samples: PoseSample[]): boolean {
-  const isInPlace = (sample: PoseSample): boolean => computeAnkleTravel(samples[0], sample) < MAX_CROUCHING_DISTANCE;
+  const isInPlace = (sample: PoseSample): boolean =>
+    computeAnkleTravel(samples[0], sample) < MAX_CROUCHING_DISTANCE;
   return samples.every(isBentLow) && samples.every(isInPlace);
 }
 

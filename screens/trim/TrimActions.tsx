@@ -6,6 +6,7 @@ import type { Tracking } from './useTracking';
 import { needsAnswer } from '../../components/kickQuestions/userAction';
 import { Button, Notice } from '../../components/ui';
 import type { TimeRange } from '../../domain/clips/clipLimits';
+import { MISSING_BALL_CODES } from '../../domain/clips/clipRefusal';
 import { useDailyCount } from '../../hooks/useDailyCount';
 import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import type { Recording } from '../../schemas/recording';
@@ -23,7 +24,9 @@ export function TrimActions({ recording, range, scan, tracking }: TrimActionsPro
   const analyzeAllLabel = describeAnalyzeAll(scan, queueCapacity);
   const rejection = results.map(describeRejection).find(Boolean);
   const hasNoBall =
-    results.length === 1 && results[0].status === 'refused' && results[0].code === 'no_ball';
+    results.length === 1 &&
+    results[0].status === 'refused' &&
+    MISSING_BALL_CODES.includes(results[0].code);
   const hasUnsentKick = useAllUnfinishedKicks().some(
     (entry) => entry.kick.recordingId === recording.id && needsAnswer(entry),
   );

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { describeRejection } from './trimViewModel';
 import { needsAnswer } from '../../components/kickQuestions/userAction';
-import type { ClipRefusalCode } from '../../domain/clips/clipRefusal';
+import { MISSING_BALL_CODES, type ClipRefusalCode } from '../../domain/clips/clipRefusal';
 import type { UnfinishedKick } from '../../domain/kicks/kickActivity';
 import { getPracticeId } from '../../domain/practice/entries';
 import { useAppStore } from '../../hooks/useAppContext';
@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import type { TrackingResult } from '../../state/tracking/trackStoredKick';
 
 /** The refusals that another trim, or another choice on this screen, can end. */
-const TRIM_REFUSAL_CODES: ClipRefusalCode[] = ['no_kick', 'no_ball'];
+const TRIM_REFUSAL_CODES: ClipRefusalCode[] = ['no_kick', ...MISSING_BALL_CODES];
 
 /**
  * Leaves Trim when tracking has ended and no question is open, and returns the kicks that have one.

@@ -4,6 +4,7 @@ import { shiftRange, shouldEndSegment } from '../../domain/practice/segments';
 import type { KickEngine } from '../../engine/KickEngine';
 import type { LiveKick } from '../../engine/scan/LiveDetector';
 import type { MeasuredCamera } from '../../schemas/camera';
+import type { KickStyle } from '../../schemas/terms';
 import type { CameraFeed, LiveFrame } from '../../services/camera/LiveCamera';
 import { GRAVITY_INTERVAL_MS } from '../../services/gravity/GravitySensor';
 import { logTilts } from '../../services/gravity/logTilts';
@@ -15,6 +16,7 @@ const KICK_TILT_COUNT = 5_000 / GRAVITY_INTERVAL_MS;
 export interface Capture {
   feed: CameraFeed;
   signal: AbortSignal;
+  style: KickStyle;
   onFraming(framing: Framing, timeMs: number): void;
 }
 
@@ -35,13 +37,13 @@ interface Detection extends Pick<LiveFrame, 'verticalFovDeg'> {
 /** Runs detection until a segment should end. */
 export async function detectKicks(
   engine: KickEngine,
-  { feed, signal, onFraming }: Capture,
+  { feed, signal, style, onFraming }: Capture,
 ): Promise<Detection> {
   const kicks: LiveKick[] = [];
   let frame = await feed.readFrame(signal);
   if (!frame) return { firstFrameMs: 0, kicks };
   const { frameSize, timeMs: firstFrameMs, verticalFovDeg } = frame;
-  const detector = engine.createLiveDetector(frameSize);
+  const detector = engine.createLiveDetector(frameSize, style);
 
   try {
     for (; frame; frame = await feed.readFrame(signal)) {

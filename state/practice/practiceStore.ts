@@ -146,8 +146,8 @@ export function createPracticeStores(
   async function runCapture(signal: AbortSignal): Promise<void> {
     const { stage, pauseReason } = store.getState();
     if (!feed || pauseReason || stage === 'ended') return;
-    const capture = { feed, signal, onFraming: reportFraming };
     const kicker = selectKicker(kickers.getState());
+    const capture = { feed, signal, style: kicker.answers.style, onFraming: reportFraming };
     if (stage === 'running' && !hasPracticeConsent(kicker)) return pausePractice('needs_consent');
     pauseAtDailyLimit();
     try {

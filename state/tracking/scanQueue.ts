@@ -62,7 +62,11 @@ export function createScanQueue(context: StoreContext<'recordings'>): StoreApi<S
     }
     try {
       const frameSource = await video.openFrameSource(fileStore.getUri(recording.videoPath));
-      const scan = engine.scanForKicks(frameSource, { signal, onKickFound });
+      const scan = engine.scanForKicks(frameSource, {
+        style: recording.answers.style,
+        signal,
+        onKickFound,
+      });
       const foundKicks = await scan.finally(() => frameSource.close());
       await recordings.getState().updateRecording(id, { foundKicks });
     } catch (error) {

@@ -25,6 +25,12 @@ function convertSample(filters, codecArguments = '') {
   return runFfmpeg(commandLine, readSample('left_foot_kick'));
 }
 
+function joinSamples(names) {
+  const conversion = '-i input.mp4 -vf fps=30,scale=720:1280 -preset ultrafast -crf 20 -f h264';
+  const streams = names.map((name) => runFfmpeg(conversion, readSample(name)));
+  return runFfmpeg('-f h264 -r 30 -i input.mp4 -c copy', Buffer.concat(streams));
+}
+
 function runAnalyzeCommand(clipsByName, options = []) {
   const directory = mkdtempSync(join(tmpdir(), 'uprights-analyze-'));
   try {
@@ -148,6 +154,19 @@ test(
     );
     expect(errorsMs).toHaveLength(2);
     expect(Math.max(...errorsMs)).toBeLessThanOrEqual(FRAME_INTERVAL_MS);
+  },
+  COMMAND_TIMEOUT_MS,
+);
+
+test.each(['--all-kicks', '--practice'])(
+  '%s reports the kick that follows a practice swing and a walk, and nothing else',
+  (option) => {
+    const names = ['practice_swing', 'no_kick_walk', 'field_goal'];
+    const { kicks, doubtfulKicks = [] } = runAnalyzeCommand({ clip: joinSamples(names) }, [
+      option,
+    ]).clip;
+    expect(kicks).toMatchObject([{ flight: { result: 'good' } }]);
+    expect(doubtfulKicks).toEqual([]);
   },
   COMMAND_TIMEOUT_MS,
 );

@@ -72,7 +72,7 @@ test('each kick is reported once, at any frame rate from 3 to 5 a second', async
     expect(errorsMs).toHaveLength(3);
     expect(Math.max(...errorsMs)).toBeLessThan(250);
   });
-  await fc.assert(property, { seed: 1, numRuns: 10 });
+  await fc.assert(property, { seed: 1, numRuns: 10, endOnFailure: true });
 });
 
 describe('a kick between two rests', () => {
