@@ -35,7 +35,7 @@ export function moveHandle(
 }
 
 /** Moves both handles, and keeps the length. */
-export function shiftRange(range: TimeRange, offsetMs: number, durationMs: number): TimeRange {
+export function moveRange(range: TimeRange, offsetMs: number, durationMs: number): TimeRange {
   const shiftMs = clamp(Math.round(offsetMs), -range.startMs, Math.floor(durationMs) - range.endMs);
   return { startMs: range.startMs + shiftMs, endMs: range.endMs + shiftMs };
 }

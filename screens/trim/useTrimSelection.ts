@@ -5,7 +5,7 @@ import {
   applyProposal,
   createInitialRange,
   moveHandle,
-  shiftRange,
+  moveRange,
   TRIM_HANDLES,
   type TrimHandle,
 } from '../../domain/clips/trimRange';
@@ -62,7 +62,7 @@ export function useTrimSelection(durationMs: number): TrimSelection {
       const offsetMs = touchMs - initialTouchMs;
       if (handle)
         setRange(moveHandle(initialRange, handle, initialRange[handle] + offsetMs, durationMs));
-      else selectRange(shiftRange(initialRange, offsetMs, durationMs));
+      else selectRange(moveRange(initialRange, offsetMs, durationMs));
     },
     endDrag: () => setDrag(null),
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { applyProposal, createInitialRange, moveHandle, shiftRange } from '../trimRange';
+import { applyProposal, createInitialRange, moveHandle, moveRange } from '../trimRange';
 
 const PROPOSAL = { range: { startMs: 4_000, endMs: 7_000 }, contactMs: 6_000 };
 
@@ -16,7 +16,7 @@ test('any sequence of drags leaves a trim of 1 to 10 s inside the clip', () => {
       const { startMs, endMs } = moves.reduce(
         (range, [handle, timeMs]) =>
           handle === 'both'
-            ? shiftRange(range, timeMs, durationMs)
+            ? moveRange(range, timeMs, durationMs)
             : moveHandle(range, handle, timeMs, durationMs),
         createInitialRange(durationMs),
       );
