@@ -21,8 +21,8 @@ async function installThreeKicks() {
   return { app, ...app.services, newestId, middleId, oldestId };
 }
 
-test('deleting the best kick recomputes all three totals and removes its files', async () => {
-  const { app, fileStore, oldestId } = await installThreeKicks();
+test('deleting the best kick recomputes all three totals', async () => {
+  const { app, oldestId } = await installThreeKicks();
   await app.deleteKick(oldestId);
 
   expect(computeTotals(app.listDoneKicks())).toEqual({
@@ -30,6 +30,12 @@ test('deleting the best kick recomputes all three totals and removes its files',
     averageScore: 65,
     bestScore: 70,
   });
+});
+
+test('deleting a kick removes its files', async () => {
+  const { app, fileStore, oldestId } = await installThreeKicks();
+  await app.deleteKick(oldestId);
+
   expect(fileStore.listFiles(`kicks/${oldestId}`)).toEqual([]);
 });
 
