@@ -1,7 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 
+import { countRecentEntries } from './entries';
+import type { KickDay } from '../../schemas/kickDay';
 import type { Level } from '../../schemas/terms';
-import { addLocalDays, type LocalDate } from '../../utils/localDate';
+import type { LocalDate } from '../../utils/localDate';
 import { SAFE_WEEKLY_KICK_COUNTS } from '../plan/volume';
 
 /** The safe count of a week, divided by the level's kicking days. */
@@ -12,30 +14,20 @@ const SAFE_DAILY_KICK_COUNTS: Record<Level, number> = {
   adult: 27,
 };
 
-interface CountedDay {
-  date: LocalDate;
-  kicks: readonly unknown[];
-  attempts: readonly unknown[];
-}
-
 /** Suggests stopping once `days`, which hold one kicker's kicks, reach a safe count. */
 export function findRestAdvice(
-  days: readonly CountedDay[],
+  days: readonly KickDay[],
   level: Level,
   today: LocalDate,
 ): string | null {
-  const countKicksFrom = (startDate: LocalDate): number =>
-    days
-      .filter(({ date }) => date >= startDate && date <= today)
-      .reduce((count, { kicks, attempts }) => count + kicks.length + attempts.length, 0);
-  const dayCount = countKicksFrom(today);
-  const weekCount = countKicksFrom(addLocalDays(today, 1 - daysInWeek));
+  const dayKickCount = countRecentEntries(days, today, 1);
+  const weekKickCount = countRecentEntries(days, today, daysInWeek);
 
-  if (dayCount >= SAFE_DAILY_KICK_COUNTS[level]) {
-    return `That’s ${dayCount} kicks today, enough for your level. Time to stop.`;
+  if (dayKickCount >= SAFE_DAILY_KICK_COUNTS[level]) {
+    return `That’s ${dayKickCount} kicks today, enough for your level. Time to stop.`;
   }
-  if (weekCount >= SAFE_WEEKLY_KICK_COUNTS[level]) {
-    return `That’s ${weekCount} kicks in seven days, enough for your level. Time to stop.`;
+  if (weekKickCount >= SAFE_WEEKLY_KICK_COUNTS[level]) {
+    return `That’s ${weekKickCount} kicks in seven days, enough for your level. Time to stop.`;
   }
   return null;
 }

@@ -14,6 +14,7 @@ import {
 import { listWeekDates, type CurrentWeek } from '../../domain/plan/currentWeek';
 import { describeWeekNo } from '../../domain/plan/planWording';
 import { SAFE_WEEKLY_KICK_COUNTS } from '../../domain/plan/volume';
+import { countRecentEntries } from '../../domain/practice/entries';
 import { computeStreak } from '../../domain/progress/streak';
 import type { KickerCategory } from '../../domain/scoring/bands';
 import { CHECK_LABELS } from '../../domain/scoring/checkWording';
@@ -78,10 +79,8 @@ function listDrills({ category, currentWeek, days, today }: HomeInputs): HeroVie
 }
 
 /** `kickCount` includes unscored kicks and attempts without video. */
-function describeExcessVolume({ category, days }: HomeInputs, dates: LocalDate[]): string | null {
-  const kickCount = days
-    .filter(({ date }) => dates.includes(date))
-    .reduce((sum, { kicks, attempts }) => sum + kicks.length + attempts.length, 0);
+function describeExcessVolume({ category, days, today }: HomeInputs): string | null {
+  const kickCount = countRecentEntries(days, today, daysInWeek);
   const safeCount = SAFE_WEEKLY_KICK_COUNTS[category.level];
   if (kickCount <= safeCount) return null;
   return `That’s ${kickCount} kicks in seven days, past the ${safeCount} a week suggested for your level. Take a day off, or do your drill without a ball.`;
@@ -118,6 +117,6 @@ export function buildHomeViewModel(inputs: HomeInputs): HomeViewModel {
       finalStreak: isStreakKnown ? finalStreak : streak,
     }),
     stripDays,
-    volumeMessage: describeExcessVolume(inputs, recentDates),
+    volumeMessage: describeExcessVolume(inputs),
   };
 }

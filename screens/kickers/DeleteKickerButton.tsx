@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, ConfirmSheet } from '../../components/ui';
 import { getKickerName } from '../../domain/kickers/kickerNames';
 import { filterKickerDays } from '../../domain/kicks/kickLists';
+import { countEntries } from '../../domain/practice/entries';
 import { useAppStore, useStores } from '../../hooks/useAppContext';
 import { useKickers } from '../../hooks/useKicker';
 import type { Kicker } from '../../schemas/kicker';
@@ -19,10 +20,7 @@ export function DeleteKickerButton({ kicker, onDeleted }: DeleteKickerButtonProp
   const kickers = useKickers();
   const { days, isHistoryLoaded } = useAppStore('kicks', (state) => state);
   const [isAsking, setIsAsking] = useState(false);
-  const kickCount = filterKickerDays(days, kickers, kicker).reduce(
-    (count, { kicks, attempts }) => count + kicks.length + attempts.length,
-    0,
-  );
+  const kickCount = countEntries(filterKickerDays(days, kickers, kicker));
 
   return (
     <>

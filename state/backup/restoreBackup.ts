@@ -3,6 +3,7 @@ import { getArchiveOptions, type BackupContext, type BackupTask } from './backup
 import type { OpenedBackup } from './openBackup';
 import { listNewRows, mergeDay } from '../../domain/backup/mergeDay';
 import { findSameKicker, linkKicker, mergeKickers } from '../../domain/backup/mergeKickers';
+import { countEntries } from '../../domain/practice/entries';
 import { readBackupDay, withStagingDirectory } from '../../repositories/backupFiles';
 import { getKickPath, KICK_FILES, measureKickFiles } from '../../repositories/kickFiles';
 import type { BackupDay, BackupManifest } from '../../schemas/backup';
@@ -30,7 +31,7 @@ async function countContents({
   const clips = days.flatMap((day) => day.kicks.filter((kick) => kick.videoByteCount > 0));
   return {
     kickerCount: kickers.getState().kickers.length,
-    kickCount: days.reduce((count, day) => count + day.kicks.length + day.attempts.length, 0),
+    kickCount: countEntries(days),
     videoCount: clips.length + recordings.getState().recordings.length,
   };
 }
