@@ -138,6 +138,12 @@ describe('the uprights', () => {
       'poles in line with the posts of a soccer goal',
       [...soccerGoal, ...listPoles([-3.66, 3.66], 10)],
     ],
+    [
+      'the far goal of another field',
+      listGoalRods()
+        .map(({ from, to }) => createRod(from, to, YELLOW, 120))
+        .map((rod) => ({ ...rod, radiusM: 0.2 })),
+    ],
     ['a square frame', [...listPoles([-2, 2], 4), ...listBars(2, [0, 4])]],
   ])('are not found in %s', async (_, rods) => {
     const { ballTrack } = await followPaintedBall({ listShapes: addKickedBall(rods) });

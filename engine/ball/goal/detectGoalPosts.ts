@@ -61,7 +61,8 @@ function sampleLine(
       : Math.max(measure(x, y - 1), measure(x, y), measure(x, y + 1));
     const isRidge = contrast >= MIN_RIDGE_CONTRAST;
     const isInside = Math.min(x, y, image.width - x) > EDGE_MARGIN_PX;
-    if (isRidge || (isInside && !isHidden({ x, y }))) contrasts.push(contrast);
+    if (isHidden({ x, y }) || !(isRidge || isInside)) continue;
+    contrasts.push(contrast);
     if (isRidge) ridgeCount += 1;
     if (isRidge && isYellow(readColor(image, { x, y }))) yellowCount += 1;
   }
@@ -104,6 +105,7 @@ function scoreOutline(search: GoalSearch, outline: GoalOutline, bars: Ridge[]): 
     -STEM_HEIGHT * widthPx,
     STEM_FLANK_PX,
   );
+  if (isMirrored && !(isLine(stem) && matchesCrossbar(stem))) return 0;
   const hasFreeCorner = sampleCorners(-STEM_HEIGHT).some(
     ({ support }) => support < MIN_LINE_SUPPORT,
   );

@@ -9,12 +9,13 @@ import type { SpotView } from '../SpotView';
 
 // In the coordinates of a `SpotView`.
 const SEARCH_CORNERS = [-0.1, 3].flatMap((y) => [-3, 3].map((x) => ({ x, y })));
-const MIN_WIDTH = 0.35;
 const MAX_WIDTH = 3;
 /** The ground under the posts shows above the spot's, and below the height of the lens. */
 const MIN_GROUND_Y = -0.3;
 const MAX_GROUND_Y = 2;
 
+/** Of the frame's longer side: college posts from 70 yd, through a phone's main lens. */
+const MIN_WIDTH_FRACTION = 0.063;
 /** A post is then two or three pixels thick. */
 const MAX_LONGER_SIDE_PX = 900;
 /** Video has colour at half resolution, so a yellow post is never thinner than two pixels. */
@@ -22,11 +23,13 @@ const MAX_SCALE = 0.8;
 /** From contact: the kicker still stands to the side. */
 const STANCE_MS = -1000;
 
-function isPlausible({ left, right }: Uprights): boolean {
+function isPlausible({ frameSize, pixelsPerMeter }: SpotView, { left, right }: Uprights): boolean {
+  const minWidth =
+    (MIN_WIDTH_FRACTION * Math.max(frameSize.width, frameSize.height)) / pixelsPerMeter;
   const width = computeDistance(left, right);
   const crossbarHeight = (width * CROSSBAR_HEIGHT_M) / POST_WIDTHS_M.high_school;
   const groundY = computeMidpoint(left, right).y - crossbarHeight;
-  return width > MIN_WIDTH && width < MAX_WIDTH && groundY > MIN_GROUND_Y && groundY < MAX_GROUND_Y;
+  return width > minWidth && width < MAX_WIDTH && groundY > MIN_GROUND_Y && groundY < MAX_GROUND_Y;
 }
 
 async function searchFrame(view: SpotView, frame: ShiftedFrame): Promise<Uprights | null> {
@@ -50,7 +53,7 @@ async function searchFrame(view: SpotView, frame: ShiftedFrame): Promise<Upright
     image: images.pixelImages[0],
     tiltRad: Math.atan2(corners[0].y - corners[1].y, corners[1].x - corners[0].x),
     isHidden: (point) => isOnKicker(images.convertToFrame(point)),
-    isPlausible: (candidate) => isPlausible(convertToView(candidate)),
+    isPlausible: (candidate) => isPlausible(view, convertToView(candidate)),
   });
   return uprights && convertToView(uprights);
 }
