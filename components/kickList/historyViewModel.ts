@@ -7,7 +7,7 @@ import {
   listDayEntries,
   type PracticeEntry,
 } from '../../domain/practice/entries';
-import { computeMakeRate } from '../../domain/progress/makeRate';
+import { computeMakeRate, describeMakeRate } from '../../domain/progress/makeRate';
 import { computeAverageScore } from '../../domain/progress/scoreStatistics';
 import { isDoneKick, type Kick } from '../../schemas/kick';
 import type { KickDay } from '../../schemas/kickDay';
@@ -78,10 +78,10 @@ function createPracticeItem(practiceId: string, entries: PracticeEntry[]): Pract
   const firstEntry = entries[entries.length - 1];
   const filmedKicks = entries.filter(isFilmed);
   const unfilmedCount = entries.length - filmedKicks.length;
-  const { makeCount, attemptCount } = computeMakeRate(entries);
+  const makeRate = computeMakeRate(entries);
   const averageScore = computeAverageScore(listDoneKicks(filmedKicks));
   const tally =
-    attemptCount > 0 ? `${makeCount} of ${attemptCount} made` : formatCount(entries.length, 'kick');
+    makeRate.attemptCount > 0 ? describeMakeRate(makeRate) : formatCount(entries.length, 'kick');
   const lines = [
     averageScore === null ? tally : `${tally}, average\u00A0${Math.round(averageScore)}`,
     unfilmedCount > 0 && `${unfilmedCount} without video`,

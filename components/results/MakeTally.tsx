@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { MakeRate } from '../../domain/progress/makeRate';
+import { describeMakeRate, type MakeRate } from '../../domain/progress/makeRate';
 import { inflectNoun } from '../../utils/formatCount';
 import { FontScaleLimit, Text } from '../ui';
 
 export function MakeTally({ makeRate }: { makeRate: MakeRate }): ReactElement {
   const { makeCount, attemptCount } = makeRate;
   return (
-    <View accessible role="group" aria-label={`${makeCount} of ${attemptCount} made`}>
+    <View accessible role="group" aria-label={describeMakeRate(makeRate)}>
       <FontScaleLimit maxScale={1}>
         <Text variant="hero" isTabular>
           {makeCount}

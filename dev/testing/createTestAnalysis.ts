@@ -6,6 +6,7 @@ import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 import type { Answers } from '../../schemas/profile';
 import type { KickResult } from '../../schemas/result';
 import { CHECK_KEYS, JOINT_NAMES, PHASES } from '../../schemas/terms';
+import { createRecord } from '../../utils/createRecord';
 
 type Measured = KickAnalysis['measured'];
 type ScoringAnswers = Pick<Answers, 'level' | 'style' | 'mainIssue'>;
@@ -15,9 +16,10 @@ const DEFAULT_ANSWERS: ScoringAnswers = {
   style: 'soccer',
   mainIssue: 'accuracy',
 };
-export const TEST_EVIDENCE = Object.fromEntries(
-  CHECK_KEYS.map((checkKey) => [checkKey, { expectedError: TYPICAL_ERRORS[checkKey], gap: null }]),
-) as NonNullable<KickAnalysis['evidence']>;
+export const TEST_EVIDENCE: NonNullable<KickAnalysis['evidence']> = createRecord(
+  CHECK_KEYS,
+  (checkKey) => ({ expectedError: TYPICAL_ERRORS[checkKey], gap: null }),
+);
 const FRAME_INTERVAL_MS = 200;
 const BISECTION_STEP_COUNT = 14;
 
@@ -36,16 +38,16 @@ const JOINT_OFFSETS: Record<string, [number, number]> = {
 
 /** The right lower leg rises from frame to frame. */
 function createFrame(phaseIndex: number): PoseFrame {
-  const joints = JOINT_NAMES.map((name) => {
+  const joints = createRecord(JOINT_NAMES, (name) => {
     const [offsetX, y] = JOINT_OFFSETS[name.replace(/^(left|right)_/, '')];
     const isRight = name.startsWith('right');
     const lift = isRight && y > 0.7 ? 0.03 * phaseIndex : 0;
-    return [name, { x: 0.5 + (isRight ? offsetX : -offsetX), y: y - lift, confidence: 0.9 }];
+    return { x: 0.5 + (isRight ? offsetX : -offsetX), y: y - lift, confidence: 0.9 };
   });
   return {
     tMs: phaseIndex * FRAME_INTERVAL_MS,
     phase: PHASES[phaseIndex],
-    joints: Object.fromEntries(joints),
+    joints,
     angles: {
       plant_knee: 170,
       kicking_hip: 165,
@@ -62,13 +64,11 @@ function createFrame(phaseIndex: number): PoseFrame {
  */
 export function createMeasured(overallScore: number, variant = 0): Measured {
   const offsetFromBands = (scale: number): Measured =>
-    Object.fromEntries(
-      CHECK_KEYS.map((checkKey, index) => {
-        const { min, max } = getBand(checkKey, DEFAULT_ANSWERS);
-        const direction = Math.sin(2.3 * index + 1) + 0.3 * Math.sin(variant * (index + 1.7));
-        return [checkKey, (min + max) / 2 + scale * direction * (max - min)];
-      }),
-    ) as Measured;
+    createRecord(CHECK_KEYS, (checkKey, index) => {
+      const { min, max } = getBand(checkKey, DEFAULT_ANSWERS);
+      const direction = Math.sin(2.3 * index + 1) + 0.3 * Math.sin(variant * (index + 1.7));
+      return (min + max) / 2 + scale * direction * (max - min);
+    });
 
   let [lowScale, highScale] = [0, 20];
   for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {

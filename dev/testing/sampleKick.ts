@@ -2,16 +2,9 @@ import { TEST_ANSWERS } from './testAnswers';
 import { getBand } from '../../domain/scoring/bands';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 import { ANGLE_KEYS, CHECK_KEYS, JOINT_NAMES } from '../../schemas/terms';
+import { createRecord } from '../../utils/createRecord';
 
 // Synthetic requests for the server's tests and benchmark.
-
-function createRecord<Key extends string, Value>(
-  keys: readonly Key[],
-  getValue: (key: Key, index: number) => Value,
-): Record<Key, Value> {
-  const entries = keys.map((key, index) => [key, getValue(key, index)]);
-  return Object.fromEntries(entries) as Record<Key, Value>;
-}
 
 /** Every value has full precision, which makes the longest JSON. */
 function createFrame(tMs: number, isInterpolated: boolean): PoseFrame {

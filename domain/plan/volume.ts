@@ -21,6 +21,10 @@ const PEAK_VOLUMES: Record<Level, Pick<WeekVolume, 'kickingDayCount' | 'kicksPer
 /** Each week's fraction of the peak kick count and of the make range. Every fourth is lighter. */
 const WEEK_LOADS = [0.7, 0.8, 0.9, 0.7, 0.8, 0.9, 1, 0.7, 0.9, 1, 1, 0.7];
 
+export function computeSafeDailyKickCount(level: Level): number {
+  return Math.floor(SAFE_WEEKLY_KICK_COUNTS[level] / PEAK_VOLUMES[level].kickingDayCount);
+}
+
 export function computeWeekVolume(answers: Answers, weekNo: number, drillReps: number): WeekVolume {
   const peakVolume = PEAK_VOLUMES[answers.level];
   const load = WEEK_LOADS[weekNo - 1];

@@ -4,15 +4,7 @@ import { countRecentEntries } from './entries';
 import type { KickDay } from '../../schemas/kickDay';
 import type { Level } from '../../schemas/terms';
 import type { LocalDate } from '../../utils/localDate';
-import { SAFE_WEEKLY_KICK_COUNTS } from '../plan/volume';
-
-/** The safe count of a week, divided by the level's kicking days. */
-const SAFE_DAILY_KICK_COUNTS: Record<Level, number> = {
-  youth: 25,
-  high_school: 37,
-  college: 37,
-  adult: 27,
-};
+import { computeSafeDailyKickCount, SAFE_WEEKLY_KICK_COUNTS } from '../plan/volume';
 
 /** Suggests stopping once `days`, which hold one kicker's kicks, reach a safe count. */
 export function findRestAdvice(
@@ -23,7 +15,7 @@ export function findRestAdvice(
   const dayKickCount = countRecentEntries(days, today, 1);
   const weekKickCount = countRecentEntries(days, today, daysInWeek);
 
-  if (dayKickCount >= SAFE_DAILY_KICK_COUNTS[level]) {
+  if (dayKickCount >= computeSafeDailyKickCount(level)) {
     return `That’s ${dayKickCount} kicks today, enough for your level. Time to stop.`;
   }
   if (weekKickCount >= SAFE_WEEKLY_KICK_COUNTS[level]) {

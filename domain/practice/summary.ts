@@ -8,7 +8,7 @@ import { isFilmed, type PracticeEntry } from './entries';
 import type { KickChecks } from './focus';
 import type { Kick } from '../../schemas/kick';
 import { listDoneKicks } from '../kicks/kickLists';
-import { computeMakeRate, isMake, type MakeRate } from '../progress/makeRate';
+import { computeMakeRate, isMake, listMakeDistancesYd, type MakeRate } from '../progress/makeRate';
 import { computeAverageScore } from '../progress/scoreStatistics';
 import { scoreChecks } from '../scoring/scoreChecks';
 import { getVerdict } from '../scoring/verdicts';
@@ -47,7 +47,7 @@ function compareBestFirst(a: Kick, b: Kick): number {
 export function summarizePractice(entries: PracticeEntry[]): PracticeSummary {
   const filmedKicks = entries.filter(isFilmed);
   const kickChecks = listKickChecks(filmedKicks);
-  const makeDistancesYd = entries.filter(isMake).flatMap(({ spot }) => spot?.distanceYd ?? []);
+  const makeDistancesYd = listMakeDistancesYd(entries);
   return {
     entries,
     filmedKicks,

@@ -32,6 +32,14 @@ export function computeMakeRate(kicks: readonly SeasonKick[]): MakeRate {
   return { makeCount, attemptCount, percent };
 }
 
+export function describeMakeRate({ makeCount, attemptCount }: MakeRate): string {
+  return `${makeCount} of ${attemptCount} made`;
+}
+
+export function listMakeDistancesYd(kicks: readonly SeasonKick[]): number[] {
+  return kicks.filter(isMake).flatMap(({ spot }) => spot?.distanceYd ?? []);
+}
+
 /** Null for a kick without a spot. */
 export function getDistanceBin({ spot }: SeasonKick): number | null {
   return spot && Math.floor(spot.distanceYd / DISTANCE_BIN_YD);

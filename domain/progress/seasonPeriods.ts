@@ -7,7 +7,7 @@ import {
   DISTANCE_BIN_YD,
   getDistanceBin,
   hasOutcome,
-  isMake,
+  listMakeDistancesYd,
   type MakeRate,
 } from './makeRate';
 import { computeAverageScore, computeScoreSpread } from './scoreStatistics';
@@ -66,7 +66,7 @@ function listPractices(kicks: readonly SeasonKick[]): Period[] {
 
 /** The longest make for which at least half of the kicks in the 5 yards up to it were made. */
 function findRangeYd(kicks: readonly SeasonKick[]): number | null {
-  const makeDistancesYd = kicks.filter(isMake).flatMap(({ spot }) => spot?.distanceYd ?? []);
+  const makeDistancesYd = listMakeDistancesYd(kicks);
   const isInRange = (maxYd: number): boolean => {
     const { makeCount, attemptCount } = computeMakeRate(
       kicks.filter(

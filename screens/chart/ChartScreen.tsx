@@ -9,7 +9,7 @@ import { MakeTally } from '../../components/results/MakeTally';
 import { ResultStrip } from '../../components/results/ResultStrip';
 import { SpotButton } from '../../components/SpotButton';
 import { Button, IconButton, Notice, Screen, Text } from '../../components/ui';
-import { computeMakeRate } from '../../domain/progress/makeRate';
+import { computeMakeRate, describeMakeRate } from '../../domain/progress/makeRate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -18,7 +18,7 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
   const { practiceId, entries, spot, restAdvice } = charting;
   const makeRate = computeMakeRate(entries);
   const hasResults = makeRate.attemptCount > 0;
-  useAnnouncement(hasResults ? `${makeRate.makeCount} of ${makeRate.attemptCount} made` : null);
+  useAnnouncement(hasResults ? describeMakeRate(makeRate) : null);
 
   // In the footer, the pad stays under the thumb however the tally above it grows.
   const footer = (
@@ -37,11 +37,7 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
   );
 
   return (
-    <Screen
-      title="Chart"
-      onBack={navigation.goBack}
-      footer={footer}
-    >
+    <Screen title="Chart" onBack={navigation.goBack} footer={footer}>
       <KeepAwake />
       <KickerButton className="self-stretch" />
       <View className="flex-row items-center justify-between gap-3">

@@ -1,6 +1,8 @@
 import { findNearestFrame } from '../../components/viewer/frameLookup';
 import type { Joint, KickAnalysis, PoseFrame } from '../../schemas/analysis';
-import { JOINT_NAMES, OTHER_FOOT, type JointName } from '../../schemas/terms';
+import { JOINT_NAMES, OTHER_FOOT } from '../../schemas/terms';
+import { createRecord } from '../../utils/createRecord';
+import { computeDistance } from '../../utils/geometry';
 
 type Joints = PoseFrame['joints'];
 
@@ -19,7 +21,7 @@ function findBodyAnchor({ frames, eventsMs, frameSize, foot }: KickAnalysis): Bo
   });
   const length = chain
     .slice(1)
-    .reduce((sum, { x, y }, index) => sum + Math.hypot(x - chain[index].x, y - chain[index].y), 0);
+    .reduce((sum, point, index) => sum + computeDistance(point, chain[index]), 0);
   return { ...chain[0], length };
 }
 
@@ -61,8 +63,5 @@ export function alignReferencePose(
     confidence,
   });
   const { joints } = findNearestFrame(reference.frames, referenceTimeMs);
-  return Object.fromEntries(JOINT_NAMES.map((name) => [name, alignJoint(joints[name])])) as Record<
-    JointName,
-    Joint
-  >;
+  return createRecord(JOINT_NAMES, (name) => alignJoint(joints[name]));
 }

@@ -5,7 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { Text } from '../../components/ui';
 import { HASH_LABELS } from '../../domain/kicks/outcomeWording';
 import type { DistanceRange } from '../../domain/progress/distanceRanges';
-import type { MakeRate } from '../../domain/progress/makeRate';
+import { describeMakeRate, type MakeRate } from '../../domain/progress/makeRate';
 import { useTheme } from '../../hooks/useTheme';
 import { HASHES } from '../../schemas/kick';
 
@@ -44,7 +44,7 @@ function ZoneMarker({ label, rate }: { label: string; rate: MakeRate }): ReactEl
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${makeCount} of ${attemptCount} made`}
+      aria-label={`${label}: ${describeMakeRate(rate)}`}
       className={`rounded-full border px-2 py-1 ${fillClassName}`}
     >
       <Text

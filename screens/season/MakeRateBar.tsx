@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/ui';
 import type { DistanceRange } from '../../domain/progress/distanceRanges';
+import { describeMakeRate } from '../../domain/progress/makeRate';
 
 export function MakeRateBar({ range }: { range: DistanceRange }): ReactElement {
   const { makeCount, attemptCount, percent } = range.makeRate;
@@ -10,7 +11,7 @@ export function MakeRateBar({ range }: { range: DistanceRange }): ReactElement {
     <View
       accessible
       role="group"
-      aria-label={`From ${range.label} yards: ${percent}%, ${makeCount} of ${attemptCount} made`}
+      aria-label={`From ${range.label} yards: ${percent}%, ${describeMakeRate(range.makeRate)}`}
       className="gap-1"
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -8,8 +8,19 @@ const createDay = (date, kickCount, attemptCount = 0) => ({
 });
 const adviseYouth = (...days) => findRestAdvice(days, 'youth', TODAY);
 
-test('a youth is told to stop at 25 kicks in a day, charted ones included', () => {
-  expect(adviseYouth(createDay(TODAY, 24))).toBeNull();
+test.each([
+  ['youth', 25],
+  ['high_school', 37],
+  ['college', 37],
+  ['adult', 27],
+])('level %s is told to stop from %i kicks in a day', (level, kickCount) => {
+  expect(findRestAdvice([createDay(TODAY, kickCount - 1)], level, TODAY)).toBeNull();
+  expect(findRestAdvice([createDay(TODAY, kickCount)], level, TODAY)).toContain(
+    `${kickCount} kicks today`,
+  );
+});
+
+test('the daily count includes charted kicks', () => {
   expect(adviseYouth(createDay(TODAY, 20, 5))).toMatch(/^That’s 25 kicks today/);
 });
 
