@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { getKickTone } from './ScoreBadge';
+import { getKickTone } from './scoreTones';
 import { FontScaleLimit, Text } from './ui';
 import { TONES } from './ui/tones';
 import { useTheme } from '../hooks/useTheme';

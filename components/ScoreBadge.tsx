@@ -2,31 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './ui';
-import { TONES, type Tone } from './ui/tones';
-import { gradeKick, MIN_FAIR_SCORE, type Grade } from '../domain/scoring/gradeKick';
+import { TONES } from './ui/tones';
 import type { KickScores } from '../schemas/kick';
 import type { Verdict } from '../schemas/terms';
+import { getCheckTone, getKickTone } from './scoreTones';
 
 /** "100" then fits the badge without taking width from the text beside it. */
 const MAX_FONT_SCALE = 1.15;
-
-const GRADE_TONES: Record<Grade, Tone> = {
-  good: 'success',
-  fair: 'warning',
-  poor: 'danger',
-  unclear: 'info',
-};
-
-export function getKickTone(scores: KickScores): Tone {
-  return GRADE_TONES[gradeKick(scores)];
-}
-
-/** One check's colour follows its verdict, so that it never says more than the verdict does. */
-export function getCheckTone(score: number, verdict: Verdict): Tone {
-  if (verdict === 'unclear') return 'info';
-  if (verdict === 'within') return 'success';
-  return score >= MIN_FAIR_SCORE ? 'warning' : 'danger';
-}
 
 /** A kick's overall score, or the score of one check. */
 type ScoreBadgeProps = { scores: KickScores } | { score: number; verdict: Verdict };

@@ -26,6 +26,12 @@ export function useStores(): Stores {
   return useAppContext().stores;
 }
 
+/** For the functions of `state/` that take both stores and services. It subscribes to nothing. */
+export function useStoresWithServices(): Stores & { services: Services } {
+  const { stores, services } = useAppContext();
+  return { ...stores, services };
+}
+
 /** `selector` must return a stable value; wrap one that builds an object in `useShallow`. */
 export function useAppStore<Name extends keyof Stores, Selection>(
   name: Name,

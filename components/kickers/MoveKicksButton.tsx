@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { KickerChoices } from './KickerChoices';
 import { getKickerName } from '../../domain/kickers/kickerNames';
 import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
-import { useServices, useStores } from '../../hooks/useAppContext';
+import { useStoresWithServices } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useKicker, useKickers } from '../../hooks/useKicker';
 import type { Kicker } from '../../schemas/kicker';
@@ -19,7 +19,7 @@ interface MoveKicksButtonProps {
 
 /** A lone kicker sees nothing. */
 export function MoveKicksButton({ entries, onMoved }: MoveKicksButtonProps): ReactElement | null {
-  const context = { ...useStores(), services: useServices() };
+  const context = useStoresWithServices();
   const kickers = useKickers();
   const owner = useKicker(entries[0].kickerId);
   const [isOpen, setIsOpen] = useState(false);

@@ -8,7 +8,7 @@ import {
   type BackupWording,
 } from '../../domain/backup/BackupError';
 import { isKickerAmbiguous } from '../../domain/backup/mergeKickers';
-import { useServices, useStores } from '../../hooks/useAppContext';
+import { useStoresWithServices } from '../../hooks/useAppContext';
 import type { BackupKicker } from '../../schemas/backup';
 import type { BackupStage, BackupTask } from '../../state/backup/backupTask';
 import { createBackup } from '../../state/backup/createBackup';
@@ -37,7 +37,7 @@ interface BackupActions {
 }
 
 export function useBackupActions(): BackupActions {
-  const context = { ...useStores(), services: useServices() };
+  const context = useStoresWithServices();
   const { archives, crashReporter, sharing } = context.services;
   const [progress, setProgress] = useState<BackupActions['progress']>(null);
   const [question, setQuestion] = useState<BackupActions['question']>(null);

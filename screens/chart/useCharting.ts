@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { findLastSpot } from '../../domain/kicks/kickLists';
 import { isFilmed, listDayEntries, type PracticeEntry } from '../../domain/practice/entries';
 import { findRestAdvice } from '../../domain/practice/restAdvice';
-import { useAppStore, useServices, useStores } from '../../hooks/useAppContext';
+import { useAppStore, useStoresWithServices } from '../../hooks/useAppContext';
 import { useFailureHandler } from '../../hooks/useFailureHandler';
 import { useKicker } from '../../hooks/useKicker';
 import { useKickDays } from '../../hooks/useKicks';
@@ -27,7 +27,7 @@ interface Charting {
 
 /** Without `storedPracticeId`, attempts join today's kicks outside any hands-free practice. */
 export function useCharting(storedPracticeId: string | undefined): Charting {
-  const context = { services: useServices(), kicks: useStores().kicks };
+  const context = useStoresWithServices();
   const kicker = useKicker();
   const days = useKickDays();
   const today = useAppStore('device', (state) => state.today);

@@ -5,21 +5,16 @@ import { CollapsedRowGroup } from './CollapsedRowGroup';
 import { buildRecordingRow } from './recordingViewModel';
 import { DiscardRecordingSheet } from '../../components/DiscardRecordingSheet';
 import { Button, Row } from '../../components/ui';
-import { isOwnedBy } from '../../domain/kicks/kickLists';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useKicker, useKickers } from '../../hooks/useKicker';
 import { formatCount } from '../../utils/formatCount';
 import { formatDateTime } from '../../utils/formatTime';
+import { useKickerRecordings } from '../../hooks/useKickerRecordings';
 
 export function RecordingList(): ReactElement {
   const navigation = useNavigation();
-  const kicker = useKicker();
-  const kickers = useKickers();
   const days = useAppStore('kicks', (state) => state.days);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const rows = useAppStore('recordings', (state) => state.recordings)
-    .filter((recording) => isOwnedBy(recording, kicker, kickers))
-    .map((recording) => buildRecordingRow(recording, days));
+  const rows = useKickerRecordings().map((recording) => buildRecordingRow(recording, days));
   const finishedRecordings = rows.filter((row) => row.isFinished).map((row) => row.recording);
 
   return (

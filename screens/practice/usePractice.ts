@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { findLastSpot } from '../../domain/kicks/kickLists';
-import { useServices, useStores } from '../../hooks/useAppContext';
+import { useStoresWithServices } from '../../hooks/useAppContext';
 import { useKicks } from '../../hooks/useKicks';
 import { createPracticeStores, type PracticeStores } from '../../state/practice/practiceStore';
 
 /** A practice that lasts at most as long as the screen. Its kicks are analysed afterwards too. */
 export function usePractice(): PracticeStores {
-  const context = { ...useStores(), services: useServices() };
+  const context = useStoresWithServices();
   const kicks = useKicks();
   const [stores] = useState(() => createPracticeStores(context, findLastSpot(kicks)));
   useEffect(() => () => void stores.practice.getState().endPractice(), [stores]);

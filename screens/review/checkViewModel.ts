@@ -1,4 +1,4 @@
-import { getCheckTone } from '../../components/ScoreBadge';
+import { getCheckTone } from '../../components/scoreTones';
 import { TONES } from '../../components/ui/tones';
 import type { ColorToken } from '../../constants/colors';
 import {

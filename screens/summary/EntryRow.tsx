@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
 import { RESULT_ICONS, RESULT_ORDER } from '../../components/results/resultStyles';
-import { getKickTone } from '../../components/ScoreBadge';
+import { getKickTone } from '../../components/scoreTones';
 import { Icon, Text, useDoubleTapGuard } from '../../components/ui';
 import { TONES } from '../../components/ui/tones';
 import { describeSpot, RESULT_LABELS } from '../../domain/kicks/outcomeWording';

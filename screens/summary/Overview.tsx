@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { NextTimeCard } from './NextTimeCard';
 import { PatternSection } from './PatternSection';
-import { DoubtfulRecordings, EarlyEndNotice, UnscoredNotice } from './PracticeNotices';
+import { EarlyEndNotice, UnscoredNotice } from './PracticeNotices';
 import { PracticeResults } from './PracticeResults';
 import { KickThumbnail } from '../../components/kickList/KickThumbnail';
 import { ScoreBadge } from '../../components/ScoreBadge';
 import { Card, EmptyState, Row, RowGroup } from '../../components/ui';
 import { describeOutcome } from '../../domain/kicks/outcomeWording';
 import type { PracticeSummary } from '../../domain/practice/summary';
+import { DoubtfulRecordings } from './DoubtfulRecordings';
 
 interface OverviewProps {
   practiceId: string;

@@ -3,17 +3,12 @@ import type { ReactElement } from 'react';
 
 import { describeEarlyEnd } from './summaryWording';
 import { needsUserAction } from '../../components/kickQuestions/userAction';
-import { Button, Notice, Row, RowGroup } from '../../components/ui';
-import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
+import { Button, Notice } from '../../components/ui';
 import { describeActivity } from '../../domain/kicks/activityWording';
-import { isOwnedBy } from '../../domain/kicks/kickLists';
-import { listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import { findPractice, getPracticeId } from '../../domain/practice/entries';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useKicker, useKickers } from '../../hooks/useKicker';
 import { useUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import { formatCount } from '../../utils/formatCount';
-import { formatClockTime } from '../../utils/formatTime';
 
 interface PracticeProps {
   practiceId: string;
@@ -53,39 +48,5 @@ export function UnscoredNotice({ practiceId }: PracticeProps): ReactElement | nu
         />
       )}
     </Notice>
-  );
-}
-
-/** The practice's saved recordings that gave no kick. */
-export function DoubtfulRecordings({ practiceId }: PracticeProps): ReactElement | null {
-  const navigation = useNavigation();
-  const kicker = useKicker();
-  const kickers = useKickers();
-  const days = useAppStore('kicks', (state) => state.days);
-  const progressByRecordingId = useAppStore('tracking', (state) => state.progressByRecordingId);
-  const recordings = useAppStore('recordings', (state) => state.recordings).filter(
-    (recording) =>
-      recording.practiceId === practiceId &&
-      isOwnedBy(recording, kicker, kickers) &&
-      listRecordingKicks(days, recording).length === 0,
-  );
-  if (recordings.length === 0) return null;
-
-  return (
-    <RowGroup title="These may be kicks" footnote="Trim one to add it to this practice.">
-      {recordings.reverse().map((recording) => {
-        const { id, refusalCode } = recording;
-        const status = refusalCode ? CLIP_REFUSAL_MESSAGES[refusalCode] : 'Ready to trim';
-        return (
-          <Row
-            key={id}
-            icon="cut-outline"
-            title={`Video · ${formatClockTime(recording)}`}
-            subtitle={progressByRecordingId[id] ? 'Waiting to be measured' : status}
-            onPress={() => navigation.navigate('Trim', { recordingId: id })}
-          />
-        );
-      })}
-    </RowGroup>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { PracticeEntry } from '../../domain/practice/entries';
-import { useServices, useStores } from '../../hooks/useAppContext';
+import { useStoresWithServices } from '../../hooks/useAppContext';
 import { useFailureHandler } from '../../hooks/useFailureHandler';
 import type { KickSpot } from '../../schemas/kick';
 import type { OutcomeResult } from '../../schemas/terms';
@@ -23,7 +23,7 @@ export interface EntryEditor {
 }
 
 export function useEntryEditor(entries: PracticeEntry[]): EntryEditor {
-  const context = { services: useServices(), kicks: useStores().kicks };
+  const context = useStoresWithServices();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [spotEntries, editSpot] = useState<PracticeEntry[]>([]);
   const handleFailure = useFailureHandler(
