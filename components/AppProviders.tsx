@@ -21,7 +21,7 @@ export function AppProviders({ services, stores, children }: AppProvidersProps):
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
-  // The keyboard, pickers and share sheet follow this.
+  // Sets the scheme of native UI: the keyboard, pickers and the share sheet.
   useEffect(() => colorScheme.set(appearance), [appearance]);
 
   return (

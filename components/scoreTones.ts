@@ -14,7 +14,7 @@ export function getKickTone(scores: KickScores): Tone {
   return GRADE_TONES[gradeKick(scores)];
 }
 
-/** One check's colour follows its verdict, so that it never says more than the verdict does. */
+/** `verdict` selects the tone. `score` only grades a fault. */
 export function getCheckTone(score: number, verdict: Verdict): Tone {
   if (verdict === 'unclear') return 'info';
   if (verdict === 'within') return 'success';

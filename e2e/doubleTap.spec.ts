@@ -1,11 +1,11 @@
 import { expect, test, type Locator } from '@playwright/test';
 
-import { launchApp, pressButton, waitOutDoubleTap } from './support/app';
+import { launchApp, pressButton, waitForDoubleTapInterval } from './support/app';
 import { expectAfterTracking, uploadClip } from './support/kickFlow';
 import { getSampleClipPath } from '../dev/analysis/sampleClips';
 
 async function doubleTap(control: Locator) {
-  await waitOutDoubleTap(control.page());
+  await waitForDoubleTapInterval(control.page());
   await control.dblclick();
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-import { Level } from './Level';
+import { TiltIndicator } from './TiltIndicator';
 import { VIDEO_COLORS } from '../../constants/colors';
 import { useKicker } from '../../hooks/useKicker';
 import { VideoCaption } from '../viewer/VideoCaption';
@@ -13,7 +13,7 @@ const BODY_OUTLINE =
 
 interface FramingOverlayProps {
   caption: string;
-  /** Sits at the bottom, above the level. */
+  /** Rendered at the bottom, above `TiltIndicator`. */
   children: ReactNode;
 }
 
@@ -42,7 +42,7 @@ export function FramingOverlay({ caption, children }: FramingOverlayProps): Reac
         </Svg>
       </View>
       <View className="min-h-7 flex-row justify-center">{children}</View>
-      <Level />
+      <TiltIndicator />
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { formatClockTime } from '../../utils/formatTime';
 import { groupBy } from '../../utils/groupBy';
 import { addLocalDays, type LocalDate } from '../../utils/localDate';
 
-/** More than fills the tallest phone. */
+/** Rows per page; exceeds the rows that fit the tallest phone. */
 export const HISTORY_PAGE_SIZE = 20;
 
 interface HistoryInputs {
@@ -44,7 +44,7 @@ interface DamagedItem extends BaseItem {
   kind: 'damaged';
 }
 
-/** Heads a practice's kicks, and stands for those that have no video. */
+/** The header row of a practice. Attempts without video have no row of their own. */
 export interface PracticeItem extends BaseItem {
   kind: 'practice';
   practiceId: string;
@@ -95,7 +95,7 @@ function createPracticeItem(practiceId: string, entries: PracticeEntry[]): Pract
   };
 }
 
-/** A day's only filmed kick is no practice, unless it was filmed hands-free. */
+/** Omits the `PracticeItem` for a single filmed kick without a `practiceId`. */
 function listPracticeItems(practiceId: string, entries: PracticeEntry[]): HistoryItem[] {
   const kickItems = entries.flatMap((entry, index): KickItem[] =>
     isFilmed(entry)

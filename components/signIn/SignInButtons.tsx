@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FAILURE_NOTICES, PROVIDER_NAMES } from './signInWording';
+import { SIGN_IN_FAILURE_NOTICES, PROVIDER_NAMES } from './signInWording';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { SIGN_IN_PROVIDERS, type SignInProvider } from '../../schemas/account';
@@ -26,7 +26,7 @@ export function SignInButtons({ onSignedIn }: { onSignedIn?: () => void }): Reac
 
   return (
     <View className="gap-2">
-      {failure && <Notice isAnnounced {...FAILURE_NOTICES[failure]} />}
+      {failure && <Notice isAnnounced {...SIGN_IN_FAILURE_NOTICES[failure]} />}
       {SIGN_IN_PROVIDERS.map((provider) => (
         <Button
           key={provider}

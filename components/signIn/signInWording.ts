@@ -5,7 +5,7 @@ import type { Tone } from '../ui';
 
 export const PROVIDER_NAMES: Record<SignInProvider, string> = { apple: 'Apple', google: 'Google' };
 
-export const FAILURE_NOTICES: Record<
+export const SIGN_IN_FAILURE_NOTICES: Record<
   SignInFailure['status'],
   { tone: Tone; title: string; message: string }
 > = {

@@ -7,14 +7,14 @@ const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 48;
 
 interface Control {
-  /** A stepper takes each tap on itself, however quick. */
+  /** True accepts repeated taps on this control at any interval, as a stepper needs. */
   isRepeatable: boolean;
 }
 
 interface Tap extends Point {
   timeMs: number;
   control: Control;
-  /** The controls that the user could have meant to tap next. */
+  /** The controls that were mounted at `timeMs`. */
   mountedControls: Set<Control>;
 }
 

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 
 import { Skeleton } from './Skeleton';
 import { Tracer } from './Tracer';
-import { computeVideoLayout, findFramedBox, type Framing } from './videoLayout';
+import { computeVideoLayout, findFramedBox, type ViewportFraming } from './videoLayout';
 import type { KickAnalysis, PoseFrame } from '../../schemas/analysis';
 
 export interface PoseViewportProps {
@@ -14,7 +14,7 @@ export interface PoseViewportProps {
   referenceJoints?: PoseFrame['joints'] | null;
   label: string;
   height: number;
-  framing?: Framing;
+  framing?: ViewportFraming;
   /** True draws the ball's whole path. `frame` must then be the one at contact. */
   isTracerComplete?: boolean;
   /** The video or image of the frame. It fills a box of the frame's aspect ratio. */

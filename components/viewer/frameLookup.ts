@@ -24,7 +24,7 @@ export function findNearestFrame(frames: readonly PoseFrame[], timeMs: number): 
   return neighbours[findNearestIndex(timesMs, timeMs)];
 }
 
-/** The frame that stands for `phase`, or null when the clip has none in that phase. */
+/** The representative frame of `phase`, or null when the clip has none in that phase. */
 export function findPhaseFrame({ frames, eventsMs }: KickAnalysis, phase: Phase): PoseFrame | null {
   const phaseFrames = frames.filter((frame) => frame.phase === phase);
   if (phaseFrames.length === 0) return null;

@@ -3,14 +3,14 @@ import { Platform } from 'react-native';
 
 /**
  * After a seek, Android shows the first frame at or after the position, and iOS the last frame at
- * or before it. Frame times are rounded to milliseconds, so aim just to the safe side.
+ * or before it. Frame times are rounded to milliseconds, so the position is offset by 1 ms.
  */
 const SEEK_OFFSET_MS = Platform.OS === 'android' ? -1 : 1;
 
 export function configurePlayer(player: VideoPlayer): void {
   player.muted = true;
   player.audioMixingMode = 'mixWithOthers';
-  // A seek to a nearby frame would put the skeleton beside the body.
+  // An inexact seek would misalign the skeleton and the video.
   player.seekTolerance = { toleranceBefore: 0, toleranceAfter: 0 };
 }
 

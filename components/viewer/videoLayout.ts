@@ -18,7 +18,7 @@ export interface VideoLayout extends Size {
 }
 
 /** `flight` shows the kicker, the ball's path and the uprights, or the whole frame without a path. */
-export type Framing = 'kicker' | 'flight';
+export type ViewportFraming = 'kicker' | 'flight';
 
 export const WHOLE_FRAME: FrameBox = { left: 0, top: 0, right: 1, bottom: 1 };
 
@@ -53,7 +53,7 @@ export function findKickerBox({ frames, eventsMs, frameSize }: KickAnalysis): Fr
   };
 }
 
-export function findFramedBox(analysis: KickAnalysis, framing: Framing): FrameBox {
+export function findFramedBox(analysis: KickAnalysis, framing: ViewportFraming): FrameBox {
   const kickerBox = findKickerBox(analysis);
   if (framing === 'kicker') return kickerBox;
   if (!analysis.ballTrack) return WHOLE_FRAME;
@@ -76,10 +76,10 @@ function computeOffset(
   videoLength: number,
   viewportLength: number,
 ): number {
-  const slack = viewportLength - videoLength;
-  return slack >= 0
-    ? slack / 2
-    : clamp(viewportLength / 2 - centerFraction * videoLength, slack, 0);
+  const freeLength = viewportLength - videoLength;
+  return freeLength >= 0
+    ? freeLength / 2
+    : clamp(viewportLength / 2 - centerFraction * videoLength, freeLength, 0);
 }
 
 /** The largest undistorted placement of the frame that keeps all of `box` inside the viewport. */

@@ -5,16 +5,16 @@ import { getEmulatorPort, type DevAddress } from '../endpoints';
 import { getDevCoachSettings } from '../functions/devCoachSettings';
 import { startHttpServer } from '../functions/startHttpServer';
 
-async function checkCommand(command: string, remedy: string): Promise<void> {
+async function checkCommand(command: string, installHint: string): Promise<void> {
   await promisify(exec)(command).catch((cause: unknown) => {
-    throw new Error(`\`${command}\` failed. ${remedy}`, { cause });
+    throw new Error(`\`${command}\` failed. ${installHint}`, { cause });
   });
 }
 
 async function checkPort(host: string, port: number): Promise<void> {
   const server = await startHttpServer(() => {}, { host, port }).catch((cause: unknown) => {
-    const remedy = 'Stop the program that uses it, or choose another port.';
-    throw new Error(`The emulators cannot listen on ${host}:${port}. ${remedy}`, { cause });
+    const hint = 'Stop the program that uses it, or choose another port.';
+    throw new Error(`The emulators cannot listen on ${host}:${port}. ${hint}`, { cause });
   });
   await server.stop();
 }

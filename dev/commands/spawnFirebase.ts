@@ -32,7 +32,7 @@ export function spawnFirebase(options: FirebaseOptions): FirebaseProcess {
   const flags = ['--only', 'auth,firestore,functions', '--project', DEV_PROJECT_ID];
   const child = spawn('firebase', ['emulators:exec', ...flags, KEEP_ALIVE_SCRIPT], {
     cwd: projectDirectory,
-    // Keeps the terminal's Ctrl-C away from the CLI.
+    // A separate process group does not receive the terminal's SIGINT.
     detached: true,
     stdio: ['pipe', logDescriptor, logDescriptor],
     env: {

@@ -1,6 +1,6 @@
 import type { ClipRefusalCode } from './clipRefusal';
 
-/** The analysis never saw the movement. */
+/** Refusals of the file itself, which give no evidence about its content. */
 const FILE_REFUSAL_CODES: ClipRefusalCode[] = ['empty_file', 'damaged_file', 'undecodable'];
 
 /** Whether footage that live detection reported, and the analysis refused, can still hold a kick. */

@@ -23,7 +23,7 @@ export interface Tilt {
 
 const MIN_READING_COUNT = 10;
 const MAX_STEADY_OFFSET_DEG = 2;
-/** The other readings allow for the taps that start and stop a recording. */
+/** Tolerates the outliers from the taps that start and stop a recording. */
 const MIN_STEADY_FRACTION = 0.8;
 
 export function computeTilt({ x, y, z }: Gravity): Tilt {

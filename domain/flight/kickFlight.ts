@@ -16,7 +16,7 @@ export function getPostWidth({ postWidth, level }: KickerAnswers): PostWidth {
   return postWidth ?? DEFAULT_POST_WIDTHS[level];
 }
 
-/** What the user has said about the goal and the kicker. */
+/** The user-supplied inputs of the flight estimate. */
 export function getFlightOptions({ answers, spot, spotSource }: Kick): {
   postWidthM: number;
   distanceYd?: number;

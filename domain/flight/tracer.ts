@@ -4,7 +4,7 @@ import { findBracket, interpolateAt } from '../../utils/timeSeries';
 
 // Every point is in fractions of the upright frame.
 
-function interpolatePoint(points: TimedPoint[], tMs: number): Point {
+function interpolatePath(points: TimedPoint[], tMs: number): Point {
   const listValues = (key: keyof TimedPoint): number[] => points.map((point) => point[key]);
   const bracket = findBracket(listValues('tMs'), tMs);
   return { x: interpolateAt(listValues('x'), bracket), y: interpolateAt(listValues('y'), bracket) };
@@ -12,13 +12,13 @@ function interpolatePoint(points: TimedPoint[], tMs: number): Point {
 
 /** Where a distant point of the frame at contact, such as an upright, shows at `tMs`. */
 export function convertFromContactFrame(track: BallTrack, point: Point, tMs: number): Point {
-  const shift = interpolatePoint(track.cameraShifts, tMs);
+  const shift = interpolatePath(track.cameraShifts, tMs);
   return { x: point.x + shift.x, y: point.y + shift.y };
 }
 
 /** Where a distant point of the frame at `tMs`, such as a tap on an upright, shows at contact. */
 export function convertToContactFrame(track: BallTrack, point: Point, tMs: number): Point {
-  const shift = interpolatePoint(track.cameraShifts, tMs);
+  const shift = interpolatePath(track.cameraShifts, tMs);
   return { x: point.x - shift.x, y: point.y - shift.y };
 }
 
@@ -28,11 +28,12 @@ export function convertToContactFrame(track: BallTrack, point: Point, tMs: numbe
  */
 export function listTracerPoints(track: BallTrack, tMs: number): Point[] {
   if (tMs <= track.path[0].tMs) return [];
-  const steadyPath = track.path.map((point) => ({
+  const stabilizedPath = track.path.map((point) => ({
     tMs: point.tMs,
     ...convertToContactFrame(track, point, point.tMs),
   }));
-  return [...steadyPath.filter((point) => point.tMs < tMs), interpolatePoint(steadyPath, tMs)].map(
-    (point) => convertFromContactFrame(track, point, tMs),
-  );
+  return [
+    ...stabilizedPath.filter((point) => point.tMs < tMs),
+    interpolatePath(stabilizedPath, tMs),
+  ].map((point) => convertFromContactFrame(track, point, tMs));
 }

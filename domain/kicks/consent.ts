@@ -18,13 +18,13 @@ export function needsGuardian(level: Level): boolean {
   return level === 'youth' || level === 'high_school';
 }
 
-/** A level that needs a guardian wins, whether it is the kicker's now or that of one of `kicks`. */
+/** A level that needs a guardian takes precedence, on `kicker` or on any of `kicks`. */
 function getConsentLevel(kicker: Kicker, kicks: readonly Kick[]): Level {
   const levels = [kicker, ...kicks].map(({ answers }) => answers.level);
   return levels.find(needsGuardian) ?? kicker.answers.level;
 }
 
-/** An adult's consent does not stand for a level that needs a guardian. */
+/** An adult's consent is not valid for a level that needs a guardian. */
 export function hasConsent(kicker: Kicker, kicks: readonly Kick[] = []): boolean {
   if (!kicker.consent) return false;
   return needsGuardian(kicker.consent.level) || !needsGuardian(getConsentLevel(kicker, kicks));

@@ -3,7 +3,7 @@ import { needsTracking } from './kickStates';
 import type { Kick } from '../../schemas/kick';
 import type { Kicker } from '../../schemas/kicker';
 
-/** Server errors that are no fault of a kick. They pause the upload queue, and fail nothing. */
+/** Server errors that are not specific to a kick. They pause the upload queue, and fail no kick. */
 const PAUSE_CODES = [
   'unreachable',
   'unavailable',

@@ -36,7 +36,7 @@ export function findKick(days: readonly KickDay[], kickId: string): Kick | undef
   }
 }
 
-/** The first kicker stands in for one whose record was lost, so that no kick is out of reach. */
+/** An unknown `kickerId` falls back to the first kicker, so that no kick is orphaned. */
 export function findKicker(
   kickers: readonly Kicker[],
   kickerId: string | null,

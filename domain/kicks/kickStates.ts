@@ -61,7 +61,7 @@ export function createDraftKick(
   };
 }
 
-/** What the user has said about the foot, the spot and the outcome stands. */
+/** Preserves a `foot`, `spot` or `outcome` that the user has set. */
 export function applyAnalysis(kick: Kick, analysis: KickMeasurements): Kick {
   const measurements = kickMeasurementsSchema.parse(analysis);
   const foot = kick.foot ?? (analysis.foot === kick.answers.foot ? analysis.foot : null);

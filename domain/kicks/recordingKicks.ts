@@ -8,7 +8,7 @@ import type { FoundKick, Recording } from '../../schemas/recording';
 const SAME_KICK_TOLERANCE_MS = 500;
 /** A kicker cannot strike two balls within this time. */
 const MIN_RESET_MS = 2_500;
-/** A stretch that is shorter than this cannot show a plant and a swing. */
+/** A shorter time range cannot contain a plant and a swing. */
 const MIN_SWING_MS = 300;
 
 export function listRecordingKicks(
@@ -37,7 +37,7 @@ export function listNewKicks(
   return foundKicks.filter(({ contactMs }) => !findKickAt(savedKicks, contactMs));
 }
 
-/** Whether a stretch of the recording is outside every trim and far enough from every contact. */
+/** Whether a range of the recording is outside every trim and far enough from every contact. */
 function hasRoomForMissedKick({ durationMs }: Recording, kicks: readonly Kick[]): boolean {
   const coveredRanges = kicks
     .filter(({ measurements }) => measurements !== null)

@@ -2,7 +2,7 @@
 import {
   countFault,
   findFocusStep,
-  hasGoodRun,
+  areLastVerdictsWithin,
   MIN_FIXABLE_KICK_COUNT,
   PATTERN_KICK_COUNT,
   PATTERN_WINDOW_KICK_COUNT,
@@ -61,7 +61,7 @@ function findCheckPattern(kicks: readonly KickChecks[], checkKey: CheckKey): Che
     findLastClusterIndex(kicks, fault) >= 0 || countVerdict('within') <= clearKickCount / 2;
   const clearVerdict = isRecurring ? fault.verdict : 'within';
   const verdict = clearKickCount === 0 ? 'unclear' : clearVerdict;
-  const isFixed = isFault(verdict) && hasGoodRun(kicks, fault);
+  const isFixed = isFault(verdict) && areLastVerdictsWithin(kicks, fault);
   return { checkKey, verdicts, verdict, kickCount: countVerdict(verdict), clearKickCount, isFixed };
 }
 

@@ -23,19 +23,19 @@ export interface FocusStep {
 export const PATTERN_WINDOW_KICK_COUNT = 5;
 export const PATTERN_KICK_COUNT = 3;
 const FIXED_KICK_COUNT = 3;
-/** A fault that showed only once may have been chance, so its absence is no fix. */
+/** A fault with fewer occurrences may be noise, and is never reported as `fixed`. */
 export const MIN_FIXABLE_KICK_COUNT = 2;
 
-function getVerdict(checks: KickChecks, { checkKey }: Fault): Verdict {
+function findCheckVerdict(checks: KickChecks, { checkKey }: Fault): Verdict {
   return checks.find((check) => check.checkKey === checkKey)?.verdict ?? 'unclear';
 }
 
 export function countFault(kicks: readonly KickChecks[], fault: Fault): number {
-  return kicks.filter((checks) => getVerdict(checks, fault) === fault.verdict).length;
+  return kicks.filter((checks) => findCheckVerdict(checks, fault) === fault.verdict).length;
 }
 
 /** Of the last kick's faults, the one that recent kicks show most often, then the worst. */
-function findLeadingFault(recentKicks: readonly KickChecks[]): Fault | undefined {
+function findMostFrequentFault(recentKicks: readonly KickChecks[]): Fault | undefined {
   const faults = [...recentKicks[recentKicks.length - 1]]
     .sort((a, b) => a.score - b.score)
     .flatMap(({ checkKey, verdict }) => (isFault(verdict) ? { checkKey, verdict } : []));
@@ -44,9 +44,9 @@ function findLeadingFault(recentKicks: readonly KickChecks[]): Fault | undefined
     : undefined;
 }
 
-/** Unclear verdicts neither count nor break the run. */
-export function hasGoodRun(kicks: readonly KickChecks[], focus: Fault): boolean {
-  const verdicts = kicks.map((checks) => getVerdict(checks, focus));
+/** Tests the last `FIXED_KICK_COUNT` verdicts that are not `unclear`. */
+export function areLastVerdictsWithin(kicks: readonly KickChecks[], focus: Fault): boolean {
+  const verdicts = kicks.map((checks) => findCheckVerdict(checks, focus));
   const lastVerdicts = verdicts.filter((verdict) => verdict !== 'unclear').slice(-FIXED_KICK_COUNT);
   return lastVerdicts.every((verdict) => verdict === 'within');
 }
@@ -56,7 +56,7 @@ function advanceFocus(
   hasHadFocus: boolean,
   kicks: readonly KickChecks[],
 ): FocusStep | undefined {
-  if (focus && hasGoodRun(kicks, focus)) {
+  if (focus && areLastVerdictsWithin(kicks, focus)) {
     const isFix = countFault(kicks, focus) >= MIN_FIXABLE_KICK_COUNT;
     return isFix
       ? { change: 'fixed', focus, verdict: 'within' }
@@ -64,13 +64,15 @@ function advanceFocus(
   }
 
   const recentKicks = kicks.slice(-PATTERN_WINDOW_KICK_COUNT);
-  const fault = findLeadingFault(recentKicks);
+  const fault = findMostFrequentFault(recentKicks);
   const isPattern = fault !== undefined && countFault(recentKicks, fault) >= PATTERN_KICK_COUNT;
-  const hasFaded = !focus || countFault(recentKicks, focus) < MIN_FIXABLE_KICK_COUNT;
-  if (fault && (!hasHadFocus || (isPattern && hasFaded))) {
+  const isFocusReplaceable = !focus || countFault(recentKicks, focus) < MIN_FIXABLE_KICK_COUNT;
+  if (fault && (!hasHadFocus || (isPattern && isFocusReplaceable))) {
     return { change: 'chosen', focus: fault, verdict: fault.verdict };
   }
-  return focus && { change: 'kept', focus, verdict: getVerdict(kicks[kicks.length - 1], focus) };
+  return (
+    focus && { change: 'kept', focus, verdict: findCheckVerdict(kicks[kicks.length - 1], focus) }
+  );
 }
 
 /** The step of the last of `kicks`, which are in time order. Undefined while there is no focus. */

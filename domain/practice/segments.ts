@@ -2,8 +2,8 @@
 import type { TimeRange } from '../clips/clipLimits';
 
 /**
- * The length at which a segment without a kick ends. The recorder misses a moment at each restart,
- * so a restart waits as long as it can for a time when nobody can be about to kick.
+ * The length at which a segment without a kick ends. The recorder drops frames at each restart,
+ * so the limit is longer for an activity in which a kick is more likely.
  */
 const MAX_SEGMENT_DURATIONS_MS = { idle: 20_000, person_in_view: 180_000, kicking: 200_000 };
 /** An unlikely kick may be the steps back from the ball, which the real kick follows this soon. */

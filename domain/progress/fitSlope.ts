@@ -3,7 +3,7 @@ import { studentt } from 'jstat';
 import { groupBy } from '../../utils/groupBy';
 import { computeMean } from '../../utils/statistics';
 
-export interface Sample {
+export interface RegressionSample {
   x: number;
   y: number;
   /** A variable whose linear effect on `y` is removed. */
@@ -45,9 +45,9 @@ function removeProjection(values: number[], predictor: number[]): number[] {
  * The least-squares slope of `y` on `x` at equal `covariate` and `stratum`, by the Frisch-Waugh
  * theorem. Null when those two leave no variation in `x` or in `y`, or no degree of freedom.
  */
-export function fitSlope(samples: readonly Sample[]): SlopeFit | null {
+export function fitSlope(samples: readonly RegressionSample[]): SlopeFit | null {
   const strata = [...groupBy(samples, ({ stratum }) => stratum)];
-  function centerByStratum(getValue: (sample: Sample) => number): number[] {
+  function centerByStratum(getValue: (sample: RegressionSample) => number): number[] {
     const means = new Map(strata.map(([key, group]) => [key, computeMean(group.map(getValue))]));
     return samples.map((sample) => getValue(sample) - (means.get(sample.stratum) ?? 0));
   }

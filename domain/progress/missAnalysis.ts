@@ -1,4 +1,10 @@
-import { computePValue, fitSlope, sumSquares, type Sample, type SlopeFit } from './fitSlope';
+import {
+  computePValue,
+  fitSlope,
+  sumSquares,
+  type RegressionSample,
+  type SlopeFit,
+} from './fitSlope';
 import { hasOutcome, isMake } from './makeRate';
 import { listFactors, type Factor, type FactorKey, type FactorSide } from './missFactors';
 import { selectSeason, type SeasonKick } from './seasonKicks';
@@ -55,7 +61,7 @@ function allowUnequalVariances(fit: SlopeFit): SlopeFit {
 }
 
 /** `x` is 1 for a miss. Distance and tee height change the swing, so both are held equal. */
-function listSamples(factor: Factor, kicks: SeasonKick[]): Sample[] {
+function listSamples(factor: Factor, kicks: SeasonKick[]): RegressionSample[] {
   return kicks.flatMap((kick) => {
     const y = factor.getValue(kick) ?? null;
     if (y === null) return [];

@@ -14,7 +14,7 @@ export interface Factor {
   key: FactorKey;
   /** Nullish when the kick gives no evidence for a value. */
   getValue(kick: SeasonKick): number | null | undefined;
-  /** A smaller difference between means can come from where the camera stood. */
+  /** A smaller difference between means can be bias from the camera's position. */
   minDifference: number;
   /** Null when a difference on `side` cannot cause the miss. */
   getDrillId(side: FactorSide, style: KickStyle): string | null;

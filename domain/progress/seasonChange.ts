@@ -1,6 +1,12 @@
 import { weakMapMemoize } from 'reselect';
 
-import { computePValue, fitSlope, sumSquares, type Sample, type SlopeFit } from './fitSlope';
+import {
+  computePValue,
+  fitSlope,
+  sumSquares,
+  type RegressionSample,
+  type SlopeFit,
+} from './fitSlope';
 import { computeMeanDistanceYd, getDistanceBin, hasOutcome, isMake } from './makeRate';
 import { computeAverageScore, computeScoreSpread } from './scoreStatistics';
 import {
@@ -42,7 +48,7 @@ const SIGNIFICANCE_LEVELS: Record<ChangeMetric, Record<Direction, number>> = {
   distance: { up: 0.001, down: 0.001 },
 };
 
-/** The smallest difference that is worth a sentence, in the metric's unit. */
+/** The smallest difference that is reported, in the metric's unit. */
 const MIN_DIFFERENCES: Record<ChangeMetric, number> = {
   make_rate: 5,
   score: 3,
@@ -52,10 +58,10 @@ const MIN_DIFFERENCES: Record<ChangeMetric, number> = {
 
 export const MIN_DAY_COUNT = 3;
 export const MIN_OUTCOME_COUNT = 30;
-/** With few days, the estimate of dispersion is pulled toward 1 with the weight of this many. */
+/** The weight, in days, of the prior that shrinks the dispersion estimate toward 1. */
 const DISPERSION_PRIOR_DAY_COUNT = 10;
 
-interface DatedSample extends Sample {
+interface DatedSample extends RegressionSample {
   localDate: LocalDate;
 }
 
@@ -87,8 +93,8 @@ function requireMinDifference(finding: Finding): Finding {
   return difference >= MIN_DIFFERENCES[metric] ? finding : 'no_change';
 }
 
-/** Wind moves all of a day's outcomes together, so they hold less information than their count. */
-function correctForDispersion(fit: SlopeFit, samples: Sample[]): SlopeFit {
+/** Inflates `standardError` for overdispersion: wind correlates the outcomes of one day. */
+function correctForDispersion(fit: SlopeFit, samples: RegressionSample[]): SlopeFit {
   const days = [...groupBy(fit.residuals, (_, index) => samples[index].x).values()];
   const variance = fit.standardError ** 2 / sumSquares(fit.weights);
   const chiSquare =
@@ -101,7 +107,7 @@ function correctForDispersion(fit: SlopeFit, samples: Sample[]): SlopeFit {
 /** `x` is the day's index, so warming up or tiring within a day is no trend. */
 function sampleKicks(
   kicks: SeasonKick[],
-  getValues: (kick: SeasonKick) => Omit<Sample, 'x'>,
+  getValues: (kick: SeasonKick) => Omit<RegressionSample, 'x'>,
 ): DatedSample[] | null {
   const days = listDays(kicks);
   if (days.length < MIN_DAY_COUNT || kicks.length < MIN_OUTCOME_COUNT) return null;

@@ -21,17 +21,17 @@ export async function launchApp(page: Page, scenario: Scenario = {}, path = '/')
 }
 
 /** The app ignores a tap that follows another at the same position within 400 ms. */
-export async function waitOutDoubleTap(page: Page) {
+export async function waitForDoubleTapInterval(page: Page) {
   await page.waitForTimeout(400);
 }
 
 export async function pressButton(page: Page, name: string | RegExp) {
-  await waitOutDoubleTap(page);
+  await waitForDoubleTapInterval(page);
   await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function openTab(page: Page, name: 'Home' | 'History' | 'Progress' | 'Drills') {
-  await waitOutDoubleTap(page);
+  await waitForDoubleTapInterval(page);
   await page.getByRole('tab', { name }).click();
 }
 

@@ -15,13 +15,13 @@ export function AnalysingScreen({ navigation, route }: ScreenProps<'Analysing'>)
   const unfinishedKick = useUnfinishedKick(kickId);
   const uploadFraction = useAppStore('uploads', (state) => selectUploadFraction(state, kickId));
   const isDone = unfinishedKick === undefined;
-  const isUnderWay =
+  const isInProgress =
     unfinishedKick?.activity === 'uploading' || unfinishedKick?.activity === 'scoring';
 
   useEffect(() => {
     if (isDone) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    if (!isUnderWay) navigation.replace('Review', { kickId });
-  }, [isDone, isUnderWay, kickId, navigation]);
+    if (!isInProgress) navigation.replace('Review', { kickId });
+  }, [isDone, isInProgress, kickId, navigation]);
 
   return (
     <Screen

@@ -20,7 +20,7 @@ export function ChartScreen({ navigation, route }: ScreenProps<'Chart'>): ReactE
   const hasResults = makeRate.attemptCount > 0;
   useAnnouncement(hasResults ? describeMakeRate(makeRate) : null);
 
-  // In the footer, the pad stays under the thumb however the tally above it grows.
+  // `GoalPad` is in the footer so that its position is independent of the content's height.
   const footer = (
     <>
       <GoalPad entries={entries} onChart={charting.chartKick} />

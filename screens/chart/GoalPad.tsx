@@ -61,7 +61,7 @@ function Zone({ entries, onChart, result, className }: ZoneProps): ReactElement 
   );
 }
 
-/** Goal posts, with a button for each place that a ball can go. */
+/** Goal posts, with a button for each `OutcomeResult`. */
 export function GoalPad(props: GoalPadProps): ReactElement {
   const { height } = useWindowDimensions();
   return (

@@ -14,7 +14,7 @@ export function AddKickerScreen({ navigation }: ScreenProps<'AddKicker'>): React
   const [step, setStep] = useState<'names' | 'name_errors' | 'questions' | 'added'>('names');
   const [name, setName] = useState('');
   const [loneKickerName, setLoneKickerName] = useState('');
-  // Until now a lone kicker has needed no name.
+  // Onboarding creates the first kicker with an empty `name`.
   const needsLoneKickerName = kickers.length === 1 && kickers[0].name === '';
   const nameError = findNameError(name, [loneKickerName, ...kickers.map((other) => other.name)]);
   const loneKickerNameError = needsLoneKickerName ? findNameError(loneKickerName, []) : null;

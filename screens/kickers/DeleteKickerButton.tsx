@@ -19,7 +19,7 @@ export function DeleteKickerButton({ kicker, onDeleted }: DeleteKickerButtonProp
   const stores = useStores();
   const kickers = useKickers();
   const { days, isHistoryLoaded } = useAppStore('kicks', (state) => state);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const kickCount = countEntries(filterKickerDays(days, kickers, kicker));
 
   return (
@@ -29,17 +29,17 @@ export function DeleteKickerButton({ kicker, onDeleted }: DeleteKickerButtonProp
         icon="trash-outline"
         label="Delete kicker"
         isDisabled={!isHistoryLoaded}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={`Delete ${getKickerName(kickers, kicker)}?`}
         message={`This removes their ${formatCount(kickCount, 'kick')}, videos, answers and plan from this phone for good. The other kickers keep everything.`}
         confirmLabel="Delete for good"
         onConfirm={() => deleteKicker(stores, kicker).then(onDeleted)}
         successMessage="Kicker deleted"
         failureMessage="The kicker couldn’t be deleted. Try again."
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

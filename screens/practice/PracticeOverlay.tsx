@@ -5,7 +5,7 @@ import { PracticeConsentSheet } from './PracticeConsentSheet';
 import { Scoreboard } from './Scoreboard';
 import { buildScoreboard } from './scoreboardViewModel';
 import { FramingOverlay } from '../../components/camera/FramingOverlay';
-import { Level } from '../../components/camera/Level';
+import { TiltIndicator } from '../../components/camera/TiltIndicator';
 import { Button, Notice, Text } from '../../components/ui';
 import { VideoCaption } from '../../components/viewer/VideoCaption';
 import { PAUSE_WORDING } from '../../domain/practice/pauses';
@@ -20,11 +20,11 @@ interface PracticeOverlayProps {
 
 /** The practice resumes by itself once consent is saved. */
 function ConsentButton(): ReactElement {
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button variant="outlined" label="Give consent" onPress={() => setIsAsking(true)} />
-      <PracticeConsentSheet isVisible={isAsking} onClose={() => setIsAsking(false)} />
+      <Button variant="outlined" label="Give consent" onPress={() => setIsSheetOpen(true)} />
+      <PracticeConsentSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }
@@ -50,7 +50,7 @@ export function PracticeOverlay({
       {/* A second scrim keeps the coloured type at 4.5:1 over a white sky. */}
       <View className="absolute inset-0 bg-scrim opacity-70" />
       <Scoreboard phrases={phrases} />
-      {feedback.announcement.kind === 'framing' && !pauseReason && <Level />}
+      {feedback.announcement.kind === 'framing' && !pauseReason && <TiltIndicator />}
       {detail !== null && (
         <Text variant="strong" className="text-center">
           {detail}

@@ -14,7 +14,7 @@ interface StartButtonProps {
 /** Asks for consent first, because nobody is at the phone when a kick is sent. */
 export function StartButton({ isDisabled, onStart }: StartButtonProps): ReactElement {
   const kicker = useKicker();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const start = useAsyncAction(
     onStart,
     'The practice couldn’t start. Free up some space and try again.',
@@ -27,11 +27,11 @@ export function StartButton({ isDisabled, onStart }: StartButtonProps): ReactEle
         icon="play"
         isDisabled={isDisabled}
         isBusy={start.isRunning}
-        onPress={hasPracticeConsent(kicker) ? start.run : () => setIsAsking(true)}
+        onPress={hasPracticeConsent(kicker) ? start.run : () => setIsSheetOpen(true)}
       />
       <PracticeConsentSheet
-        isVisible={isAsking}
-        onClose={() => setIsAsking(false)}
+        isVisible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         onAgree={start.run}
       />
     </>

@@ -2,7 +2,7 @@ import type { Size } from '../../engine/FrameSource';
 
 export const LINE_HEIGHT_EM = 1.12;
 export const PHRASE_GAP_EM = 0.15;
-/** A generous mean for the heavy system fonts. */
+/** An upper estimate of the mean glyph width of the extra-bold system fonts. */
 const CHARACTER_WIDTH_EM = 0.58;
 const MAX_FONT_SIZE = 132;
 const MIN_FONT_SIZE = 24;

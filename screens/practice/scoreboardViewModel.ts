@@ -30,7 +30,7 @@ export function buildScoreboard(
   isPaused: boolean,
 ): ScoreboardViewModel {
   if (isPaused) return { phrases: [{ text: 'Paused', color: 'warning' }], detail: null };
-  // The previous result would pass for that of the kick just struck.
+  // `announcement` is stale while `isMeasuring`: it describes the previous kick.
   if (isMeasuring)
     return { phrases: [{ text: 'Got\u00A0it', color: 'primary' }], detail: 'Measuring…' };
 

@@ -9,7 +9,7 @@ import { findSeasonChange } from '../../domain/progress/seasonChange';
 import type { SeasonKick } from '../../domain/progress/seasonKicks';
 import { describeFinding } from '../../domain/progress/seasonWording';
 
-function describeMisses(kicks: SeasonKick[]): string {
+function describeMajorityMiss(kicks: SeasonKick[]): string {
   const recentKicks = selectRecentOutcomes(kicks);
   const missCount = recentKicks.length - countOutcomes(recentKicks, 'good');
   const result = MISS_RESULTS.find((miss) => countOutcomes(recentKicks, miss) > missCount / 2);
@@ -33,7 +33,7 @@ export function SeasonCard({ kicks }: { kicks: SeasonKick[] }): ReactElement {
       <Row
         icon="locate-outline"
         title="Why I miss"
-        subtitle={describeMisses(kicks)}
+        subtitle={describeMajorityMiss(kicks)}
         onPress={() => navigation.navigate('Misses')}
       />
     </RowGroup>

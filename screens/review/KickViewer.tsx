@@ -10,7 +10,7 @@ import { PlaybackControls } from '../../components/viewer/PlaybackControls';
 import { useTimeline } from '../../components/viewer/useTimeline';
 import { useViewportHeight } from '../../components/viewer/useViewportHeight';
 import { VideoCaption } from '../../components/viewer/VideoCaption';
-import type { Framing } from '../../components/viewer/videoLayout';
+import type { ViewportFraming } from '../../components/viewer/videoLayout';
 import type { KickAnalysis } from '../../schemas/analysis';
 import type { CheckResult } from '../../schemas/result';
 import { formatSeconds } from '../../utils/formatTime';
@@ -47,7 +47,7 @@ export function KickViewer({
   const timeline = useTimeline(analysis);
   const { frame, actions } = timeline;
   /** Null until the user chooses. */
-  const [chosenFraming, setChosenFraming] = useState<Framing | null>(null);
+  const [chosenFraming, setChosenFraming] = useState<ViewportFraming | null>(null);
   const [isReplayingFlight, setIsReplayingFlight] = useState(false);
   if (isReplayingFlight && timeline.mode !== 'playing') setIsReplayingFlight(false);
   const height = useViewportHeight(RESERVED_HEIGHT);

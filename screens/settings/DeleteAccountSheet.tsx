@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { SignInProvider } from '../../schemas/account';
 import type { DeletionFailure, DeletionStatus } from '../../state/accountStore';
 
-const FAILURE_NOTICES: Record<DeletionFailure, { title: string; message: string }> = {
+const DELETION_FAILURE_NOTICES: Record<DeletionFailure, { title: string; message: string }> = {
   session_ended: {
     title: 'Sign in again',
     message: 'Your sign-in has ended. We need to know it’s you before we delete your account.',
@@ -94,7 +94,7 @@ export function DeleteAccountSheet({ provider, onClose }: DeleteAccountSheetProp
         </>
       }
     >
-      {status && <Notice isAnnounced tone="warning" {...FAILURE_NOTICES[status]} />}
+      {status && <Notice isAnnounced tone="warning" {...DELETION_FAILURE_NOTICES[status]} />}
       <Text color="secondary">
         This removes your account from our server for good and signs you out. It does not touch the
         kicks or the plan on this phone, and it does not cancel your subscription.

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { explainMissingAdvice, writeAdvice } from './summaryWording';
+import { explainMissingAdvice, createAdvice } from './summaryWording';
 import { DrillRow } from '../../components/drills/DrillRow';
 import { DrillSheet } from '../../components/drills/DrillSheet';
 import { Card, Text } from '../../components/ui';
@@ -10,7 +10,7 @@ import type { PracticeSummary } from '../../domain/practice/summary';
 import { useKicker } from '../../hooks/useKicker';
 
 export function NextTimeCard({ summary }: { summary: PracticeSummary }): ReactElement {
-  const advice = writeAdvice(summary, useKicker().answers.style);
+  const advice = createAdvice(summary, useKicker().answers.style);
   const [openDrillId, setOpenDrillId] = useState<string | null>(null);
 
   return (

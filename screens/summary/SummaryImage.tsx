@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { PracticeResults } from './PracticeResults';
-import { writeAdvice } from './summaryWording';
+import { createAdvice } from './summaryWording';
 import { Notice, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { ESTIMATE_DISCLAIMER } from '../../constants/disclaimers';
@@ -20,7 +20,7 @@ interface SummaryImageProps {
 /** For a reader who does not know the app. */
 export function SummaryImage({ ref, summary }: SummaryImageProps): ReactElement {
   const { name, answers } = useKicker();
-  const advice = writeAdvice(summary, answers.style);
+  const advice = createAdvice(summary, answers.style);
   const fixedLabels = summary.patterns
     .filter(({ isFixed }) => isFixed)
     .map(({ checkKey }) => CHECK_LABELS[checkKey].toLowerCase());

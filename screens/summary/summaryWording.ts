@@ -53,7 +53,7 @@ export function describePattern(pattern: CheckPattern): string {
   return verdict === 'unclear' ? label : `${label} in ${kickCount} of ${clearKickCount}`;
 }
 
-export function writeAdvice(
+export function createAdvice(
   { nextFocus, patterns }: PracticeSummary,
   style: KickStyle,
 ): Advice | null {

@@ -32,8 +32,8 @@ export function TrimEditor({
   const [isPaused, setIsPaused] = useState(useReducedMotion());
   const isFocused = useIsFocused();
   const playheadMs = useSharedValue(0);
-  const restingMode = isPaused || isLocked || !isFocused ? 'paused' : 'playing';
-  const mode = draggedTimeMs === null ? restingMode : 'scrubbing';
+  const modeWithoutDrag = isPaused || isLocked || !isFocused ? 'paused' : 'playing';
+  const mode = draggedTimeMs === null ? modeWithoutDrag : 'scrubbing';
   const timeMs = draggedTimeMs ?? range.startMs;
 
   useEffect(() => playheadMs.set(timeMs), [playheadMs, timeMs, mode]);

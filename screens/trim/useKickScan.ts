@@ -21,7 +21,7 @@ export interface KickScan {
 /** Asks the scan queue for the recording's kicks, and follows them as they are found. */
 export function useKickScan(recording: Recording): KickScan {
   const scanRecording = useAppStore('scans', (state) => state.scanRecording);
-  const kicksSoFar = useAppStore('scans', (state) => state.kicksByRecordingId[recording.id]);
+  const partialKicks = useAppStore('scans', (state) => state.kicksByRecordingId[recording.id]);
   const savedKicks = listRecordingKicks(
     useAppStore('kicks', (state) => state.days),
     recording,
@@ -32,7 +32,7 @@ export function useKickScan(recording: Recording): KickScan {
     void scanRecording(recording.id).then(setFinalKicks);
   }, [scanRecording, recording.id]);
 
-  const kicks = finalKicks ?? kicksSoFar ?? [];
+  const kicks = finalKicks ?? partialKicks ?? [];
   const newKicks = listNewKicks(kicks, savedKicks);
   const marks = [
     ...newKicks.map(({ contactMs }) => ({ contactMs, isAnalyzed: false })),

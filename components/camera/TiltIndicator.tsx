@@ -8,7 +8,7 @@ import { useTilt } from '../../hooks/useTilt';
 import { Text } from '../ui';
 
 const MAX_LEVEL_ROLL_DEG = 1;
-/** A phone that leans on a bag looks up by about this much, and still films a kick well. */
+/** Admits the typical pitch of a phone that is propped against a bag. */
 const MAX_LEVEL_PITCH_DEG = 20;
 
 /** Null when the phone is level. */
@@ -19,7 +19,7 @@ function describeCorrection({ rollDeg, pitchDeg }: Tilt): string | null {
 }
 
 /** A line that stays with the horizon, between two marks that turn with the phone. */
-export function Level(): ReactElement | null {
+export function TiltIndicator(): ReactElement | null {
   const tilt = useTilt();
   if (!tilt) return null;
   const correction = describeCorrection(tilt);
