@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getCheckTone, getKickTone } from './scoreTones';
 import { Text } from './ui';
 import { TONES } from './ui/tones';
 import type { KickScores } from '../schemas/kick';
 import type { Verdict } from '../schemas/terms';
-import { getCheckTone, getKickTone } from './scoreTones';
 
 /** "100" then fits the badge without taking width from the text beside it. */
 const MAX_FONT_SCALE = 1.15;

@@ -1,4 +1,4 @@
-import { type Tone } from './ui/tones';
+import type { Tone } from './ui/tones';
 import { gradeKick, MIN_FAIR_SCORE, type Grade } from '../domain/scoring/gradeKick';
 import type { KickScores } from '../schemas/kick';
 import type { Verdict } from '../schemas/terms';

@@ -32,7 +32,7 @@ const FLIGHT_MARGIN = 0.05;
 const MAX_VIDEO_SIDE = 2_000;
 
 /** The part of the frame that the kicker moves through, from the approach to the follow-through. */
-export function findKickerBox({ frames, eventsMs, frameSize }: KickAnalysis): FrameBox {
+function findKickerBox({ frames, eventsMs, frameSize }: KickAnalysis): FrameBox {
   const joints = frames
     .filter(
       ({ tMs }) =>

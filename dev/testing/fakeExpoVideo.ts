@@ -5,7 +5,7 @@ export { View as VideoView } from 'react-native';
 
 type Listener = (payload: unknown) => void;
 
-export class FakeVideoPlayer {
+class FakeVideoPlayer {
   status = 'readyToPlay';
   playing = false;
   currentTime = 0;

@@ -5,7 +5,7 @@ export type MissResult = Exclude<OutcomeResult, 'good'>;
 /** A pull misses on the plant side, and a push on the kicking side. */
 export type MissType = 'pull' | 'push' | 'short';
 
-export interface Cause {
+interface Cause {
   description: string;
   /** Suits every level. */
   drillId: string;

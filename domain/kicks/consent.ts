@@ -25,7 +25,7 @@ function getConsentLevel(kicker: Kicker, kicks: readonly Kick[]): Level {
 }
 
 /** An adult's consent is not valid for a level that needs a guardian. */
-export function hasConsent(kicker: Kicker, kicks: readonly Kick[] = []): boolean {
+function hasConsent(kicker: Kicker, kicks: readonly Kick[] = []): boolean {
   if (!kicker.consent) return false;
   return needsGuardian(kicker.consent.level) || !needsGuardian(getConsentLevel(kicker, kicks));
 }

@@ -17,7 +17,7 @@ export interface ObservedKick extends Pick<Answers, 'foot' | 'level' | 'style'> 
 }
 
 /** All that the model contributes to an observation. */
-export type Selection = Pick<Observation, 'id' | 'tMs'>;
+type Selection = Pick<Observation, 'id' | 'tMs'>;
 
 type Candidate = CatalogueEntry & Pick<Observation, 'drillId'>;
 

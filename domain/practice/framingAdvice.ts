@@ -15,7 +15,7 @@ const WHOLE_BODY_HOLD_MS = 800;
 /** Longer than a kicker takes to walk through a bad position on the way to the ball. */
 const FAULT_HOLD_MS = 2_500;
 
-export interface FramingState {
+interface FramingState {
   /** The last framing that held long enough to be announced. */
   settled: Framing;
   latest: Framing;

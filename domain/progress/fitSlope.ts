@@ -25,7 +25,7 @@ export interface SlopeFit {
 /** A sum of squares below this is rounding error. */
 const EPSILON = 1e-9;
 
-export function sumProducts(a: readonly number[], b: readonly number[]): number {
+function sumProducts(a: readonly number[], b: readonly number[]): number {
   return a.reduce((sum, value, index) => sum + value * b[index], 0);
 }
 

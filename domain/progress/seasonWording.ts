@@ -1,7 +1,7 @@
 import { MIN_DAY_COUNT, MIN_OUTCOME_COUNT, type Finding, type SeasonChange } from './seasonChange';
 import { formatLocalDate } from '../../utils/formatLocalDate';
 
-export interface SeasonHeadline {
+interface SeasonHeadline {
   sentence: string;
   /** What the sentence rests on. */
   basis: string;

@@ -6,9 +6,9 @@ import { buildRecordingRow } from './recordingViewModel';
 import { DiscardRecordingSheet } from '../../components/DiscardRecordingSheet';
 import { Button, Row } from '../../components/ui';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useKickerRecordings } from '../../hooks/useKickerRecordings';
 import { formatCount } from '../../utils/formatCount';
 import { formatDateTime } from '../../utils/formatTime';
-import { useKickerRecordings } from '../../hooks/useKickerRecordings';
 
 export function RecordingList(): ReactElement {
   const navigation = useNavigation();

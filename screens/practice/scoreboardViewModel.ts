@@ -8,7 +8,7 @@ export interface Phrase {
   color: ColorToken;
 }
 
-export interface ScoreboardViewModel {
+interface ScoreboardViewModel {
   /** In type that reads from the ball. */
   phrases: Phrase[];
   /** For someone at the phone. */

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+
 import { Row, RowGroup } from '../../components/ui';
 import { CLIP_REFUSAL_MESSAGES } from '../../domain/clips/clipRefusal';
 import { listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import { useAppStore } from '../../hooks/useAppContext';
-import { formatClockTime } from '../../utils/formatTime';
 import { useKickerRecordings } from '../../hooks/useKickerRecordings';
+import { formatClockTime } from '../../utils/formatTime';
 
 /** The practice's saved recordings that gave no kick. */
 export function DoubtfulRecordings({ practiceId }: { practiceId: string }): ReactElement | null {

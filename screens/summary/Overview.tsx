@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DoubtfulRecordings } from './DoubtfulRecordings';
 import { NextTimeCard } from './NextTimeCard';
 import { PatternSection } from './PatternSection';
 import { EarlyEndNotice, UnscoredNotice } from './PracticeNotices';
@@ -11,7 +12,6 @@ import { ScoreBadge } from '../../components/ScoreBadge';
 import { Card, EmptyState, Row, RowGroup } from '../../components/ui';
 import { describeOutcome } from '../../domain/kicks/outcomeWording';
 import type { PracticeSummary } from '../../domain/practice/summary';
-import { DoubtfulRecordings } from './DoubtfulRecordings';
 
 interface OverviewProps {
   practiceId: string;

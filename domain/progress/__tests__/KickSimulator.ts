@@ -9,7 +9,7 @@ import { TYPICAL_ERRORS } from '../../scoring/typicalErrors';
 export const ANSWERS = { foot: 'right', style: 'soccer', level: 'high_school' };
 
 /** The standard deviation of each measured value. */
-export const SPREADS = { ...TYPICAL_ERRORS, plant_width: 4, launch_angle: 3, ball_speed: 1.5 };
+const SPREADS = { ...TYPICAL_ERRORS, plant_width: 4, launch_angle: 3, ball_speed: 1.5 };
 
 /** Each maps a uniform fraction to a value with a standard deviation of 1. */
 export const DISTRIBUTIONS = {
