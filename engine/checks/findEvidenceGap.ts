@@ -1,12 +1,10 @@
+import type { TimeRange } from '../../domain/clips/clipLimits';
 import type { CheckKey, EvidenceGap } from '../../schemas/terms';
-import { computeMedian } from '../../utils/statistics';
 import { selectBetween } from '../../utils/timeSeries';
 import type { Body, BodyFrame, ViewPoint } from '../estimators/kickView';
 
 /** What a check must see. Times are from contact. */
-interface Requirement {
-  startMs: number;
-  endMs: number;
+interface Requirement extends TimeRange {
   /** The longest part of the window that may lack a frame. */
   maxGapMs: number;
   /** The longest part in which the pose model may only guess one of the joints. */
@@ -56,21 +54,32 @@ const REQUIREMENTS: Record<CheckKey, Requirement> = {
 /** A joint with a lower heatmap peak was only guessed. */
 const MIN_SEEN_HEATMAP_PEAK = 0.3;
 
-/** At normal speed the follow-through has peaked by the first time. */
-const LATE_RISE = { startMs: 310, endMs: 650, minHeight: 0.05 };
+// Heights are of the kicking ankle in the image, in leg lengths.
+const MAX_CONTACT_HEIGHT = 0.48;
+const CONTACT_RADIUS_MS = 55;
+/** At normal speed the foot gains little height after the early part of the follow-through. */
+const LATE_RISE = { earlyEndMs: 190, startMs: 290, endMs: 520, minHeight: 0.3 };
+
+function listAnkleHeights(frames: BodyFrame[], startMs: number, endMs: number): number[] {
+  return selectBetween(frames, startMs, endMs).map(({ kicking }) => kicking.ankle.y);
+}
 
 /** True when a clip changes to slow motion at contact: the peak then comes after the frames in use. */
 function isFootStillRising(frames: BodyFrame[]): boolean {
-  const listHeights = (startMs: number, endMs: number): number[] =>
-    selectBetween(frames, startMs, endMs).map(({ kicking }) => kicking.ankle.y);
-  const lateHeights = listHeights(LATE_RISE.startMs, LATE_RISE.endMs);
-  return (
-    computeMedian(lateHeights) >
-    Math.max(...listHeights(0, LATE_RISE.startMs)) + LATE_RISE.minHeight
+  const earlyHeight = Math.max(...listAnkleHeights(frames, 0, LATE_RISE.earlyEndMs));
+  return listAnkleHeights(frames, LATE_RISE.startMs, LATE_RISE.endMs).some(
+    (height) => height > earlyHeight + LATE_RISE.minHeight,
   );
 }
 
-function measureLongestGapMs(frames: BodyFrame[], { startMs, endMs }: Requirement): number {
+/** No ball is this high, so the contact time is wrong. */
+function isFootHighAtContact(frames: BodyFrame[]): boolean {
+  return listAnkleHeights(frames, -CONTACT_RADIUS_MS, CONTACT_RADIUS_MS).every(
+    (height) => height > MAX_CONTACT_HEIGHT,
+  );
+}
+
+function measureLongestGapMs(frames: BodyFrame[], { startMs, endMs }: TimeRange): number {
   const timesMs = [startMs, ...selectBetween(frames, startMs, endMs).map(({ tMs }) => tMs), endMs];
   return Math.max(...timesMs.slice(1).map((tMs, index) => tMs - timesMs[index]));
 }
@@ -82,14 +91,17 @@ export function findEvidenceGap(
   { isBallMissing, isNovel }: KickConditions,
 ): EvidenceGap | null {
   if (checkKey === 'plant_depth' && isBallMissing) return 'ball_missing';
-  if (checkKey === 'follow_through_height' && isFootStillRising(frames)) return 'frames_missing';
 
   const requirement = REQUIREMENTS[checkKey];
-  if (measureLongestGapMs(frames, requirement) > requirement.maxGapMs) return 'frames_missing';
+  // Every check is timed from contact, so every check needs the frames around it.
+  const windows = [CONTACT_WINDOW, requirement];
+  if (windows.some((window) => measureLongestGapMs(frames, window) > window.maxGapMs))
+    return 'frames_missing';
   const seenFrames = frames.filter((frame) =>
     requirement.listJoints(frame).every(({ heatmapPeak }) => heatmapPeak >= MIN_SEEN_HEATMAP_PEAK),
   );
   if (measureLongestGapMs(seenFrames, requirement) > requirement.maxUnseenMs)
     return 'joints_missing';
-  return isNovel ? 'unlike_fitted_kicks' : null;
+  if (checkKey === 'follow_through_height' && isFootStillRising(frames)) return 'frames_missing';
+  return isNovel || isFootHighAtContact(frames) ? 'unlike_fitted_kicks' : null;
 }

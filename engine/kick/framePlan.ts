@@ -29,6 +29,11 @@ const RESERVED_FRAME_COUNT = 2;
 /** In region sides: over a longer step, an interpolated leg visibly leaves the body. */
 const MAX_INTERPOLATED_TRAVEL = 0.08;
 
+/** A time midway between two frames gives the later one, however the file rounds its timestamps. */
+const TIE_BREAK_MS = 1.2;
+/** From contact. Later the review follows the ball, and a coarser skeleton is enough. */
+const LAST_GAP_FRAME_MS = 700;
+
 /** 50 frames in all for a clip of up to 3 s, rising to 100 for 10 s. */
 export function getFrameBudget(timestampsMs: readonly number[]): number {
   const fraction = Math.max(0, timestampsMs[timestampsMs.length - 1] - 3000) / 7000;
@@ -36,7 +41,7 @@ export function getFrameBudget(timestampsMs: readonly number[]): number {
 }
 
 function listFramesAt(timestampsMs: readonly number[], timesMs: number[]): number[] {
-  return [...new Set(timesMs.map((tMs) => findNearestIndex(timestampsMs, tMs)))];
+  return [...new Set(timesMs.map((tMs) => findNearestIndex(timestampsMs, tMs + TIE_BREAK_MS)))];
 }
 
 /** Evenly spaced frames, and the last one. */
@@ -68,7 +73,8 @@ export function listGapFrames(
     const from = track[index];
     const isSparse = to.tMs - from.tMs > 0.75 * SPARSE_INTERVAL_MS;
     const isFast = computeAnkleTravel(from, to) > MAX_INTERPOLATED_TRAVEL;
-    return isSparse && isFast ? [(from.tMs + to.tMs) / 2] : [];
+    const isInKick = from.tMs < contactMs + LAST_GAP_FRAME_MS;
+    return isSparse && isFast && isInKick ? [(from.tMs + to.tMs) / 2] : [];
   });
   timesMs.sort((a, b) => Math.abs(a - contactMs) - Math.abs(b - contactMs));
   return listFramesAt(timestampsMs, timesMs);

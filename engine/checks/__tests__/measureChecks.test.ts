@@ -161,13 +161,9 @@ describe('evidence', () => {
     expect(listGaps(checks)).toEqual({ plant_depth: 'ball_missing' });
   });
 
-  test('frames dropped at contact leave evidence only for the two heights', () => {
-    expect(listGaps(measureKick(removeFrames(-60, 60)))).toEqual({
-      plant_depth: 'frames_missing',
-      plant_knee_flex: 'frames_missing',
-      hip_rotation: 'frames_missing',
-      contact_trunk_lean: 'frames_missing',
-    });
+  test('frames dropped at contact leave no evidence for any check', () => {
+    const gaps = listGaps(measureKick(removeFrames(-60, 60)));
+    expect(Object.values(gaps)).toEqual(CHECK_KEYS.map(() => 'frames_missing'));
   });
 
   test('a clip that ends 200 ms after contact has no evidence for the follow-through', () => {
@@ -191,6 +187,12 @@ describe('evidence', () => {
       backswing_height: 'joints_missing',
       follow_through_height: 'joints_missing',
     });
+  });
+
+  test('a contact time that falls in the follow-through is unlike the fitted kicks', () => {
+    const eventsMs = { ...TRUE_EVENTS_MS, contact: TRUE_EVENTS_MS.contact + 150 };
+    const { evidence } = measureKick({ ...createTrueKick(), eventsMs });
+    expect(evidence.plant_depth.gap).toBe('unlike_fitted_kicks');
   });
 
   test('a body stretched to three times its width is unlike the fitted kicks', () => {
