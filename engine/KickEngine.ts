@@ -36,7 +36,7 @@ export interface AnalyzeOptions extends FlightOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface ScanOptions extends Pick<AnalyzeOptions, 'style'> {
+export interface ScanOptions extends Pick<AnalyzeOptions, 'style' | 'onBallError'> {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
   /** Called in time order, as soon as each kick is found. */

@@ -25,31 +25,29 @@ export interface BallAnalysis {
   flight: Flight | null;
 }
 
+type FlightAnalysis = Omit<BallAnalysis, 'base'>;
+
 /** A shorter path shows that a ball was kicked, and says too little about where it went. */
 const MIN_TRACED_MS = 350;
-const UNSEEN_BALL: BallAnalysis = {
-  base: null,
+const UNSEEN_FLIGHT: FlightAnalysis = {
   isMissing: false,
   hasEmptyLaunchSpot: false,
   ballTrack: null,
   flight: null,
 };
 
-async function analyzeBall(
+async function analyzeFlight(
   view: SpotView,
   frameCache: FrameCache,
+  restingBase: Point | null,
   options: AnalyzeOptions,
-): Promise<BallAnalysis> {
-  const restingBase = await findRestingBall(view, frameCache);
-  const base = restingBase && view.convertToSteady(restingBase);
+): Promise<FlightAnalysis> {
   const path = await findPath(view, frameCache);
-  if (path.length === 0) {
-    const isMissing = await isSpotEmpty(view, frameCache);
-    return { ...UNSEEN_BALL, isMissing, base: isMissing ? null : base };
-  }
+  if (path.length === 0)
+    return { ...UNSEEN_FLIGHT, isMissing: await isSpotEmpty(view, frameCache) };
   const hasEmptyLaunchSpot = !restingBase && (await isSpotEmpty(view, frameCache));
   const lastFlightMs = path[path.length - 1].flightMs;
-  if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_BALL, base, hasEmptyLaunchSpot };
+  if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_FLIGHT, hasEmptyLaunchSpot };
   const uprights = await findUprights(view, frameCache, lastFlightMs);
   const ballTrack = createBallTrack(
     view,
@@ -58,7 +56,6 @@ async function analyzeBall(
     options.camera,
   );
   return {
-    base,
     isMissing: false,
     hasEmptyLaunchSpot,
     ballTrack,
@@ -74,28 +71,38 @@ export async function followBall(
   options: AnalyzeOptions & FrameCacheOptions = {},
 ): Promise<BallAnalysis> {
   const frameCache = createFrameCache(frameSource, camera, options);
+  // The checks read `base`, so it outlasts an error in the flight.
+  let base: Point | null = null;
   try {
-    return await analyzeBall(createSpotView(kick, camera), frameCache, options);
+    const view = createSpotView(kick, camera);
+    const restingBase = await findRestingBall(view, frameCache);
+    base = restingBase && view.convertToSteady(restingBase);
+    const analysis = await analyzeFlight(view, frameCache, restingBase, options);
+    return { ...analysis, base: analysis.isMissing ? null : base };
   } catch (error) {
     throwIfCancelled(options.signal);
     options.onBallError?.(error);
-    return UNSEEN_BALL;
+    return { ...UNSEEN_FLIGHT, base };
   } finally {
     frameCache.releaseFrames();
   }
 }
 
-/** `followBall`'s `isMissing` alone. It decodes four frames when there is a ball. */
+/** `followBall`'s `isMissing` alone, false after an error. With a ball it decodes four frames. */
 export async function isBallMissing(
   kick: TrackedKick,
   camera: Camera,
   frameSource: FrameSource,
-  signal?: AbortSignal,
+  { signal, onBallError }: Pick<AnalyzeOptions, 'signal' | 'onBallError'> = {},
 ): Promise<boolean> {
   const view = createSpotView(kick, camera);
   const frameCache = createFrameCache(frameSource, camera, { signal });
   try {
     return (await isSpotEmpty(view, frameCache)) && (await findPath(view, frameCache)).length === 0;
+  } catch (error) {
+    throwIfCancelled(signal);
+    onBallError?.(error);
+    return false;
   } finally {
     frameCache.releaseFrames();
   }

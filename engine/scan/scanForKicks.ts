@@ -32,7 +32,7 @@ async function confirmSwing(
 function isPracticeSwing(
   frameSource: FrameSource,
   { track, match }: KickCandidate,
-  signal?: AbortSignal,
+  options: ScanOptions,
 ): Promise<boolean> {
   const { frameSize } = frameSource;
   const { foot, contactMs } = match;
@@ -41,14 +41,15 @@ function isPracticeSwing(
   // If the camera did move, the spot does not look empty, and the analysis decides.
   const roll = { rollDeg: 0, rollErrorDeg: 0 };
   const stillCamera = createCamera({ frameSize, roll, shifts: [] }, contactMs);
-  return isBallMissing(kick, stillCamera, frameSource, signal);
+  return isBallMissing(kick, stillCamera, frameSource, options);
 }
 
 export async function scanForKicks(
   poseEstimator: PoseEstimator,
   frameSource: FrameSource,
-  { style, signal, onProgress, onKickFound }: ScanOptions = {},
+  options: ScanOptions = {},
 ): Promise<ScannedKick[]> {
+  const { style, signal, onProgress, onKickFound } = options;
   const { frameSize, timestampsMs } = frameSource;
   const durationMs = timestampsMs[timestampsMs.length - 1];
   const sparseFrames = listSparseFrames(timestampsMs);
@@ -61,7 +62,7 @@ export async function scanForKicks(
   const tracker = createPeopleTracker(frameSize);
   const selector = createKickSelector(tracker, frameSize, style, async (candidate) => {
     const swing = await confirmSwing(denseReader, candidate, style);
-    return swing && !(await isPracticeSwing(frameSource, swing, signal)) ? swing : null;
+    return swing && !(await isPracticeSwing(frameSource, swing, options)) ? swing : null;
   });
 
   const kicks: ScannedKick[] = [];

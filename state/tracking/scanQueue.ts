@@ -66,6 +66,7 @@ export function createScanQueue(context: StoreContext<'recordings'>): StoreApi<S
         style: recording.answers.style,
         signal,
         onKickFound,
+        onBallError: (error) => crashReporter.reportError(error, 'find the ball in a scan'),
       });
       const foundKicks = await scan.finally(() => frameSource.close());
       await recordings.getState().updateRecording(id, { foundKicks });
