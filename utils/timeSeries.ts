@@ -22,9 +22,12 @@ export function findBracket(timesMs: readonly number[], tMs: number): Bracket {
   return { fromIndex, toIndex, fraction };
 }
 
+/** Of equal times it gives the last, so that one time never has two indices. */
 export function findNearestIndex(timesMs: readonly number[], tMs: number): number {
   const { fromIndex, toIndex, fraction } = findBracket(timesMs, tMs);
-  return fraction < 0.5 ? fromIndex : toIndex;
+  let index = fraction < 0.5 ? fromIndex : toIndex;
+  while (index + 1 < timesMs.length && timesMs[index + 1] === timesMs[index]) index++;
+  return index;
 }
 
 /** From `startMs` in steps of `stepMs`, up to and including `endMs`. */

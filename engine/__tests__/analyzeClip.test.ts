@@ -12,6 +12,7 @@ import {
 import { kickAnalysisSchema } from '../../schemas/analysis';
 import { PHASES } from '../../schemas/terms';
 import { analyzeClip } from '../analyzeClip';
+import { listSparseFrames } from '../kick/framePlan';
 
 function analyzeScript(script, options) {
   const { poseEstimator, frameSource } = createScriptedClip(script);
@@ -72,6 +73,12 @@ describe('foot', () => {
     expect(mirrored).toMatchObject({ foot: 'left', eventsMs: (await analyzeScript()).eventsMs });
   });
 
+  test('a mirrored clip with the opposite measured roll gives the same checks', async () => {
+    const listPoses = (tMs) => [mirrorPose(getKickPose(tMs))];
+    const { measured } = await analyzeScript({ listPoses }, { camera: { rollDeg: -5 } });
+    expect(measured).toEqual((await analyzeScript({}, { camera: { rollDeg: 5 } })).measured);
+  });
+
   test('a clip that plainly shows the right foot overrules an expected left foot', async () => {
     expect((await analyzeScript({}, { expectedFoot: 'left' })).foot).toBe('right');
   });
@@ -107,6 +114,27 @@ describe('frames', () => {
     const [{ joints, angles }] = (await analyzeScript({ listPoses })).frames;
     expect(Object.values(joints).every((joint) => joint.confidence === 0)).toBe(true);
     expect(angles).toEqual({});
+  });
+});
+
+describe('a clip that has every timestamp twice', () => {
+  function createRepeatedClip(frameRate) {
+    const { poseEstimator, frameSource } = createScriptedClip({ frameRate });
+    const timestampsMs = frameSource.timestampsMs.flatMap((tMs) => [tMs, tMs]);
+    const decodeFrame = (index) => frameSource.decodeFrame(Math.floor(index / 2));
+    return { poseEstimator, frameSource: { ...frameSource, timestampsMs, decodeFrame } };
+  }
+
+  test('gives an analysis that satisfies the stored schema', async () => {
+    const { poseEstimator, frameSource } = createRepeatedClip(30);
+    const analysis = await analyzeClip(poseEstimator, frameSource);
+    expect(kickAnalysisSchema.safeParse(analysis).error).toBeUndefined();
+  });
+
+  test('is sampled once at each time, even at 4 fps', () => {
+    const { timestampsMs } = createRepeatedClip(4).frameSource;
+    const timesMs = listSparseFrames(timestampsMs).map((index) => timestampsMs[index]);
+    expect(timesMs).toEqual([...new Set(timestampsMs)]);
   });
 });
 

@@ -21,6 +21,8 @@ export function listPhases(
     follow_through: eventsMs.contact + CONTACT_PHASE_MS,
   };
   const startIndices = PHASES.map((phase) => findNearestIndex(timestampsMs, startsMs[phase]));
+  // The second frame can share the first one's timestamp.
+  startIndices[0] = 0;
   const contact = PHASES.indexOf('contact');
   startIndices[contact + 1] = Math.max(startIndices[contact + 1], startIndices[contact] + 1);
   for (let phase = contact - 1; phase > 0; phase--) {
