@@ -40,6 +40,15 @@ export function interpolateAt(values: readonly number[], bracket: Bracket): numb
   return interpolate(values[bracket.fromIndex], values[bracket.toIndex], bracket.fraction);
 }
 
+/** The `count` items nearest to `tMs`, the nearest first. */
+export function selectNearest<Item extends { tMs: number }>(
+  items: readonly Item[],
+  tMs: number,
+  count: number,
+): Item[] {
+  return [...items].sort((a, b) => Math.abs(a.tMs - tMs) - Math.abs(b.tMs - tMs)).slice(0, count);
+}
+
 export function selectBetween<Item extends { tMs: number }>(
   items: readonly Item[],
   startMs: number,

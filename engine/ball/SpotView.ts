@@ -1,6 +1,7 @@
 import { createKickerMask } from './kickerMask';
 import { computeDistance, computeMidpoint, type Point } from '../../utils/geometry';
 import { computeMedian } from '../../utils/statistics';
+import { selectNearest } from '../../utils/timeSeries';
 import type { Camera } from '../camera/Camera';
 import { levelKick } from '../camera/levelKick';
 import type { Size } from '../FrameSource';
@@ -29,10 +30,6 @@ const KICKER_RADIUS_M = 0.16;
 const SIZE_FRAME_COUNT = 9;
 const PLANTED_FRAME_COUNT = 3;
 
-function listNearestFrames(frames: TrackedFrame[], tMs: number, count: number): TrackedFrame[] {
-  return [...frames].sort((a, b) => Math.abs(a.tMs - tMs) - Math.abs(b.tMs - tMs)).slice(0, count);
-}
-
 function measureTrunkAndShank({ plant, kicking }: TrackedFrame): number {
   const hips = computeMidpoint(plant.hip, kicking.hip);
   const shoulders = computeMidpoint(plant.shoulder, kicking.shoulder);
@@ -42,11 +39,9 @@ function measureTrunkAndShank({ plant, kicking }: TrackedFrame): number {
 export function createSpotView(kick: TrackedKick, camera: Camera): SpotView {
   const contactMs = kick.eventsMs.contact;
   const { frames } = levelKick(kick, camera);
-  const lengthsPx = listNearestFrames(frames, contactMs, SIZE_FRAME_COUNT).map(
-    measureTrunkAndShank,
-  );
+  const lengthsPx = selectNearest(frames, contactMs, SIZE_FRAME_COUNT).map(measureTrunkAndShank);
   const pixelsPerMeter = computeMedian(lengthsPx) / TRUNK_AND_SHANK_M;
-  const plantedFrames = listNearestFrames(frames, contactMs, PLANTED_FRAME_COUNT);
+  const plantedFrames = selectNearest(frames, contactMs, PLANTED_FRAME_COUNT);
   const locateAnkle = (axis: keyof Point): number =>
     computeMedian(plantedFrames.map(({ plant }) => plant.ankle[axis]));
   const offsetPx = (kick.foot === 'right' ? 1 : -1) * BALL_BESIDE_ANKLE_M * pixelsPerMeter;

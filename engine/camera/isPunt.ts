@@ -1,6 +1,6 @@
 import type { LevelKick } from './levelKick';
 import { computeAngleDeg } from '../../utils/geometry';
-import { findMaxBy } from '../../utils/statistics';
+import { selectNearest } from '../../utils/timeSeries';
 import type { BallAnalysis } from '../ball/followBall';
 
 /** From the vertical. A soccer-style kicker tilts the plant leg further, and a punter does not. */
@@ -11,7 +11,7 @@ export function isPunt(
   { frames, eventsMs }: LevelKick,
   { hasEmptyLaunchSpot }: Pick<BallAnalysis, 'hasEmptyLaunchSpot'>,
 ): boolean {
-  const { hip, ankle } = findMaxBy(frames, ({ tMs }) => -Math.abs(tMs - eventsMs.contact)).plant;
+  const { hip, ankle } = selectNearest(frames, eventsMs.contact, 1)[0].plant;
   const tiltDeg = computeAngleDeg(hip, ankle, { x: ankle.x, y: hip.y });
   return hasEmptyLaunchSpot && tiltDeg < MAX_PLANT_LEG_TILT_DEG;
 }

@@ -1,5 +1,6 @@
 import { selectBetween } from '../../utils/timeSeries';
 import type { Size } from '../FrameSource';
+import { listTrunkAndLegJoints } from '../pose/Pose';
 import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
 
 export const MIN_FULL_BODY_FRACTION = 0.7;
@@ -11,10 +12,8 @@ const SWING_RADIUS_MS = 170;
 
 /** A joint that the body hides still counts: only the frame's edges crop a body. */
 export function isFullBody(sample: PoseSample, { width, height }: Size): boolean {
-  const { nose, left, right } = sample.pose;
   const marginPx = EDGE_TOLERANCE * getLegLengthPx(sample);
-  const joints = [left, right].flatMap((side) => [side.shoulder, side.hip, side.knee, side.ankle]);
-  return [nose, ...joints].every(
+  return [sample.pose.nose, ...listTrunkAndLegJoints(sample.pose)].every(
     ({ x, y }) => x >= -marginPx && x <= width + marginPx && y >= -marginPx && y <= height,
   );
 }

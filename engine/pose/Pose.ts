@@ -8,6 +8,9 @@ export interface Landmark extends Point {
   heatmapPeak: number;
 }
 
+/** Under this heatmap peak, a joint's position is the model's guess and jumps between frames. */
+export const MIN_SEEN_HEATMAP_PEAK = 0.3;
+
 const ARM_JOINTS = ['shoulder', 'elbow', 'wrist'] as const;
 export const LEG_JOINTS = ['knee', 'ankle', 'heel', 'foot_index'] as const;
 export const SIDE_JOINTS = [...ARM_JOINTS, 'hip', ...LEG_JOINTS] as const;
@@ -19,6 +22,10 @@ export interface Pose {
   nose: Landmark;
   left: BodySide;
   right: BodySide;
+}
+
+export function listTrunkAndLegJoints({ left, right }: Pose): Landmark[] {
+  return [left, right].flatMap((side) => [side.shoulder, side.hip, side.knee, side.ankle]);
 }
 
 export function createSide(getLandmark: (joint: SideJoint) => Landmark): BodySide {

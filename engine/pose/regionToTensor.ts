@@ -21,7 +21,7 @@ export function createInputTensor(side: number, black: number, white: number): I
   return { side, values: new Float32Array(side * side * 3), black, white };
 }
 
-function computeBounds(region: Region, frameSize: Size): PixelRect {
+function computeRegionBounds(region: Region, frameSize: Size): PixelRect {
   const { center, sidePx, rotationRad } = region;
   const radius = (sidePx / 2) * (Math.abs(Math.cos(rotationRad)) + Math.abs(Math.sin(rotationRad)));
   const x = clamp(Math.floor(center.x - radius), 0, frameSize.width - 1);
@@ -92,7 +92,7 @@ export async function convertRegionToTensor(
   region: Region,
   tensor: InputTensor,
 ): Promise<void> {
-  const bounds = computeBounds(region, frameSize);
+  const bounds = computeRegionBounds(region, frameSize);
   const scale = ((region.rotationRad === 0 ? 1 : OVERSAMPLING) * tensor.side) / region.sidePx;
   const image = await frame.readRegion(bounds, {
     width: Math.ceil(bounds.width * scale),

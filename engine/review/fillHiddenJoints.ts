@@ -1,11 +1,9 @@
 import type { TrackedFrame } from '../kick/TrackedKick';
 import { interpolatePoint } from '../pose/interpolation';
-import { createSide, type Landmark, type SideJoint } from '../pose/Pose';
+import { createSide, MIN_SEEN_HEATMAP_PEAK, type Landmark, type SideJoint } from '../pose/Pose';
 
-/** Under this heatmap peak, a joint's position is the model's guess and jumps between frames. */
-export const MIN_SEEN_PEAK = 0.3;
 /** The farthest frame, each way, that can stand in for a hidden joint. */
-const MAX_REACH_MS = 210;
+const MAX_NEIGHBOR_OFFSET_MS = 210;
 
 function fillJoint(
   frames: TrackedFrame[],
@@ -15,10 +13,11 @@ function fillJoint(
 ): Landmark {
   const { tMs } = frames[index];
   const landmark = frames[index][side][joint];
-  if (landmark.heatmapPeak >= MIN_SEEN_PEAK) return landmark;
+  if (landmark.heatmapPeak >= MIN_SEEN_HEATMAP_PEAK) return landmark;
   const seenFrames = frames.filter(
     (frame) =>
-      Math.abs(frame.tMs - tMs) <= MAX_REACH_MS && frame[side][joint].heatmapPeak >= MIN_SEEN_PEAK,
+      Math.abs(frame.tMs - tMs) <= MAX_NEIGHBOR_OFFSET_MS &&
+      frame[side][joint].heatmapPeak >= MIN_SEEN_HEATMAP_PEAK,
   );
   const before = seenFrames.filter((frame) => frame.tMs < tMs).pop();
   const after = seenFrames.find((frame) => frame.tMs > tMs);

@@ -1,10 +1,9 @@
-import { MIN_SEEN_PEAK } from './fillHiddenJoints';
 import type { PoseFrame } from '../../schemas/analysis';
 import { ANGLE_KEYS, type AngleKey } from '../../schemas/terms';
 import { computeAngleDeg, computeMidpoint, DEGREES_PER_RADIAN } from '../../utils/geometry';
 import { roundTo } from '../../utils/statistics';
 import type { TrackedFrame } from '../kick/TrackedKick';
-import type { Landmark } from '../pose/Pose';
+import { MIN_SEEN_HEATMAP_PEAK, type Landmark } from '../pose/Pose';
 
 type Body = Pick<TrackedFrame, 'plant' | 'kicking'>;
 
@@ -12,7 +11,7 @@ const MIN_CONFIDENCE = 0.5;
 
 /** The model's visibility, lowered for a joint that it calls visible but cannot locate. */
 export function getConfidence({ visibility, heatmapPeak }: Landmark): number {
-  return roundTo(Math.min(visibility, (MIN_CONFIDENCE * heatmapPeak) / MIN_SEEN_PEAK), 2);
+  return roundTo(Math.min(visibility, (MIN_CONFIDENCE * heatmapPeak) / MIN_SEEN_HEATMAP_PEAK), 2);
 }
 
 /** Each angle is at the second point, between the first and the third: 180 is a straight line. */

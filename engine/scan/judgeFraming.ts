@@ -1,6 +1,7 @@
 import type { Framing } from '../../domain/clips/framing';
 import { findMaxBy } from '../../utils/statistics';
 import type { Size } from '../FrameSource';
+import { listTrunkAndLegJoints } from '../pose/Pose';
 import { getLegLengthPx, type PoseSample } from '../tracking/Track';
 
 /** As fractions of the frame's height. Kickers who measure well stand a fifth to a half of it. */
@@ -15,12 +16,11 @@ export function judgeFraming(samples: PoseSample[], { width, height }: Size): Fr
   if (samples.length === 0) return 'nobody';
   const sample = findMaxBy(samples, getLegLengthPx);
   const legLengthPx = getLegLengthPx(sample);
-  const { nose, left, right } = sample.pose;
-  const joints = [left, right].flatMap((side) => [side.shoulder, side.hip, side.knee, side.ankle]);
+  const joints = listTrunkAndLegJoints(sample.pose);
   if (legLengthPx > MAX_LEG_LENGTH * height) return 'too_close';
   if (joints.some(({ x }) => x < 0)) return 'off_left';
   if (joints.some(({ x }) => x > width)) return 'off_right';
   if (joints.some(({ y }) => y + FOOT_MARGIN * legLengthPx > height)) return 'feet_cut_off';
-  if (nose.y < HEAD_MARGIN * legLengthPx) return 'head_cut_off';
+  if (sample.pose.nose.y < HEAD_MARGIN * legLengthPx) return 'head_cut_off';
   return legLengthPx < MIN_LEG_LENGTH * height ? 'too_far' : 'whole_body';
 }

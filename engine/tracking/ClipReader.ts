@@ -22,7 +22,7 @@ interface ClipReaderOptions {
   signal?: AbortSignal;
   /** Called with each frame after its visit, before it is released. */
   observeFrame?: (frame: DecodedFrame, tMs: number) => Promise<void>;
-  onFrameRead?: (readCount: number) => void;
+  onFrameRead?: () => void;
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -53,7 +53,7 @@ export function createClipReader(
         );
         await Promise.all([visit, yieldToEventLoop()]).finally(() => frame.release());
         readCount += 1;
-        onFrameRead?.(readCount);
+        onFrameRead?.();
       }
     } finally {
       await prefetchedFrame?.then((frame) => frame.release()).catch(() => {});

@@ -1,4 +1,5 @@
 import { computeMedian } from '../../utils/statistics';
+import { selectNearest } from '../../utils/timeSeries';
 import type { Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 
@@ -22,7 +23,7 @@ export function getLastSample(track: Track): PoseSample {
 }
 
 /** Approximate, but unlike the legs in the image it does not shrink as they bend. */
-export const LEG_LENGTHS_PER_REGION_SIDE = 3;
+const LEG_LENGTHS_PER_REGION_SIDE = 3;
 const STEADY_SAMPLE_COUNT = 5;
 
 export function getLegLengthPx({ region }: PoseSample): number {
@@ -31,6 +32,6 @@ export function getLegLengthPx({ region }: PoseSample): number {
 
 /** A median, because a region that swells to take in a neighbour would otherwise stay so. */
 export function getSteadySidePx(track: Track, tMs: number): number {
-  const samples = [...track].sort((a, b) => Math.abs(a.tMs - tMs) - Math.abs(b.tMs - tMs));
-  return computeMedian(samples.slice(0, STEADY_SAMPLE_COUNT).map(({ region }) => region.sidePx));
+  const samples = selectNearest(track, tMs, STEADY_SAMPLE_COUNT);
+  return computeMedian(samples.map(({ region }) => region.sidePx));
 }

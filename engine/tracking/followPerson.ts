@@ -2,7 +2,7 @@ import type { ClipFrame } from './ClipReader';
 import type { PoseSample } from './Track';
 import { computeDistance } from '../../utils/geometry';
 import { computeMean } from '../../utils/statistics';
-import type { Pose } from '../pose/Pose';
+import { listTrunkAndLegJoints, type Pose } from '../pose/Pose';
 import type { Region } from '../pose/Region';
 
 /** The landmark model loses accuracy once its region is this far off, as a fraction of its side. */
@@ -19,9 +19,8 @@ function isRegionFitting(region: Region, fittedRegion: Region): boolean {
   );
 }
 
-function computeQuality({ left, right }: Pose): number {
-  const joints = [left, right].flatMap((side) => [side.shoulder, side.hip, side.knee, side.ankle]);
-  return computeMean(joints.map((joint) => joint.heatmapPeak));
+function computeQuality(pose: Pose): number {
+  return computeMean(listTrunkAndLegJoints(pose).map((joint) => joint.heatmapPeak));
 }
 
 /** Infers the person in `expectedRegion`, again in a corrected region if that one was far off. */

@@ -121,7 +121,7 @@ export function readDatasetPart<Part extends keyof Dataset>(part: Part): Dataset
 
 const HELD_OUT_INTERVAL = 10;
 
-/** The fit never reads `heldOut`, on which the tests hold its accuracy. */
+/** The first split's `heldOut` is for the tests alone. A second, of `fitted`, calibrates errors. */
 export function splitHeldOut<Item>(items: Item[]): { fitted: Item[]; heldOut: Item[] } {
   return {
     fitted: items.filter((_, index) => index % HELD_OUT_INTERVAL !== 0),

@@ -22,8 +22,8 @@ const MAX_STEP_MS = 350;
 
 function isLost(best: PathHypothesis, flightMs: number): boolean {
   if (best.isConfirmed) return isExpired(best, flightMs);
-  const isPromising = best.logOdds > 0 && !isExpired(best, flightMs);
-  return flightMs > (isPromising ? MAX_UNCONFIRMED_MS : MAX_WIDE_SEARCH_MS);
+  const hasPositiveOdds = best.logOdds > 0 && !isExpired(best, flightMs);
+  return flightMs > (hasPositiveOdds ? MAX_UNCONFIRMED_MS : MAX_WIDE_SEARCH_MS);
 }
 
 function isDue({ isConfirmed, lastLocatedMs = 0 }: PathHypothesis, flightMs: number): boolean {
@@ -44,7 +44,7 @@ function isAboveFrame(
 }
 
 /** What the first frame has and the others lack. `offsetsMs` count from contact. */
-async function findCandidates(
+async function findBallCandidates(
   view: SpotView,
   frameCache: FrameCache,
   offsetsMs: number[],
@@ -82,7 +82,7 @@ export async function findPath(view: SpotView, frameCache: FrameCache): Promise<
       ...(isNewSky ? [previousMs] : [EARLIER_BACKGROUND_MS, BACKGROUND_MS]),
     ];
     const area = planSearch(view, hypotheses, flightMs);
-    const candidates = await findCandidates(view, frameCache, offsetsMs, area);
+    const candidates = await findBallCandidates(view, frameCache, offsetsMs, area);
     hypotheses = extendHypotheses(hypotheses, candidates, flightMs);
     previousMs = flightMs;
     frameCount += 1;

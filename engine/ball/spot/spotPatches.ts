@@ -66,19 +66,23 @@ export function listSpotPatches(
   minChangedCount: number,
 ): SpotPatch[] {
   const { width, height, colors, pixelImages } = images;
-  const befores = colors.slice(0, -1);
+  const beforeImages = colors.slice(0, -1);
   const after = colors[colors.length - 1];
   const getOffset = ({ x, y }: Point): number => 4 * (y * width + x);
   const [coreSteps, ringSteps] = [CORE_POINTS.map(getOffset), RING_POINTS.map(getOffset)];
 
   function measurePatch(pixel: Point): SpotPatch {
     const offset = getOffset(pixel);
-    const core = coreSteps.map((step) => offset + step);
-    const appearances = befores.map((before, frameIndex) => {
-      const changes = sortAscending(core.map((at) => computeColorDistance(before, at, after, at)));
+    const coreOffsets = coreSteps.map((step) => offset + step);
+    const appearances = beforeImages.map((before, frameIndex) => {
+      const changes = sortAscending(
+        coreOffsets.map((coreOffset) =>
+          computeColorDistance(before, coreOffset, after, coreOffset),
+        ),
+      );
       const contrasts = sortAscending(
-        core.map((at, index) =>
-          computeColorDistance(before, at, before, offset + ringSteps[index]),
+        coreOffsets.map((coreOffset, index) =>
+          computeColorDistance(before, coreOffset, before, offset + ringSteps[index]),
         ),
       );
       return {
@@ -97,7 +101,7 @@ export function listSpotPatches(
   for (let y = RING_RADIUS_PX; y < height - RING_RADIUS_PX; y += STEP_PX) {
     for (let x = RING_RADIUS_PX; x < width - RING_RADIUS_PX; x += STEP_PX) {
       const offset = getOffset({ x, y });
-      const changed = befores.filter(
+      const changed = beforeImages.filter(
         (before) => computeColorDistance(before, offset, after, offset) >= MIN_CHANGE,
       );
       if (changed.length >= minChangedCount) patches.push(measurePatch({ x, y }));
