@@ -29,7 +29,7 @@ const BAND_EDGE_SCORE = 85;
  */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
   plant_depth: 15,
-  plant_knee_flex: 22,
+  plant_knee_flex: 28,
   hip_rotation: 11,
   backswing_height: 18,
   contact_trunk_lean: 6,
