@@ -68,8 +68,8 @@ export function AddKickerScreen({ navigation }: ScreenProps<'AddKicker'>): React
         />
       )}
       <Text variant="caption" color="secondary">
-        Names stay on this phone, unless you share a CSV or a backup. The next six questions are for
-        the new kicker.
+        Names stay on this phone, unless you share a practice summary, a CSV or a backup. The next
+        six questions are for the new kicker.
       </Text>
     </Screen>
   );

@@ -9,7 +9,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'On your phone',
       paragraphs: [
         'Your answers, plan, videos, body tracking, scores, makes and misses are saved on this phone. Signing in does not copy them to another one. Your phone’s own backup may include them.',
-        'Kickers’ names are never sent to us. They leave this phone only in a CSV or a backup that you share, or in your phone’s own backup.',
+        'Kickers’ names are never sent to us. They leave this phone only in a practice summary, a CSV or a backup that you share, or in your phone’s own backup.',
         'An Uprights backup is a file that goes only where you send it. It holds every kicker’s name, answers, plan, kicks, thumbnails and body tracking, the clips of unscored kicks, and the other videos if you choose. A saved recording in it keeps any sound and location that it came with. The file is not encrypted, and holds no subscription, sign-in or consent.',
         'The camera is used only to record kicks, without sound. From your photo library, Uprights reads only the video that you pick.',
         'In a hands-free practice the camera records all the time, and footage with no kick in it is deleted as you go. Every kick in view is sent for scoring, so a practice asks for its own consent. Uprights also reads the phone’s tilt, to level the picture.',

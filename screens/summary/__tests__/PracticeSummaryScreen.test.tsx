@@ -9,6 +9,7 @@ import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
 import { scriptKicks } from '../../../state/__tests__/support/testApp';
 import { startPractice } from '../../../state/practice/__tests__/testPractice';
 import { openTrim } from '../../__tests__/openTrim';
+import { PRIVACY_NOTICE } from '../../legal/privacyNotice';
 
 jest.mock('expo-image-picker');
 
@@ -82,6 +83,15 @@ test('Share sends one image', async () => {
   await pressButton('Share summary');
   await pressButton('Share image');
   expect(sharing.sharedFiles).toEqual([{ fileName: 'uprights-practice-2027-01-07.png' }]);
+});
+
+test('the Privacy notice discloses the name on the shared image', async () => {
+  await openSummary({ name: 'Sam', attempts: createSpecs(['good']) });
+  await pressButton('Share summary');
+  expect(screen.getByText('Sam’s kicking practice')).toBeVisible();
+  expect(PRIVACY_NOTICE.sections.flatMap(({ paragraphs }) => paragraphs)).toContainEqual(
+    expect.stringMatching(/^Kickers’ names .* practice summary/),
+  );
 });
 
 test('Analyse all ends on the summary', async () => {
