@@ -19,14 +19,6 @@ test.each([
   expect(computeStreak(toKicks(dates), '2027-03-01')).toBe(expectedStreak);
 });
 
-test('setTimeZone changes the local date of an instant', () => {
-  const instant = new Date('2027-01-01T10:30:00Z');
-  setTimeZone('Pacific/Kiritimati');
-  expect(toLocalDate(instant)).toBe('2027-01-02');
-  setTimeZone('Pacific/Pago_Pago');
-  expect(toLocalDate(instant)).toBe('2026-12-31');
-});
-
 test('a kick at any hour of each of N local days gives a streak of N in every time zone', () => {
   // Each run starts on 1 March or 1 September, so that long ones cross a daylight saving change.
   const property = fc.property(

@@ -14,21 +14,28 @@ test('says what to do without a kick', async () => {
   expect(screen.getByText('No kicks yet — film your first kick.')).toBeVisible();
 });
 
-test('lists kicks newest first, under their days', async () => {
-  await openHistory([
-    { createdAt: '2027-01-06T09:00', overallScore: 61 },
-    { createdAt: '2027-01-07T09:00', overallScore: 72 },
-    { createdAt: '2026-12-30T09:00', overallScore: 83 },
-  ]);
+describe('with kicks on three days', () => {
+  beforeEach(() =>
+    openHistory([
+      { createdAt: '2027-01-06T09:00', overallScore: 61 },
+      { createdAt: '2027-01-07T09:00', overallScore: 72 },
+      { createdAt: '2026-12-30T09:00', overallScore: 83 },
+    ]),
+  );
 
-  const scoreLabels = screen.getAllByLabelText(/^Score/).map(({ props }) => props['aria-label']);
-  expect(scoreLabels).toEqual(['Score 72', 'Score 61', 'Score 83']);
-  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
-    'History',
-    'Today',
-    'Yesterday',
-    'Wed, Dec 30, 2026',
-  ]);
+  test('lists the newest first', async () => {
+    const scoreLabels = screen.getAllByLabelText(/^Score/).map(({ props }) => props['aria-label']);
+    expect(scoreLabels).toEqual(['Score 72', 'Score 61', 'Score 83']);
+  });
+
+  test('gives each day a heading', async () => {
+    expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+      'History',
+      'Today',
+      'Yesterday',
+      'Wed, Dec 30, 2026',
+    ]);
+  });
 });
 
 test('numbers the kicks of each day from its first', async () => {

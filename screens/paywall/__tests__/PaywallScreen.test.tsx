@@ -15,10 +15,15 @@ test('lists the three products with the store’s prices', async () => {
   }
 });
 
-test('states the renewal terms of the selected product, and buys that product', async () => {
-  const { billing } = await renderApp({ user: 'prospect' });
+test('states the renewal terms of the selected product', async () => {
+  await renderApp({ user: 'prospect' });
   await selectOption(/^Annual/);
   expect(screen.getByText(/renews automatically at \$79.99 a year/)).toBeOnTheScreen();
+});
+
+test('buys the selected product', async () => {
+  const { billing } = await renderApp({ user: 'prospect' });
+  await selectOption(/^Annual/);
   await pressButton('Buy for $79.99 a year');
   expect(await billing.getEntitlement()).toMatchObject({ productId: 'uprights.annual' });
 });

@@ -28,9 +28,13 @@ test('week 1 starts when Home first opens, not at the preview', async () => {
   expect(screen.getByText('Week 2 of 12')).toBeVisible();
 });
 
-test('after week 12, round 2 starts and Home offers to update the answers', async () => {
+test('after week 12, round 2 starts', async () => {
   await renderHomeAt('2027-05-24T00:00');
   expect(screen.getByText('Week 1 · Round 2')).toBeVisible();
+});
+
+test('a new round offers to update the answers', async () => {
+  await renderHomeAt('2027-05-24T00:00');
   await pressButton('Update your answers');
   expect(screen.getByRole('heading', { name: 'Your answers' })).toBeVisible();
 });
@@ -49,11 +53,16 @@ test('a youth who practices daily is told which days have no ball', async () => 
   expect(screen.getByText(/other 4 days.*without a ball/)).toBeVisible();
 });
 
-test('an earlier day can be ticked, and a future day cannot', async () => {
+test('an earlier day can be ticked', async () => {
   await renderHomeAt('2027-03-03T09:00');
   await pressButton('Full plan');
   await toggleCheckbox('Monday');
   expect(await screen.findByText('1 of 3 days this week')).toBeVisible();
+});
+
+test('a future day cannot be ticked', async () => {
+  await renderHomeAt('2027-03-03T09:00');
+  await pressButton('Full plan');
   expect(screen.getByRole('checkbox', { name: 'Thursday' })).toBeDisabled();
 });
 

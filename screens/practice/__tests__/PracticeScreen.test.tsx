@@ -39,10 +39,15 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-test('the first practice asks afresh, and records nothing when declined', async () => {
+test('the first practice asks for its own consent', async () => {
   await openPractice();
   await pressButton('Start');
   expect(screen.getByText(/every kick in view is sent by itself/)).toBeVisible();
+});
+
+test('declining consent records nothing', async () => {
+  await openPractice();
+  await pressButton('Start');
   await pressButton('Not now');
   expect(services.liveCamera.recordingCount).toBe(0);
 });

@@ -19,10 +19,17 @@ const UNSCORED = Array(3).fill({ ...LOW_FINISH, status: 'uploading' });
 test('counts makes with and without video, and leaves out a kick with no result', async () => {
   await openSummary({
     kicks: createSpecs(['good', 'wide_left', undefined]),
-    attempts: createSpecs(['good'], [{ distanceYd: 42 }], 17),
+    attempts: createSpecs(['good'], [], 17),
   });
   expect(screen.getByLabelText('2 of 3 made')).toBeVisible();
   expect(screen.getByText('1 wide left 1 with no result')).toBeVisible();
+});
+
+test('the longest make can be a kick without video', async () => {
+  await openSummary({
+    kicks: createSpecs(['good']),
+    attempts: createSpecs(['good'], [{ distanceYd: 42 }], 17),
+  });
   expect(screen.getByLabelText('Longest make: 42 yd')).toBeVisible();
 });
 
