@@ -28,6 +28,8 @@ export function createKickEngine(runtime: InferenceRuntime): KickEngine {
       mutex.runExclusive(() => analyzeClip(poseEstimator, frameSource, options)),
     scanForKicks: (frameSource, options) =>
       mutex.runExclusive(() => scanForKicks(poseEstimator, frameSource, options)),
-    createLiveDetector: (frameSize, style) => createLiveDetector(liteEstimator, frameSize, style),
+    // The lite model misses a straight-on swing, which the body hides from behind.
+    createLiveDetector: (frameSize, style) =>
+      createLiveDetector(style === 'straight_on' ? poseEstimator : liteEstimator, frameSize, style),
   };
 }

@@ -31,7 +31,10 @@ const STRIDE_MS = 450;
 const STRIDE_WIDTH = 1.1;
 /** In region sides. */
 const MIN_SWING_TRAVEL = 0.06;
-const MIN_CANDIDATE_SCORE = 1;
+/** A walk scores about -3, and a soft kick on the lite model's poses can score under 1. */
+const MIN_CANDIDATE_SCORE = 0;
+/** For a straight-on kicker, whose walk fits their own template with a score of up to 2. */
+const MIN_STRAIGHT_ON_SCORE = 4;
 /** Strides seldom reach this template score. */
 const MIN_LIKELY_SCORE = 7;
 /** This near a kick, another one needs this fraction of its score. */
@@ -86,8 +89,9 @@ export function createKickSelector(
 
   function isPlausible(candidate: KickCandidate): boolean {
     const { score, contactMs } = candidate.match;
+    const isStraightOn = style === 'straight_on' && candidate.match.style === style;
     return (
-      score >= MIN_CANDIDATE_SCORE &&
+      score >= (isStraightOn ? MIN_STRAIGHT_ON_SCORE : MIN_CANDIDATE_SCORE) &&
       contactMs >= startMs &&
       !(previousKick && isPartOfKick(candidate, previousKick)) &&
       isSwingVisible(candidate.track, contactMs, frameSize) &&

@@ -32,12 +32,12 @@ function hasRaisedFoot(sample: PoseSample): boolean {
 }
 
 /** Whether the latest poses of `track` fit some moment of a kick. */
-function isSwinging(track: Track, tMs: number, expectedStyle?: KickStyle): boolean {
+function isSwinging(track: Track, tMs: number): boolean {
   const [startMs, endMs] = [tMs - SWING_RADIUS_MS, tMs + SWING_RADIUS_MS];
   const samples = selectBetween(track, startMs, endMs);
   if (isCrouching(samples) || !isMoving(track)) return false;
   if (samples.some(hasRaisedFoot)) return true;
-  const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1], expectedStyle };
+  const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
   return matchTemplate(samples, search).some(({ score }) => score >= MIN_SWING_SCORE);
 }
 
@@ -70,7 +70,7 @@ export function createLiveDetector(
     const isAfterGap = frame.tMs - trackedEndMs >= TRACK_TIMEOUT_MS;
     trackedEndMs = frame.tMs;
     samples = await tracker.trackFrame(frame, isAfterGap ? UNKNOWN_MOTION : motion);
-    swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs, style));
+    swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs));
     if (!skippedFrame) return;
     for (const track of swingingTracks) await insertFrame(track, skippedFrame, false);
   }
@@ -92,8 +92,9 @@ export function createLiveDetector(
       const frame = { image, tMs, frameIndex: frameCount++, ...poseEstimator(image, frameSize) };
       const nextFrameMs = tMs + (tMs - previousFrameMs);
       previousFrameMs = tMs;
-      const isIdle = swingingTracks.length === 0;
-      if (isIdle && !skippedFrame && nextFrameMs - trackedEndMs <= MAX_IDLE_INTERVAL_MS) {
+      // A straight-on swing can show in the skipped frames alone.
+      const canSkip = swingingTracks.length === 0 && style !== 'straight_on';
+      if (canSkip && !skippedFrame && nextFrameMs - trackedEndMs <= MAX_IDLE_INTERVAL_MS) {
         skippedFrame = frame;
         return createUpdate([]);
       }

@@ -17,6 +17,8 @@ import { createPeopleTracker } from '../tracking/createPeopleTracker';
 /** Beside the sparse pass's five, these frames settle doubtful candidates. */
 const DENSE_FRAMES_PER_SECOND = 1;
 const MIN_DENSE_FRAME_COUNT = 8;
+/** Weaker candidates would use up the dense frames. */
+const MIN_EXAMINED_SCORE = 1;
 const CHUNK_FRAME_COUNT = 5;
 
 async function confirmSwing(
@@ -25,6 +27,7 @@ async function confirmSwing(
   style?: KickStyle,
 ): Promise<KickCandidate | null> {
   if (isCertain(candidate)) return candidate;
+  if (candidate.match.score < MIN_EXAMINED_SCORE) return null;
   const examination = await examineCandidate(clip, candidate, SCREENING_WINDOWS, { style });
   return examination.evidence >= MIN_KICK_EVIDENCE ? examination : null;
 }
