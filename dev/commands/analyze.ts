@@ -36,8 +36,10 @@ function showStatus(text: string): void {
 
 function formatAllKicks({ kicks, doubtfulKicks = [], outcome, message }: AllKicksReport): string {
   if (outcome) return `${outcome}: ${message}`;
-  const doubts = doubtfulKicks.map((kick) => `doubtful at ${kick.contactMs} ms: ${kick.message}`);
-  return [`${kicks.length} found`, ...kicks.map(formatReport), ...doubts].join('; ');
+  const doubtfulTexts = doubtfulKicks.map(
+    (kick) => `doubtful at ${kick.contactMs} ms: ${kick.message}`,
+  );
+  return [`${kicks.length} found`, ...kicks.map(formatReport), ...doubtfulTexts].join('; ');
 }
 
 async function runAnalyzeCommand(): Promise<void> {
@@ -51,6 +53,7 @@ async function runAnalyzeCommand(): Promise<void> {
     const report = await ANALYZERS[mode](engine, clipPath, {
       expectedFoot: foot,
       style,
+      onBallError: (error) => console.warn(`${label} The ball stage failed:`, error),
       onProgress: (fraction) => showStatus(`${label} ${Math.round(100 * fraction)}%`),
     });
     await writeFile(join(outputDirectory, `${name}.json`), JSON.stringify(report));
