@@ -52,6 +52,6 @@ export interface KickEngine {
   analyzeClip(frameSource: FrameSource, options?: AnalyzeOptions): Promise<KickAnalysis>;
   /** Finds each kick in an untrimmed recording. */
   scanForKicks(frameSource: FrameSource, options?: ScanOptions): Promise<ScannedKick[]>;
-  /** The detector does not wait for the calls above: it shares the models with them in turns. */
+  /** The detector does not wait for the calls above: its model calls interleave with theirs. */
   createLiveDetector(frameSize: Size, style?: KickStyle): LiveDetector;
 }

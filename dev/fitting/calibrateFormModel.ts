@@ -24,7 +24,7 @@ export function calibrateFormModel(
         (key, index) => Math.abs(estimates[key].value - targets[index]) / estimates[key].error,
       );
     });
-    // The networks' own errors allow for differences from real footage that `kicks` lack, so they never shrink.
+    // A scale is at least 1: the networks' errors include perturbations that `kicks` lack.
     model.errorScales = model.errorScales.map((scale, index) =>
       roundSignificant(
         Math.max(1, scale * computeMean(errorRatios.map((ratios) => ratios[index]))),

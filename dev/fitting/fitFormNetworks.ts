@@ -25,7 +25,7 @@ const TYPICAL_RELATIVE_ERROR = 0.35;
 
 /**
  * The Laplace likelihood. A value's slope grows only with the square root of its precision, so that
- * the network does not give up on difficult kicks.
+ * a kick with a large expected error still contributes to the gradient.
  */
 function computeLossSlopes(outputs: number[], targets: number[], deviations: number[]): number[] {
   const slopes = targets.map((target, index) => {

@@ -24,9 +24,9 @@ interface NetworkProblem {
 }
 
 const BATCH_SIZE = 128;
-/** In the features' units, mostly leg lengths: it keeps a nearly constant feature from amplifying noise. */
+/** In the features' units. Without it, a nearly constant feature would amplify noise. */
 const MIN_FEATURE_DEVIATION = 0.03;
-/** Without it, the few summary features would be drowned by hundreds of correlated others. */
+/** Without it, hundreds of correlated features would dominate the few summary features. */
 const SUMMARY_FEATURE_GAIN = 4;
 const DROPOUT_PROBABILITY = 0.06;
 /** In standard deviations. The absolute error is rounded off within this distance of 0. */

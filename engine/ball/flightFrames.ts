@@ -1,4 +1,4 @@
-import { listWindowFrames } from '../kick/framePlan';
+import { listWindowFrames, MEDIUM_INTERVAL_MS, SPARSE_INTERVAL_MS } from '../kick/framePlan';
 
 /** From contact, the frame that shows the background: the ball is still on its spot. */
 export const BACKGROUND_MS = -90;
@@ -9,8 +9,8 @@ export const MIN_FLIGHT_MS = 70;
 
 /** On the grid of the tracked frames, where the camera's shift is measured and not interpolated. */
 const FLIGHT_WINDOWS = [
-  { startMs: MIN_FLIGHT_MS, endMs: 470, intervalMs: 200 / 3 },
-  { startMs: 510, endMs: 3300, intervalMs: 200 },
+  { startMs: MIN_FLIGHT_MS, endMs: 470, intervalMs: MEDIUM_INTERVAL_MS },
+  { startMs: 510, endMs: 3300, intervalMs: SPARSE_INTERVAL_MS },
 ];
 
 /** The frames in which the ball may be looked for. */

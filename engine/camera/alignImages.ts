@@ -34,7 +34,7 @@ function findEdgePoints({ width, height, values }: GrayImage): Point[] {
     const bottom = Math.min(top + cellSide, height - 1);
     for (let left = 1; left < width - 1; left += cellSide) {
       const right = Math.min(left + cellSide, width - 1);
-      // Cells take turns in direction: a field's strongest edges are horizontal, and show no pan.
+      // Cells alternate in axis: a field's strongest edges are horizontal, and show no pan.
       const stride = ((top + left - 2) / cellSide) % 2 === 0 ? 1 : width;
       let maxSquare = MIN_GRADIENT * MIN_GRADIENT - 1;
       let bestIndex = -1;

@@ -2,6 +2,7 @@ import type { TimeRange } from '../../domain/clips/clipLimits';
 import type { CheckKey, EvidenceGap } from '../../schemas/terms';
 import { selectBetween } from '../../utils/timeSeries';
 import type { Body, BodyFrame, ViewPoint } from '../estimators/kickView';
+import { MIN_SEEN_HEATMAP_PEAK } from '../pose/Pose';
 
 /** What a check must see. Times are from contact. */
 interface Requirement extends TimeRange {
@@ -50,9 +51,6 @@ const REQUIREMENTS: Record<CheckKey, Requirement> = {
     listJoints: ({ kicking }) => [kicking.ankle],
   },
 };
-
-/** A joint with a lower heatmap peak was only guessed. */
-const MIN_SEEN_HEATMAP_PEAK = 0.3;
 
 // Heights are of the kicking ankle in the image, in leg lengths.
 const MAX_CONTACT_HEIGHT = 0.48;

@@ -36,7 +36,7 @@ const ORIGIN = { x: 0, y: 0 };
 /** `computeViewFeatures` starts with this many values that describe the whole kick. */
 export const SUMMARY_FEATURE_COUNT = 8;
 
-/** A heavy-tailed window, so that a guessed joint gives way to one that was seen nearby in time. */
+/** A heavy-tailed window, so that a joint seen in a nearby frame outweighs a guessed one. */
 function sampleBody(frames: BodyFrame[], sampleMs: number): Body {
   const spreadMs = CONTACT_SPREAD_MS + SPREAD_PER_MS * Math.abs(sampleMs);
   const timeWeights = frames.map(({ tMs }) => (1 + ((tMs - sampleMs) / spreadMs) ** 2 / 6) ** -4);

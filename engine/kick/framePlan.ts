@@ -12,8 +12,8 @@ export interface FrameWindow {
 }
 
 // Each interval is a multiple of the next, so that a denser pass reuses the frames before it.
-const SPARSE_INTERVAL_MS = 200;
-const MEDIUM_INTERVAL_MS = SPARSE_INTERVAL_MS / 3;
+export const SPARSE_INTERVAL_MS = 200;
+export const MEDIUM_INTERVAL_MS = SPARSE_INTERVAL_MS / 3;
 const DENSE_INTERVAL_MS = SPARSE_INTERVAL_MS / 6;
 
 /** Enough to tell most strides from a kick. */

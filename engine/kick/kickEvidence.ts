@@ -11,7 +11,7 @@ export const SCORE_TEMPERATURE = 2;
 /** The network is overconfident about movements that it was not fitted to. */
 const MAX_KICK_LOGIT = 7;
 
-/** In units of the template's score. The whole body's posture and the swing make up for each other. */
+/** In units of the template's score. A high `kickLogit` offsets a low `match.score`. */
 export function computeKickEvidence(track: Track, match: KickMatch, events: KickEvents): number {
   const { contact } = events.eventsMs;
   const coverageMs = Math.min(contact - track[0].tMs, getLastSample(track).tMs - contact);

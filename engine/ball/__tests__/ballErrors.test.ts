@@ -4,28 +4,38 @@ import { followBall, isBallMissing } from '../followBall';
 
 const DECODE_ERROR = new Error('Damaged frame');
 
-function damageFlightFrames(frameSource) {
+async function analyzeDamagedClip(analyzeBall) {
+  const { kick, camera, frameSource, counts } = createPaintedClip();
   const decodeFrame = (index) =>
     frameSource.timestampsMs[index] > CONTACT_MS + 300
       ? Promise.reject(DECODE_ERROR)
       : frameSource.decodeFrame(index);
-  return { ...frameSource, decodeFrame };
+  const onBallError = jest.fn();
+  const result = await analyzeBall(kick, camera, { ...frameSource, decodeFrame }, { onBallError });
+  return { result, onBallError, counts };
 }
 
-describe('a flight frame that cannot be decoded', () => {
+describe.each([
+  ['followBall', followBall, expect.objectContaining({ flight: null, isMissing: false })],
+  ['isBallMissing', isBallMissing, false],
+])('when a flight frame cannot be decoded, %s', (_, analyzeBall, expected) => {
+  test('does not find the ball missing', async () => {
+    expect((await analyzeDamagedClip(analyzeBall)).result).toEqual(expected);
+  });
+
+  test('reports the error', async () => {
+    expect((await analyzeDamagedClip(analyzeBall)).onBallError).toHaveBeenCalledWith(DECODE_ERROR);
+  });
+
+  test('releases every frame', async () => {
+    expect((await analyzeDamagedClip(analyzeBall)).counts.alive).toBe(0);
+  });
+});
+
+test('a flight frame that cannot be decoded does not change the base of the ball', async () => {
   const { kick, camera, frameSource } = createPaintedClip();
-
-  test('does not change the base of the ball, which the checks read', async () => {
-    const { base } = await followBall(kick, camera, damageFlightFrames(frameSource));
-    expect(base).toEqual((await followBall(kick, camera, frameSource)).base);
-  });
-
-  test('is reported by isBallMissing, which resolves with false', async () => {
-    const onBallError = jest.fn();
-    const damagedSource = damageFlightFrames(frameSource);
-    expect(await isBallMissing(kick, camera, damagedSource, { onBallError })).toBe(false);
-    expect(onBallError).toHaveBeenCalledWith(DECODE_ERROR);
-  });
+  const { base } = await followBall(kick, camera, frameSource);
+  expect((await analyzeDamagedClip(followBall)).result.base).toEqual(base);
 });
 
 test('isBallMissing rejects when it is cancelled', async () => {

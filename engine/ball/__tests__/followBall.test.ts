@@ -189,17 +189,6 @@ describe.each([
   });
 });
 
-test('a frame that cannot be decoded is reported, loses the flight and refuses nothing', async () => {
-  const { kick, camera, frameSource, counts } = createPaintedClip();
-  const decodeFrame = (index) =>
-    index > 40 ? Promise.reject(new Error('Damaged frame')) : frameSource.decodeFrame(index);
-  const onBallError = jest.fn();
-  const ball = await followBall(kick, camera, { ...frameSource, decodeFrame }, { onBallError });
-  expect(onBallError).toHaveBeenCalledWith(new Error('Damaged frame'));
-  expect(ball).toMatchObject({ flight: null, isMissing: false });
-  expect(counts.alive).toBe(0);
-});
-
 test('a cancellation rejects', async () => {
   const controller = new AbortController();
   const options = { signal: controller.signal, onFrameRead: () => controller.abort() };
