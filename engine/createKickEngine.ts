@@ -28,8 +28,7 @@ export function createKickEngine(runtime: InferenceRuntime): KickEngine {
       mutex.runExclusive(() => analyzeClip(poseEstimator, frameSource, options)),
     scanForKicks: (frameSource, options) =>
       mutex.runExclusive(() => scanForKicks(poseEstimator, frameSource, options)),
-    // The lite model misses a straight-on swing, which the body hides from behind.
     createLiveDetector: (frameSize, style) =>
-      createLiveDetector(style === 'straight_on' ? poseEstimator : liteEstimator, frameSize, style),
+      createLiveDetector({ full: poseEstimator, lite: liteEstimator }, frameSize, style),
   };
 }

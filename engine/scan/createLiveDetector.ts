@@ -13,7 +13,10 @@ import { insertFrame } from '../tracking/refineTrack';
 import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
 import { isCrouching, isMoving } from '../tracking/trackMotion';
 
-interface LiveFrame extends ClipFrame {
+/** The lite model watches for a swing, and the full one, which takes longer, judges it. */
+type LiveEstimators = Record<'lite' | 'full', PoseEstimator>;
+
+interface LiveFrame extends Pick<ClipFrame, 'frameIndex' | 'tMs'> {
   image: DecodedFrame;
 }
 
@@ -22,7 +25,8 @@ const MAX_IDLE_INTERVAL_MS = 450;
 /** The span of the kick template, each way from contact. */
 const SWING_RADIUS_MS = 480;
 const SWING_SEARCH_STEP_MS = 60;
-const MIN_SWING_SCORE = 1.5;
+/** A straight-on match starts from a prior of -4. */
+const MIN_SWING_SCORES: Record<KickStyle, number> = { soccer: 1.5, straight_on: -1.5 };
 /** In leg lengths. A walker lifts a foot less. */
 const MIN_SWING_LIFT = 0.33;
 
@@ -38,12 +42,12 @@ function isSwinging(track: Track, tMs: number): boolean {
   if (isCrouching(samples) || !isMoving(track)) return false;
   if (samples.some(hasRaisedFoot)) return true;
   const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
-  return matchTemplate(samples, search).some(({ score }) => score >= MIN_SWING_SCORE);
+  return matchTemplate(samples, search).some(({ style, score }) => score >= MIN_SWING_SCORES[style]);
 }
 
 /** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
 export function createLiveDetector(
-  poseEstimator: PoseEstimator,
+  estimators: LiveEstimators,
   frameSize: Size,
   style?: KickStyle,
 ): LiveDetector {
@@ -64,15 +68,28 @@ export function createLiveDetector(
     skippedFrame = undefined;
   }
 
+  /** A straight-on swing can escape the lite model, or show in the skipped frames alone. */
+  function isLowRateMode(): boolean {
+    return swingingTracks.length === 0 && style !== 'straight_on';
+  }
+
+  function attachModel(frame: LiveFrame, model: keyof LiveEstimators): ClipFrame {
+    return { ...frame, ...estimators[model](frame.image, frameSize) };
+  }
+
   async function trackFrame(frame: LiveFrame): Promise<void> {
     const motion = await detectMotion(frame.image);
     // After a gap the tracks have ended, so people who stand still must be found again.
     const isAfterGap = frame.tMs - trackedEndMs >= TRACK_TIMEOUT_MS;
     trackedEndMs = frame.tMs;
-    samples = await tracker.trackFrame(frame, isAfterGap ? UNKNOWN_MOTION : motion);
+    const model = isLowRateMode() ? 'lite' : 'full';
+    samples = await tracker.trackFrame(attachModel(frame, model), isAfterGap ? UNKNOWN_MOTION : motion);
     swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs));
-    if (!skippedFrame) return;
-    for (const track of swingingTracks) await insertFrame(track, skippedFrame, false);
+    if (model === 'full') return;
+    for (const track of swingingTracks) {
+      await insertFrame(track, attachModel(frame, 'full'), false);
+      if (skippedFrame) await insertFrame(track, attachModel(skippedFrame, 'full'), false);
+    }
   }
 
   async function selectKicks(isLastCall: boolean): Promise<LiveKick[]> {
@@ -89,12 +106,10 @@ export function createLiveDetector(
 
   return {
     async processFrame(image, tMs) {
-      const frame = { image, tMs, frameIndex: frameCount++, ...poseEstimator(image, frameSize) };
+      const frame = { image, tMs, frameIndex: frameCount++ };
       const nextFrameMs = tMs + (tMs - previousFrameMs);
       previousFrameMs = tMs;
-      // A straight-on swing can show in the skipped frames alone.
-      const canSkip = swingingTracks.length === 0 && style !== 'straight_on';
-      if (canSkip && !skippedFrame && nextFrameMs - trackedEndMs <= MAX_IDLE_INTERVAL_MS) {
+      if (isLowRateMode() && !skippedFrame && nextFrameMs - trackedEndMs <= MAX_IDLE_INTERVAL_MS) {
         skippedFrame = frame;
         return createUpdate([]);
       }

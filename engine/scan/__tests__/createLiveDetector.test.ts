@@ -37,10 +37,11 @@ async function playFrames(timesMs, listPoses = listPracticePoses) {
     modelCallTimesMs.push(currentMs);
     return method(region);
   };
-  const detector = createLiveDetector((frame) => {
+  const estimator = (frame) => {
     const { detectPeople, estimatePose } = clip.poseEstimator(frame);
     return { detectPeople: countCalls(detectPeople), estimatePose: countCalls(estimatePose) };
-  }, FRAME_SIZE);
+  };
+  const detector = createLiveDetector({ lite: estimator, full: estimator }, FRAME_SIZE);
 
   const updates = [];
   for (currentMs of timesMs) {
