@@ -1,7 +1,7 @@
 import { followBall } from './ball/followBall';
 import { createCamera } from './camera/createCamera';
 import { createCameraTracker } from './camera/createCameraTracker';
-import { isPunt } from './camera/isPunt';
+import { hasPuntPosture } from './camera/hasPuntPosture';
 import { levelKick } from './camera/levelKick';
 import { measureChecks } from './checks/measureChecks';
 import type { FrameSource } from './FrameSource';
@@ -49,11 +49,16 @@ export async function analyzeClip(
     throw isUnseenKick(error) && cameraTracker.isDark() ? new ClipRefusedError('too_dark') : error;
   });
   const camera = createCamera(cameraTracker.getEstimate(), kick.eventsMs.contact);
-  const ball = await followBall(kick, camera, frameSource, { ...options, onFrameRead });
   const steadyKick = levelKick(kick, camera);
+  const testsLaunchSpot = hasPuntPosture(steadyKick);
+  const ball = await followBall(kick, camera, frameSource, {
+    ...options,
+    testsLaunchSpot,
+    onFrameRead,
+  });
   if (!options.allowsMissingBall) {
     if (ball.isMissing) throw new ClipRefusedError('no_ball');
-    if (isPunt(steadyKick, ball)) throw new ClipRefusedError('punt');
+    if (ball.hasEmptyLaunchSpot) throw new ClipRefusedError('punt');
   }
   const checks = measureChecks(steadyKick, ball);
   throwIfCancelled(signal);

@@ -14,6 +14,11 @@ import type { FrameSource } from '../FrameSource';
 import type { TrackedKick } from '../kick/TrackedKick';
 import type { AnalyzeOptions } from '../KickEngine';
 
+interface BallOptions extends AnalyzeOptions, FrameCacheOptions {
+  /** Without it, `hasEmptyLaunchSpot` is false, which can save four frames. */
+  testsLaunchSpot?: boolean;
+}
+
 export interface BallAnalysis {
   /** Where the ball at rest meets the ground or its tee, in the steady frame. */
   base: Point | null;
@@ -40,12 +45,13 @@ async function analyzeFlight(
   view: SpotView,
   frameCache: FrameCache,
   restingBase: Point | null,
-  options: AnalyzeOptions,
+  options: BallOptions,
 ): Promise<FlightAnalysis> {
   const path = await findPath(view, frameCache);
   if (path.length === 0)
     return { ...UNSEEN_FLIGHT, isMissing: await isSpotEmpty(view, frameCache) };
-  const hasEmptyLaunchSpot = !restingBase && (await isSpotEmpty(view, frameCache));
+  const hasEmptyLaunchSpot =
+    options.testsLaunchSpot === true && !restingBase && (await isSpotEmpty(view, frameCache));
   const lastFlightMs = path[path.length - 1].flightMs;
   if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_FLIGHT, hasEmptyLaunchSpot };
   const uprights = await findUprights(view, frameCache, lastFlightMs);
@@ -68,7 +74,7 @@ export async function followBall(
   kick: TrackedKick,
   camera: Camera,
   frameSource: FrameSource,
-  options: AnalyzeOptions & FrameCacheOptions = {},
+  options: BallOptions = {},
 ): Promise<BallAnalysis> {
   const frameCache = createFrameCache(frameSource, camera, options);
   // The checks read `base`, so it outlasts an error in the flight.

@@ -42,7 +42,9 @@ function isSwinging(track: Track, tMs: number): boolean {
   if (isCrouching(samples) || !isMoving(track)) return false;
   if (samples.some(hasRaisedFoot)) return true;
   const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
-  return matchTemplate(samples, search).some(({ style, score }) => score >= MIN_SWING_SCORES[style]);
+  return matchTemplate(samples, search).some(
+    ({ style, score }) => score >= MIN_SWING_SCORES[style],
+  );
 }
 
 /** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
@@ -83,7 +85,10 @@ export function createLiveDetector(
     const isAfterGap = frame.tMs - trackedEndMs >= TRACK_TIMEOUT_MS;
     trackedEndMs = frame.tMs;
     const model = isLowRateMode() ? 'lite' : 'full';
-    samples = await tracker.trackFrame(attachModel(frame, model), isAfterGap ? UNKNOWN_MOTION : motion);
+    samples = await tracker.trackFrame(
+      attachModel(frame, model),
+      isAfterGap ? UNKNOWN_MOTION : motion,
+    );
     swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs));
     if (model === 'full') return;
     for (const track of swingingTracks) {
