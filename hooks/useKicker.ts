@@ -1,6 +1,6 @@
 import { useAppStore } from './useAppContext';
 import { getKickerName } from '../domain/kickers/kickerNames';
-import { findKicker } from '../domain/kicks/kickLists';
+import { findKicker } from '../domain/kicks/ownership';
 import type { Kicker } from '../schemas/kicker';
 import { selectKicker } from '../state/kickerStore';
 

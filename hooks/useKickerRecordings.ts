@@ -1,6 +1,6 @@
 import { useAppStore } from './useAppContext';
 import { useKicker, useKickers } from './useKicker';
-import { isOwnedBy } from '../domain/kicks/kickLists';
+import { isOwnedBy } from '../domain/kicks/ownership';
 import type { Recording } from '../schemas/recording';
 
 /** The active kicker's recordings, in a new array on each render. */

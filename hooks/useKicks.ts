@@ -3,7 +3,8 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { useAppStore, useStores } from './useAppContext';
 import { useKicker, useKickers } from './useKicker';
-import { filterKickerDays, findKick, listKicks } from '../domain/kicks/kickLists';
+import { findKick, listKicks } from '../domain/kicks/kickLists';
+import { filterKickerDays } from '../domain/kicks/ownership';
 import type { Kick } from '../schemas/kick';
 import type { KickDay } from '../schemas/kickDay';
 

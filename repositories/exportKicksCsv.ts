@@ -1,7 +1,7 @@
 import { readResultFile } from './kickFiles';
 import { getKickerName } from '../domain/kickers/kickerNames';
 import { CSV_HEADER, formatCsvRow } from '../domain/kicks/kickCsv';
-import { findKicker } from '../domain/kicks/kickLists';
+import { findKicker } from '../domain/kicks/ownership';
 import type { DoneKick } from '../schemas/kick';
 import type { Kicker } from '../schemas/kicker';
 import type { FileStore } from '../services/storage/FileStore';

@@ -18,7 +18,7 @@ const VALUES_PER_JOINT = 3;
 const ROW_LENGTH = JOINTS_OFFSET + VALUES_PER_JOINT * JOINT_NAMES.length;
 
 export const encodedPoseFramesSchema = z.array(z.array(z.number()).length(ROW_LENGTH)).min(1);
-export type EncodedPoseFrames = z.infer<typeof encodedPoseFramesSchema>;
+type EncodedPoseFrames = z.infer<typeof encodedPoseFramesSchema>;
 
 export function encodePoseFrames(frames: readonly PoseFrame[]): EncodedPoseFrames {
   const rows = frames.map(convertFrameToRow);

@@ -12,7 +12,7 @@ interface StoredRecord<T> {
 }
 
 /** One small record under one AsyncStorage key. */
-export interface RecordRepository<T> {
+interface RecordRepository<T> {
   readRecord(): Promise<StoredRecord<T>>;
   /** First copies a damaged record that it would replace to `<key>.damaged.<time>`. */
   writeRecord(record: T): Promise<void>;

@@ -5,7 +5,7 @@ import { FEET, KICK_STYLES, LEVELS, MAIN_ISSUES, POST_WIDTHS } from './terms';
 export const MAKE_RANGE_YD = { min: 10, max: 70 } as const;
 export const DAYS_PER_WEEK = { min: 1, max: 7 } as const;
 export const HEIGHT_IN = { min: 42, max: 84 } as const;
-export const TEE_HEIGHTS_IN = [0, 0.5, 1, 2] as const;
+const TEE_HEIGHTS_IN = [0, 0.5, 1, 2] as const;
 
 export const answersSchema = z.object({
   foot: z.enum(FEET),

@@ -32,7 +32,7 @@ export interface AccountState {
   refreshAccount(): Promise<void>;
 }
 
-export type AccountStore = StoreApi<AccountState>;
+type AccountStore = StoreApi<AccountState>;
 
 export async function loadAccountStore(
   services: RecordServices & Pick<Services, 'auth' | 'server'>,

@@ -40,7 +40,7 @@ export interface EntitlementState {
   callWithReceipt<T>(call: (receipt: string) => Promise<T>): Promise<T>;
 }
 
-export type EntitlementStore = StoreApi<EntitlementState>;
+type EntitlementStore = StoreApi<EntitlementState>;
 
 /**
  * Resolves with the cached entitlement. It asks the billing service again in the background: at

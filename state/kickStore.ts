@@ -52,7 +52,7 @@ export interface KickState {
   removeVideosBefore(date: LocalDate): Promise<void>;
 }
 
-export type KickStore = StoreApi<KickState>;
+type KickStore = StoreApi<KickState>;
 
 /** Resolves with the newest days. The others load in the background. */
 export async function loadKickStore(

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { normalizeName } from '../domain/kickers/kickerNames';
-import { findKicker } from '../domain/kicks/kickLists';
+import { findKicker } from '../domain/kicks/ownership';
 import { generateWeeks } from '../domain/plan/generateWeeks';
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
 import { rosterSchema, type Kicker, type Roster } from '../schemas/kicker';

@@ -1,7 +1,8 @@
 // Removals that span several stores.
 import type { Stores } from './loadStores';
 import { listUnclearedKicks } from '../domain/kicks/consent';
-import { findKicker, isOwnedBy, listKicks } from '../domain/kicks/kickLists';
+import { listKicks } from '../domain/kicks/kickLists';
+import { findKicker, isOwnedBy } from '../domain/kicks/ownership';
 import { isRecordingNeeded, listRecordingKicks } from '../domain/kicks/recordingKicks';
 import type { Kicker } from '../schemas/kicker';
 import type { Recording } from '../schemas/recording';

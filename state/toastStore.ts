@@ -11,7 +11,7 @@ export interface ToastState {
   dismissToast(): void;
 }
 
-export type ToastStore = StoreApi<ToastState>;
+type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
   return createStore<ToastState>((set) => ({

@@ -1,4 +1,4 @@
-import { isOwnedBy } from '../../domain/kicks/kickLists';
+import { isOwnedBy } from '../../domain/kicks/ownership';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useKickers } from '../../hooks/useKicker';
 import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';

@@ -73,7 +73,7 @@ function resizePlane(plane: Uint8Array, size: Size, rect: PixelRect, output: Siz
 }
 
 /** Crops and resizes a planar YUV 4:2:0 frame (limited-range BT.709) to RGBA. */
-export function readYuvRegion(
+function readYuvRegion(
   frame: Uint8Array,
   frameSize: Size,
   region: PixelRect,

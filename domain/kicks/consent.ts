@@ -1,4 +1,5 @@
-import { findKick, findKicker } from './kickLists';
+import { findKick } from './kickLists';
+import { findKicker } from './ownership';
 import type { Kick } from '../../schemas/kick';
 import type { KickDay } from '../../schemas/kickDay';
 import type { Kicker } from '../../schemas/kicker';

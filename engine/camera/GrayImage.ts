@@ -6,7 +6,7 @@ export interface GrayImage extends Size {
 }
 
 /** Green counts twice, so the result does not depend on the order of red and blue. */
-export function convertToGray({ width, height, pixels, channelOrder }: PixelImage): GrayImage {
+function convertToGray({ width, height, pixels, channelOrder }: PixelImage): GrayImage {
   const pixelCount = width * height;
   const values = new Uint8Array(pixelCount);
   let offset = channelOrder.indexOf('G');

@@ -7,7 +7,7 @@ import { computeDistance } from '../../utils/geometry';
 import { computeWeightedMean } from '../../utils/statistics';
 import type { DecodedFrame, Size } from '../FrameSource';
 
-export interface CameraTracker {
+interface CameraTracker {
   /** Takes frames in any order, each within a fraction of a second of an earlier one. */
   observeFrame(frame: DecodedFrame, tMs: number): Promise<void>;
   /** At least one frame must have been observed. */

@@ -14,7 +14,7 @@ import { createKickView } from '../estimators/kickView';
 import { computeViewFeatures } from '../estimators/viewFeatures';
 
 /** Stored with each kick. Raise it in a release that changes the measured values. */
-export const ENGINE_VERSION = 2;
+const ENGINE_VERSION = 2;
 
 type Checks = Required<
   Pick<KickMeasurements, 'engineVersion' | 'measured' | 'evidence' | 'readouts'>

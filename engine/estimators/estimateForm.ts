@@ -25,7 +25,7 @@ export interface Estimate {
   error: number;
 }
 
-export interface FormEstimates extends Record<FormKey, Estimate> {
+interface FormEstimates extends Record<FormKey, Estimate> {
   /** The mean square of the standardised features: near 1 for a typical fitted kick. */
   novelty: number;
 }

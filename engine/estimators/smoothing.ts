@@ -1,7 +1,7 @@
 import { computeGaussianWeight, computeWeightedMean } from '../../utils/statistics';
 
 /** One frame's estimate of a quantity. */
-export interface Sample {
+interface Sample {
   /** From contact. */
   tMs: number;
   value: number;

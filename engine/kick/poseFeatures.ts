@@ -15,7 +15,7 @@ export const POSE_FEATURES = [
   'wristSeparation',
   'shoulderTilt',
 ] as const;
-export type PoseFeature = (typeof POSE_FEATURES)[number];
+type PoseFeature = (typeof POSE_FEATURES)[number];
 
 /**
  * Distances in the image, in leg lengths, for a kick with `foot`. None depends on which leg or arm

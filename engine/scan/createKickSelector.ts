@@ -18,7 +18,7 @@ interface SelectedKick extends ScannedKick {
   candidate: KickCandidate;
 }
 
-export interface KickSelector {
+interface KickSelector {
   /** The kicks, in time order, whose trims the tracker has passed since the previous call. */
   selectKicks(trackedEndMs: number, isLastCall: boolean): Promise<SelectedKick[]>;
   /** Whether the previous call saw a candidate that it was too early to select. */

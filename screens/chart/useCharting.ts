@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { findLastSpot } from '../../domain/kicks/kickLists';
+import { findLastSpot } from '../../domain/kicks/spots';
 import { isFilmed, listDayEntries, type PracticeEntry } from '../../domain/practice/entries';
 import { findRestAdvice } from '../../domain/practice/restAdvice';
 import { useAppStore, useStoresWithServices } from '../../hooks/useAppContext';

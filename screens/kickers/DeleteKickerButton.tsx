@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, ConfirmSheet } from '../../components/ui';
 import { getKickerName } from '../../domain/kickers/kickerNames';
-import { filterKickerDays } from '../../domain/kicks/kickLists';
+import { filterKickerDays } from '../../domain/kicks/ownership';
 import { countEntries } from '../../domain/practice/entries';
 import { useAppStore, useStores } from '../../hooks/useAppContext';
 import { useKickers } from '../../hooks/useKicker';

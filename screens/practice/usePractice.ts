@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { findLastSpot } from '../../domain/kicks/kickLists';
+import { findLastSpot } from '../../domain/kicks/spots';
 import { useStoresWithServices } from '../../hooks/useAppContext';
 import { useKicks } from '../../hooks/useKicks';
 import { createPracticeStores, type PracticeStores } from '../../state/practice/practiceStore';

@@ -8,7 +8,7 @@ import { useEntryEditor } from './useEntryEditor';
 import { KickerButton } from '../../components/kickers/KickerButton';
 import { SpotSheet } from '../../components/SpotSheet';
 import { Button, Screen } from '../../components/ui';
-import { findLastSpot } from '../../domain/kicks/kickLists';
+import { findLastSpot } from '../../domain/kicks/spots';
 import { summarizePractice } from '../../domain/practice/summary';
 import { useAppStore } from '../../hooks/useAppContext';
 import { usePracticeEntries } from '../../hooks/usePracticeEntries';

@@ -10,7 +10,8 @@ import {
 } from 'react-native-zip-archive';
 
 import type { ArchiveOptions, ArchiveService, PickedArchive } from './ArchiveService';
-import { assertFreeSpace, BackupError } from '../../domain/backup/BackupError';
+import { assertFreeSpace } from '../../domain/backup/assertFreeSpace';
+import { BackupError } from '../../domain/backup/BackupError';
 import { deleteIfExists, prepareTemporaryFile } from '../storage/fileSystem';
 
 /** The library drops "file://", but decodes no percent-escapes. */

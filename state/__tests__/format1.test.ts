@@ -4,7 +4,8 @@ import { FaultInjector } from './support/FaultInjector';
 import { installSample, readSample } from './support/storedSample';
 import { launchApp, waitUntilIdle } from './support/testApp';
 import { TEST_ANSWERS } from '../../dev/testing/testAnswers';
-import { filterKickerDays, listKicks } from '../../domain/kicks/kickLists';
+import { listKicks } from '../../domain/kicks/kickLists';
+import { filterKickerDays } from '../../domain/kicks/ownership';
 import { readPoseFile, readResultFile } from '../../repositories/kickFiles';
 import { migrateStorage } from '../../repositories/migration/migrateStorage';
 

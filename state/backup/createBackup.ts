@@ -1,6 +1,6 @@
 import { getArchiveOptions, type BackupContext, type BackupTask } from './backupTask';
+import { assertFreeSpace } from '../../domain/backup/assertFreeSpace';
 import { estimateBackupByteCount, isVideoBackedUp } from '../../domain/backup/backupContents';
-import { assertFreeSpace } from '../../domain/backup/BackupError';
 import { listKicks } from '../../domain/kicks/kickLists';
 import {
   withStagingDirectory,

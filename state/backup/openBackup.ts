@@ -1,4 +1,5 @@
-import { assertFreeSpace, BackupError } from '../../domain/backup/BackupError';
+import { assertFreeSpace } from '../../domain/backup/assertFreeSpace';
+import { BackupError } from '../../domain/backup/BackupError';
 import { MANIFEST_NAME, readManifest, withStagingDirectory } from '../../repositories/backupFiles';
 import { isStorageFull } from '../../repositories/kickFiles';
 import type { BackupManifest } from '../../schemas/backup';

@@ -23,7 +23,7 @@ export interface Capture {
 /** `range` is in the time of the file that holds the kick. */
 export type SegmentKick = Pick<LiveKick, 'range' | 'isLikely'>;
 
-export interface CapturedSegment {
+interface CapturedSegment {
   kicks: SegmentKick[];
   camera: MeasuredCamera;
 }

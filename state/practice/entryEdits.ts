@@ -1,5 +1,6 @@
 // Changes to a practice's kicks, with and without video. Each rejects when its write fails.
-import { listKicks, suggestSpot } from '../../domain/kicks/kickLists';
+import { listKicks } from '../../domain/kicks/kickLists';
+import { suggestSpot } from '../../domain/kicks/spots';
 import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
 import type { Kick, KickSpot } from '../../schemas/kick';
 import type { Attempt, KickDay } from '../../schemas/kickDay';

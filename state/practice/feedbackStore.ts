@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SavedKick } from './saveSegment';
 import type { Framing } from '../../domain/clips/framing';
 import { isDoubtfulKick } from '../../domain/clips/isDoubtfulKick';
-import { filterKickerDays, findKick } from '../../domain/kicks/kickLists';
+import { findKick } from '../../domain/kicks/kickLists';
+import { filterKickerDays } from '../../domain/kicks/ownership';
 import {
   createKickFeedback,
   describeUnmeasuredKick,

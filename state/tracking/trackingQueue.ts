@@ -47,7 +47,7 @@ export interface TrackingState {
   retryKick(kickId: string): Promise<TrackingResult>;
 }
 
-export type TrackingQueue = StoreApi<TrackingState>;
+type TrackingQueue = StoreApi<TrackingState>;
 
 export function createTrackingQueue(
   context: StoreContext<'device' | 'kickers' | 'kicks' | 'recordings' | 'scans' | 'uploads'>,

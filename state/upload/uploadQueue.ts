@@ -30,7 +30,7 @@ export interface UploadState {
   restartQueue(): void;
 }
 
-export type UploadQueue = StoreApi<UploadState>;
+type UploadQueue = StoreApi<UploadState>;
 
 /** Undefined unless the kick's clip is on its way. */
 export function selectUploadFraction(

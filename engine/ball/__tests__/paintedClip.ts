@@ -5,7 +5,7 @@ import { listTimesMs } from '../../../utils/timeSeries';
 import { createCamera } from '../../camera/createCamera';
 import { createSide } from '../../pose/Pose';
 
-export const FRAME_SIZE = { width: 720, height: 1280 };
+const FRAME_SIZE = { width: 720, height: 1280 };
 export const CONTACT_MS = 1000;
 export const GOAL_DISTANCE_M = 25;
 export const YELLOW = [240, 215, 30];

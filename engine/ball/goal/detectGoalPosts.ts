@@ -7,7 +7,7 @@ import { computeMedian, findMaxBy } from '../../../utils/statistics';
 import type { PixelImage } from '../../FrameSource';
 
 /** Points are pixels of `image`. */
-export interface GoalSearch {
+interface GoalSearch {
   image: PixelImage;
   /** How far level lines are turned counterclockwise in the image. */
   tiltRad: number;

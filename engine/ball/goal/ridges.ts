@@ -4,7 +4,7 @@ import { findNearestIndex } from '../../../utils/timeSeries';
 import type { PixelImage } from '../../FrameSource';
 import type { Color } from '../alignedImages';
 
-export type Orientation = 'horizontal' | 'vertical';
+type Orientation = 'horizontal' | 'vertical';
 
 /** A straight ridge, from its left or upper end. */
 export interface Ridge {
@@ -24,7 +24,7 @@ interface Chain {
 }
 
 /** A pixel's lesser contrast with its two flanks, in 8-bit levels. 0 for any other colour. */
-export type RidgeMeter = (x: number, y: number) => number;
+type RidgeMeter = (x: number, y: number) => number;
 
 export const MIN_RIDGE_CONTRAST = 14;
 const MIN_WHITE_RED = 165;
