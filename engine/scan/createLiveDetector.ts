@@ -95,6 +95,7 @@ export function createLiveDetector(
       await insertFrame(track, attachModel(frame, 'full'), false);
       if (skippedFrame) await insertFrame(track, attachModel(skippedFrame, 'full'), false);
     }
+    swingingTracks = swingingTracks.filter((track) => isSwinging(track, frame.tMs));
   }
 
   async function selectKicks(isLastCall: boolean): Promise<LiveKick[]> {

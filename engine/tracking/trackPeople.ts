@@ -1,8 +1,10 @@
 import type { ClipReader } from './ClipReader';
+import { UNKNOWN_MOTION, type FrameMotion } from './createMotionDetector';
 import { createPeopleTracker } from './createPeopleTracker';
-import type { Track } from './Track';
+import { getLastSample, type PoseSample, type Track } from './Track';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import { isFullBody, MIN_FULL_BODY_FRACTION } from '../kick/bodyVisibility';
+import { findCandidates, isCertain, MIN_KICK_INTERVAL_MS } from '../kick/findCandidates';
 import { listSparseFrames } from '../kick/framePlan';
 
 interface TrackedPeople {
@@ -14,6 +16,33 @@ interface TrackedPeople {
 /** From contact. The camera can follow the ball then, so the kicker need not show. */
 const FLIGHT_START_MS = 500;
 const FLIGHT_END_MS = 3200;
+
+/** From contact. The checks read no later pose. */
+const LANDING_MS = 700;
+/** A later match of this score can be the kick that follows a practice swing. */
+const MIN_NEXT_KICK_SCORE = 3;
+
+/** The track of a kicker who has landed by `tMs`, if the rest of the clip is only that flight. */
+function findLandedKicker(tracks: Track[], tMs: number, clipEndMs: number): Track | undefined {
+  if (clipEndMs - tMs > FLIGHT_END_MS - LANDING_MS) return undefined;
+  const [kick, ...others] = findCandidates(tracks);
+  if (!kick || !isCertain(kick)) return undefined;
+  const { contactMs } = kick.match;
+  const hasNextKick = others.some(
+    ({ match }) =>
+      match.score >= MIN_NEXT_KICK_SCORE && match.contactMs > contactMs + MIN_KICK_INTERVAL_MS,
+  );
+  const isInFlight = tMs >= contactMs + LANDING_MS && clipEndMs <= contactMs + FLIGHT_END_MS;
+  return isInFlight && !hasNextKick ? kick.track : undefined;
+}
+
+/** It makes the tracker infer `track` alone. */
+function limitMotionTo(track: Track): FrameMotion {
+  return {
+    hasPersonMoved: (region) => region === getLastSample(track).region,
+    hasNewcomer: () => false,
+  };
+}
 
 /** The sparse pass. It rejects with `ClipRefusedError` once too many frames lack a full body. */
 export async function trackPeople(clip: ClipReader): Promise<TrackedPeople> {
@@ -32,8 +61,20 @@ export async function trackPeople(clip: ClipReader): Promise<TrackedPeople> {
   }
 
   const tracker = createPeopleTracker(frameSize);
+  const clipEndMs = timesMs[timesMs.length - 1];
+  let samples: PoseSample[] = [];
+  let landedKicker: Track | undefined;
+  let isSkipped = false;
   await clip.readFrames(frameIndices, async (frame) => {
-    const samples = await tracker.trackFrame(frame);
+    // In the flight, every second pose is enough for the review's skeleton.
+    isSkipped = landedKicker !== undefined && !isSkipped;
+    if (!isSkipped) {
+      samples = await tracker.trackFrame(
+        frame,
+        landedKicker ? limitMotionTo(landedKicker) : UNKNOWN_MOTION,
+      );
+      landedKicker = findLandedKicker(tracker.tracks, frame.tMs, clipEndMs);
+    }
     if (samples.some((sample) => isFullBody(sample, frameSize))) return;
     missingTimesMs.push(frame.tMs);
     if (!timesMs.some(isBodyVisible)) throw new ClipRefusedError('body_not_visible');

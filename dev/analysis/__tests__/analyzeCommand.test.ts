@@ -158,6 +158,17 @@ test(
   COMMAND_TIMEOUT_MS,
 );
 
+test(
+  'the skeleton lasts through the flight, on every second sparse pose',
+  () => {
+    const { frames, eventsMs } = runAnalyzeCommand({ clip: readSample('field_goal') }).clip;
+    const flightFrames = frames.filter(({ tMs }) => Math.abs(tMs - eventsMs.contact - 1600) < 600);
+    expect(flightFrames.filter(({ isInterpolated }) => !isInterpolated)).toHaveLength(3);
+    expect(flightFrames.filter(({ joints }) => joints.left_hip.confidence === 0)).toEqual([]);
+  },
+  COMMAND_TIMEOUT_MS,
+);
+
 test.each(['--all-kicks', '--practice'])(
   '%s reports the kick that follows a practice swing and a walk, and nothing else',
   (option) => {
