@@ -6,7 +6,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { parseReleaseEnvironment } from '../../../config/releaseEnvironment';
 import { jobStateSchema } from '../../../schemas/api';
-import { profileSchema } from '../../../schemas/profile';
+import { kickerSchema } from '../../../schemas/kicker';
 import { addLocalDays, countDaysBetween } from '../../../utils/localDate';
 
 async function runMutex() {
@@ -34,7 +34,11 @@ function runStore() {
 }
 
 export default async function runUtilityLibraries(environment) {
-  const profile = { id: 'no UUID', createdAt: '2027-01-07T10:00:00.000Z', foot: 'left' };
+  const kicker = {
+    id: 'no UUID',
+    createdAt: '2027-01-07T10:00:00.000Z',
+    answers: { foot: 'left' },
+  };
   return {
     'async-mutex': await runMutex(),
     'date-fns': [
@@ -46,7 +50,7 @@ export default async function runUtilityLibraries(environment) {
     zod: [
       jobStateSchema.parse({ status: 'scoring' }),
       parseReleaseEnvironment(environment),
-      profileSchema.safeParse(profile).error.issues.map(({ message }) => message),
+      kickerSchema.safeParse(kicker).error.issues.map(({ message }) => message),
     ],
     zustand: runStore(),
   };
