@@ -1,4 +1,5 @@
 import { throwIfCancelled } from '../../utils/cancellation';
+import { waitForTimeout } from '../../utils/waitForTimeout';
 import type { DecodedFrame, FrameSource } from '../FrameSource';
 import type { FramePoseEstimator, PoseEstimator } from '../pose/createPoseEstimator';
 
@@ -26,7 +27,7 @@ interface ClipReaderOptions {
 }
 
 function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+  return waitForTimeout(0);
 }
 
 export function createClipReader(

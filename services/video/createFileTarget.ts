@@ -2,6 +2,8 @@ import type { FileHandle } from 'expo-file-system';
 import { StreamTarget } from 'mediabunny';
 import type { StreamTargetChunk, Target } from 'mediabunny';
 
+import { waitForTimeout } from '../../utils/waitForTimeout';
+
 const CHUNK_BYTE_COUNT = 2 * 1024 * 1024;
 
 /** Writes in chunks: ten seconds of 4K video can exceed 100 MB. The caller closes `handle`. */
@@ -11,7 +13,7 @@ export function createFileTarget(handle: Pick<FileHandle, 'offset' | 'writeBytes
       handle.offset = position;
       handle.writeBytes(data);
       // Reads and writes are synchronous, so without this a copy would block touch events.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForTimeout(0);
     },
   });
   return new StreamTarget(stream, { chunked: true, chunkSize: CHUNK_BYTE_COUNT });

@@ -7,6 +7,7 @@ import { readClipInfo } from './readClipInfo';
 import type { ClipInfo } from './VideoService';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import type { Size } from '../../engine/FrameSource';
+import { waitForTimeout } from '../../utils/waitForTimeout';
 import { deviceClock } from '../clock/deviceClock';
 
 const LOAD_TIMEOUT_MS = 10_000;
@@ -76,7 +77,7 @@ async function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   for (let elapsedMs = 0; elapsedMs < LOAD_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
     if (player.duration > 0) return;
     if (player.status === 'error') throw new ClipRefusedError('undecodable');
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForTimeout(POLL_INTERVAL_MS);
   }
   throw new Error(`The video player did not load within ${LOAD_TIMEOUT_MS} ms.`);
 }

@@ -8,6 +8,7 @@ import { isServerError } from '../../services/server/ServerError';
 import type { Services } from '../../services/Services';
 import { throwIfCancelled } from '../../utils/cancellation';
 import { toLocalDate } from '../../utils/localDate';
+import { waitForTimeout } from '../../utils/waitForTimeout';
 import { KickFailedError } from '../kickFailure';
 import type { StoreContext } from '../loadStores';
 
@@ -90,7 +91,7 @@ async function pollResult(
     throwIfCancelled(signal);
     const job = await services.server.getResult(jobId);
     if (job.status !== 'scoring') return job.status === 'done' ? job.result : null;
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForTimeout(POLL_INTERVAL_MS);
   }
   throw new KickFailedError('scoring_failed');
 }

@@ -12,6 +12,7 @@ import type {
 } from '../../../services/camera/LiveCamera';
 import type { FileStore } from '../../../services/storage/FileStore';
 import { findNearestIndex } from '../../../utils/timeSeries';
+import { waitForTimeout } from '../../../utils/waitForTimeout';
 import sampleClip from '../../clips/field_goal.mp4';
 
 /** The sample clip's first frame is held this long before each repeat. */
@@ -44,7 +45,7 @@ async function openFeed(
     async readFrame(signal) {
       await nextFrameDelay;
       if (signal.aborted) return null;
-      nextFrameDelay = new Promise((resolve) => setTimeout(resolve, LIVE_FRAME_INTERVAL_MS));
+      nextFrameDelay = waitForTimeout(LIVE_FRAME_INTERVAL_MS);
       timeMs += LIVE_FRAME_INTERVAL_MS;
       const frameIndex = findNearestIndex(timestampsMs, Math.max(0, timeMs - fileStartMs));
       const canvas = await source.decodeCanvas(frameIndex);
