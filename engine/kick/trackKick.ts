@@ -49,7 +49,10 @@ async function confirmKick(
 }
 
 /** Finds the kick in a trimmed clip, or rejects with `ClipRefusedError`. */
-export async function findKick(clip: ClipReader, hints?: KickerHints): Promise<Examination> {
+export async function findConfirmedCandidate(
+  clip: ClipReader,
+  hints?: KickerHints,
+): Promise<Examination> {
   const { frameSize, timestampsMs } = clip;
   const { tracks, isBodyVisible } = await trackPeople(clip);
   const candidates = findCandidates(tracks, [1], hints?.style);
@@ -74,7 +77,7 @@ export async function findKick(clip: ClipReader, hints?: KickerHints): Promise<E
 }
 
 export async function trackKick(clip: ClipReader, hints?: KickerHints): Promise<TrackedKick> {
-  const { track, match, eventsMs } = await findKick(clip, hints);
+  const { track, match, eventsMs } = await findConfirmedCandidate(clip, hints);
   return {
     foot: match.foot,
     eventsMs,

@@ -5,7 +5,7 @@ import type { NamedTrack, RealKick } from './Dataset';
 import { readDatasetPart, writeDatasetPart } from './datasetFiles';
 import { transformSample } from './transformSample';
 import { ClipRefusedError } from '../../../domain/clips/clipRefusal';
-import { findKick } from '../../../engine/kick/trackKick';
+import { findConfirmedCandidate } from '../../../engine/kick/trackKick';
 import type { ClipReader } from '../../../engine/tracking/ClipReader';
 import { refineTrack } from '../../../engine/tracking/refineTrack';
 import { getLastSample, getSteadySidePx, type Track } from '../../../engine/tracking/Track';
@@ -31,7 +31,7 @@ async function trackRealKick(clip: ClipReader, clipPath: string): Promise<RealKi
   const labelsMs: RealKick['eventsMs'] = existsSync(truthPath)
     ? JSON.parse(readFileSync(truthPath, 'utf8')).eventsMs
     : {};
-  const { track, match } = await findKick(clip);
+  const { track, match } = await findConfirmedCandidate(clip);
   const contactMs = labelsMs.contact ?? match.contactMs;
   const entries = Object.entries(labelsMs).map(([eventKey, tMs]) => [eventKey, tMs - contactMs]);
   return {
