@@ -61,6 +61,18 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
+    files: ['e2e/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['click', 'dblclick', 'tap', 'check', 'uncheck', 'setChecked'].map((property) => ({
+          property,
+          message: 'Use tapControl: the app ignores a tap that follows another too quickly.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

@@ -17,6 +17,10 @@ jest.mock('expo-audio', () => {
 });
 // The icon font counts as loaded, so that icons do not render a second time after a test ends.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+// A toast outlasts any test, so that it cannot expire before a slow machine's assertion.
+jest.mock('./constants/toastDurations', () => ({
+  TOAST_DURATIONS_MS: { success: 600_000, info: 600_000, danger: 600_000 },
+}));
 
 const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 

@@ -3,10 +3,9 @@ import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from './ui/Notice';
+import { TOAST_DURATIONS_MS } from '../constants/toastDurations';
 import { useAppStore } from '../hooks/useAppContext';
 import { FontScaleLimit, MAX_BAR_FONT_SCALE } from './ui/FontScaleLimit';
-
-const DISPLAY_MS = { success: 3_000, info: 4_000, danger: 7_000 };
 
 export function ToastOverlay(): ReactElement | null {
   const { toast, dismissToast } = useAppStore('toasts', (state) => state);
@@ -14,7 +13,7 @@ export function ToastOverlay(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismissToast, DISPLAY_MS[toast.tone]);
+    const timer = setTimeout(dismissToast, TOAST_DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);
 

@@ -1,6 +1,13 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
+import {
+  getVisibleText,
+  launchApp,
+  openTab,
+  pressButton,
+  selectOption,
+  tapControl,
+} from './support/app';
 import { getEmulatorUrl } from '../dev/endpoints';
 import { TEST_ADDRESS } from '../dev/testing/testAddress';
 import { TEST_ANSWERS } from '../dev/testing/testAnswers';
@@ -10,7 +17,7 @@ import { generateWeeks } from '../domain/plan/generateWeeks';
 const getPaywallHeading = (page: Page) => page.getByRole('heading', { name: 'Unlock Uprights' });
 
 async function answerQuestion(page: Page, name: RegExp, buttonName = 'Next') {
-  await page.getByRole('radio', { name }).click();
+  await selectOption(page, name);
   await pressButton(page, buttonName);
 }
 
@@ -28,7 +35,7 @@ test('acceptance 1: after the questionnaire, the Plan preview shows exactly week
   await answerQuestion(page, /^High school/);
   await answerQuestion(page, /^Soccer style/);
   // The middle of the field is 35 yards.
-  await page.getByRole('slider').click();
+  await tapControl(page.getByRole('slider'));
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '35');
   await pressButton(page, 'Next');
   await answerQuestion(page, /^Accuracy/);
@@ -59,7 +66,7 @@ test('acceptance 3: after a monthly purchase, a guest’s Home shows the week’
   page,
 }) => {
   await launchApp(page, { user: 'prospect' });
-  await page.getByRole('radio', { name: /^Monthly/ }).click();
+  await selectOption(page, /^Monthly/);
   await pressButton(page, 'Buy for $14.99 a month');
   await pressButton(page, 'Continue as guest');
 

@@ -1,12 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  getVisibleText,
-  launchApp,
-  openTab,
-  pressButton,
-  waitForDoubleTapInterval,
-} from './support/app';
+import { getVisibleText, launchApp, openTab, pressButton, selectOption } from './support/app';
 import { getSampleClipPath } from '../dev/analysis/sampleClips';
 
 const CLIP_PATH = getSampleClipPath('right_foot_kick');
@@ -42,8 +36,7 @@ test('a backup brings a squad and its videos to a fresh install', async ({ brows
   await launchApp(newPage, { user: 'subscriber' });
   await openTab(newPage, 'History');
   await pressButton(newPage, 'Ana. Switch kicker');
-  await waitForDoubleTapInterval(newPage);
-  await newPage.getByRole('radio', { name: 'Zoë 🏈' }).click();
+  await selectOption(newPage, 'Zoë 🏈');
   await pressButton(newPage, /^(?!Delete).*4:05/);
   await expect(newPage.locator('video')).toHaveJSProperty('readyState', 4);
   await newPage.close();

@@ -1,21 +1,15 @@
-import { expect, test, type Locator } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { launchApp, pressButton, waitForDoubleTapInterval } from './support/app';
-import { expectAfterTracking, uploadClip } from './support/kickFlow';
-import { getSampleClipPath } from '../dev/analysis/sampleClips';
-
-async function doubleTap(control: Locator) {
-  await waitForDoubleTapInterval(control.page());
-  await control.dblclick();
-}
+import { launchApp, pressButton, tapControl } from './support/app';
+import { expectAfterAnalysis, openSampleClip } from './support/kickFlow';
 
 test('a double tap on Analyse kick does not cancel it', async ({ page }) => {
   await launchApp(page, { user: 'subscriber' });
-  await uploadClip(page, getSampleClipPath('right_foot_kick'));
+  await openSampleClip(page);
 
-  await doubleTap(page.getByRole('button', { name: 'Analyse kick' }));
+  await tapControl(page.getByRole('button', { name: 'Analyse kick' }), { clickCount: 2 });
 
-  await expectAfterTracking(page.getByRole('button', { name: 'Don’t send' })).toBeVisible();
+  await expectAfterAnalysis(page.getByRole('button', { name: 'Don’t send' })).toBeVisible();
 });
 
 test('a double tap on the shutter starts one recording', async ({ page, context }) => {
@@ -24,7 +18,7 @@ test('a double tap on the shutter starts one recording', async ({ page, context 
   await pressButton(page, 'New kick');
   await pressButton(page, 'Record');
 
-  await doubleTap(page.getByRole('button', { name: 'Start recording' }));
+  await tapControl(page.getByRole('button', { name: 'Start recording' }), { clickCount: 2 });
 
   await expect(page.getByText(/Recording ([2-9]|\d\d) of 60 s/)).toBeVisible();
 });

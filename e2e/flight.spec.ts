@@ -1,14 +1,14 @@
 import { expect, test } from '@playwright/test';
 
 import { getVisibleText, launchApp, pressButton } from './support/app';
-import { confirmSampleClip, expectAfterTracking, getOverallScore } from './support/kickFlow';
+import { confirmSampleClip, expectAfterAnalysis, getOverallScore } from './support/kickFlow';
 
 const SCENARIO = { user: 'subscriber', hasConsent: true } as const;
 
 test('a field goal gets its result and a tracer from the video', async ({ page }) => {
   await launchApp(page, SCENARIO);
   await confirmSampleClip(page, 'field_goal');
-  await expectAfterTracking(getOverallScore(page)).toBeInViewport();
+  await expectAfterAnalysis(getOverallScore(page)).toBeInViewport();
 
   await pressButton(page, 'Watch the ball: Good');
 
@@ -21,11 +21,11 @@ test('a swing with no ball is refused, and can be analysed without plant depth',
 }) => {
   await launchApp(page, { ...SCENARIO, answers: { foot: 'left' } });
   await confirmSampleClip(page, 'practice_swing');
-  await expectAfterTracking(getVisibleText(page, 'No ball was kicked')).toBeVisible();
+  await expectAfterAnalysis(getVisibleText(page, 'No ball was kicked')).toBeVisible();
 
   await pressButton(page, 'Analyse the swing anyway');
 
-  await expectAfterTracking(page.getByRole('button', { name: /^Plant depth/ })).toContainText(
+  await expectAfterAnalysis(page.getByRole('button', { name: /^Plant depth/ })).toContainText(
     'No ball was seen',
   );
 });

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 
 import { getVisibleText, launchApp, pressButton } from './support/app';
-import { expectAfterTracking, recordServerRequests } from './support/kickFlow';
+import { expectAfterAnalysis, recordServerRequests } from './support/kickFlow';
 import { getSampleClipPath } from '../dev/analysis/sampleClips';
 
 const CLIP_NAMES = ['field_goal', 'practice_swing', 'field_goal', 'field_goal'];
@@ -34,7 +34,7 @@ test('a practice of three kicks and a swing runs offline, and is scored on recon
   await pressButton(page, 'Start practice');
   await pressButton(page, 'Start');
   await pressButton(page, 'Parent or guardian: agree and start');
-  await expectAfterTracking(getVisibleText(page, '3 kicks saved')).toBeVisible();
+  await expectAfterAnalysis(getVisibleText(page, '3 kicks saved')).toBeVisible();
   const spokenTexts = await page.evaluate(() => window.uprights.speaker.spokenTexts);
   await pressButton(page, 'End practice');
 
@@ -46,7 +46,7 @@ test('a practice of three kicks and a swing runs offline, and is scored on recon
 
   await page.evaluate(() => window.uprights.connectivity.setOnline(true));
 
-  await expectAfterTracking(page.getByRole('button', { name: /^Open kick \d, score/ })).toHaveCount(
+  await expectAfterAnalysis(page.getByRole('button', { name: /^Open kick \d, score/ })).toHaveCount(
     3,
   );
   for (const directory of ['segments', 'recordings']) {

@@ -6,12 +6,12 @@ import { getVisibleText, launchApp, pressButton, setClock } from './support/app'
 import {
   confirmSampleClip,
   dragHorizontally,
-  expectAfterTracking,
+  expectAfterAnalysis,
   getOverallScore,
+  openSampleClip,
   recordServerRequests,
   uploadClip,
 } from './support/kickFlow';
-import { getSampleClipPath } from '../dev/analysis/sampleClips';
 
 const CONSENTING_SUBSCRIBER = { user: 'subscriber', hasConsent: true } as const;
 const CONSENT_TITLE = 'Send your kick for scoring?';
@@ -34,7 +34,7 @@ test('acceptance 4: declining the consent sheet leaves the kick unsent, on Trim'
   await launchApp(page, { user: 'subscriber' });
   const serverRequests = recordServerRequests(page);
   await confirmSampleClip(page);
-  await expectAfterTracking(page.getByRole('heading', { name: CONSENT_TITLE })).toBeVisible();
+  await expectAfterAnalysis(page.getByRole('heading', { name: CONSENT_TITLE })).toBeVisible();
 
   await pressButton(page, 'Don’t send');
 
@@ -49,7 +49,7 @@ test('acceptance 5: a partial-body clip is refused and not uploaded', async ({ p
 
   await confirmSampleClip(page, 'upper_body_only');
 
-  await expectAfterTracking(page.getByRole('heading', { name: 'New kick' })).toBeVisible();
+  await expectAfterAnalysis(page.getByRole('heading', { name: 'New kick' })).toBeVisible();
   await expect(getVisibleText(page, 'Whole body not visible — refilm from behind')).toBeVisible();
   expect(serverRequests).toEqual([]);
 });
@@ -58,14 +58,15 @@ test('acceptance 6: scrubbing a scored kick into the backswing selects its chip 
   page,
 }) => {
   await launchApp(page, { user: 'subscriber' });
-  await uploadClip(page, getSampleClipPath('right_foot_kick'));
+  await openSampleClip(page);
   const startHandle = page.getByRole('slider', { name: 'Trim start' });
+  const proposedStart = await startHandle.getAttribute('aria-valuenow');
   await dragHorizontally(startHandle, 25);
-  await expect(startHandle).not.toHaveAttribute('aria-valuenow', '0');
+  await expect(startHandle).not.toHaveAttribute('aria-valuenow', proposedStart);
   await pressButton(page, 'Analyse kick');
-  await expectAfterTracking(page.getByRole('heading', { name: CONSENT_TITLE })).toBeVisible();
+  await expectAfterAnalysis(page.getByRole('heading', { name: CONSENT_TITLE })).toBeVisible();
   await pressButton(page, /agree and send/);
-  await expect(getOverallScore(page)).toBeVisible();
+  await expectAfterAnalysis(getOverallScore(page)).toBeVisible();
 
   const backswingChip = page.getByRole('radio', { name: 'Backswing' });
   await scrubUntilChecked(page.getByRole('slider', { name: 'Video position' }), backswingChip);
@@ -85,7 +86,7 @@ test('acceptance 7: the 60th analysis disables New kick until the date changes',
   const kicks = Array(59).fill({ createdAt: '2040-03-10T09:00' });
   await launchApp(page, { ...CONSENTING_SUBSCRIBER, now: '2040-03-10T16:00', kicks });
   await confirmSampleClip(page);
-  await expectAfterTracking(getOverallScore(page)).toBeVisible();
+  await expectAfterAnalysis(getOverallScore(page)).toBeVisible();
   await pressButton(page, 'Back');
   const newKickButton = page.getByRole('button', { name: 'New kick' });
   await expect(newKickButton).toBeDisabled();
@@ -101,14 +102,14 @@ test('acceptance 8: a kick confirmed offline is scored by itself on reconnect', 
   await launchApp(page, { ...CONSENTING_SUBSCRIBER, isOnline: false });
   const serverRequests = recordServerRequests(page);
   await confirmSampleClip(page);
-  await expectAfterTracking(
+  await expectAfterAnalysis(
     page.getByRole('alert').getByText('Waiting for connection'),
   ).toBeVisible();
   expect(serverRequests).toEqual([]);
 
   await page.evaluate(() => window.uprights.connectivity.setOnline(true));
 
-  await expect(getOverallScore(page)).toBeVisible();
+  await expectAfterAnalysis(getOverallScore(page)).toBeVisible();
 });
 
 test('a file that is not a video is refused with the cause', async ({ page }, testInfo) => {

@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '@playwright/test';
 
-import { getVisibleText, launchApp, openTab, pressButton } from './support/app';
+import {
+  getVisibleText,
+  launchApp,
+  openTab,
+  pressButton,
+  selectOption,
+  tapControl,
+} from './support/app';
 
 const NOW = '2027-01-07T18:00';
 const TWO_DAYS_OF_KICKS = [
@@ -43,13 +50,13 @@ test('a make and a miss from a carried-over spot reach the field chart', async (
   await pressButton(page, /Jan 6, 4:00 PM/);
   await pressButton(page, 'Change distance and hash');
   await pressButton(page, 'One yard longer');
-  await page.getByRole('radio', { name: 'Left hash' }).click();
+  await selectOption(page, 'Left hash');
   await pressButton(page, 'Done');
-  await page.getByRole('radio', { name: 'Good' }).click();
+  await selectOption(page, 'Good');
   await pressButton(page, 'Back');
 
   await pressButton(page, /Jan 7, 4:00 PM/);
-  await page.getByRole('radio', { name: 'Wide right' }).click();
+  await selectOption(page, 'Wide right');
   await pressButton(page, 'Back');
   await expect(getVisibleText(page, 'Wide right from 21 yd')).toBeVisible();
 
@@ -62,7 +69,9 @@ test('a tap on the season’s chart selects that practice', async ({ page }) => 
   await launchApp(page, { user: 'subscriber', now: NOW, kicks: TWO_DAYS_OF_KICKS });
   await openTab(page, 'Progress');
   await pressButton(page, /^Your season/);
-  await page.getByRole('img', { name: /^Average score chart/ }).tap({ position: { x: 40, y: 80 } });
+  await tapControl(page.getByRole('img', { name: /^Average score chart/ }), {
+    position: { x: 40, y: 80 },
+  });
   await expect(page.getByRole('radio', { name: 'Average score: 65' })).toBeChecked();
 });
 

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { launchApp, pressButton } from './support/app';
+import { launchApp, pressButton, selectOption } from './support/app';
 
 const TWO_KICKS = [
   { createdAt: '2027-01-05T09:00', overallScore: 92 },
@@ -18,7 +18,7 @@ test('Compare overlays the personal best on this kick', async ({ page }) => {
   await openNewestKick(page);
   await pressButton(page, /^Compare/);
 
-  await page.getByRole('radio', { name: 'Overlay' }).click();
+  await selectOption(page, 'Overlay');
 
   await expect(page.getByRole('button', { name: /Score 92 Personal best/ })).toBeVisible();
   await expect(page.getByRole('img', { name: 'This kick, with both skeletons' })).toBeVisible();

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { launchApp, openTab, pressButton, waitForDoubleTapInterval } from './support/app';
+import { launchApp, openTab, pressButton, selectOption, tapControl } from './support/app';
 
 const NOW = '2027-01-07T18:00';
 
@@ -11,16 +11,14 @@ async function chartPractice(page) {
   await launchApp(page, { user: 'subscriber', now: NOW, isOnline: false });
   await openTab(page, 'History');
   await pressButton(page, 'Chart without video');
-  await waitForDoubleTapInterval(page);
-  await page.getByRole('button', { name: 'Good' }).click({ clickCount: 3 });
+  await tapControl(page.getByRole('button', { name: 'Good' }), { clickCount: 3 });
   await pressButton(page, 'Wide left');
   await pressButton(page, 'Finish');
 }
 
 test('charted kicks and a correction survive a restart', async ({ page }) => {
   await chartPractice(page);
-  await waitForDoubleTapInterval(page);
-  await page.getByRole('radio', { name: 'Kick 2: Short' }).click();
+  await selectOption(page, 'Kick 2: Short');
   await expect(page.getByRole('group', { name: '2 of 4 made' })).toBeVisible();
 
   await launchApp(page, { now: NOW });

@@ -3,7 +3,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { computeDistance, type Point } from '../../utils/geometry';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 48;
 
 interface Control {

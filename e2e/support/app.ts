@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../components/ui/useDoubleTapGuard';
 import type { Scenario } from '../../dev/testing/scenario';
 
 declare global {
@@ -20,19 +21,23 @@ export async function launchApp(page: Page, scenario: Scenario = {}, path = '/')
   await page.waitForFunction(() => window.uprights !== undefined, null, { timeout: 240_000 });
 }
 
-/** The app ignores a tap that follows another at the same position within 400 ms. */
-export async function waitForDoubleTapInterval(page: Page) {
-  await page.waitForTimeout(400);
+/** Waits first, so that the app never ignores this tap as the second of a double tap. */
+export async function tapControl(control: Locator, options?: Parameters<Locator['click']>[0]) {
+  await control.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  // eslint-disable-next-line no-restricted-properties
+  await control.click(options);
 }
 
-export async function pressButton(page: Page, name: string | RegExp) {
-  await waitForDoubleTapInterval(page);
-  await page.getByRole('button', { name, exact: true }).click();
+export function pressButton(page: Page, name: string | RegExp) {
+  return tapControl(page.getByRole('button', { name, exact: true }));
 }
 
-export async function openTab(page: Page, name: 'Home' | 'History' | 'Progress' | 'Drills') {
-  await waitForDoubleTapInterval(page);
-  await page.getByRole('tab', { name }).click();
+export function selectOption(page: Page, name: string | RegExp) {
+  return tapControl(page.getByRole('radio', { name }));
+}
+
+export function openTab(page: Page, name: 'Home' | 'History' | 'Progress' | 'Drills') {
+  return tapControl(page.getByRole('tab', { name }));
 }
 
 /** Leaves out the screens that the navigator keeps mounted behind the current one. */
