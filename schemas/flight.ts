@@ -25,6 +25,8 @@ export const ballTrackSchema = z.object({
   scene: z.object({
     /** Frame width over frame height. */
     aspectRatio: z.number().positive(),
+    /** Of the frame's width and height: what each of two opposite bars covers. None if absent. */
+    padding: framePointSchema.optional(),
     /** The metres that the frame's height spans at the spot, judged from the kicker's size. */
     spotScaleM: z.number().positive(),
     /** The camera stage's estimate, and its mean absolute error. */

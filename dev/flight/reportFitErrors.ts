@@ -1,5 +1,11 @@
 // Prints the fit's errors on simulated kicks, in conditions that differ from its own model.
-import { simulateKick, type Conditions, type SimulatedKick } from './simulateKick';
+import {
+  CROPPED_TO_3_BY_4,
+  LETTERBOXED,
+  simulateKick,
+  type Conditions,
+  type SimulatedKick,
+} from './simulateKick';
 import { estimateFlight } from '../../engine/ball/estimateFlight';
 import type { Flight } from '../../schemas/flight';
 import { computeMean } from '../../utils/statistics';
@@ -43,6 +49,8 @@ const SCENARIOS: Record<string, [Partial<Conditions>, Estimator?]> = {
   'zoom 1.3x': [{ zoom: 1.3 }],
   'zoom 2x': [{ zoom: 2 }],
   'zoom 2x, known distance': [{ zoom: 2 }, estimateWithDistance],
+  'cropped to 3:4': [CROPPED_TO_3_BY_4],
+  letterboxed: [LETTERBOXED],
   'measured lens and pitch': [{}, estimateWithSensors],
   'the same, no uprights': [{}, estimateWithoutUprights],
 };

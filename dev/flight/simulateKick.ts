@@ -19,7 +19,10 @@ export interface Conditions {
   /** At a height of 10 m. */
   tailwindMps: number;
   crosswindMps: number;
+  /** The focal length in frame heights, over that of an upright phone's main lens. */
   zoom: number;
+  aspectRatio: number;
+  padding?: Point;
   /** Over an adult's. It scales the kick's speed and distance too. */
   kickerSize: number;
   trackedMs: number;
@@ -46,13 +49,18 @@ const DEFAULT_CONDITIONS: Conditions = {
   tailwindMps: 0,
   crosswindMps: 0,
   zoom: 1,
+  aspectRatio: 9 / 16,
   kickerSize: 1,
   trackedMs: 3000,
   postWidthM: POST_WIDTHS_M.high_school,
 };
+/** An upright video that has lost its top and bottom. */
+export const CROPPED_TO_3_BY_4 = { zoom: 4 / 3, aspectRatio: 3 / 4 };
+/** A sideways video between the bars of an upright frame. */
+export const LETTERBOXED = { zoom: 9 / 16, padding: { x: 0, y: 0.342 } };
+
 const STEP_MS = 2;
 const PATH_TIMES_MS = [100, 166, 234, 366, 600, 800, 1200, 1600, 2000, 2400, 2800];
-const ASPECT_RATIO = 9 / 16;
 const MAX_SAMPLE_COUNT = 64;
 const SPOT: Vector = [0, 0.14, 0];
 /** Uniform, in frame heights: a pixel of 1280. */
@@ -119,7 +127,7 @@ export function simulateKick(seed: number, overrides: Partial<Conditions> = {}):
     const [levelUp, depth] = rotatePair(y - eye.y, levelForward, pitchDeg);
     const [right, up] = rotatePair(levelRight, levelUp, rollDeg);
     return {
-      x: 0.5 + ((focalLength * right) / depth + sampleError()) / ASPECT_RATIO,
+      x: 0.5 + ((focalLength * right) / depth + sampleError()) / conditions.aspectRatio,
       y: 0.5 - (focalLength * up) / depth + sampleError(),
     };
   }
@@ -139,7 +147,8 @@ export function simulateKick(seed: number, overrides: Partial<Conditions> = {}):
       cameraShifts: [{ tMs: 0, x: 0, y: 0 }],
       uprights: { left: projectCorner(-1), right: projectCorner(1) },
       scene: {
-        aspectRatio: ASPECT_RATIO,
+        aspectRatio: conditions.aspectRatio,
+        padding: conditions.padding,
         spotScaleM: (sample(0.88, 1.12) * -eye.z) / focalLength / conditions.kickerSize,
         rollDeg: rollDeg + sample(-1, 1),
         rollErrorDeg: 0.5,

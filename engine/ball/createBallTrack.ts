@@ -21,6 +21,7 @@ export function createBallTrack(
   { camera, contactMs, frameSize, pixelsPerMeter, convertToPixel }: SpotView,
   timestampsMs: readonly number[],
   { restingBase, path, uprights }: BallDetections,
+  padding: Point,
   measuredCamera?: MeasuredCamera,
 ): BallTrack {
   const convertToFractions = ({ x, y }: Point): Point => ({
@@ -50,6 +51,7 @@ export function createBallTrack(
     scene: {
       ...measuredCamera,
       aspectRatio: frameSize.width / frameSize.height,
+      padding,
       spotScaleM: roundTo(frameSize.height / pixelsPerMeter, 2),
       rollDeg: roundTo(camera.rollDeg, 2),
       rollErrorDeg: roundTo(camera.rollErrorDeg, 2),

@@ -1,10 +1,12 @@
 import { createBallTrack } from './createBallTrack';
 import { estimateFlight } from './estimateFlight';
+import { BACKGROUND_MS } from './flightFrames';
 import { createFrameCache, type FrameCache, type FrameCacheOptions } from './FrameCache';
 import { findUprights } from './goal/findUprights';
+import { measurePadding } from './measurePadding';
 import { findPath } from './path/findPath';
 import { findRestingBall } from './spot/findRestingBall';
-import { isSpotEmpty } from './spot/isSpotEmpty';
+import { isSpotEmpty, SPOT_FRAME_COUNT } from './spot/isSpotEmpty';
 import { createSpotView, type SpotView } from './SpotView';
 import type { BallTrack, Flight } from '../../schemas/flight';
 import { throwIfCancelled } from '../../utils/cancellation';
@@ -47,11 +49,14 @@ async function analyzeFlight(
   restingBase: Point | null,
   options: BallOptions,
 ): Promise<FlightAnalysis> {
-  const path = await findPath(view, frameCache);
+  const [background] = await frameCache.getFrames([view.contactMs + BACKGROUND_MS]);
+  const padding = await measurePadding(background, view.frameSize);
+  const testsLaunchSpot = options.testsLaunchSpot === true && !restingBase;
+  // That test evicts every cached frame, so the uprights need one more.
+  const path = await findPath(view, frameCache, testsLaunchSpot ? SPOT_FRAME_COUNT + 1 : 0);
   if (path.length === 0)
     return { ...UNSEEN_FLIGHT, isMissing: await isSpotEmpty(view, frameCache) };
-  const hasEmptyLaunchSpot =
-    options.testsLaunchSpot === true && !restingBase && (await isSpotEmpty(view, frameCache));
+  const hasEmptyLaunchSpot = testsLaunchSpot && (await isSpotEmpty(view, frameCache));
   const lastFlightMs = path[path.length - 1].flightMs;
   if (lastFlightMs < MIN_TRACED_MS) return { ...UNSEEN_FLIGHT, hasEmptyLaunchSpot };
   const uprights = await findUprights(view, frameCache, lastFlightMs);
@@ -59,6 +64,7 @@ async function analyzeFlight(
     view,
     frameCache.timestampsMs,
     { restingBase, path, uprights },
+    padding,
     options.camera,
   );
   return {

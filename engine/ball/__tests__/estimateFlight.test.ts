@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { simulateKick } from '../../../dev/flight/simulateKick';
+import { CROPPED_TO_3_BY_4, LETTERBOXED, simulateKick } from '../../../dev/flight/simulateKick';
 import { POST_WIDTHS_M } from '../../../domain/flight/goalPosts';
 import { flightSchema } from '../../../schemas/flight';
 import { computeMean } from '../../../utils/statistics';
@@ -61,6 +61,14 @@ test('a 2x zoom withholds the launch angle and keeps the call', () => {
   const correctKicks = kicks.filter(({ flight, truth }) => flight.result === truth.result);
   expect(kicks.filter(({ flight }) => flight.launchAngleDeg !== null)).toEqual([]);
   expect(correctKicks.length).toBeGreaterThan(KICK_COUNT / 2);
+});
+
+test('a frame shape that shows a crop withholds the launch angle', () => {
+  expect(listErrors(estimateKicks(CROPPED_TO_3_BY_4), 'launchAngleDeg')).toEqual([]);
+});
+
+test('the lens is judged by the picture inside any padding', () => {
+  expectMeanError(estimateKicks(LETTERBOXED), 'launchAngleDeg', 2.5);
 });
 
 test("the user's distance reveals a zoom, and restores the launch angle", () => {

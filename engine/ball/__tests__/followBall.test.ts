@@ -28,6 +28,7 @@ async function followPaintedBall(script, options) {
 }
 
 const addKickedBall = (shapes) => (tMs) => [...shapes, createBall(locateKickedBall(tMs))];
+const listFlyingBall = (tMs) => (tMs > CONTACT_MS ? addKickedBall([])(tMs) : []);
 const showUntilContact = (shape) => (tMs) => (tMs < CONTACT_MS ? [shape] : []);
 
 function expectPathOnBall(track, locateBall = locateKickedBall) {
@@ -60,6 +61,15 @@ describe('a kick through yellow posts', () => {
     expect(ball.counts.decoded).toBeLessThanOrEqual(16);
     expect(ball.counts).toMatchObject({ maxAlive: 4, alive: 0 });
   });
+});
+
+test.each([
+  ['the uprights are searched for in vain', addKickedBall([]), false],
+  ['the ball of a punt flies from an empty spot', listFlyingBall, true],
+])('at most 16 frames are decoded when %s', async (_, listShapes, hasEmptyLaunchSpot) => {
+  const ball = await followPaintedBall({ listShapes, durationMs: 4300 }, { testsLaunchSpot: true });
+  expect(ball).toMatchObject({ hasEmptyLaunchSpot, ballTrack: { uprights: null } });
+  expect(ball.counts.decoded).toBeLessThanOrEqual(16);
 });
 
 describe('the path', () => {
@@ -177,10 +187,7 @@ describe.each([
       { listShapes: showUntilContact({ ...RESTING_BALL, color: [25, 45, 20] }) },
     ],
     ['the camera walks past it', { listShapes: listDriftingBall }],
-    [
-      'only its flight shows',
-      { listShapes: (tMs) => (tMs > CONTACT_MS ? addKickedBall([])(tMs) : []) },
-    ],
+    ['only its flight shows', { listShapes: listFlyingBall }],
     ['the kicker hides the spot', { kickingLegX: 0 }],
     ['the picture is dark', { gain: 0.2 }],
     ['the clip ends at contact', { durationMs: CONTACT_MS + 20 }],

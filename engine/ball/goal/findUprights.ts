@@ -65,7 +65,9 @@ export async function findUprights(
   lastFlightMs: number,
 ): Promise<Uprights | null> {
   for (const offsetMs of [BACKGROUND_MS, lastFlightMs, STANCE_MS]) {
-    const [frame] = await frameCache.getFrames([view.contactMs + offsetMs]);
+    const timesMs = [view.contactMs + offsetMs];
+    if (!frameCache.isWithinBudget(timesMs)) continue;
+    const [frame] = await frameCache.getFrames(timesMs);
     const uprights = await searchFrame(view, frame);
     if (uprights) return uprights;
   }

@@ -60,8 +60,15 @@ async function findBallCandidates(
   }));
 }
 
-/** Where the ball shows after contact, in time order. Empty when it is not found. */
-export async function findPath(view: SpotView, frameCache: FrameCache): Promise<BallCandidate[]> {
+/**
+ * Where the ball shows after contact, in time order. Empty when it is not found. The search leaves
+ * `reservedCount` frames of the budget.
+ */
+export async function findPath(
+  view: SpotView,
+  frameCache: FrameCache,
+  reservedCount = 0,
+): Promise<BallCandidate[]> {
   const timesMs = listFlightTimesMs(frameCache.timestampsMs, view.contactMs);
   let hypotheses = [EMPTY_HYPOTHESIS];
   let previousMs = BACKGROUND_MS;
@@ -81,6 +88,8 @@ export async function findPath(view: SpotView, frameCache: FrameCache): Promise<
       flightMs,
       ...(isNewSky ? [previousMs] : [EARLIER_BACKGROUND_MS, BACKGROUND_MS]),
     ];
+    const searchTimesMs = offsetsMs.map((offsetMs) => view.contactMs + offsetMs);
+    if (!frameCache.isWithinBudget(searchTimesMs, reservedCount)) break;
     const area = planSearch(view, hypotheses, flightMs);
     const candidates = await findBallCandidates(view, frameCache, offsetsMs, area);
     hypotheses = extendHypotheses(hypotheses, candidates, flightMs);

@@ -21,6 +21,7 @@ interface Ground {
 /** From contact. A ball is on the spot in all three frames, and a leg or its shadow is not. */
 const BEFORE_TIMES_MS = [-130, -265, -400];
 const AFTER_MS = 400;
+export const SPOT_FRAME_COUNT = BEFORE_TIMES_MS.length + 1;
 /** The kicker must uncover each of these in at least one frame. */
 const LIKELY_SPOTS = [-0.08, 0, 0.08].map((x) => ({ x, y: 0 }));
 const MIN_VISIBLE_SIDE_M = 0.7;
@@ -74,6 +75,7 @@ function scoreAppearances(appearances: PatchAppearance[], ground: Ground): numbe
 export async function isSpotEmpty(view: SpotView, frameCache: FrameCache): Promise<boolean> {
   const { contactMs } = view;
   const timesMs = [...BEFORE_TIMES_MS, AFTER_MS].map((offsetMs) => contactMs + offsetMs);
+  if (!frameCache.isWithinBudget(timesMs)) return false;
   const frames = await frameCache.getFrames(timesMs);
   const masks = frames.slice(0, -1).map(({ tMs }) => view.createKickerMask(tMs));
   const listClearFrames = (point: Point): number[] =>
