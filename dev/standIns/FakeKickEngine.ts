@@ -12,7 +12,11 @@ export class FakeKickEngine implements KickEngine {
   /** Each is reported, and removed, once a live frame reaches the end of its range. */
   liveKicks: LiveKick[] = [];
   /** What a live detector reports outside the ranges of `liveKicks`. */
-  liveState: Omit<LiveUpdate, 'kicks'> = { activity: 'person_in_view', framing: 'whole_body' };
+  liveState: Omit<LiveUpdate, 'kicks'> = {
+    activity: 'person_in_view',
+    framing: 'whole_body',
+    isStanding: true,
+  };
   analysis = createTestAnalysis();
   scannedKicks: ScannedKick[] = [];
   /** The foot that every clip plainly shows; null leaves it to `expectedFoot`. */
@@ -31,8 +35,11 @@ export class FakeKickEngine implements KickEngine {
         const kicks = this.liveKicks.filter(({ range }) => range.endMs <= tMs);
         this.liveKicks = this.liveKicks.filter((kick) => !kicks.includes(kick));
         const isKicking = this.liveKicks.some(({ range }) => range.startMs <= tMs);
-        const { activity, framing } = this.liveState;
-        return { kicks, activity: isKicking ? 'kicking' : activity, framing };
+        return {
+          ...this.liveState,
+          kicks,
+          activity: isKicking ? 'kicking' : this.liveState.activity,
+        };
       },
       finish: async () => this.liveKicks.splice(0),
     };

@@ -11,9 +11,12 @@ export interface LiveKick extends ScannedKick {
 export interface LiveUpdate {
   /** Each is reported once, when the frames have passed the end of its `range`. */
   kicks: LiveKick[];
-  /** `kicking` lasts from the approach until the kick is reported. */
+  /** `kicking` lasts from the last stride until the kick is reported. */
   activity: 'idle' | 'person_in_view' | 'kicking';
+  /** Of the person nearest to the camera. */
   framing: Framing;
+  /** Whether that person is upright with both feet still. */
+  isStanding: boolean;
 }
 
 /** Finds kicks in a camera's frames, 3 to 5 a second. Calls must not overlap. */

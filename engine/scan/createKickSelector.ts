@@ -12,6 +12,7 @@ import {
 } from '../kick/findCandidates';
 import { computePoseFeatures } from '../kick/poseFeatures';
 import type { PeopleTracker } from '../tracking/createPeopleTracker';
+import { omitOutdatedSamples } from '../tracking/Track';
 import { computeAnkleTravel, isCrouching } from '../tracking/trackMotion';
 
 interface SelectedKick extends ScannedKick {
@@ -34,7 +35,7 @@ const MIN_SWING_TRAVEL = 0.06;
 /** A walk scores about -3, and a soft kick on the lite model's poses can score under 1. */
 const MIN_CANDIDATE_SCORE = 0;
 /** For a straight-on kicker, whose walk fits their own template with a score of up to 2. */
-const MIN_STRAIGHT_ON_SCORE = 4;
+const MIN_STRAIGHT_ON_SCORE = 3;
 /** Strides seldom reach this template score. */
 const MIN_LIKELY_SCORE = 7;
 /** This near a kick, another one needs this fraction of its score. */
@@ -103,8 +104,9 @@ export function createKickSelector(
     const confirmed: KickCandidate[] = [];
     rejected = rejected.filter(({ match }) => match.contactMs >= startMs - STRIDE_MS);
     pending = [];
+    const tracks = tracker.tracks.map(omitOutdatedSamples).filter((track) => track.length > 0);
     // The likeliest comes first, so that a kick rules out its own approach strides.
-    for (const candidate of findCandidates(tracker.tracks, [1], style).filter(isPlausible)) {
+    for (const candidate of findCandidates(tracks, [1], style).filter(isPlausible)) {
       if ([...confirmed, ...pending].some((kick) => isPartOfKick(candidate, kick))) continue;
       if (!isCertain(candidate) && isNear(candidate, rejected, STRIDE_MS)) continue;
       if (candidate.match.contactMs >= endMs) {

@@ -1,17 +1,29 @@
 import { createKickSelector, isLikely } from './createKickSelector';
+import { isStanding } from './isStanding';
 import { judgeFraming } from './judgeFraming';
 import type { LiveDetector, LiveKick, LiveUpdate } from './LiveDetector';
 import type { KickStyle } from '../../schemas/terms';
+import { findMaxBy } from '../../utils/statistics';
 import { selectBetween } from '../../utils/timeSeries';
 import type { DecodedFrame, Size } from '../FrameSource';
 import { matchTemplate } from '../kick/matchTemplate';
 import type { PoseEstimator } from '../pose/createPoseEstimator';
 import type { ClipFrame } from '../tracking/ClipReader';
-import { createMotionDetector, UNKNOWN_MOTION } from '../tracking/createMotionDetector';
+import {
+  createMotionDetector,
+  UNKNOWN_MOTION,
+  type FrameMotion,
+} from '../tracking/createMotionDetector';
 import { createPeopleTracker, TRACK_TIMEOUT_MS } from '../tracking/createPeopleTracker';
 import { insertFrame } from '../tracking/refineTrack';
-import { getLegLengthPx, type PoseSample, type Track } from '../tracking/Track';
-import { isCrouching, isMoving } from '../tracking/trackMotion';
+import {
+  getLastSample,
+  getLegLengthPx,
+  omitOutdatedSamples,
+  type PoseSample,
+  type Track,
+} from '../tracking/Track';
+import { isCrossingFrame, isCrouching, isMoving } from '../tracking/trackMotion';
 
 /** The lite model watches for a swing, and the full one, which takes longer, judges it. */
 type LiveEstimators = Record<'lite' | 'full', PoseEstimator>;
@@ -20,8 +32,12 @@ interface LiveFrame extends Pick<ClipFrame, 'frameIndex' | 'tMs'> {
   image: DecodedFrame;
 }
 
-/** While nobody swings, frames are tracked at most this far apart: every second one of five. */
-const MAX_IDLE_INTERVAL_MS = 450;
+type PersonState = Pick<LiveUpdate, 'framing' | 'isStanding'>;
+
+const NOBODY: PersonState = { framing: 'nobody', isStanding: false };
+
+/** While nobody swings, every second frame is skipped if the frames come this close together. */
+const MAX_SKIPPED_INTERVAL_MS = 225;
 /** The span of the kick template, each way from contact. */
 const SWING_RADIUS_MS = 480;
 const SWING_SEARCH_STEP_MS = 60;
@@ -29,22 +45,35 @@ const SWING_SEARCH_STEP_MS = 60;
 const MIN_SWING_SCORES: Record<KickStyle, number> = { soccer: 1.5, straight_on: -1.5 };
 /** In leg lengths. A walker lifts a foot less. */
 const MIN_SWING_LIFT = 0.33;
+/** A walker leans less, also for a phone that is 7° crooked. */
+const MIN_SWING_LEAN_RAD = 0.23;
 
-function hasRaisedFoot(sample: PoseSample): boolean {
+function isSwingPosture(sample: PoseSample): boolean {
   const { left, right } = sample.pose;
-  return Math.abs(left.ankle.y - right.ankle.y) > MIN_SWING_LIFT * getLegLengthPx(sample);
+  const lift = Math.abs(left.ankle.y - right.ankle.y) / getLegLengthPx(sample);
+  return lift > MIN_SWING_LIFT || Math.abs(sample.region.rotationRad) > MIN_SWING_LEAN_RAD;
 }
 
 /** Whether the latest poses of `track` fit some moment of a kick. */
 function isSwinging(track: Track, tMs: number): boolean {
   const [startMs, endMs] = [tMs - SWING_RADIUS_MS, tMs + SWING_RADIUS_MS];
-  const samples = selectBetween(track, startMs, endMs);
-  if (isCrouching(samples) || !isMoving(track)) return false;
-  if (samples.some(hasRaisedFoot)) return true;
+  const samples = selectBetween(omitOutdatedSamples(track), startMs, endMs);
+  if (isCrouching(samples) || !isMoving(track) || isCrossingFrame(track)) return false;
+  if (samples.some(isSwingPosture)) return true;
   const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
   return matchTemplate(samples, search).some(
     ({ style, score }) => score >= MIN_SWING_SCORES[style],
   );
+}
+
+/** From behind, the person nearest to the camera is the kicker. */
+function judgeNearestPerson(tracks: Track[], motion: FrameMotion, frameSize: Size): PersonState {
+  if (tracks.length === 0) return NOBODY;
+  const track = findMaxBy(tracks, (other) => getLegLengthPx(getLastSample(other)));
+  return {
+    framing: judgeFraming(getLastSample(track), frameSize),
+    isStanding: isStanding(track, motion),
+  };
 }
 
 /** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
@@ -58,16 +87,17 @@ export function createLiveDetector(
   const selector = createKickSelector(tracker, frameSize, style, async (candidate) => candidate);
   const detectMotion = createMotionDetector(frameSize);
   let frameCount = 0;
-  let previousFrameMs = -Infinity;
+  let latestMs = -Infinity;
   let trackedEndMs = -Infinity;
-  let samples: PoseSample[] = [];
+  let seenTracks: Track[] = [];
   let swingingTracks: Track[] = [];
-  /** It is tracked after all if the next frame shows a swing. */
-  let skippedFrame: LiveFrame | undefined;
+  let nearestPerson: PersonState = NOBODY;
+  /** The full model infers it after all if the next frame shows a swing. */
+  let previousFrame: LiveFrame | undefined;
 
-  function releaseSkippedFrame(): void {
-    skippedFrame?.image.release();
-    skippedFrame = undefined;
+  function replacePreviousFrame(frame?: LiveFrame): void {
+    previousFrame?.image.release();
+    previousFrame = frame;
   }
 
   /** A straight-on swing can escape the lite model, or show in the skipped frames alone. */
@@ -75,60 +105,76 @@ export function createLiveDetector(
     return swingingTracks.length === 0 && style !== 'straight_on';
   }
 
+  /** A walker's frames cost few model calls, and any of them can be the first of a swing. */
+  function canSkipFrame(tMs: number): boolean {
+    const hasWalker = seenTracks.some((track) =>
+      track.slice(-2).some(({ isOutdated }) => isOutdated),
+    );
+    const followsTrackedFrame =
+      latestMs === trackedEndMs && tMs - latestMs <= MAX_SKIPPED_INTERVAL_MS;
+    return isLowRateMode() && !hasWalker && followsTrackedFrame;
+  }
+
   function attachModel(frame: LiveFrame, model: keyof LiveEstimators): ClipFrame {
     return { ...frame, ...estimators[model](frame.image, frameSize) };
   }
 
-  async function trackFrame(frame: LiveFrame): Promise<void> {
-    const motion = await detectMotion(frame.image);
+  /** Withholds what the tracker must not save a model call on. */
+  function limitMotion(motion: FrameMotion, tMs: number): FrameMotion {
     // After a gap the tracks have ended, so people who stand still must be found again.
-    const isAfterGap = frame.tMs - trackedEndMs >= TRACK_TIMEOUT_MS;
-    trackedEndMs = frame.tMs;
-    const model = isLowRateMode() ? 'lite' : 'full';
-    samples = await tracker.trackFrame(
-      attachModel(frame, model),
-      isAfterGap ? UNKNOWN_MOTION : motion,
+    if (tMs - trackedEndMs >= TRACK_TIMEOUT_MS) return UNKNOWN_MOTION;
+    // Some frames of a swing are as narrow as a walk.
+    return swingingTracks.length > 0 ? { ...motion, measureChange: () => null } : motion;
+  }
+
+  async function refineSwing(track: Track, frame: LiveFrame, isLite: boolean): Promise<void> {
+    if (isLite) await insertFrame(track, attachModel(frame, 'full'), false);
+    if (previousFrame && (isLite || track[track.length - 2]?.isOutdated))
+      await insertFrame(track, attachModel(previousFrame, 'full'), false);
+  }
+
+  async function trackFrame(frame: LiveFrame): Promise<void> {
+    const { image, tMs } = frame;
+    const motion = await detectMotion(image);
+    const isLite = isLowRateMode();
+    await tracker.trackFrame(
+      attachModel(frame, isLite ? 'lite' : 'full'),
+      limitMotion(motion, tMs),
     );
-    swingingTracks = tracker.tracks.filter((track) => isSwinging(track, frame.tMs));
-    if (model === 'full') return;
-    for (const track of swingingTracks) {
-      await insertFrame(track, attachModel(frame, 'full'), false);
-      if (skippedFrame) await insertFrame(track, attachModel(skippedFrame, 'full'), false);
-    }
-    swingingTracks = swingingTracks.filter((track) => isSwinging(track, frame.tMs));
+    trackedEndMs = tMs;
+    const possibleTracks = tracker.tracks.filter((track) => isSwinging(track, tMs));
+    for (const track of possibleTracks) await refineSwing(track, frame, isLite);
+    swingingTracks = possibleTracks.filter((track) => !isLite || isSwinging(track, tMs));
+    seenTracks = tracker.tracks.filter((track) => getLastSample(track).tMs === tMs);
+    nearestPerson = judgeNearestPerson(seenTracks, motion, frameSize);
   }
 
   async function selectKicks(isLastCall: boolean): Promise<LiveKick[]> {
-    const kicks = await selector.selectKicks(previousFrameMs, isLastCall);
+    const kicks = await selector.selectKicks(latestMs, isLastCall);
     return kicks.map(({ candidate, ...kick }) => ({ ...kick, isLikely: isLikely(candidate) }));
   }
 
   function createUpdate(kicks: LiveKick[]): LiveUpdate {
     const isKicking = swingingTracks.length > 0 || selector.hasPendingCandidate();
-    const presence = samples.length > 0 ? 'person_in_view' : 'idle';
-    const framing = judgeFraming(samples, frameSize);
-    return { kicks, activity: isKicking ? 'kicking' : presence, framing };
+    const presence = nearestPerson.framing === 'nobody' ? 'idle' : 'person_in_view';
+    return { kicks, activity: isKicking ? 'kicking' : presence, ...nearestPerson };
   }
 
   return {
     async processFrame(image, tMs) {
       const frame = { image, tMs, frameIndex: frameCount++ };
-      const nextFrameMs = tMs + (tMs - previousFrameMs);
-      previousFrameMs = tMs;
-      if (isLowRateMode() && !skippedFrame && nextFrameMs - trackedEndMs <= MAX_IDLE_INTERVAL_MS) {
-        skippedFrame = frame;
-        return createUpdate([]);
-      }
+      const isSkipped = canSkipFrame(tMs);
+      if (tMs - latestMs >= TRACK_TIMEOUT_MS) replacePreviousFrame();
+      latestMs = tMs;
       try {
-        await trackFrame(frame);
+        if (!isSkipped) await trackFrame(frame);
       } finally {
-        image.release();
-        releaseSkippedFrame();
+        replacePreviousFrame(frame);
       }
-      return createUpdate(await selectKicks(false));
+      return createUpdate(isSkipped ? [] : await selectKicks(false));
     },
     finish() {
-      releaseSkippedFrame();
+      replacePreviousFrame();
       return selectKicks(true);
     },
   };

@@ -1,5 +1,4 @@
 import type { Framing } from '../../domain/clips/framing';
-import { findMaxBy } from '../../utils/statistics';
 import type { Size } from '../FrameSource';
 import { listTrunkAndLegJoints } from '../pose/Pose';
 import { getLegLengthPx, type PoseSample } from '../tracking/Track';
@@ -11,10 +10,7 @@ const MAX_LEG_LENGTH = 0.4;
 const HEAD_MARGIN = 0.2;
 const FOOT_MARGIN = 0.1;
 
-/** Judges the person nearest to the camera, who from behind is the kicker. */
-export function judgeFraming(samples: PoseSample[], { width, height }: Size): Framing {
-  if (samples.length === 0) return 'nobody';
-  const sample = findMaxBy(samples, getLegLengthPx);
+export function judgeFraming(sample: PoseSample, { width, height }: Size): Framing {
   const legLengthPx = getLegLengthPx(sample);
   const joints = listTrunkAndLegJoints(sample.pose);
   if (legLengthPx > MAX_LEG_LENGTH * height) return 'too_close';

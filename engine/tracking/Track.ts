@@ -13,6 +13,8 @@ export interface PoseSample {
   quality: number;
   /** True when the model saw the frame flipped left to right. */
   isMirrored: boolean;
+  /** True when `pose` is from an earlier frame, and only `region` has followed the person since. */
+  isOutdated?: boolean;
 }
 
 /** One person's inferred frames, in time order. */
@@ -20,6 +22,12 @@ export type Track = PoseSample[];
 
 export function getLastSample(track: Track): PoseSample {
   return track[track.length - 1];
+}
+
+/** Returns `track` itself when it has none, so that frames can still be inserted into it. */
+export function omitOutdatedSamples(track: Track): Track {
+  const samples = track.filter(({ isOutdated }) => !isOutdated);
+  return samples.length === track.length ? track : samples;
 }
 
 /** Approximate, but unlike the legs in the image it does not shrink as they bend. */

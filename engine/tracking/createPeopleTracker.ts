@@ -2,9 +2,10 @@ import type { ClipFrame } from './ClipReader';
 import { UNKNOWN_MOTION, type FrameMotion } from './createMotionDetector';
 import { findPeople, isPartOf, isSamePerson } from './findPeople';
 import { followPerson } from './followPerson';
+import { repeatSample } from './repeatSample';
 import { listSearchRegions } from './searchRegions';
 import { getLastSample, type PoseSample, type Track } from './Track';
-import { canContinue, isCrouching, isMoving, predictRegion } from './trackMotion';
+import { canContinue, isMoving, predictRegion } from './trackMotion';
 import type { Size } from '../FrameSource';
 import type { Region } from '../pose/Region';
 
@@ -30,9 +31,8 @@ const MOVING_SEARCH_INTERVAL_MS = 950;
 const STILL_SEARCH_INTERVAL_MS = 350;
 /** After this many frames with no one in them, each frame gets one search instead of all. */
 const FULL_SEARCH_FRAME_COUNT = 2;
-
-/** A person who crouches needs longer than this to stand up and kick. */
-const CROUCHING_INTERVAL_MS = 1100;
+/** A person who walks toward the camera grows by up to this factor between two inferences. */
+const MAX_OUTDATED_GROWTH = 1.5;
 
 function isConfirmed(sample: PoseSample): boolean {
   return sample.quality >= CONFIRMED_QUALITY;
@@ -44,14 +44,15 @@ function isActive(track: Track, { tMs }: ClipFrame): boolean {
     .some((sample) => isConfirmed(sample) && tMs - sample.tMs < TRACK_TIMEOUT_MS);
 }
 
-/** Whether the last sample of `track` can stand for the next frame, which saves an inference. */
-function canRepeat(track: Track, { tMs }: ClipFrame, motion: FrameMotion): boolean {
-  const { pose, region } = getLastSample(track);
-  if (!motion.hasPersonMoved(region)) return true;
-  const isStale = track.some(
-    (sample) => sample.pose === pose && tMs - sample.tMs > CROUCHING_INTERVAL_MS,
-  );
-  return !isStale && track.length > 1 && isCrouching(track.slice(-2));
+function getCoveredRegion({ region, isOutdated }: PoseSample): Region {
+  return isOutdated ? { ...region, sidePx: MAX_OUTDATED_GROWTH * region.sidePx } : region;
+}
+
+/** Of two samples of the same frame, it keeps the one of higher quality. */
+function prependSamples(track: Track, earlierTrack: Track): void {
+  const [first, last] = [track[0], getLastSample(earlierTrack)];
+  if (last.tMs === first.tMs && last.quality > first.quality) track[0] = last;
+  track.unshift(...earlierTrack.filter(({ tMs }) => tMs < first.tMs));
 }
 
 /** Filmed from behind, the kicker is near the camera and moves. */
@@ -91,6 +92,16 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     seenTracks.push(track);
   }
 
+  /** After a weak sample, the detector can have started a second track on the same person. */
+  function extendTrack(track: Track, sample: PoseSample): void {
+    const seenTrack = findSeenTrack(sample.region);
+    if (seenTrack && seenTrack[0].tMs >= getLastSample(track).tMs && canContinue(track, sample)) {
+      prependSamples(seenTrack, track);
+      tracks.splice(tracks.indexOf(track), 1);
+    }
+    addSample(sample, [track]);
+  }
+
   function isFollowed(track: Track | undefined): boolean {
     return track !== undefined && seenTracks.includes(track) && isConfirmed(getLastSample(track));
   }
@@ -113,7 +124,7 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     // A person changes the picture both where they were and where they are.
     const bodyRegions = seenTracks
       .filter(isFollowed)
-      .flatMap((track) => track.slice(-2).map(({ region }) => region));
+      .flatMap((track) => track.slice(-2).map(getCoveredRegion));
     const searchRegions = searches[searchCount++ % searches.length].filter((region) =>
       motion.hasNewcomer(region, bodyRegions),
     );
@@ -141,12 +152,9 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
       .filter((track) => isActive(track, frame))
       .sort((a, b) => computePriority(b) - computePriority(a));
     for (const track of activeTracks.slice(0, MAX_PERSON_COUNT)) {
-      const lastSample = getLastSample(track);
-      const isRepeated = previousTracks.includes(track) && canRepeat(track, frame, motion);
-      const sample = isRepeated
-        ? { ...lastSample, frameIndex: frame.frameIndex, tMs: frame.tMs }
-        : await followPerson(frame, predictRegion(track, frame.tMs));
-      if (sample) addSample(sample, [track]);
+      const repeatedSample = previousTracks.includes(track) && repeatSample(track, frame, motion);
+      const sample = repeatedSample || (await followPerson(frame, predictRegion(track, frame.tMs)));
+      if (sample) extendTrack(track, sample);
     }
 
     if (isSearchDue(frame, activeTracks[0])) await searchFrame(frame, motion, activeTracks);

@@ -1,6 +1,7 @@
 import { getLastSample, type PoseSample, type Track } from './Track';
 import { computeDistance } from '../../utils/geometry';
 import { interpolate } from '../../utils/statistics';
+import { selectBetween } from '../../utils/timeSeries';
 import type { Region } from '../pose/Region';
 
 // Distances are in region sides, about 2.5 m.
@@ -10,6 +11,11 @@ const MIN_CROUCHING_ROTATION_RAD = 0.58;
 /** A kicker can lean as far as a holder before the first step, but on straight legs. */
 const MAX_CROUCHING_HIP_HEIGHT = 0.275;
 const MAX_CROUCHING_DISTANCE = 0.06;
+const MAX_PROFILE_SHOULDER_WIDTH = 0.09;
+const MAX_UPRIGHT_ROTATION_RAD = 0.16;
+/** A kicker stands in profile too, but leans or turns before they have gone this far. */
+const MIN_CROSSING_DISTANCE = 0.7;
+const CROSSING_MS = 1700;
 const MAX_POSITION_ERROR = 0.2;
 const MAX_SPEED_CHANGE_PER_MS = 0.001;
 /** A sprint across the frame, for a person whose speed is not known yet. */
@@ -45,6 +51,21 @@ export function isCrouching(samples: PoseSample[]): boolean {
   const isInPlace = (sample: PoseSample): boolean =>
     computeAnkleTravel(samples[0], sample) < MAX_CROUCHING_DISTANCE;
   return samples.every(isBentLow) && samples.every(isInPlace);
+}
+
+function isUprightInProfile({ pose: { left, right }, region }: PoseSample): boolean {
+  return (
+    Math.abs(region.rotationRad) < MAX_UPRIGHT_ROTATION_RAD &&
+    Math.abs(left.shoulder.x - right.shoulder.x) < MAX_PROFILE_SHOULDER_WIDTH * region.sidePx
+  );
+}
+
+/** Whether `track` ends in a walk from one side of the frame toward the other. */
+export function isCrossingFrame(track: Track): boolean {
+  const { tMs, region } = getLastSample(track);
+  const samples = selectBetween(track, tMs - CROSSING_MS, tMs);
+  const distancePx = Math.abs(region.center.x - samples[0].region.center.x);
+  return distancePx >= MIN_CROSSING_DISTANCE * region.sidePx && samples.every(isUprightInProfile);
 }
 
 export function predictRegion(track: Track, tMs: number): Region {

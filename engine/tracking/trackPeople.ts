@@ -39,6 +39,7 @@ function findLandedKicker(tracks: Track[], tMs: number, clipEndMs: number): Trac
 /** It makes the tracker infer `track` alone. */
 function limitMotionTo(track: Track): FrameMotion {
   return {
+    ...UNKNOWN_MOTION,
     hasPersonMoved: (region) => region === getLastSample(track).region,
     hasNewcomer: () => false,
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findNearestIndex, listTimesMs } from '../../../utils/timeSeries';
+import { findNearestIndex, listTimesMs, selectBetween } from '../../../utils/timeSeries';
 import {
   createScriptedClip,
   FRAME_SIZE,
@@ -8,6 +8,7 @@ import {
   shiftPose,
   TRUE_EVENTS_MS,
 } from '../../__tests__/scriptedClip';
+import { createSide } from '../../pose/Pose';
 import { createLiveDetector } from '../createLiveDetector';
 
 const PERIOD_MS = 8130;
@@ -29,7 +30,7 @@ function drawPoses(poses, { width, height }) {
   return { width, height, pixels, channelOrder: 'RGBA' };
 }
 
-async function playFrames(timesMs, listPoses = listPracticePoses) {
+async function playFrames(timesMs, listPoses = listPracticePoses, style = 'soccer') {
   const clip = createScriptedClip({ listPoses, durationMs: timesMs.at(-1) + 1 });
   const modelCallTimesMs = [];
   let currentMs;
@@ -41,7 +42,7 @@ async function playFrames(timesMs, listPoses = listPracticePoses) {
     const { detectPeople, estimatePose } = clip.poseEstimator(frame);
     return { detectPeople: countCalls(detectPeople), estimatePose: countCalls(estimatePose) };
   };
-  const detector = createLiveDetector({ lite: estimator, full: estimator }, FRAME_SIZE);
+  const detector = createLiveDetector({ lite: estimator, full: estimator }, FRAME_SIZE, style);
 
   const updates = [];
   for (currentMs of timesMs) {
@@ -102,8 +103,57 @@ describe('a kick between two rests', () => {
     expect(result.modelCallTimesMs.filter(isResting)).toEqual([]);
   });
 
+  test('counts as standing until the first step', () => {
+    const listStates = (startMs, endMs) =>
+      selectBetween(result.updates, startMs, endMs).map(({ isStanding }) => isStanding);
+    expect(new Set(listStates(400, STANCE_MS))).toEqual(new Set([true]));
+    expect(new Set(listStates(STANCE_MS + 600, CONTACT_MS))).toEqual(new Set([false]));
+  });
+
   test('holds two frames at most, and releases all', () => {
     expect(result.counts).toMatchObject({ maxAlive: 2, alive: 0 });
+  });
+});
+
+describe('a walker', () => {
+  const JOINT_YS = { shoulder: 540, elbow: 590, wrist: 640, hip: 640, knee: 730, ankle: 820 };
+  const timesMs = listTimesMs(0, 6000, 200);
+
+  /** Upright, with a stride that lifts each side in turn. */
+  function createWalkingPose(tMs, x, widthPx) {
+    const createWalkingSide = (sign) =>
+      createSide((joint) => ({
+        x: x + (sign * widthPx) / 2,
+        y: (JOINT_YS[joint] ?? 830) + sign * 0.07 * ((tMs % 800) - 300),
+        visibility: 1,
+        heatmapPeak: 1,
+      }));
+    const [left, right] = [-1, 1].map(createWalkingSide);
+    return { nose: { ...left.shoulder, x, y: 500 }, left, right };
+  }
+
+  const listRecedingPoses = (tMs) => [createWalkingPose(tMs, 360, 70)];
+  const listCrossingPoses = (tMs) => [createWalkingPose(tMs, 0.28 * tMs, 10)];
+
+  test.each(['soccer', 'straight_on'])('is inferred once a second at most (%s)', async (style) => {
+    const { modelCallTimesMs } = await playFrames(timesMs, listRecedingPoses, style);
+    expect(modelCallTimesMs.filter((tMs) => tMs > 0).length).toBeLessThanOrEqual(6);
+  });
+
+  test('is followed without the model once they have walked 2 m sideways', async () => {
+    const { modelCallTimesMs } = await playFrames(listTimesMs(0, 2400, 200), listCrossingPoses);
+    expect(modelCallTimesMs.filter((tMs) => tMs > 1600)).toEqual([]);
+  });
+
+  test('never counts as standing', async () => {
+    const { updates } = await playFrames(timesMs, listRecedingPoses);
+    expect(updates.filter(({ isStanding }) => isStanding)).toEqual([]);
+  });
+
+  test('is inferred where they stop', async () => {
+    const listPoses = (tMs) => listRecedingPoses(Math.min(tMs, 400));
+    const { modelCallTimesMs } = await playFrames(timesMs, listPoses);
+    expect(modelCallTimesMs.filter((tMs) => tMs > 0)).toEqual([600]);
   });
 });
 
