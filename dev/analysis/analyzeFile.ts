@@ -23,7 +23,14 @@ export interface AllKicksReport extends Partial<RefusalReport> {
   doubtfulKicks?: (RefusalReport & { contactMs: number })[];
 }
 
-type PracticeOptions = AnalyzeOptions & LiveOptions;
+interface PracticeMovement {
+  /** As live detection estimated it. */
+  contactMs: number;
+  report: KickReport;
+  isDoubtful: boolean;
+}
+
+export type PracticeOptions = AnalyzeOptions & LiveOptions;
 
 const WHOLE_CLIP: TimeRange = { startMs: 0, endMs: Infinity };
 
@@ -82,26 +89,34 @@ export function analyzeAllKicks(
   }).catch(reportUnreadableFile);
 }
 
-async function playPractice(
+/** Yields each movement that live detection reports, once it is analysed, and retains none. */
+export async function* playPractice(
   engine: KickEngine,
   clipPath: string,
   { onProgress, ...options }: PracticeOptions,
-): Promise<AllKicksReport> {
+): AsyncGenerator<PracticeMovement> {
   const clipInfo = await readClipInfo(new FilePathSource(clipPath), Infinity);
+  for await (const kick of detectLiveKicks(engine, clipPath, clipInfo, options)) {
+    const { contactMs, range } = kick;
+    const frameSource = createNodeFrameSource(clipPath, clipInfo, range.endMs);
+    yield await analyzeRange(engine, frameSource, range, options)
+      .then((report) => ({ contactMs, report, isDoubtful: false }))
+      .catch((error: ClipRefusedError) => ({
+        contactMs,
+        report: reportRefusal(error),
+        isDoubtful: isDoubtfulKick(kick, error.code),
+      }))
+      .finally(() => frameSource.close());
+    onProgress?.(range.endMs / clipInfo.durationMs);
+  }
+}
+
+async function reportPractice(movements: AsyncIterable<PracticeMovement>): Promise<AllKicksReport> {
   const kicks: KickReport[] = [];
   const doubtfulKicks: AllKicksReport['doubtfulKicks'] = [];
-  for await (const kick of detectLiveKicks(engine, clipPath, clipInfo, options)) {
-    const frameSource = createNodeFrameSource(clipPath, clipInfo);
-    try {
-      kicks.push(await analyzeRange(engine, frameSource, kick.range, options));
-    } catch (error) {
-      if (!(error instanceof ClipRefusedError)) throw error;
-      const report = { ...createRefusalReport(error), contactMs: kick.contactMs };
-      if (isDoubtfulKick(kick, error.code)) doubtfulKicks.push(report);
-    } finally {
-      frameSource.close();
-    }
-    onProgress?.(kick.range.endMs / clipInfo.durationMs);
+  for await (const { contactMs, report, isDoubtful } of movements) {
+    if (report.outcome === 'ok') kicks.push(report);
+    else if (isDoubtful) doubtfulKicks.push({ ...report, contactMs });
   }
   return { kicks, doubtfulKicks };
 }
@@ -112,5 +127,5 @@ export function analyzePractice(
   clipPath: string,
   options: PracticeOptions = {},
 ): Promise<AllKicksReport> {
-  return playPractice(engine, clipPath, options).catch(reportUnreadableFile);
+  return reportPractice(playPractice(engine, clipPath, options)).catch(reportUnreadableFile);
 }

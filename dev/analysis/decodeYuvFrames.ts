@@ -8,6 +8,8 @@ import type { ContainerInfo } from '../../services/video/readClipInfo';
 
 interface DecodeOptions {
   firstFrameIndex?: number;
+  /** Exclusive. */
+  endFrameIndex?: number;
   /** Yields the frame that is displayed at each tick of this rate, instead of every frame. */
   framesPerSecond?: number;
 }
@@ -25,7 +27,7 @@ function readStartSeconds(clipPath: string, videoTrackIndex: number): number {
 function listFfmpegArguments(
   clipPath: string,
   { frameSize, timestampsMs, videoTrackIndex }: ContainerInfo,
-  { firstFrameIndex = 0, framesPerSecond }: DecodeOptions,
+  { firstFrameIndex = 0, endFrameIndex, framesPerSecond }: DecodeOptions,
 ): string[] {
   const { width, height } = limitFrameSize(frameSize);
   const inputOptions = ['-nostdin', '-v', 'error', '-threads', '1'];
@@ -42,6 +44,7 @@ function listFfmpegArguments(
   return [
     [...inputOptions, '-i', `file:${clipPath}`],
     ['-map', `0:V:${videoTrackIndex}`, '-vf', filters.join(','), '-fps_mode', 'passthrough'],
+    endFrameIndex === undefined ? [] : ['-frames:v', String(endFrameIndex - firstFrameIndex)],
     ['-c:v', 'rawvideo', '-pix_fmt', 'yuv420p'],
     // The queue of the fifo muxer lets FFmpeg decode ahead while inference blocks this process.
     ['-f', 'fifo', '-fifo_format', 'rawvideo', 'pipe:1'],

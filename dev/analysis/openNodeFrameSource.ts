@@ -11,12 +11,20 @@ const FRAME_CACHE_BYTES = 512 * 1024 * 1024;
 /** To skip more frames than this, a seek is faster than decoding them. */
 const MAX_SKIPPED_FRAME_COUNT = 120;
 
-/** Needs `ffmpeg` and `ffprobe` on PATH. Calls to `decodeFrame` must not overlap. */
-export function createNodeFrameSource(clipPath: string, clipInfo: ContainerInfo): FrameSource {
+/**
+ * Needs `ffmpeg` and `ffprobe` on PATH. Calls to `decodeFrame` must not overlap,
+ * nor ask for a frame at or after `endMs`.
+ */
+export function createNodeFrameSource(
+  clipPath: string,
+  clipInfo: ContainerInfo,
+  endMs = Infinity,
+): FrameSource {
   const frameSize = limitFrameSize(clipInfo.frameSize);
   const cacheCapacity = Math.floor(FRAME_CACHE_BYTES / getYuvByteCount(frameSize));
   const cachedFrames = new Map<number, Uint8Array>();
-  let decoder = decodeYuvFrames(clipPath, clipInfo);
+  const endFrameIndex = clipInfo.timestampsMs.filter((tMs) => tMs < endMs).length;
+  let decoder = decodeYuvFrames(clipPath, clipInfo, { endFrameIndex });
   let nextFrameIndex = 0;
 
   async function readYuvFrame(frameIndex: number): Promise<Uint8Array> {
@@ -25,7 +33,7 @@ export function createNodeFrameSource(clipPath: string, clipInfo: ContainerInfo)
     if (cachedFrame) return cachedFrame;
     if (frameIndex < nextFrameIndex || frameIndex > nextFrameIndex + MAX_SKIPPED_FRAME_COUNT) {
       await decoder.return();
-      decoder = decodeYuvFrames(clipPath, clipInfo, { firstFrameIndex: frameIndex });
+      decoder = decodeYuvFrames(clipPath, clipInfo, { firstFrameIndex: frameIndex, endFrameIndex });
       nextFrameIndex = frameIndex;
     }
     for (;;) {
