@@ -14,7 +14,7 @@ export function VideoChoice({
   includesVideos: boolean;
   onChange: (includesVideos: boolean) => void;
 }): ReactElement {
-  const days = useAppStore('kicks', (state) => state.days);
+  const { days, isHistoryLoaded } = useAppStore('kicks', (state) => state);
   const recordings = useAppStore('recordings', (state) => state.recordings);
   const exception =
     listUnfinishedKicks(days).length > 0 ? '. Kicks that wait for a score keep their video.' : '';
@@ -34,7 +34,7 @@ export function VideoChoice({
           key={wording.label}
           {...wording}
           detail={
-            days.length > 0
+            isHistoryLoaded && days.length > 0
               ? formatByteCount(estimateBackupByteCount(listKicks(days), recordings, value))
               : undefined
           }

@@ -13,23 +13,33 @@ import { deleteAllAnalyses } from '../../state/removal';
 import { formatByteCount } from '../../utils/formatByteCount';
 import { formatCount } from '../../utils/formatCount';
 
-function SpaceUsedRow(): ReactElement {
+const LOADING_SUBTITLE = 'Counting your kicks…';
+
+interface TotalRowProps {
+  isHistoryLoaded: boolean;
+}
+
+function SpaceUsedRow({ isHistoryLoaded }: TotalRowProps): ReactElement {
   const { videoByteCount, dataByteCount } = useStorageUse();
   return (
     <Row
       icon="phone-portrait-outline"
       title="Space used"
-      subtitle={`Videos take ${formatByteCount(videoByteCount)}`}
+      subtitle={
+        isHistoryLoaded ? `Videos take ${formatByteCount(videoByteCount)}` : LOADING_SUBTITLE
+      }
       trailing={
-        <Text variant="strong" isTabular>
-          {formatByteCount(videoByteCount + dataByteCount)}
-        </Text>
+        isHistoryLoaded && (
+          <Text variant="strong" isTabular>
+            {formatByteCount(videoByteCount + dataByteCount)}
+          </Text>
+        )
       }
     />
   );
 }
 
-function ExportRow(): ReactElement {
+function ExportRow({ isHistoryLoaded }: TotalRowProps): ReactElement {
   const { fileStore, sharing } = useServices();
   const today = useAppStore('device', (state) => state.today);
   const kickCount = useAppStore('kicks', (state) => listDoneKicks(listKicks(state.days)).length);
@@ -40,16 +50,16 @@ function ExportRow(): ReactElement {
     const csv = await exportKicksCsv(fileStore, kicks, kickers);
     await sharing.shareCsv(csv, `uprights-kicks-${today}.csv`);
   }, 'Your history couldn’t be exported. Try again.');
+  const contents =
+    kickCount === 0
+      ? 'No scored kicks yet'
+      : `${formatCount(kickCount, 'kick')}, for a spreadsheet`;
 
   return (
     <Row
       icon="share-outline"
       title="Export history as CSV"
-      subtitle={
-        kickCount === 0
-          ? 'No scored kicks yet'
-          : `${formatCount(kickCount, 'kick')}, for a spreadsheet`
-      }
+      subtitle={isHistoryLoaded ? contents : LOADING_SUBTITLE}
       trailing={csvExport.isRunning ? <Spinner label="Exporting" size="small" /> : undefined}
       isDisabled={kickCount === 0}
       onPress={csvExport.run}
@@ -60,6 +70,7 @@ function ExportRow(): ReactElement {
 export function KickDataSettings(): ReactElement {
   const navigation = useNavigation();
   const stores = useStores();
+  const isHistoryLoaded = useAppStore('kicks', (state) => state.isHistoryLoaded);
   const hasSeveralKickers = useKickers().length > 1;
   const [openSheet, setOpenSheet] = useState<'remove_videos' | 'delete_all' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -67,11 +78,12 @@ export function KickDataSettings(): ReactElement {
   return (
     <>
       <RowGroup title={hasSeveralKickers ? 'Kicks of all kickers' : 'Kicks on this phone'}>
-        <SpaceUsedRow />
+        <SpaceUsedRow isHistoryLoaded={isHistoryLoaded} />
         <Row
           icon="film-outline"
           title="Remove old videos"
           subtitle="Frees space and keeps the scores"
+          isDisabled={!isHistoryLoaded}
           onPress={() => setOpenSheet('remove_videos')}
         />
         <Row
@@ -80,7 +92,7 @@ export function KickDataSettings(): ReactElement {
           subtitle="Keep a copy, or move to a new phone"
           onPress={() => navigation.navigate('Backup')}
         />
-        <ExportRow />
+        <ExportRow isHistoryLoaded={isHistoryLoaded} />
         <Row
           isDestructive
           icon="trash-outline"

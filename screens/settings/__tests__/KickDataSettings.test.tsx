@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { applyScenario } from '../../../dev/testing/scenario';
 import { createRecordingPath } from '../../../repositories/recordingFiles';
+import { createGate } from '../../../state/__tests__/support/testApp';
 
 /** Two kicks of 2 MB each, 40 days and one day old, on a phone without a subscription. */
 async function openSettings(services = createTestServices()) {
@@ -62,4 +64,24 @@ test('a five-month-old recording counts as an old video', async () => {
   await pressButton(/Remove old videos/);
 
   expect(screen.getByRole('radio', { name: 'Older than 90 days, 9 MB' })).toBeVisible();
+});
+
+test('no total is shown until the older days have loaded', async () => {
+  const services = createTestServices();
+  const kicks = Array.from({ length: 9 }, (_, index) => ({
+    createdAt: `2027-01-0${index + 1}T09:00`,
+  }));
+  await applyScenario(services, { user: 'prospect', now: '2027-01-09T18:00', kicks });
+  const gate = createGate();
+  const getItem = services.keyValueStore.getItem.bind(services.keyValueStore);
+  jest.spyOn(services.keyValueStore, 'getItem').mockImplementation(async (key) => {
+    if (key.endsWith('2027-01-01')) await gate.promise;
+    return getItem(key);
+  });
+  await renderApp({}, services);
+  await pressButton('Settings');
+  expect(screen.queryByText(/^Videos take|for a spreadsheet$/)).toBeNull();
+
+  await act(async () => gate.open());
+  expect(await screen.findByText('9 kicks, for a spreadsheet')).toBeVisible();
 });
