@@ -4,6 +4,7 @@ import { DamagedRecordError } from './recordFormat';
 import type { Kicker } from '../schemas/kicker';
 import type { Recording } from '../schemas/recording';
 import type { Services } from '../services/Services';
+import type { ClipInfo } from '../services/video/VideoService';
 import { createTimestamp } from '../utils/localDate';
 
 export const RECORDINGS_DIRECTORY = 'recordings';
@@ -18,18 +19,20 @@ export async function listRecordingPaths({ fileStore }: Services): Promise<strin
   return fileNames.map((fileName) => `${RECORDINGS_DIRECTORY}/${fileName}`);
 }
 
-/** The current time replaces a `creationTimeMs` that is absent, unset or in the future. */
+/**
+ * A picked video's id is its `contentId`, so that a second pick finds the kicks of the first. The
+ * current time replaces a `creationTimeMs` that is absent, unset or in the future.
+ */
 export function createRecordingPath(
   services: Services,
   sourceUri: string,
-  creationTimeMs = 0,
+  { contentId = services.createUuid(), creationTimeMs = 0 }: Partial<ClipInfo> = {},
 ): string {
   const nowMs = services.clock.getNow().getTime();
   const timeMs = creationTimeMs >= MIN_CREATION_TIME_MS ? Math.min(creationTimeMs, nowMs) : nowMs;
   // iOS chooses the demuxer by the file's extension.
   const extension = /\.(mov|m4v|3gp|webm|mkv)$/i.exec(sourceUri)?.[1].toLowerCase() ?? 'mp4';
-  const baseName = `${services.createUuid()}_${timeMs}`;
-  return `${RECORDINGS_DIRECTORY}/${baseName}.${extension}`;
+  return `${RECORDINGS_DIRECTORY}/${contentId}_${timeMs}.${extension}`;
 }
 
 /** Builds the record of the file at `videoPath`. */

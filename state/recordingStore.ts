@@ -20,7 +20,8 @@ export interface RecordingState {
   recordings: Recording[];
   /**
    * Takes over the temporary file at `uri`, or rejects with `ClipRefusedError`. `filming` defaults
-   * to the active kicker and the current time. Without it, the file's container gives the time.
+   * to the active kicker and the current time. Without it the file is a picked video: its container
+   * gives the time, and it replaces an earlier pick of the same video.
    */
   importRecording(uri: string, filming?: Partial<Filming>): Promise<Recording>;
   /** Adds a recording of a backup, and takes over its file at `uri`. */
@@ -51,8 +52,9 @@ export async function loadRecordingStore(
 
     async importRecording(uri, filming) {
       const clipInfo = await video.readClipInfo(uri);
-      const creationTimeMs = filming ? undefined : clipInfo.creationTimeMs;
-      const videoPath = createRecordingPath(services, uri, creationTimeMs);
+      const isPicked = filming === undefined;
+      if (isPicked) await get().removeRecording(clipInfo.contentId);
+      const videoPath = createRecordingPath(services, uri, isPicked ? clipInfo : {});
       await fileStore.moveFile(uri, videoPath);
       return addRecording(videoPath, clipInfo, filming);
     },

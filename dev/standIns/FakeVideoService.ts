@@ -1,13 +1,16 @@
 import type { InMemoryFileStore } from './InMemoryFileStore';
 import type { TimeRange } from '../../domain/clips/clipLimits';
 import type { FrameSource } from '../../engine/FrameSource';
+import { createContentId } from '../../services/video/createContentId';
 import type { ClipInfo, VideoService } from '../../services/video/VideoService';
 
 const OUTPUT_DIRECTORY = 'videoCache';
 
 /** For unit tests only: a "video" is any text, and an output names its source. */
 export class FakeVideoService implements VideoService {
-  clipInfo: ClipInfo = {
+  /** While set, every file is a copy of one video. */
+  contentId: string | null = null;
+  clipInfo: Omit<ClipInfo, 'contentId'> = {
     durationMs: 12_000,
     frameSize: { width: 720, height: 1280 },
     timestampsMs: Array.from({ length: 300 }, (_, index) => index * 40),
@@ -15,6 +18,7 @@ export class FakeVideoService implements VideoService {
   /** While set, `readClipInfo` rejects with it. */
   error: Error | null = null;
   private outputCount = 0;
+  private readCount = 0;
 
   constructor(
     private readonly fileStore: Pick<
@@ -26,7 +30,8 @@ export class FakeVideoService implements VideoService {
   async readClipInfo(uri: string): Promise<ClipInfo> {
     if (this.error) throw this.error;
     this.fileStore.readUri(uri);
-    return this.clipInfo;
+    this.readCount += 1;
+    return { ...this.clipInfo, contentId: this.contentId ?? createContentId([this.readCount], 0) };
   }
 
   copyClip(uri: string, range: TimeRange): Promise<string> {

@@ -3,15 +3,23 @@ import type { ReactElement } from 'react';
 
 import { EmptyState, Screen } from '../../components/ui';
 
-export function MissingRecording(): ReactElement {
+export function MissingRecording({ isAnalyzed = false }: { isAnalyzed?: boolean }): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen title="Trim" onBack={navigation.goBack}>
-      <EmptyState
-        icon="videocam-off-outline"
-        title="This video is no longer here"
-        message="Its analysed kicks are in History. Go back to record or upload another."
-      />
+      {isAnalyzed ? (
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="This video is already analysed"
+          message="Its kicks are in History. Go back to record or upload another."
+        />
+      ) : (
+        <EmptyState
+          icon="videocam-off-outline"
+          title="This video is no longer here"
+          message="Its analysed kicks are in History. Go back to record or upload another."
+        />
+      )}
     </Screen>
   );
 }

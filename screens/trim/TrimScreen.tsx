@@ -42,7 +42,7 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
 
   // A scan that ends while this screen is open can show that nothing is left to analyse.
   if (isRemoved && !tracking.isRunning && tracking.results.length === 0)
-    return <MissingRecording />;
+    return <MissingRecording isAnalyzed={scan.marks.length > 0 && scan.newKicks.length === 0} />;
 
   return (
     <Screen

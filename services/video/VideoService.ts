@@ -2,6 +2,8 @@ import type { TimeRange } from '../../domain/clips/clipLimits';
 import type { FrameSource, Size } from '../../engine/FrameSource';
 
 export interface ClipInfo {
+  /** A UUID that is equal for every copy of the video. */
+  contentId: string;
   durationMs: number;
   /** The upright frame, after the container's rotation. */
   frameSize: Size;

@@ -1,7 +1,8 @@
 import { parseISO } from 'date-fns';
 import { EncodedPacketSink } from 'mediabunny';
-import type { InputVideoTrack, Source } from 'mediabunny';
+import type { EncodedPacket, InputVideoTrack, Source } from 'mediabunny';
 
+import { createContentId } from './createContentId';
 import { readVideoTrack } from './readVideoTrack';
 import type { ClipInfo } from './VideoService';
 import { MAX_CLIP_DURATION_MS, MIN_TRIM_DURATION_MS } from '../../domain/clips/clipLimits';
@@ -32,12 +33,15 @@ export function readClipInfo(
     await checkCompleteness(track);
     // Checked before the frames are listed, so that a long file is refused at once.
     checkDuration(endMs - startMs, maxDurationMs);
-    const frameTimesMs = await listFrameTimesMs(track);
-    const firstFrameMs = frameTimesMs[0];
+    const frames = await listDisplayedFrames(track);
+    const firstFrameMs = frames[0].timestamp * 1000;
+    const durationMs = endMs - firstFrameMs;
+    const frameByteCounts = frames.map(({ byteLength }) => byteLength);
     return {
-      durationMs: endMs - firstFrameMs,
+      contentId: createContentId(frameByteCounts, durationMs),
+      durationMs,
       frameSize: { width: await track.getDisplayWidth(), height: await track.getDisplayHeight() },
-      timestampsMs: frameTimesMs.map((timeMs) => timeMs - firstFrameMs),
+      timestampsMs: frames.map(({ timestamp }) => timestamp * 1000 - firstFrameMs),
       creationTimeMs: await readCreationDateTag(track),
       firstFrameMs,
       videoTrackIndex: track.number - 1,
@@ -70,17 +74,17 @@ function checkDuration(durationMs: number, maxDurationMs: number): void {
   }
 }
 
-async function listFrameTimesMs(track: InputVideoTrack): Promise<number[]> {
+async function listDisplayedFrames(track: InputVideoTrack): Promise<EncodedPacket[]> {
   const sink = new EncodedPacketSink(track);
   const options = { metadataOnly: true };
-  const timesMs: number[] = [];
+  const frames: EncodedPacket[] = [];
   let packet = await sink.getFirstPacket(options);
   while (packet) {
     // An edit list gives the frames that it hides a negative time.
-    if (packet.timestamp >= 0) timesMs.push(packet.timestamp * 1000);
+    if (packet.timestamp >= 0) frames.push(packet);
     packet = await sink.getNextPacket(packet, options);
   }
-  if (timesMs.length === 0) throw new ClipRefusedError('damaged_file');
+  if (frames.length === 0) throw new ClipRefusedError('damaged_file');
   // Packets come in decode order, which B-frames make differ from display order.
-  return timesMs.sort((a, b) => a - b);
+  return frames.sort((a, b) => a.timestamp - b.timestamp);
 }

@@ -108,6 +108,38 @@ test('deleting all analyses removes the segment that a full disk left uncut', as
   expect(services.fileStore.files.size).toBe(0);
 });
 
+describe('a video that is picked twice', () => {
+  async function installWithOneVideo(scenario = {}) {
+    const app = await installApp(scenario);
+    app.services.video.contentId = app.services.createUuid();
+    return app;
+  }
+
+  test.each(['2027-01-07T18:00', '2027-02-01T18:00'])(
+    'gives its kick once, with the second pick on %s',
+    async (now) => {
+      const app = await installWithOneVideo();
+      const { kickId, recording } = await app.analyzeKick();
+      await discardRecording(app.stores, recording);
+      app.services.clock.setNow(new Date(now));
+
+      expect(await app.analyzeKick()).toMatchObject({ status: 'duplicate', kickId });
+      expect(app.listKicks()).toHaveLength(1);
+    },
+  );
+
+  test('is one saved recording, of the kicker who picked it last', async () => {
+    const app = await installWithOneVideo({ otherKickers: [{ name: 'Ben' }] });
+    await app.importRecording();
+    await app.switchKicker(1);
+    await app.importRecording();
+
+    expect((await app.restart()).listRecordings()).toMatchObject([
+      { kickerId: app.listKickers()[1].id },
+    ]);
+  });
+});
+
 describe('a video whose container has a creation time', () => {
   async function importVideo(creationTime, filming = undefined) {
     const { services, stores } = await installApp({ now: '2027-01-07T12:00' });

@@ -95,3 +95,20 @@ describe('a recording that is opened again after its first kick', () => {
     expect(screen.getByRole('radio', { name: 'Kick 2' })).toBeChecked();
   });
 });
+
+test('Trim says that a video which is picked again is already analysed', async () => {
+  const services = await renderApp({
+    user: 'subscriber',
+    hasConsent: true,
+    now: '2027-03-10T12:00',
+  });
+  scriptKicks(services);
+  services.video.contentId = services.createUuid();
+  await openTrim(services);
+  await pressButton('Analyse all 3');
+  await pressButton('Back');
+
+  await openTrim(services);
+
+  expect(await screen.findByText('This video is already analysed')).toBeVisible();
+});

@@ -26,6 +26,18 @@ describe('readClipInfo', () => {
     expect((await readInfo(rotateByMetadata(clip))).frameSize).toEqual({ width: 48, height: 64 });
   });
 
+  test('gives a copy in another container, with other tags, the same contentId', async () => {
+    const copy = runFfmpeg('-i input.mp4 -c copy -metadata title=Tuesday -f mov', clip);
+    expect((await readInfo(copy)).contentId).toBe((await readInfo(clip)).contentId);
+  });
+
+  test.each([
+    ['other pictures of equal length', () => createTestClip({ filter: 'hflip,negate' })],
+    ['a trim by an edit list', () => runFfmpeg('-ss 0.5 -i input.mp4 -c copy', clip)],
+  ])('gives %s another contentId', async (_, createClip) => {
+    expect((await readInfo(createClip())).contentId).not.toBe((await readInfo(clip)).contentId);
+  });
+
   test('keeps the uneven spacing of a variable frame rate', async () => {
     const { timestampsMs } = await readInfo(
       createTestClip({ frameRate: 50, filter: "select='n-2'", outputArguments: '-fps_mode vfr' }),
