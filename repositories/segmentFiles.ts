@@ -1,5 +1,5 @@
-// A segment is a directory with the camera's file and a record of who was filmed. It is outside the
-// cache, so that the next launch finds the segment that a crash interrupted.
+// A segment is a directory with a record of who was filmed, the camera's file, and the kicks that
+// are cut from it. It is outside the cache, so that the next launch finds one that a crash left.
 import { parseRecord, serializeRecord } from './recordFormat';
 import { filmingSchema, type Filming } from '../schemas/kick';
 import type { FileStore } from '../services/storage/FileStore';
@@ -13,6 +13,19 @@ function getFilmingPath(segmentId: string): string {
 /** iOS records QuickTime. Android records MP4 under any name. */
 export function getSegmentVideoPath(segmentId: string): string {
   return `${SEGMENTS_DIRECTORY}/${segmentId}/video.mov`;
+}
+
+function getCutDirectory(segmentId: string): string {
+  return `${SEGMENTS_DIRECTORY}/${segmentId}/cuts`;
+}
+
+export function getCutPath(segmentId: string, kickIndex: number): string {
+  return `${getCutDirectory(segmentId)}/${kickIndex}.mp4`;
+}
+
+export async function listCutPaths(fileStore: FileStore, segmentId: string): Promise<string[]> {
+  const directory = getCutDirectory(segmentId);
+  return (await fileStore.listDirectory(directory)).map((name) => `${directory}/${name}`);
 }
 
 export function createSegment(

@@ -5,7 +5,7 @@ import type { KickEngine } from '../../engine/KickEngine';
 import type { LiveKick } from '../../engine/scan/LiveDetector';
 import type { MeasuredCamera } from '../../schemas/camera';
 import type { KickStyle } from '../../schemas/terms';
-import type { CameraFeed, LiveFrame } from '../../services/camera/LiveCamera';
+import type { CameraFeed, LiveFrame, SegmentRecording } from '../../services/camera/LiveCamera';
 import { GRAVITY_INTERVAL_MS } from '../../services/gravity/GravitySensor';
 import { logTilts } from '../../services/gravity/logTilts';
 import type { Services } from '../../services/Services';
@@ -64,14 +64,13 @@ export async function detectKicks(
   return { firstFrameMs, kicks, verticalFovDeg };
 }
 
-/** Records one segment to `videoPath`, and finds its kicks while it does. */
+/** Finds the kicks in the running `recording`, and stops it when its segment should end. */
 export function captureSegment(
   { engine, gravity }: Services,
   capture: Capture,
-  videoPath: string,
+  recording: SegmentRecording,
 ): Promise<CapturedSegment> {
   return logTilts(gravity, async (tilts) => {
-    const recording = await capture.feed.startRecording(videoPath);
     const detection = await detectKicks(engine, capture).catch(async (error) => {
       await recording.stop();
       throw error;

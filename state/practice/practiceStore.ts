@@ -1,17 +1,16 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { captureSegment, detectKicks, type Capture } from './captureSegment';
+import { detectKicks } from './captureSegment';
 import { createFeedbackStore, type FeedbackStore } from './feedbackStore';
 import type { StoreContext, Stores } from '../loadStores';
 import { closePractice, hasFootage, openPractice } from './practiceRecord';
-import { recoverSegments, saveKick } from './saveSegment';
+import { isStorageLow, recordSegments } from './recordSegments';
+import { recoverSegments } from './saveSegment';
 import { hasPracticeConsent } from '../../domain/kicks/consent';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
 import { describeStart } from '../../domain/practice/feedback';
 import { PAUSE_WORDING, type PauseReason } from '../../domain/practice/pauses';
-import { MIN_FREE_BYTE_COUNT } from '../../domain/practice/segments';
-import { createSegment, getSegmentVideoPath, removeSegment } from '../../repositories/segmentFiles';
 import type { Filming, KickSpot } from '../../schemas/kick';
 import type { Practice } from '../../schemas/kickDay';
 import type { Kicker } from '../../schemas/kicker';
@@ -112,10 +111,6 @@ export function createPracticeStores(
     return countQueueCapacity(inputs, today) === 0;
   }
 
-  async function isStorageLow(): Promise<boolean> {
-    return (await fileStore.getFreeByteCount()) < MIN_FREE_BYTE_COUNT;
-  }
-
   function describeFilming({ id: kickerId, answers }: Kicker): Filming {
     const { spot } = store.getState();
     return {
@@ -127,16 +122,11 @@ export function createPracticeStores(
     };
   }
 
-  async function recordSegment(capture: Capture, kicker: Kicker): Promise<void> {
-    if (await isStorageLow()) return pausePractice('storage_full');
-    const segmentId = services.createUuid();
-    await createSegment(fileStore, segmentId, describeFilming(kicker));
-    const segment = await captureSegment(services, capture, getSegmentVideoPath(segmentId));
-    const filming = { ...describeFilming(kicker), camera: segment.camera };
-    for (const kick of segment.kicks) {
-      void analyzeKick(await saveKick(context, segmentId, kick, filming)).then(pauseAtDailyLimit);
-    }
-    await removeSegment(fileStore, segmentId);
+  async function pauseForError(error: unknown, signal: AbortSignal): Promise<void> {
+    crashReporter.reportError(error, 'capture practice');
+    const reason = (await isStorageLow(fileStore)) ? 'storage_full' : 'camera_failed';
+    // After an abort, the camera may have started again.
+    if (!signal.aborted) pausePractice(reason);
   }
 
   function pauseAtDailyLimit(): void {
@@ -151,17 +141,20 @@ export function createPracticeStores(
     if (stage === 'running' && !hasPracticeConsent(kicker)) return pausePractice('needs_consent');
     pauseAtDailyLimit();
     try {
-      while (!signal.aborted) {
-        await (stage === 'setup'
-          ? detectKicks(services.engine, capture)
-          : recordSegment(capture, kicker));
+      if (stage === 'setup') {
+        while (!signal.aborted) await detectKicks(services.engine, capture);
+        return;
       }
+      await recordSegments(context, capture, {
+        describeFilming: () => describeFilming(kicker),
+        onKickSaved: (kick) => void analyzeKick(kick).then(pauseAtDailyLimit),
+        onStorageLow: () => pausePractice('storage_full'),
+        onSaveError: (error) => pauseForError(error, signal),
+      });
     } catch (error) {
-      crashReporter.reportError(error, 'capture practice');
-      // After an abort, the camera may have started again.
-      if (!signal.aborted) pausePractice((await isStorageLow()) ? 'storage_full' : 'camera_failed');
-      await recoverSegments(context);
+      await pauseForError(error, signal);
     }
+    await recoverSegments(context);
   }
 
   /** Resolves when the capture that it starts has ended. The previous one saves its segment first. */

@@ -10,8 +10,8 @@ export const LIVE_KICK = {
 };
 
 /** A practice in set-up, with a running camera. */
-export async function setUpPractice(scenario = {}) {
-  const app = await installApp(scenario);
+export async function setUpPractice(scenario = {}, appServices = undefined) {
+  const app = await installApp(scenario, appServices);
   const { services, stores } = app;
   const { engine, fileStore, liveCamera } = services;
   for (const { id, consent } of stores.kickers.getState().kickers) {
@@ -40,8 +40,8 @@ export async function setUpPractice(scenario = {}) {
   };
 }
 
-export async function startPractice(scenario = {}) {
-  const app = await setUpPractice(scenario);
+export async function startPractice(scenario = {}, appServices = undefined) {
+  const app = await setUpPractice(scenario, appServices);
   await app.startPractice();
   await waitUntilIdle();
   app.speaker.spokenTexts.length = 0;
