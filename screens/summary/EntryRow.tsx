@@ -1,69 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 
-import { RESULT_ICONS, RESULT_ORDER } from '../../components/results/resultStyles';
+import { Cell } from './Cell';
+import { ResultPicker } from './ResultPicker';
+import { SpotPicker } from './SpotPicker';
+import type { EntryEditor } from './useEntryEditor';
 import { getKickTone } from '../../components/scoreTones';
-import { Icon, Text, useDoubleTapGuard } from '../../components/ui';
+import { Icon, Text } from '../../components/ui';
 import { TONES } from '../../components/ui/tones';
-import { describeSpot, RESULT_LABELS } from '../../domain/kicks/outcomeWording';
 import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
-import type { Hash } from '../../schemas/kick';
-import type { OutcomeResult } from '../../schemas/terms';
-
-const SHORT_HASH_LABELS: Record<Hash, string> = {
-  left: 'L hash',
-  middle: 'Middle',
-  right: 'R hash',
-};
 
 interface EntryRowProps {
   entry: PracticeEntry;
   kickNumber: number;
-  isSelected: boolean;
-  onToggle: () => void;
-  onEditSpot: () => void;
-  onSelectResult: (result: OutcomeResult) => void;
-}
-
-function Cell({
-  onPress,
-  className = 'w-11 items-center',
-  ...props
-}: Omit<PressableProps, 'onPress'> & { onPress: () => void }): ReactElement {
-  const handlePress = useDoubleTapGuard(() => {
-    void Haptics.selectionAsync();
-    onPress();
-  });
-  return (
-    <Pressable
-      onPress={handlePress}
-      className={`min-h-14 justify-center active:opacity-60 ${className}`}
-      {...props}
-    />
-  );
-}
-
-function ResultMark({
-  result,
-  isChecked,
-}: {
-  result: OutcomeResult;
-  isChecked: boolean;
-}): ReactElement {
-  const fillClassName = result === 'good' ? 'bg-success' : 'bg-danger';
-  return (
-    <View
-      className={`h-8 w-8 items-center justify-center rounded-full ${isChecked ? fillClassName : 'bg-background'}`}
-    >
-      <Icon
-        name={RESULT_ICONS[result]}
-        size={isChecked ? 20 : 16}
-        color={isChecked ? 'surface' : 'outline'}
-      />
-    </View>
-  );
+  editor: EntryEditor;
 }
 
 function ScoreCell({
@@ -104,58 +55,32 @@ function ScoreCell({
   );
 }
 
-export function EntryRow({
-  entry,
-  kickNumber,
-  isSelected,
-  onToggle,
-  onEditSpot,
-  onSelectResult,
-}: EntryRowProps): ReactElement {
-  const { spot, outcome } = entry;
+export function EntryRow({ entry, kickNumber, editor }: EntryRowProps): ReactElement {
+  const isSelected = editor.selectedEntries.includes(entry);
+  const pickerProps = { entries: [entry], subject: `Kick ${kickNumber}`, editor };
   return (
-    <View className={`flex-row ${isSelected ? 'bg-muted' : 'bg-surface'}`}>
-      <Cell
-        role="checkbox"
-        aria-label={`Select kick ${kickNumber}`}
-        aria-checked={isSelected}
-        onPress={onToggle}
-      >
-        <View
-          className={`h-7 min-w-7 items-center justify-center rounded-lg border ${isSelected ? 'border-primary bg-primary' : 'border-outline'}`}
+    <View className={`pt-1 ${isSelected ? 'bg-tint' : 'bg-surface'}`}>
+      <View className="flex-row px-1">
+        <Cell
+          role="checkbox"
+          aria-label={`Select kick ${kickNumber}`}
+          aria-checked={isSelected}
+          onPress={() => editor.toggleEntry(entry)}
         >
-          <Text variant="captionStrong" color={isSelected ? 'background' : 'primary'} isTabular>
-            {kickNumber}
-          </Text>
-        </View>
-      </Cell>
-      <Cell
-        role="button"
-        aria-label={`Spot of kick ${kickNumber}: ${spot ? describeSpot(spot) : 'not set'}`}
-        className="flex-1"
-        onPress={onEditSpot}
-      >
-        <Text variant="captionStrong">{spot ? `${spot.distanceYd} yd` : 'Set'}</Text>
-        {spot && (
-          <Text variant="footnote" color="secondary">
-            {SHORT_HASH_LABELS[spot.hash]}
-          </Text>
-        )}
-      </Cell>
-      <View role="radiogroup" aria-label={`Result of kick ${kickNumber}`} className="flex-row">
-        {RESULT_ORDER.map((result) => (
-          <Cell
-            key={result}
-            role="radio"
-            aria-label={`Kick ${kickNumber}: ${RESULT_LABELS[result]}`}
-            aria-checked={result === outcome}
-            onPress={() => onSelectResult(result)}
+          <View
+            className={`h-7 min-w-7 items-center justify-center rounded-lg border ${isSelected ? 'border-primary bg-primary' : 'border-outline'}`}
           >
-            <ResultMark result={result} isChecked={result === outcome} />
-          </Cell>
-        ))}
+            <Text variant="captionStrong" color={isSelected ? 'background' : 'primary'} isTabular>
+              {kickNumber}
+            </Text>
+          </View>
+        </Cell>
+        <ResultPicker {...pickerProps} />
+        <ScoreCell entry={entry} kickNumber={kickNumber} />
       </View>
-      <ScoreCell entry={entry} kickNumber={kickNumber} />
+      <View className="pl-0.5 pr-2.5">
+        <SpotPicker {...pickerProps} />
+      </View>
     </View>
   );
 }

@@ -3,14 +3,12 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { EntryRow } from './EntryRow';
 import type { EntryEditor } from './useEntryEditor';
-import { RESULT_ORDER, SHORT_RESULT_LABELS } from '../../components/results/resultStyles';
 import { Button, FontScaleLimit, Text } from '../../components/ui';
 import type { PracticeEntry } from '../../domain/practice/entries';
 
 /** On a narrower screen the table takes the gutters, so that each cell stays 44 points wide. */
 const MIN_WIDTH_WITH_GUTTERS = 360;
 const MAX_TABLE_FONT_SCALE = 1.2;
-const COLUMN_LABELS = [...RESULT_ORDER.map((result) => SHORT_RESULT_LABELS[result]), 'Score'];
 
 interface EntryTableProps {
   entries: PracticeEntry[];
@@ -23,37 +21,25 @@ interface EntryTableProps {
 /** A virtualised list that fills its parent. */
 export function EntryTable({ entries, editor, header, footer }: EntryTableProps): ReactElement {
   const hasGutters = useWindowDimensions().width >= MIN_WIDTH_WITH_GUTTERS;
-  const cardClassName = `overflow-hidden border-b border-divider bg-surface ${hasGutters ? 'mx-5 border-x' : ''}`;
+
+  function getRowClassName(index: number): string {
+    const borders = `overflow-hidden border-b border-divider ${index === 0 ? 'border-t' : ''}`;
+    const corners = `${index === 0 ? 'rounded-t-card' : ''} ${index === entries.length - 1 ? 'rounded-b-card' : ''}`;
+    return hasGutters ? `${borders} mx-5 border-x ${corners}` : borders;
+  }
 
   const tableHeader = (
-    <>
-      <View className="px-5 pb-3 pt-3">
-        <View className="flex-row items-center justify-between gap-3">
-          <Text role="heading" variant="label" color="secondary">
-            Every kick
-          </Text>
-          <Button variant="text" label="Select all" onPress={editor.selectAll} />
-        </View>
-        <Text variant="caption" color="secondary" className="-mt-2">
-          Tap a result or a spot to correct it. Tap the numbers to change or delete several.
+    <View className="px-5 pb-3 pt-3">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text role="heading" variant="label" color="secondary">
+          Every kick
         </Text>
+        <Button variant="text" label="Select all" onPress={editor.selectAll} />
       </View>
-      <View
-        aria-hidden
-        className={`flex-row border-t py-2 pl-11 ${cardClassName} ${hasGutters ? 'rounded-t-card' : ''}`}
-      >
-        <FontScaleLimit maxScale={MAX_TABLE_FONT_SCALE}>
-          <Text variant="footnote" color="secondary" className="flex-1">
-            Spot
-          </Text>
-          {COLUMN_LABELS.map((label) => (
-            <Text key={label} variant="footnote" color="secondary" className="w-11 text-center">
-              {label}
-            </Text>
-          ))}
-        </FontScaleLimit>
-      </View>
-    </>
+      <Text variant="caption" color="secondary" className="-mt-2">
+        Tap a result, distance or hash to correct it. Tap kick numbers to select several.
+      </Text>
+    </View>
   );
 
   return (
@@ -68,18 +54,9 @@ export function EntryTable({ entries, editor, header, footer }: EntryTableProps)
       }
       ListFooterComponent={<View className="px-5 pb-6 pt-4">{footer}</View>}
       renderItem={({ item: entry, index }) => (
-        <View
-          className={`${cardClassName} ${hasGutters && index === entries.length - 1 ? 'rounded-b-card' : ''}`}
-        >
+        <View className={getRowClassName(index)}>
           <FontScaleLimit maxScale={MAX_TABLE_FONT_SCALE}>
-            <EntryRow
-              entry={entry}
-              kickNumber={index + 1}
-              isSelected={editor.selectedEntries.includes(entry)}
-              onToggle={() => editor.toggleEntry(entry)}
-              onEditSpot={() => editor.editSpot([entry])}
-              onSelectResult={(result) => editor.saveOutcome([entry], result)}
-            />
+            <EntryRow entry={entry} kickNumber={index + 1} editor={editor} />
           </FontScaleLimit>
         </View>
       )}

@@ -60,7 +60,7 @@ export function PracticeSummaryScreen({
       <SpotSheet
         isVisible={editor.spotEntries.length > 0}
         spot={findLastSpot([...editor.spotEntries, ...entries])}
-        onSave={editor.saveSpot}
+        onSave={(spot) => editor.saveSpot(editor.spotEntries, spot)}
         onClose={() => editor.editSpot([])}
       />
     </Screen>

@@ -1,25 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ResultPicker } from './ResultPicker';
+import { SpotPicker } from './SpotPicker';
 import type { EntryEditor } from './useEntryEditor';
 import { MoveKicksButton } from '../../components/kickers/MoveKicksButton';
-import { RESULT_ORDER, SHORT_RESULT_LABELS } from '../../components/results/resultStyles';
-import { ChipGroup, ConfirmSheet, IconButton, Button, Text } from '../../components/ui';
-import { RESULT_LABELS } from '../../domain/kicks/outcomeWording';
+import { ConfirmSheet, IconButton, Text } from '../../components/ui';
 import { isFilmed } from '../../domain/practice/entries';
 import { formatCount } from '../../utils/formatCount';
-
-const RESULT_OPTIONS = RESULT_ORDER.map((value) => ({
-  value,
-  label: SHORT_RESULT_LABELS[value],
-  accessibilityLabel: RESULT_LABELS[value],
-}));
 
 /** What can be done to all selected kicks at once. */
 export function SelectionBar({ editor }: { editor: EntryEditor }): ReactElement {
   const { selectedEntries } = editor;
   const [isConfirming, setIsConfirming] = useState(false);
   const countLabel = formatCount(selectedEntries.length, 'kick');
+  const pickerProps = { entries: selectedEntries, subject: 'Selected kicks', editor };
 
   return (
     <>
@@ -28,22 +23,16 @@ export function SelectionBar({ editor }: { editor: EntryEditor }): ReactElement 
         <Text variant="strong" isTabular className="flex-1">
           {selectedEntries.length} selected
         </Text>
-        <Button variant="text" label="Set spot" onPress={() => editor.editSpot(selectedEntries)} />
         <IconButton
           icon="trash-outline"
           label="Delete selected kicks"
           onPress={() => setIsConfirming(true)}
         />
       </View>
-      <ChipGroup
-        label="Result of the selected kicks"
-        options={RESULT_OPTIONS}
-        selectedValue={RESULT_ORDER.find((result) =>
-          selectedEntries.every(({ outcome }) => outcome === result),
-        )}
-        onSelect={(result) => editor.saveOutcome(selectedEntries, result)}
-        chipClassName="grow"
-      />
+      <View className="-mx-2 rounded-control border border-divider bg-surface px-2 pt-1">
+        <ResultPicker {...pickerProps} />
+        <SpotPicker {...pickerProps} />
+      </View>
       <MoveKicksButton entries={selectedEntries} onMoved={editor.clearSelection} />
       <ConfirmSheet
         isVisible={isConfirming}

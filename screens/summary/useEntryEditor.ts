@@ -9,6 +9,7 @@ import { deleteEntries, saveOutcome, saveSpot } from '../../state/practice/entry
 
 /** Saves are queued, so that a quick run of corrections loses none. */
 export interface EntryEditor {
+  entries: PracticeEntry[];
   selectedEntries: PracticeEntry[];
   /** The entries whose spot is open for editing. */
   spotEntries: PracticeEntry[];
@@ -18,8 +19,16 @@ export interface EntryEditor {
   saveOutcome(entries: PracticeEntry[], outcome: OutcomeResult): void;
   /** An empty list ends the edit. */
   editSpot(entries: PracticeEntry[]): void;
-  saveSpot(spot: KickSpot): void;
+  saveSpot(entries: PracticeEntry[], changes: Partial<KickSpot>): void;
   deleteSelection(): Promise<void>;
+}
+
+/** A picker shows the value that all of `entries` share, and one tap changes them all. */
+export interface PickerProps {
+  entries: PracticeEntry[];
+  /** For a screen reader, such as "Kick 3". */
+  subject: string;
+  editor: EntryEditor;
 }
 
 export function useEntryEditor(entries: PracticeEntry[]): EntryEditor {
@@ -32,6 +41,7 @@ export function useEntryEditor(entries: PracticeEntry[]): EntryEditor {
   const selectedEntries = entries.filter(({ id }) => selectedIds.includes(id));
 
   return {
+    entries,
     selectedEntries,
     spotEntries,
     editSpot,
@@ -43,7 +53,7 @@ export function useEntryEditor(entries: PracticeEntry[]): EntryEditor {
     clearSelection: () => setSelectedIds([]),
     saveOutcome: (targets, outcome) =>
       void saveOutcome(context, targets, outcome).catch(handleFailure),
-    saveSpot: (spot) => void saveSpot(context, spotEntries, spot).catch(handleFailure),
+    saveSpot: (targets, changes) => void saveSpot(context, targets, changes).catch(handleFailure),
     deleteSelection: () => deleteEntries(context, selectedEntries),
   };
 }

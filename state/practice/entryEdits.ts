@@ -1,6 +1,6 @@
 // Changes to a practice's kicks, with and without video. Each rejects when its write fails.
 import { listKicks } from '../../domain/kicks/kickLists';
-import { suggestSpot } from '../../domain/kicks/spots';
+import { findLastSpot, suggestSpot } from '../../domain/kicks/spots';
 import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
 import type { Kick, KickSpot } from '../../schemas/kick';
 import type { Attempt, KickDay } from '../../schemas/kickDay';
@@ -56,34 +56,48 @@ export function removeNewestAttempt(
   });
 }
 
+function addSuggestedSpot({ kicks }: EditContext, kick: Kick): Kick {
+  if (kick.spot) return kick;
+  const allKicks = listKicks(kicks.getState().days);
+  const ownKicks = allKicks.filter(({ kickerId }) => kickerId === kick.kickerId);
+  return { ...kick, spot: suggestSpot(ownKicks, kick), spotSource: 'suggested' };
+}
+
 export function saveOutcome(
   context: EditContext,
   entries: readonly PracticeEntry[],
   outcome: OutcomeResult,
 ): Promise<void> {
-  function applyOutcome(kick: Kick): Kick {
-    const editedKick: Kick = { ...kick, outcome, outcomeSource: 'user' };
-    if (kick.spot) return editedKick;
-    const allKicks = listKicks(context.kicks.getState().days);
-    const ownKicks = allKicks.filter(({ kickerId }) => kickerId === kick.kickerId);
-    return { ...editedKick, spot: suggestSpot(ownKicks, kick), spotSource: 'suggested' };
-  }
-
   return updateEntryDays(context, entries, ({ kicks, attempts }, isTarget) => ({
-    kicks: kicks.map((kick) => (isTarget(kick) ? applyOutcome(kick) : kick)),
+    kicks: kicks.map((kick) =>
+      isTarget(kick)
+        ? { ...addSuggestedSpot(context, kick), outcome, outcomeSource: 'user' }
+        : kick,
+    ),
     attempts: attempts.map((attempt) => (isTarget(attempt) ? { ...attempt, outcome } : attempt)),
   }));
 }
 
+/** A hash alone leaves a detected or suggested distance unconfirmed, and refits no flight. */
 export async function saveSpot(
   context: EditContext,
   entries: readonly PracticeEntry[],
-  spot: KickSpot,
+  changes: Partial<KickSpot>,
 ): Promise<void> {
-  await updateEntryDays(context, listAttempts(entries), ({ attempts }, isTarget) => ({
-    attempts: attempts.map((attempt) => (isTarget(attempt) ? { ...attempt, spot } : attempt)),
+  const { distanceYd, ...hashChange } = changes;
+  function applyHash(storedKick: Kick): Kick {
+    const kick = addSuggestedSpot(context, storedKick);
+    return { ...kick, spot: { ...findLastSpot([kick]), ...hashChange } };
+  }
+
+  await updateEntryDays(context, entries, ({ kicks, attempts }, isTarget) => ({
+    kicks: kicks.map((kick) => (isTarget(kick) ? applyHash(kick) : kick)),
+    attempts: attempts.map((attempt) =>
+      isTarget(attempt) ? { ...attempt, spot: { ...attempt.spot, ...changes } } : attempt,
+    ),
   }));
-  for (const { id } of entries.filter(isFilmed)) await saveKickSpot(context, id, spot);
+  if (distanceYd === undefined) return;
+  for (const { id } of entries.filter(isFilmed)) await saveKickSpot(context, id, { distanceYd });
 }
 
 export async function moveEntries(

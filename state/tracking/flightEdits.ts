@@ -1,6 +1,7 @@
 // What the user says about a kick's goal and kicker, and the refits of the flight that follow.
 import { applyFlight, getFlightOptions } from '../../domain/flight/kickFlight';
 import { assignKick } from '../../domain/kickers/assignKick';
+import { findLastSpot } from '../../domain/kicks/spots';
 import { estimateFlight } from '../../engine/ball/estimateFlight';
 import { readBackground, transferUprights } from '../../engine/ball/transferUprights';
 import type { GrayImage } from '../../engine/camera/GrayImage';
@@ -32,12 +33,16 @@ function refitKick(
   });
 }
 
+/** The hash defaults to the kick's own. */
 export async function saveKickSpot(
   context: FlightContext,
   kickId: string,
-  spot: KickSpot,
+  spot: Pick<KickSpot, 'distanceYd'> & Partial<KickSpot>,
 ): Promise<void> {
-  await refitKick(context, kickId, () => ({ spot, spotSource: undefined }));
+  await refitKick(context, kickId, (kick) => ({
+    spot: { ...findLastSpot([kick]), ...spot },
+    spotSource: undefined,
+  }));
 }
 
 /** The kicker's goal posts and foot can change an unscored kick's flight. */

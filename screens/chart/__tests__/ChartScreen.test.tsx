@@ -52,8 +52,8 @@ test('a new spot applies from the next kick', async () => {
   await pressButton('Done');
   await tapQuickly('Good');
   await pressButton('Finish');
-  expect(screen.getByLabelText('Spot of kick 1: 20 yd, middle')).toBeVisible();
-  expect(screen.getByLabelText('Spot of kick 2: 20 yd, right hash')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Kick 1: Middle' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Kick 2: Right hash' })).toBeChecked();
 });
 
 test('it suggests stopping at the safe count', async () => {

@@ -106,7 +106,7 @@ test('Analyse all ends on the summary', async () => {
   scriptKicks(services);
   await openTrim(services);
   await pressButton('Analyse all 3');
-  expect(await screen.findAllByLabelText(/^Result of kick/)).toHaveLength(3);
+  expect(await screen.findAllByLabelText(/^Kick \d: result$/)).toHaveLength(3);
 });
 
 describe('after a hands-free practice', () => {

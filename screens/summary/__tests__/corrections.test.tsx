@@ -17,6 +17,12 @@ async function selectLastTwoKicks() {
   await toggleCheckbox('Select kick 3');
 }
 
+/** In the table's order. */
+async function readSpots(services) {
+  const { kicks, attempts } = await readDay(services, '2027-01-07');
+  return [...attempts, ...kicks].reverse().map(({ spot }) => `${spot.distanceYd} ${spot.hash}`);
+}
+
 test.each([2, 3])('one tap corrects the result of kick %i', async (kickNumber) => {
   await openThreeKicks();
   await selectOption(`Kick ${kickNumber}: Good`);
@@ -40,23 +46,62 @@ test('a first result takes the spot of the kick before it', async () => {
 test('one result is set on all selected kicks', async () => {
   await openThreeKicks();
   await selectLastTwoKicks();
-  await selectOption('Wide right');
+  await selectOption('Selected kicks: Wide right');
   expect(screen.getByText('2 wide right 1 short')).toBeVisible();
 });
 
-test('one spot is set on all selected kicks', async () => {
-  await openThreeKicks();
-  await selectLastTwoKicks();
-  await pressButton('Set spot');
-  await selectOption('Left hash');
-  await pressButton('Done');
-  expect(screen.getAllByLabelText(/^Spot of/).map(({ props }) => props.accessibilityLabel)).toEqual(
-    [
-      'Spot of kick 1: 30 yd, middle',
-      'Spot of kick 2: 30 yd, left hash',
-      'Spot of kick 3: 30 yd, left hash',
-    ],
+test.each([2, 3])('one tap corrects the hash of kick %i', async (kickNumber) => {
+  const services = await openThreeKicks();
+  await selectOption(`Kick ${kickNumber}: Left hash`);
+  expect(await readSpots(services)).toEqual(
+    Array(3)
+      .fill('30 middle')
+      .with(kickNumber - 1, '30 left'),
   );
+});
+
+test.each([2, 3])('one tap corrects the distance of kick %i', async (kickNumber) => {
+  const services = await openThreeKicks();
+  await pressButton(`Kick ${kickNumber}: change to 35 yards`);
+  expect(await readSpots(services)).toEqual(
+    Array(3)
+      .fill('30 middle')
+      .with(kickNumber - 1, '35 middle'),
+  );
+});
+
+test('one hash is set on all selected kicks, which keep their distances', async () => {
+  const services = await openThreeKicks();
+  await pressButton('Kick 3: change to 25 yards');
+  await selectLastTwoKicks();
+  await selectOption('Selected kicks: Left hash');
+  expect(await readSpots(services)).toEqual(['30 middle', '30 left', '25 left']);
+});
+
+test('one distance is set on all selected kicks, which keep their hashes', async () => {
+  const services = await openThreeKicks();
+  await selectOption('Kick 2: Right hash');
+  await selectLastTwoKicks();
+  await pressButton('Selected kicks: change to 35 yards');
+  expect(await readSpots(services)).toEqual(['30 middle', '35 right', '35 middle']);
+});
+
+test('an exact distance from the sheet is then one tap away for another kick', async () => {
+  const services = await openThreeKicks();
+  await pressButton('Kick 1: 30 yards. Set the distance');
+  await pressButton('One yard longer');
+  await pressButton('Done');
+  await pressButton('Kick 3: change to 31 yards');
+  expect(await readSpots(services)).toEqual(['31 middle', '30 middle', '31 middle']);
+});
+
+test('a hash does not confirm a distance that the user never gave', async () => {
+  const services = await openSummary({ kicks: createSpecs(['good', undefined]) });
+  await selectOption('Kick 2: Left hash');
+  expect((await readDay(services, '2027-01-07')).kicks[0]).toMatchObject({
+    spot: { distanceYd: 30, hash: 'left' },
+    spotSource: 'suggested',
+  });
 });
 
 test('a correction that cannot be saved is reported, and changes nothing', async () => {
