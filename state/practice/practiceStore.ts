@@ -64,6 +64,10 @@ export function createPracticeStores(
     pausePractice,
 
     connectCamera(nextFeed) {
+      const { pauseReason, stage } = get();
+      // These pauses end while the kicker is away from the phone.
+      if (stage === 'running' && (pauseReason === 'heat' || pauseReason === 'camera_in_use'))
+        speak('Practice resumed.');
       feed = nextFeed;
       set({ pauseReason: null });
       void restartCapture();

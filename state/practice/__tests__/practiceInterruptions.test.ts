@@ -45,6 +45,13 @@ test('the same practice goes on when the camera returns', async () => {
   expect(app.listDoneKicks()).toMatchObject([{ practiceId }, { practiceId }]);
 });
 
+test('the kicker hears that the phone has cooled', async () => {
+  const app = await startPractice();
+  app.pausePractice('heat');
+  app.connectCamera(app.liveCamera);
+  expect(app.speaker.spokenTexts.at(-1)).toBe('Practice resumed.');
+});
+
 test('the failure that an interruption causes does not replace its reason', async () => {
   const app = await startPractice();
   app.pausePractice('heat');
