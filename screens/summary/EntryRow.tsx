@@ -59,7 +59,8 @@ export function EntryRow({ entry, kickNumber, editor }: EntryRowProps): ReactEle
   const isSelected = editor.selectedEntries.includes(entry);
   const pickerProps = { entries: [entry], subject: `Kick ${kickNumber}`, editor };
   return (
-    <View className={`pt-1 ${isSelected ? 'bg-tint' : 'bg-surface'}`}>
+    <View className="bg-surface pt-1">
+      {isSelected && <View className="absolute inset-y-0 left-0 w-1 bg-accent" />}
       <View className="flex-row px-1">
         <Cell
           role="checkbox"
@@ -68,9 +69,9 @@ export function EntryRow({ entry, kickNumber, editor }: EntryRowProps): ReactEle
           onPress={() => editor.toggleEntry(entry)}
         >
           <View
-            className={`h-7 min-w-7 items-center justify-center rounded-lg border ${isSelected ? 'border-primary bg-primary' : 'border-outline'}`}
+            className={`h-7 min-w-7 items-center justify-center rounded-lg border ${isSelected ? 'border-accent bg-accent' : 'border-outline'}`}
           >
-            <Text variant="captionStrong" color={isSelected ? 'background' : 'primary'} isTabular>
+            <Text variant="captionStrong" color={isSelected ? 'on-accent' : 'primary'} isTabular>
               {kickNumber}
             </Text>
           </View>
