@@ -30,7 +30,7 @@ function RecordingTrim({ recording, navigation }: RecordingTrimProps): ReactElem
   const selection = useTrimSelection(durationMs);
   const scan = useKickScan(recording);
   const tracking = useTracking(id);
-  const waitingKicks = useResultNavigation(tracking.results, navigation);
+  const waitingKicks = useResultNavigation(recording, tracking.results, navigation);
   const isRemoved = useAppStore('recordings', (state) => !selectRecording(state, id));
   const updateRecording = useAppStore('recordings', (state) => state.updateRecording);
 

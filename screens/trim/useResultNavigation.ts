@@ -9,6 +9,7 @@ import { useAppStore } from '../../hooks/useAppContext';
 import { useKick } from '../../hooks/useKicks';
 import { useAllUnfinishedKicks } from '../../hooks/useUnfinishedKick';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Recording } from '../../schemas/recording';
 import type { TrackingResult } from '../../state/tracking/trackStoredKick';
 
 /** The refusals that another trim, or another choice on this screen, can end. */
@@ -16,9 +17,10 @@ const TRIM_REFUSAL_CODES: ClipRefusalCode[] = ['no_kick', ...MISSING_BALL_CODES]
 
 /**
  * Leaves Trim when tracking has ended and no question is open, and returns the kicks that have one.
- * After a cancel the user stays, to trim again.
+ * After a cancel, or any refusal of a practice's recording, the user stays, to trim again.
  */
 export function useResultNavigation(
+  { practiceId }: Recording,
   results: TrackingResult[],
   navigation: ScreenProps<'Trim'>['navigation'],
 ): UnfinishedKick[] {
@@ -44,12 +46,16 @@ export function useResultNavigation(
       });
     } else if ('kickId' in result) {
       if (result.status === 'duplicate') showToast('This kick was already saved', 'info');
-      // Back from the review then leads to Home, not to a trim that is finished.
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Tabs' }, { name: 'Analysing', params: { kickId: result.kickId } }],
-      });
-    } else if (result.status === 'refused' && !TRIM_REFUSAL_CODES.includes(result.code)) {
+      const params = { kickId: result.kickId };
+      // Back from the review leads to Home or the practice's summary, not to a finished trim.
+      if (practiceId) navigation.replace('Analysing', params);
+      else
+        navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Analysing', params }] });
+    } else if (
+      result.status === 'refused' &&
+      !practiceId &&
+      !TRIM_REFUSAL_CODES.includes(result.code)
+    ) {
       navigation.popTo('Capture', { refusalCode: result.code });
     }
   });
