@@ -9,5 +9,8 @@ export const preferencesSchema = z.object({
   countdownSeconds: z.int().nonnegative(),
   /** Whether a practice says its feedback aloud. */
   isSpeechOn: z.boolean().default(true),
+  /** Of a practice. Only `front` turns the screen to the kicker. */
+  cameraFacing: z.enum(['back', 'front']).default('back'),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
+export type CameraFacing = Preferences['cameraFacing'];

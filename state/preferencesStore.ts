@@ -2,12 +2,18 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRecordRepository, type RecordServices } from '../repositories/recordRepository';
-import { preferencesSchema, type Appearance, type Preferences } from '../schemas/preferences';
+import {
+  preferencesSchema,
+  type Appearance,
+  type CameraFacing,
+  type Preferences,
+} from '../schemas/preferences';
 
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   countdownSeconds: 0,
   isSpeechOn: true,
+  cameraFacing: 'back',
 };
 
 /** Each action changes the state only after its write succeeds, and rejects otherwise. */
@@ -15,6 +21,7 @@ export interface PreferencesState extends Preferences {
   setAppearance(appearance: Appearance): Promise<void>;
   setCountdownSeconds(countdownSeconds: number): Promise<void>;
   setSpeechOn(isSpeechOn: boolean): Promise<void>;
+  setCameraFacing(cameraFacing: CameraFacing): Promise<void>;
 }
 
 export async function loadPreferencesStore(
@@ -36,6 +43,7 @@ export async function loadPreferencesStore(
       setAppearance: (appearance) => updatePreferences({ appearance }),
       setCountdownSeconds: (countdownSeconds) => updatePreferences({ countdownSeconds }),
       setSpeechOn: (isSpeechOn) => updatePreferences({ isSpeechOn }),
+      setCameraFacing: (cameraFacing) => updatePreferences({ cameraFacing }),
     };
   });
 }

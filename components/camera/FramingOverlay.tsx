@@ -5,6 +5,7 @@ import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { TiltIndicator } from './TiltIndicator';
 import { VIDEO_COLORS } from '../../constants/colors';
 import { useKicker } from '../../hooks/useKicker';
+import type { CameraFacing } from '../../schemas/preferences';
 import { VideoCaption } from '../viewer/VideoCaption';
 
 const CORNERS = 'M10 40V10H40M160 10H190V40M190 260V290H160M40 290H10V260';
@@ -13,12 +14,13 @@ const BODY_OUTLINE =
 
 interface FramingOverlayProps {
   caption: string;
+  facing: CameraFacing;
   /** Rendered at the bottom, above `TiltIndicator`. */
   children: ReactNode;
 }
 
 /** Outlines a kicker and the ball over the camera preview. */
-export function FramingOverlay({ caption, children }: FramingOverlayProps): ReactElement {
+export function FramingOverlay({ caption, facing, children }: FramingOverlayProps): ReactElement {
   const isLeftFooted = useKicker().answers.foot === 'left';
   return (
     <View className="absolute inset-0 gap-2 p-3">
@@ -42,7 +44,7 @@ export function FramingOverlay({ caption, children }: FramingOverlayProps): Reac
         </Svg>
       </View>
       <View className="min-h-7 flex-row justify-center">{children}</View>
-      <TiltIndicator />
+      <TiltIndicator facing={facing} />
     </View>
   );
 }

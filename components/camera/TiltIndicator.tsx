@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { COLORS, VIDEO_COLORS } from '../../constants/colors';
-import type { Tilt } from '../../domain/clips/tilt';
+import { convertToLensTilt, type Tilt } from '../../domain/clips/tilt';
 import { useTilt } from '../../hooks/useTilt';
+import type { CameraFacing } from '../../schemas/preferences';
 import { Text } from '../ui';
 
 const MAX_LEVEL_ROLL_DEG = 1;
@@ -12,17 +13,20 @@ const MAX_LEVEL_ROLL_DEG = 1;
 const MAX_LEVEL_PITCH_DEG = 20;
 
 /** Null when the phone is level. */
-function describeCorrection({ rollDeg, pitchDeg }: Tilt): string | null {
+function describeCorrection(tilt: Tilt, facing: CameraFacing): string | null {
+  // The user aims the lens, but turns the phone as they see its screen.
+  const { pitchDeg } = convertToLensTilt(tilt, facing);
+  const { rollDeg } = tilt;
   if (Math.abs(pitchDeg) > MAX_LEVEL_PITCH_DEG) return `Aim ${pitchDeg > 0 ? 'lower' : 'higher'}`;
   if (Math.abs(rollDeg) <= MAX_LEVEL_ROLL_DEG) return null;
   return `Tilt ${Math.abs(rollDeg)}° ${rollDeg > 0 ? 'left' : 'right'}`;
 }
 
 /** A line that stays with the horizon, between two marks that turn with the phone. */
-export function TiltIndicator(): ReactElement | null {
+export function TiltIndicator({ facing }: { facing: CameraFacing }): ReactElement | null {
   const tilt = useTilt();
   if (!tilt) return null;
-  const correction = describeCorrection(tilt);
+  const correction = describeCorrection(tilt, facing);
   const color = correction ? 'warning' : 'success';
 
   return (

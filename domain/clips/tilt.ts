@@ -1,4 +1,5 @@
 import type { MeasuredCamera } from '../../schemas/camera';
+import type { CameraFacing } from '../../schemas/preferences';
 import { DEGREES_PER_RADIAN } from '../../utils/geometry';
 import { computeMedian, findMaxBy, roundTo } from '../../utils/statistics';
 
@@ -12,7 +13,7 @@ export interface Gravity {
 const ROTATIONS_DEG = [0, 90, 180, 270] as const;
 export type RotationDeg = (typeof ROTATIONS_DEG)[number];
 
-/** `rollDeg` and `pitchDeg` have the signs of `MeasuredCamera`. */
+/** `rollDeg` and `pitchDeg` have the signs of `MeasuredCamera`, for the back camera. */
 export interface Tilt {
   /** The nearest quarter turn from portrait, clockwise. */
   rotationDeg: RotationDeg;
@@ -34,6 +35,11 @@ export function computeTilt({ x, y, z }: Gravity): Tilt {
     rollDeg: angleDeg - 90 * turnCount,
     pitchDeg: Math.atan2(z, Math.hypot(x, y)) * DEGREES_PER_RADIAN,
   };
+}
+
+/** The front lens looks the opposite way, which reverses its roll and pitch. */
+export function convertToLensTilt(tilt: Tilt, facing: CameraFacing): Tilt {
+  return facing === 'back' ? tilt : { ...tilt, rollDeg: -tilt.rollDeg, pitchDeg: -tilt.pitchDeg };
 }
 
 /** How the phone was held in most of `tilts`; 0 without any. */

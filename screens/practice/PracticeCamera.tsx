@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../../hooks/useAppContext';
+import { useAppStore, useServices } from '../../hooks/useAppContext';
 import type { PracticeState } from '../../state/practice/practiceStore';
 
 function subscribeToAppState(listener: () => void): () => void {
@@ -14,6 +14,7 @@ function subscribeToAppState(listener: () => void): () => void {
 export function PracticeCamera({ practice }: { practice: PracticeState }): ReactElement {
   const { pauseReason, connectCamera, pausePractice } = practice;
   const { View: CameraView } = useServices().liveCamera;
+  const facing = useAppStore('preferences', (state) => state.cameraFacing);
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const isVisible = useIsFocused() && appState !== 'background';
 
@@ -24,6 +25,7 @@ export function PracticeCamera({ practice }: { practice: PracticeState }): React
   return (
     <CameraView
       isActive={isVisible && pauseReason !== 'daily_limit'}
+      facing={facing}
       onStart={connectCamera}
       onInterrupt={pausePractice}
     />

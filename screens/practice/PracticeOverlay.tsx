@@ -9,6 +9,7 @@ import { TiltIndicator } from '../../components/camera/TiltIndicator';
 import { Button, Notice, Text } from '../../components/ui';
 import { VideoCaption } from '../../components/viewer/VideoCaption';
 import { PAUSE_WORDING } from '../../domain/practice/pauses';
+import { useAppStore } from '../../hooks/useAppContext';
 import type { FeedbackState } from '../../state/practice/feedbackStore';
 import type { PracticeState } from '../../state/practice/practiceStore';
 
@@ -36,11 +37,12 @@ export function PracticeOverlay({
   onResume,
 }: PracticeOverlayProps): ReactElement {
   const { stage, pauseReason } = practice;
+  const facing = useAppStore('preferences', (state) => state.cameraFacing);
   const { phrases, detail } = buildScoreboard(feedback, pauseReason !== null);
 
   if (stage === 'setup' && !pauseReason) {
     return (
-      <FramingOverlay caption="Prop the phone behind the ball">
+      <FramingOverlay caption="Prop the phone 6 yards behind the ball" facing={facing}>
         {detail !== null && <VideoCaption text={detail} />}
       </FramingOverlay>
     );
@@ -50,7 +52,9 @@ export function PracticeOverlay({
       {/* A second scrim keeps the coloured type at 4.5:1 over a white sky. */}
       <View className="absolute inset-0 bg-scrim opacity-70" />
       <Scoreboard phrases={phrases} />
-      {feedback.announcement.kind === 'framing' && !pauseReason && <TiltIndicator />}
+      {feedback.announcement.kind === 'framing' && !pauseReason && (
+        <TiltIndicator facing={facing} />
+      )}
       {detail !== null && (
         <Text variant="strong" className="text-center">
           {detail}

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { FacingPicker } from './FacingPicker';
 import { PracticeCamera } from './PracticeCamera';
 import { PracticeOverlay } from './PracticeOverlay';
 import { SpeechButton } from './SpeechButton';
@@ -40,26 +41,29 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>): ReactEl
   }, [ending, navigation]);
 
   const footer = (
-    <View className="flex-row gap-3">
-      <SpotButton spot={spot} onSave={practice.setSpot} />
-      <View className="min-w-28 grow">
-        {stage === 'setup' ? (
-          <StartButton
-            isDisabled={!hasPermission || pauseReason !== null}
-            onStart={practice.startPractice}
-          />
-        ) : (
-          <Button
-            label="End"
-            accessibilityLabel="End practice"
-            icon="stop"
-            className="grow"
-            isBusy={stage === 'ended'}
-            onPress={endPractice}
-          />
-        )}
+    <>
+      {stage === 'setup' && <FacingPicker />}
+      <View className="flex-row gap-3">
+        <SpotButton spot={spot} onSave={practice.setSpot} />
+        <View className="min-w-28 grow">
+          {stage === 'setup' ? (
+            <StartButton
+              isDisabled={!hasPermission || pauseReason !== null}
+              onStart={practice.startPractice}
+            />
+          ) : (
+            <Button
+              label="End"
+              accessibilityLabel="End practice"
+              icon="stop"
+              className="grow"
+              isBusy={stage === 'ended'}
+              onPress={endPractice}
+            />
+          )}
+        </View>
       </View>
-    </View>
+    </>
   );
 
   return (

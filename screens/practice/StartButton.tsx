@@ -25,6 +25,7 @@ export function StartButton({ isDisabled, onStart }: StartButtonProps): ReactEle
       <Button
         label="Start"
         icon="play"
+        className="grow"
         isDisabled={isDisabled}
         isBusy={start.isRunning}
         onPress={hasPracticeConsent(kicker) ? start.run : () => setIsSheetOpen(true)}

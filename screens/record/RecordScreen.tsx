@@ -52,7 +52,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactElemen
           onCameraReady={() => setCameraStatus('ready')}
           onMountError={() => setCameraStatus('failed')}
         />
-        <FramingOverlay caption="Film from behind, with the full body in view">
+        <FramingOverlay caption="Film from behind, with the full body in view" facing="back">
           {isRecording && <RecordingClock />}
         </FramingOverlay>
         <View className="absolute inset-0 justify-center p-5">

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { CameraInterruption } from '../../domain/practice/pauses';
 import type { DecodedFrame, Size } from '../../engine/FrameSource';
+import type { CameraFacing } from '../../schemas/preferences';
 
 export interface LiveFrame {
   /** Upright. The caller releases it. */
@@ -33,12 +34,14 @@ export const LIVE_FRAME_INTERVAL_MS = 200;
 
 export interface LiveCameraViewProps {
   isActive: boolean;
+  /** Neither camera's picture is mirrored. */
+  facing: CameraFacing;
   /** Called again when the camera recovers from an interruption. */
   onStart: (feed: CameraFeed) => void;
   onInterrupt: (interruption: CameraInterruption) => void;
 }
 
-/** The back camera, for a hands-free practice. */
+/** The camera of a hands-free practice. */
 export interface LiveCamera {
   hasPermission(): boolean;
   requestPermission(): Promise<boolean>;

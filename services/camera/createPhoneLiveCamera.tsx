@@ -28,7 +28,12 @@ export function createPhoneLiveCamera(
   fileStore: FileStore,
   crashReporter: CrashReporter,
 ): LiveCamera {
-  function PhoneCameraView({ isActive, onStart, onInterrupt }: LiveCameraViewProps): ReactElement {
+  function PhoneCameraView({
+    isActive,
+    facing,
+    onStart,
+    onInterrupt,
+  }: LiveCameraViewProps): ReactElement {
     const [{ handleFrame, readFrame }] = useState(createFrameReader);
     const videoOutput = useVideoOutput({
       enableAudio: false,
@@ -65,7 +70,9 @@ export function createPhoneLiveCamera(
       <Camera
         style={{ flex: 1 }}
         resizeMode="contain"
-        device="back"
+        device={facing}
+        // By default the front camera is mirrored, which would swap wide left and wide right.
+        mirrorMode="off"
         isActive={isActive}
         outputs={[videoOutput, frameOutput]}
         constraints={CONSTRAINTS}

@@ -1,9 +1,10 @@
 import type { Framing } from '../../domain/clips/framing';
-import { measureCamera } from '../../domain/clips/tilt';
+import { convertToLensTilt, measureCamera } from '../../domain/clips/tilt';
 import { shiftRange, shouldEndSegment } from '../../domain/practice/segments';
 import type { KickEngine } from '../../engine/KickEngine';
 import type { LiveKick } from '../../engine/scan/LiveDetector';
 import type { MeasuredCamera } from '../../schemas/camera';
+import type { CameraFacing } from '../../schemas/preferences';
 import type { KickStyle } from '../../schemas/terms';
 import type { CameraFeed, LiveFrame, SegmentRecording } from '../../services/camera/LiveCamera';
 import { GRAVITY_INTERVAL_MS } from '../../services/gravity/GravitySensor';
@@ -15,6 +16,7 @@ const KICK_TILT_COUNT = 5_000 / GRAVITY_INTERVAL_MS;
 
 export interface Capture {
   feed: CameraFeed;
+  facing: CameraFacing;
   signal: AbortSignal;
   style: KickStyle;
   onFraming(framing: Framing, timeMs: number): void;
@@ -77,12 +79,15 @@ export function captureSegment(
     });
     const { startMs } = await recording.stop();
     const { firstFrameMs, kicks, verticalFovDeg } = detection;
+    const kickTilts = tilts
+      .slice(-KICK_TILT_COUNT)
+      .map((tilt) => convertToLensTilt(tilt, capture.facing));
     return {
       kicks: kicks.map(({ range, isLikely }) => ({
         range: shiftRange(range, startMs - firstFrameMs),
         isLikely,
       })),
-      camera: { ...measureCamera(tilts.slice(-KICK_TILT_COUNT)), verticalFovDeg },
+      camera: { ...measureCamera(kickTilts), verticalFovDeg },
     };
   });
 }

@@ -46,7 +46,7 @@ export function createPracticeStores(
   context: StoreContext<keyof Stores>,
   spot: KickSpot,
 ): PracticeStores {
-  const { services, kickers, kicks, uploads } = context;
+  const { services, kickers, kicks, preferences, uploads } = context;
   const { clock, crashReporter, fileStore } = services;
   const endController = new AbortController();
   const feedback = createFeedbackStore(context, endController.signal);
@@ -141,7 +141,8 @@ export function createPracticeStores(
     const { stage, pauseReason } = store.getState();
     if (!feed || pauseReason || stage === 'ended') return;
     const kicker = selectKicker(kickers.getState());
-    const capture = { feed, signal, style: kicker.answers.style, onFraming: reportFraming };
+    const facing = preferences.getState().cameraFacing;
+    const capture = { feed, facing, signal, style: kicker.answers.style, onFraming: reportFraming };
     if (stage === 'running' && !hasPracticeConsent(kicker)) return pausePractice('needs_consent');
     pauseAtDailyLimit();
     try {

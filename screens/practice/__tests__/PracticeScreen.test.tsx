@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createTestServices } from '../../../dev/testing/createTestServices';
-import { pressButton } from '../../../dev/testing/pressControl';
+import { pressButton, selectOption } from '../../../dev/testing/pressControl';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const AGREE_LABEL = 'Parent or guardian: agree and start';
@@ -106,4 +106,21 @@ test('a refused camera leads to Settings', async () => {
   await openPractice();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+});
+
+test('with the screen toward the kicker, the front camera films', async () => {
+  const cameraView = jest.spyOn(services.liveCamera, 'View');
+  await openPractice();
+  await selectOption('Screen faces me');
+  expect(cameraView.mock.lastCall[0].facing).toBe('front');
+});
+
+test.each([
+  ['Back camera', 'Aim higher'],
+  ['Screen faces me', 'Aim lower'],
+])('with "%s" and the screen tilted up, the level says "%s"', async (option, expected) => {
+  services.gravity.setAngle(0, -30);
+  await openPractice();
+  await selectOption(option);
+  expect(screen.getByText(expected)).toBeVisible();
 });

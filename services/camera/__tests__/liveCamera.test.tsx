@@ -74,12 +74,21 @@ beforeEach(() => {
   const fileStore = { getUri: (path) => `file:///My%20App/${path}` };
   const { View } = createPhoneLiveCamera(fileStore, new InMemoryCrashReporter());
   render(
-    <View isActive onStart={(startedFeed) => (feed = startedFeed)} onInterrupt={onInterrupt} />,
+    <View
+      isActive
+      facing="front"
+      onStart={(startedFeed) => (feed = startedFeed)}
+      onInterrupt={onInterrupt}
+    />,
   );
   getCameraProps().onStarted();
 });
 
 afterEach(() => jest.useRealTimers());
+
+test('the front camera is not mirrored', () => {
+  expect(getCameraProps()).toMatchObject({ device: 'front', mirrorMode: 'off' });
+});
 
 describe('a camera frame', () => {
   test('is disposed without conversion when nobody asks for it', () => {

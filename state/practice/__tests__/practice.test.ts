@@ -74,6 +74,16 @@ describe('a kick', () => {
     });
   });
 
+  test('from the front camera is analysed with that lens’s tilt', async () => {
+    const app = await setUpPractice();
+    await app.stores.preferences.getState().setCameraFacing('front');
+    await app.startPractice();
+    await waitUntilIdle();
+    app.gravity.setAngle(3, -8);
+    await app.strikeKick();
+    expect(app.listKicks()[0].camera).toMatchObject({ rollDeg: -3, pitchDeg: 8 });
+  });
+
   test('is announced with no signal', async () => {
     const app = await startPractice({ isOnline: false });
     app.engine.analysis.flight = FLIGHT;
