@@ -17,6 +17,8 @@ export class FakeKickEngine implements KickEngine {
     framing: 'whole_body',
     isStanding: true,
   };
+  /** While set, a live detector rejects each frame with it. */
+  liveError: Error | null = null;
   analysis = createTestAnalysis();
   scannedKicks: ScannedKick[] = [];
   /** The foot that every clip plainly shows; null leaves it to `expectedFoot`. */
@@ -32,6 +34,7 @@ export class FakeKickEngine implements KickEngine {
     return {
       processFrame: async (frame, tMs) => {
         frame.release();
+        if (this.liveError) throw this.liveError;
         const kicks = this.liveKicks.filter(({ range }) => range.endMs <= tMs);
         this.liveKicks = this.liveKicks.filter((kick) => !kicks.includes(kick));
         const isKicking = this.liveKicks.some(({ range }) => range.startMs <= tMs);

@@ -2,12 +2,19 @@
 import type { TimeRange } from '../clips/clipLimits';
 
 /**
- * The length at which a segment without a kick ends. The recorder drops frames at each restart,
- * so the limit is longer for an activity in which a kick is more likely.
+ * The recorder drops frames at each restart, so a segment lasts longer the sooner a kick can come.
+ * An unlikely kick may be the steps back from the ball, which the real kick follows within seconds.
  */
-const MAX_SEGMENT_DURATIONS_MS = { idle: 20_000, person_in_view: 180_000, kicking: 200_000 };
-/** An unlikely kick may be the steps back from the ball, which the real kick follows this soon. */
-const UNLIKELY_KICK_DELAY_MS = 6_000;
+const SEGMENT_LIMITS = {
+  absent: { maxDurationMs: 20_000, unlikelyKickDelayMs: 0 },
+  walking: { maxDurationMs: 60_000, unlikelyKickDelayMs: 6_000 },
+  standing: { maxDurationMs: 180_000, unlikelyKickDelayMs: 10_000 },
+  kicking: { maxDurationMs: 200_000, unlikelyKickDelayMs: Infinity },
+};
+type KickerState = keyof typeof SEGMENT_LIMITS;
+
+/** An approach reaches the ball about 1.3 s after its stance. */
+const MAX_APPROACH_MS = 2_000;
 
 /** The longest segment takes 400 MB. */
 export const MIN_FREE_BYTE_COUNT = 500_000_000;
@@ -17,17 +24,31 @@ const CUT_MARGIN_MS = 1_500;
 /** A segment ends seconds after a kick, so this much of an unfinished one holds any kick in it. */
 const TAIL_MS = 20_000;
 
+/** Detection sees a kick only from its last stride, so any steps off a standstill count as one. */
+export function judgeKickerState(
+  {
+    activity,
+    isStanding,
+  }: { activity: 'idle' | 'person_in_view' | 'kicking'; isStanding: boolean },
+  msSinceStanding: number,
+): KickerState {
+  if (activity === 'kicking') return 'kicking';
+  if (isStanding) return 'standing';
+  if (msSinceStanding < MAX_APPROACH_MS) return 'kicking';
+  return activity === 'idle' ? 'absent' : 'walking';
+}
+
 /** `kicks` are those found so far, in the segment's time. */
 export function shouldEndSegment(
   durationMs: number,
-  activity: keyof typeof MAX_SEGMENT_DURATIONS_MS,
+  state: KickerState,
   kicks: readonly { range: TimeRange; isLikely: boolean }[],
 ): boolean {
-  const isKickDue = kicks.some(
-    ({ range, isLikely }) =>
-      isLikely || activity === 'idle' || durationMs >= range.endMs + UNLIKELY_KICK_DELAY_MS,
+  const { maxDurationMs, unlikelyKickDelayMs } = SEGMENT_LIMITS[state];
+  const isKickDue = kicks.some(({ range, isLikely }) =>
+    isLikely ? state !== 'kicking' : durationMs >= range.endMs + unlikelyKickDelayMs,
   );
-  return (isKickDue && activity !== 'kicking') || durationMs >= MAX_SEGMENT_DURATIONS_MS[activity];
+  return isKickDue || durationMs >= maxDurationMs;
 }
 
 /** The part of a segment that is copied out for the trim `range`. */

@@ -1,6 +1,6 @@
 import type { Framing } from '../../domain/clips/framing';
 import { convertToLensTilt, measureCamera } from '../../domain/clips/tilt';
-import { shiftRange, shouldEndSegment } from '../../domain/practice/segments';
+import { judgeKickerState, shiftRange, shouldEndSegment } from '../../domain/practice/segments';
 import type { KickEngine } from '../../engine/KickEngine';
 import type { LiveKick } from '../../engine/scan/LiveDetector';
 import type { MeasuredCamera } from '../../schemas/camera';
@@ -46,6 +46,7 @@ export async function detectKicks(
   if (!frame) return { firstFrameMs: 0, kicks };
   const { frameSize, timeMs: firstFrameMs, verticalFovDeg } = frame;
   const detector = engine.createLiveDetector(frameSize, style);
+  let lastStandingMs = 0;
 
   try {
     for (; frame; frame = await feed.readFrame(signal)) {
@@ -58,7 +59,9 @@ export async function detectKicks(
       const update = await detector.processFrame(frame.image, elapsedMs);
       kicks.push(...update.kicks);
       if (update.activity !== 'kicking') onFraming(update.framing, frame.timeMs);
-      if (shouldEndSegment(elapsedMs, update.activity, kicks)) break;
+      if (update.isStanding) lastStandingMs = elapsedMs;
+      const state = judgeKickerState(update, elapsedMs - lastStandingMs);
+      if (shouldEndSegment(elapsedMs, state, kicks)) break;
     }
   } finally {
     kicks.push(...(await detector.finish()));

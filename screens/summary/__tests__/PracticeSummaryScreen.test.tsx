@@ -43,7 +43,7 @@ test('averages the scores', async () => {
 test('the best kick is the make with the highest score', async () => {
   const scores = [70, 95, 85].map((overallScore) => ({ overallScore }));
   await openSummary({ kicks: createSpecs(['good', 'short', 'good'], scores) });
-  expect(screen.getByRole('button', { name: /^Kick 3/ })).toHaveTextContent(/85/);
+  expect(screen.getByRole('button', { name: /^Kick 3(?!:)/ })).toHaveTextContent(/85/);
 });
 
 test('offline, it gives the pattern and a drill before any score', async () => {

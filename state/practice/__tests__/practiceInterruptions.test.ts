@@ -78,7 +78,7 @@ test('a segment that a full disk leaves uncut is saved at the next launch', asyn
 
 test('a segment in which detection fails is kept as a recording', async () => {
   const app = await startPracticeInFlight();
-  app.engine.liveState = null;
+  app.engine.liveError = new Error('The inference failed.');
   await app.liveCamera.advanceTime(200);
   expect(app.getPauseReason()).toBe('camera_failed');
   expect(app.listRecordings()).toHaveLength(1);

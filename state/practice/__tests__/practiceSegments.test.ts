@@ -19,6 +19,30 @@ function countKickCopies({ services, listKicks, listRecordings }) {
   return new Set([...recordingIds, ...listKicks().map(({ recordingId }) => recordingId)]).size;
 }
 
+describe('a kicker who leaves the stance just before a swing is reported', () => {
+  async function leaveStance() {
+    const app = await startPractice();
+    app.engine.liveKicks.push(LIVE_KICK);
+    await app.liveCamera.advanceTime(LIVE_KICK.range.endMs);
+    app.engine.liveState.isStanding = false;
+    return app;
+  }
+
+  test('is filmed without a restart until the next kick has landed', async () => {
+    const { engine, liveCamera } = await leaveStance();
+    await liveCamera.advanceTime(1_200);
+    engine.liveKicks.push({ ...LIVE_KICK, range: { startMs: 7_700, endMs: 12_800 } });
+    await liveCamera.advanceTime(3_200);
+    expect(liveCamera.recordingCount).toBe(1);
+  });
+
+  test('and walks on has the swing analysed 2 s later', async () => {
+    const app = await leaveStance();
+    await app.liveCamera.advanceTime(2_000);
+    expect(app.listDoneKicks()).toHaveLength(1);
+  });
+});
+
 test('a kick is filmed while the previous one is being cut', async () => {
   const app = await startPractice();
   const gate = delayCuts(app);
