@@ -1,12 +1,9 @@
 import { createKickSelector, isLikely } from './createKickSelector';
-import { isStanding } from './isStanding';
-import { judgeFraming } from './judgeFraming';
+import { isSwinging } from './isSwinging';
+import { judgeNearestPerson, NOBODY } from './judgeNearestPerson';
 import type { LiveDetector, LiveKick, LiveUpdate } from './LiveDetector';
 import type { KickStyle } from '../../schemas/terms';
-import { findMaxBy } from '../../utils/statistics';
-import { selectBetween } from '../../utils/timeSeries';
 import type { DecodedFrame, Size } from '../FrameSource';
-import { matchTemplate } from '../kick/matchTemplate';
 import type { PoseEstimator } from '../pose/createPoseEstimator';
 import type { ClipFrame } from '../tracking/ClipReader';
 import {
@@ -16,14 +13,7 @@ import {
 } from '../tracking/createMotionDetector';
 import { createPeopleTracker, TRACK_TIMEOUT_MS } from '../tracking/createPeopleTracker';
 import { insertFrame } from '../tracking/refineTrack';
-import {
-  getLastSample,
-  getLegLengthPx,
-  omitOutdatedSamples,
-  type PoseSample,
-  type Track,
-} from '../tracking/Track';
-import { isCrossingFrame, isCrouching, isMoving } from '../tracking/trackMotion';
+import { getLastSample, type Track } from '../tracking/Track';
 
 /** The lite model watches for a swing, and the full one, which takes longer, judges it. */
 type LiveEstimators = Record<'lite' | 'full', PoseEstimator>;
@@ -32,50 +22,8 @@ interface LiveFrame extends Pick<ClipFrame, 'frameIndex' | 'tMs'> {
   image: DecodedFrame;
 }
 
-type PersonState = Pick<LiveUpdate, 'framing' | 'isStanding'>;
-
-const NOBODY: PersonState = { framing: 'nobody', isStanding: false };
-
 /** While nobody swings, every second frame is skipped if the frames come this close together. */
 const MAX_SKIPPED_INTERVAL_MS = 225;
-/** The span of the kick template, each way from contact. */
-const SWING_RADIUS_MS = 480;
-const SWING_SEARCH_STEP_MS = 60;
-/** A straight-on match starts from a prior of -4. */
-const MIN_SWING_SCORES: Record<KickStyle, number> = { soccer: 1.5, straight_on: -1.5 };
-/** In leg lengths. A walker lifts a foot less. */
-const MIN_SWING_LIFT = 0.33;
-/** A walker leans less, also for a phone that is 7° crooked. */
-const MIN_SWING_LEAN_RAD = 0.23;
-
-function isSwingPosture(sample: PoseSample): boolean {
-  const { left, right } = sample.pose;
-  const lift = Math.abs(left.ankle.y - right.ankle.y) / getLegLengthPx(sample);
-  return lift > MIN_SWING_LIFT || Math.abs(sample.region.rotationRad) > MIN_SWING_LEAN_RAD;
-}
-
-/** Whether the latest poses of `track` fit some moment of a kick. */
-function isSwinging(track: Track, tMs: number): boolean {
-  const [startMs, endMs] = [tMs - SWING_RADIUS_MS, tMs + SWING_RADIUS_MS];
-  const samples = selectBetween(omitOutdatedSamples(track), startMs, endMs);
-  if (isCrouching(samples) || !isMoving(track) || isCrossingFrame(track)) return false;
-  if (samples.some(isSwingPosture)) return true;
-  const search = { startMs, endMs, stepMs: SWING_SEARCH_STEP_MS, timeScales: [1] };
-  return matchTemplate(samples, search).some(
-    ({ style, score }) => score >= MIN_SWING_SCORES[style],
-  );
-}
-
-/** From behind, the person nearest to the camera is the kicker. */
-function judgeNearestPerson(tracks: Track[], motion: FrameMotion, frameSize: Size): PersonState {
-  if (tracks.length === 0) return NOBODY;
-  const track = findMaxBy(tracks, (other) => getLegLengthPx(getLastSample(other)));
-  return {
-    framing: judgeFraming(getLastSample(track), frameSize),
-    isStanding: isStanding(track, motion),
-  };
-}
-
 /** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
 export function createLiveDetector(
   estimators: LiveEstimators,
@@ -91,7 +39,7 @@ export function createLiveDetector(
   let trackedEndMs = -Infinity;
   let seenTracks: Track[] = [];
   let swingingTracks: Track[] = [];
-  let nearestPerson: PersonState = NOBODY;
+  let nearestPerson = NOBODY;
   /** The full model infers it after all if the next frame shows a swing. */
   let previousFrame: LiveFrame | undefined;
 
@@ -119,7 +67,6 @@ export function createLiveDetector(
     return { ...frame, ...estimators[model](frame.image, frameSize) };
   }
 
-  /** Withholds what the tracker must not save a model call on. */
   function limitMotion(motion: FrameMotion, tMs: number): FrameMotion {
     // After a gap the tracks have ended, so people who stand still must be found again.
     if (tMs - trackedEndMs >= TRACK_TIMEOUT_MS) return UNKNOWN_MOTION;
