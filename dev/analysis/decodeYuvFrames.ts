@@ -10,7 +10,7 @@ interface DecodeOptions {
   firstFrameIndex?: number;
   /** Exclusive. */
   endFrameIndex?: number;
-  /** Yields the frame that is displayed at each tick of this rate, instead of every frame. */
+  /** Yields only the latest reference frame at each tick of this rate, and decodes no other kind. */
   framesPerSecond?: number;
 }
 
@@ -32,7 +32,10 @@ function listFfmpegArguments(
   const { width, height } = limitFrameSize(frameSize);
   const inputOptions = ['-nostdin', '-v', 'error', '-threads', '1'];
   const filters = [`scale=${width}:${height}`];
-  if (framesPerSecond) filters.unshift('setpts=PTS-STARTPTS', `fps=${framesPerSecond}:round=up`);
+  if (framesPerSecond) {
+    inputOptions.push('-skip_frame', 'noref');
+    filters.unshift('setpts=PTS-STARTPTS', `fps=${framesPerSecond}:round=up`);
+  }
   if (firstFrameIndex > 0) {
     const boundaryMs = (timestampsMs[firstFrameIndex - 1] + timestampsMs[firstFrameIndex]) / 2;
     const startSeconds = readStartSeconds(clipPath, videoTrackIndex) + boundaryMs / 1000;
