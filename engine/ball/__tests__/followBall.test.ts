@@ -188,6 +188,10 @@ describe.each([
     ],
     ['the camera walks past it', { listShapes: listDriftingBall }],
     ['only its flight shows', { listShapes: listFlyingBall }],
+    [
+      'the camera pans fast',
+      { getShift: (tMs) => ({ x: clamp(0.2 * (tMs - CONTACT_MS), -100, 100), y: 0 }) },
+    ],
     ['the kicker hides the spot', { kickingLegX: 0 }],
     ['the picture is dark', { gain: 0.2 }],
     ['the clip ends at contact', { durationMs: CONTACT_MS + 20 }],

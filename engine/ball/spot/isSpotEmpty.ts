@@ -1,4 +1,4 @@
-import type { Point } from '../../../utils/geometry';
+import { computeDistance, type Point } from '../../../utils/geometry';
 import { computeMedian } from '../../../utils/statistics';
 import type { PixelImage } from '../../FrameSource';
 import { readColor, type Color } from '../alignedImages';
@@ -25,6 +25,8 @@ export const SPOT_FRAME_COUNT = BEFORE_TIMES_MS.length + 1;
 /** The kicker must uncover each of these in at least one frame. */
 const LIKELY_SPOTS = [-0.08, 0, 0.08].map((x) => ({ x, y: 0 }));
 const MIN_VISIBLE_SIDE_M = 0.7;
+/** The shift is the background's. In a wider pan, parallax can move the spot out of the images. */
+const MAX_CAMERA_SHIFT_M = 0.6;
 const GROUND_SAMPLE_STEP_PX = 5;
 /** The sum of a pixel's three channels. */
 const MIN_BRIGHTNESS = 75;
@@ -82,7 +84,10 @@ export async function isSpotEmpty(view: SpotView, frameCache: FrameCache): Promi
     [...masks.keys()].filter(
       (index) => !masks[index](view.convertToPixel(point, frames[index].tMs)),
     );
-  if (frames[frames.length - 1].tMs < contactMs + MIN_FLIGHT_MS) return false;
+  const [earliest, after] = frames.slice(-2);
+  if (after.tMs < contactMs + MIN_FLIGHT_MS) return false;
+  if (computeDistance(earliest.shift, after.shift) > MAX_CAMERA_SHIFT_M * view.pixelsPerMeter)
+    return false;
   if (LIKELY_SPOTS.some((point) => listClearFrames(point).length === 0)) return false;
 
   const images = await readSpotImages(view, frames);
