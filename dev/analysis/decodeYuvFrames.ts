@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { openFramePipe } from './openFramePipe';
 import { getYuvByteCount } from './readYuvRegion';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import { limitFrameSize } from '../../engine/FrameSource';
@@ -63,30 +64,26 @@ export async function* decodeYuvFrames(
   clipInfo: ContainerInfo,
   options: DecodeOptions = {},
 ): AsyncGenerator<Uint8Array, void> {
-  const ffmpeg = spawn('ffmpeg', listFfmpegArguments(clipPath, clipInfo, options));
+  const commandArguments = listFfmpegArguments(clipPath, clipInfo, options);
+  const { writer, frames } = await openFramePipe(
+    getYuvByteCount(limitFrameSize(clipInfo.frameSize)),
+  );
+  const ffmpeg = spawn('ffmpeg', commandArguments, { stdio: ['ignore', writer, 'pipe'] });
+  writer.destroy();
   let hasError = false;
   let hasFrame = false;
   ffmpeg.stderr.on('data', () => (hasError = true));
   try {
     await once(ffmpeg, 'spawn');
     const closed = once(ffmpeg, 'close');
-    let frame = Buffer.allocUnsafe(getYuvByteCount(limitFrameSize(clipInfo.frameSize)));
-    let frameOffset = 0;
-    for await (const chunk of ffmpeg.stdout as AsyncIterable<Buffer>) {
-      for (let chunkOffset = 0; chunkOffset < chunk.length;) {
-        const copiedCount = chunk.copy(frame, frameOffset, chunkOffset);
-        chunkOffset += copiedCount;
-        frameOffset += copiedCount;
-        if (frameOffset < frame.length) continue;
-        hasFrame = true;
-        yield frame;
-        frame = Buffer.allocUnsafe(frame.length);
-        frameOffset = 0;
-      }
+    for await (const frame of frames) {
+      hasFrame = true;
+      yield frame;
     }
     await closed;
     if (hasError) throw new ClipRefusedError(hasFrame ? 'damaged_file' : 'undecodable');
   } finally {
     ffmpeg.kill('SIGKILL');
+    frames.destroy();
   }
 }

@@ -1,4 +1,5 @@
 import { decodeYuvFrames } from './decodeYuvFrames';
+import { recycleFrame } from './framePool';
 import { createYuvFrame } from './readYuvRegion';
 import { limitFrameSize } from '../../engine/FrameSource';
 import type { AnalyzeOptions, KickEngine } from '../../engine/KickEngine';
@@ -21,7 +22,8 @@ export async function* detectLiveKicks(
   let frameCount = 0;
   for await (const frame of decodeYuvFrames(clipPath, clipInfo, { framesPerSecond })) {
     const tMs = (1000 * frameCount++) / framesPerSecond;
-    yield* (await detector.processFrame(createYuvFrame(frame, frameSize), tMs)).kicks;
+    const image = { ...createYuvFrame(frame, frameSize), release: () => recycleFrame(frame) };
+    yield* (await detector.processFrame(image, tMs)).kicks;
   }
   yield* await detector.finish();
 }

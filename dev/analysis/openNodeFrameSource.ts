@@ -1,6 +1,7 @@
 import { FilePathSource } from 'mediabunny';
 
 import { decodeYuvFrames } from './decodeYuvFrames';
+import { recycleFrame } from './framePool';
 import { createYuvFrame, getYuvByteCount } from './readYuvRegion';
 import { ClipRefusedError } from '../../domain/clips/clipRefusal';
 import { limitFrameSize, type FrameSource } from '../../engine/FrameSource';
@@ -52,6 +53,7 @@ export function createNodeFrameSource(
     timestampsMs: clipInfo.timestampsMs,
     decodeFrame: async (frameIndex) => createYuvFrame(await readYuvFrame(frameIndex), frameSize),
     close() {
+      cachedFrames.forEach(recycleFrame);
       cachedFrames.clear();
       void decoder.return();
     },
