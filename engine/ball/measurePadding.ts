@@ -1,10 +1,9 @@
 import type { ShiftedFrame } from './alignedImages';
 import type { Point } from '../../utils/geometry';
 import { roundTo } from '../../utils/statistics';
-import { readGrayFrame } from '../camera/GrayImage';
 import type { Size } from '../FrameSource';
 
-const LONGER_SIDE_PX = 160;
+const IMAGE_SIDE_PX = 160;
 /** In 8-bit levels. Compression varies a bar of one colour by less. */
 const MAX_BAR_DIFFERENCE = 4;
 
@@ -21,17 +20,16 @@ function measureBar(isPictureByLine: boolean[]): number {
 
 /** The fractions of the frame's width and height that each of two opposite bars covers. */
 export async function measurePadding(frame: ShiftedFrame, frameSize: Size): Promise<Point> {
-  const { width, height, values } = await readGrayFrame(
-    { ...frame, release() {} },
-    frameSize,
-    LONGER_SIDE_PX,
-  );
-  const [minLevel, maxLevel] = [values[0] - MAX_BAR_DIFFERENCE, values[0] + MAX_BAR_DIFFERENCE];
-  const isPictureByColumn = new Array<boolean>(width).fill(false);
-  const isPictureByRow = new Array<boolean>(height).fill(false);
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
-      if (values[index] >= minLevel && values[index] <= maxLevel) continue;
+  const size = { width: IMAGE_SIDE_PX, height: IMAGE_SIDE_PX };
+  const { pixels, channelOrder } = await frame.readRegion({ x: 0, y: 0, ...frameSize }, size);
+  let offset = channelOrder.indexOf('G');
+  const minLevel = pixels[offset] - MAX_BAR_DIFFERENCE;
+  const maxLevel = pixels[offset] + MAX_BAR_DIFFERENCE;
+  const isPictureByColumn = new Array<boolean>(IMAGE_SIDE_PX).fill(false);
+  const isPictureByRow = new Array<boolean>(IMAGE_SIDE_PX).fill(false);
+  for (let y = 0; y < IMAGE_SIDE_PX; y++) {
+    for (let x = 0; x < IMAGE_SIDE_PX; x++, offset += 4) {
+      if (pixels[offset] >= minLevel && pixels[offset] <= maxLevel) continue;
       isPictureByColumn[x] = true;
       isPictureByRow[y] = true;
     }
