@@ -30,9 +30,9 @@ const MAX_CAMERA_SHIFT_M = 0.6;
 const GROUND_SAMPLE_STEP_PX = 5;
 /** The sum of a pixel's three channels. */
 const MIN_BRIGHTNESS = 75;
-/** A colour distance. The faintest ball in daylight or under floodlights has twice this. */
-const MIN_BALL_CONTRAST = 25;
-const MIN_BALL_CONTRAST_PER_BRIGHTNESS = 0.12;
+/** A colour distance. The faintest ball in daylight or under floodlights has about 50. */
+const MIN_BALL_CONTRAST = 28;
+const MIN_BALL_CONTRAST_PER_BRIGHTNESS = 0.15;
 /** A ball is usually redder or lighter than the ground, and a shadow is neither. */
 const MIN_BRIGHTNESS_OVER_GROUND = 1.25;
 const MIN_REDNESS_OVER_GROUND = 0.04;
