@@ -14,6 +14,7 @@ import {
 import { createPeopleTracker, TRACK_TIMEOUT_MS } from '../tracking/createPeopleTracker';
 import { insertFrame } from '../tracking/refineTrack';
 import { getLastSample, type Track } from '../tracking/Track';
+import { isMoving } from '../tracking/trackMotion';
 
 /** The lite model watches for a swing, and the full one, which takes longer, judges it. */
 type LiveEstimators = Record<'lite' | 'full', PoseEstimator>;
@@ -22,7 +23,7 @@ interface LiveFrame extends Pick<ClipFrame, 'frameIndex' | 'tMs'> {
   image: DecodedFrame;
 }
 
-/** While nobody swings, every second frame is skipped if the frames come this close together. */
+/** While nobody moves, every second frame is skipped if the frames come this close together. */
 const MAX_SKIPPED_INTERVAL_MS = 225;
 /** Feeds live frames to the scan's tracker and selector, and saves the model calls that it can. */
 export function createLiveDetector(
@@ -53,14 +54,14 @@ export function createLiveDetector(
     return swingingTracks.length === 0 && style !== 'straight_on';
   }
 
-  /** A walker's frames cost few model calls, and any of them can be the first of a swing. */
+  /** While someone moves, any frame can be the only one that shows a swing. */
   function canSkipFrame(tMs: number): boolean {
-    const hasWalker = seenTracks.some((track) =>
-      track.slice(-2).some(({ isOutdated }) => isOutdated),
+    const hasMovement = seenTracks.some(
+      (track) => isMoving(track) || track.slice(-2).some(({ isOutdated }) => isOutdated),
     );
     const followsTrackedFrame =
       latestMs === trackedEndMs && tMs - latestMs <= MAX_SKIPPED_INTERVAL_MS;
-    return isLowRateMode() && !hasWalker && followsTrackedFrame;
+    return isLowRateMode() && !hasMovement && followsTrackedFrame;
   }
 
   function attachModel(frame: LiveFrame, model: keyof LiveEstimators): ClipFrame {
