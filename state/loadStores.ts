@@ -59,7 +59,7 @@ export async function loadStores(services: Services, stopSignal: AbortSignal): P
     loadReminderStore(services, stopSignal),
     removeStagedFiles(services),
   ]);
-  const recordings = await loadRecordingStore(services, kickers);
+  const recordings = await loadRecordingStore(services, kickers, kicks);
   await recoverSegments({ services, recordings });
   const stores = { account, device, entitlement, kickers, kicks, recordings, toasts };
   const uploads = await startUploadQueue({ services, ...stores }, stopSignal);

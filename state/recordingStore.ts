@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { selectKicker, type KickerStore } from './kickerStore';
+import type { KickState } from './kickStore';
 import {
   createRecordingPath,
   describeRecording,
@@ -21,7 +22,7 @@ export interface RecordingState {
   /**
    * Takes over the temporary file at `uri`, or rejects with `ClipRefusedError`. `filming` defaults
    * to the active kicker and the current time. Without it the file is a picked video: its container
-   * gives the time, and it replaces an earlier pick of the same video.
+   * gives the time, and a second pick of it gives the first one's recording to the active kicker.
    */
   importRecording(uri: string, filming?: Partial<Filming>): Promise<Recording>;
   /** Adds a recording of a backup, and takes over its file at `uri`. */
@@ -41,6 +42,7 @@ export function selectRecording(state: RecordingState, recordingId: string): Rec
 export async function loadRecordingStore(
   services: Services,
   kickers: KickerStore,
+  kicks: StoreApi<KickState>,
 ): Promise<RecordingStore> {
   const { crashReporter, fileStore, video } = services;
   const repository = createRecordRepository(services, 'recordings', z.array(recordingSchema));
@@ -52,9 +54,8 @@ export async function loadRecordingStore(
 
     async importRecording(uri, filming) {
       const clipInfo = await video.readClipInfo(uri);
-      const isPicked = filming === undefined;
-      if (isPicked) await get().removeRecording(clipInfo.contentId);
-      const videoPath = createRecordingPath(services, uri, isPicked ? clipInfo : {});
+      if (!filming) return importPickedVideo(uri, clipInfo);
+      const videoPath = createRecordingPath(services, uri);
       await fileStore.moveFile(uri, videoPath);
       return addRecording(videoPath, clipInfo, filming);
     },
@@ -107,6 +108,25 @@ export async function loadRecordingStore(
     const recording = { ...defaults, ...filming };
     await saveRecordings([recording, ...store.getState().recordings]);
     return recording;
+  }
+
+  async function importPickedVideo(uri: string, clipInfo: ClipInfo): Promise<Recording> {
+    const { contentId } = clipInfo;
+    const savedRecording = selectRecording(store.getState(), contentId);
+    if (savedRecording) {
+      const { id: kickerId, answers } = selectKicker(kickers.getState());
+      await store.getState().updateRecording(contentId, { kickerId, answers });
+      return { ...savedRecording, kickerId, answers };
+    }
+    // Kicks are looked up by their recording's date, so a video without a time keeps its first one.
+    const savedKick = kicks
+      .getState()
+      .days.flatMap((day) => day.kicks)
+      .find(({ recordingId }) => recordingId === contentId);
+    const creationTimeMs = savedKick ? Date.parse(savedKick.createdAt) : clipInfo.creationTimeMs;
+    const videoPath = createRecordingPath(services, uri, { contentId, creationTimeMs });
+    await fileStore.moveFile(uri, videoPath);
+    return addRecording(videoPath, clipInfo);
   }
 
   // A file without a record goes to the active kicker, once there is one.

@@ -128,6 +128,24 @@ describe('a video that is picked twice', () => {
     },
   );
 
+  test('keeps the date of its kicks when its container has no time', async () => {
+    const app = await installWithOneVideo();
+    const { recording } = await app.analyzeKick();
+    await discardRecording(app.stores, recording);
+    app.services.clock.setNow(new Date('2027-02-01T18:00'));
+
+    expect((await app.importRecording()).localDate).toBe(recording.localDate);
+  });
+
+  test('goes on with the analysis of the first pick', async () => {
+    const app = await installWithOneVideo();
+    scriptKicks(app.services);
+    const tracking = app.trackRecording((await app.importRecording()).id, RANGES);
+    await app.importRecording();
+
+    expect((await tracking).map(({ status }) => status)).toEqual(RANGES.map(() => 'tracked'));
+  });
+
   test('is one saved recording, of the kicker who picked it last', async () => {
     const app = await installWithOneVideo({ otherKickers: [{ name: 'Ben' }] });
     await app.importRecording();
