@@ -1,8 +1,9 @@
 import type { Uprights } from '../../schemas/flight';
 import type { Point } from '../../utils/geometry';
 import { findNearestIndex } from '../../utils/timeSeries';
-import { alignImages, createPyramid } from '../camera/alignImages';
+import { alignImages } from '../camera/alignImages';
 import { readGrayFrame, type GrayImage } from '../camera/GrayImage';
+import { createPyramid } from '../camera/ImagePyramid';
 import type { FrameSource } from '../FrameSource';
 
 const BACKGROUND_SIDE_PX = 320;

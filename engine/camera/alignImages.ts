@@ -1,22 +1,9 @@
-import { halveImage, interpolateLevel, type GrayImage } from './GrayImage';
+import { interpolateLevel } from './GrayImage';
+import type { ImagePyramid, PyramidLevel } from './ImagePyramid';
 import type { Point } from '../../utils/geometry';
+import { findMaxBy } from '../../utils/statistics';
 
-interface PyramidLevel extends GrayImage {
-  /** The strongest edge of each grid cell, so that a kicker covers only a few of them. */
-  edgePoints: Point[];
-}
-
-/** From the smallest level to the image itself; each is twice the size of the one before. */
-export type ImagePyramid = PyramidLevel[];
-
-const MAX_SMALLEST_SIDE_PX = 48;
-const CELLS_PER_LONGER_SIDE = 20;
-/** Along each side of a cell. */
-const MAX_PROBE_COUNT = 4;
-/** In 8-bit levels. */
-const MIN_GRADIENT = 3;
-/** In 8-bit levels. A greater difference means that something moved there, by any distance. */
-const MAX_DIFFERENCE = 16;
+const NO_SHIFT = { x: 0, y: 0 };
 /** The greatest shift, as a fraction of the longer side. */
 const MAX_SHIFT = 0.15;
 const MIN_EDGE_POINT_COUNT = 12;
@@ -26,39 +13,7 @@ const NOISE_VARIANCE = 4;
 /** The weight of a tenth of an edge point. */
 const DAMPING = 0.1;
 
-function findEdgePoints({ width, height, values }: GrayImage): Point[] {
-  const cellSide = Math.ceil(Math.max(width, height) / CELLS_PER_LONGER_SIDE);
-  const step = Math.ceil(cellSide / MAX_PROBE_COUNT);
-  const points: Point[] = [];
-  for (let top = 1; top < height - 1; top += cellSide) {
-    const bottom = Math.min(top + cellSide, height - 1);
-    for (let left = 1; left < width - 1; left += cellSide) {
-      const right = Math.min(left + cellSide, width - 1);
-      // Cells alternate in axis: a field's strongest edges are horizontal, and show no pan.
-      const stride = ((top + left - 2) / cellSide) % 2 === 0 ? 1 : width;
-      let maxSquare = MIN_GRADIENT * MIN_GRADIENT - 1;
-      let bestIndex = -1;
-      for (let y = top; y < bottom; y += step) {
-        for (let index = y * width + left; index < y * width + right; index += step) {
-          const gradient = values[index + stride] - values[index - stride];
-          if (gradient * gradient <= maxSquare) continue;
-          maxSquare = gradient * gradient;
-          bestIndex = index;
-        }
-      }
-      if (bestIndex >= 0) points.push({ x: bestIndex % width, y: Math.floor(bestIndex / width) });
-    }
-  }
-  return points;
-}
-
-export function createPyramid(image: GrayImage): ImagePyramid {
-  const isSmallest = Math.max(image.width, image.height) <= MAX_SMALLEST_SIDE_PX;
-  const smallerLevels = isSmallest ? [] : createPyramid(halveImage(image));
-  return [...smallerLevels, { ...image, edgePoints: findEdgePoints(image) }];
-}
-
-/** The mean truncated difference at the edge points that stay inside the image. */
+/** From 0 to 1: how much the edge points that stay inside the image mismatch, on average. */
 function computeCost(
   { width, height, values, edgePoints }: PyramidLevel,
   targetValues: Uint8Array,
@@ -66,15 +21,15 @@ function computeCost(
   shiftY: number,
 ): number {
   const indexShift = shiftY * width + shiftX;
-  let sum = MAX_DIFFERENCE;
+  let sum = 1;
   let count = 1;
   for (let pointIndex = 0; pointIndex < edgePoints.length; pointIndex++) {
-    const { x, y } = edgePoints[pointIndex];
+    const { x, y, mismatch } = edgePoints[pointIndex];
     if (x + shiftX < 0 || x + shiftX >= width || y + shiftY < 0 || y + shiftY >= height) continue;
     const index = y * width + x;
     const difference = values[index] - targetValues[index + indexShift];
     const magnitude = difference < 0 ? -difference : difference;
-    sum += magnitude < MAX_DIFFERENCE ? magnitude : MAX_DIFFERENCE;
+    sum += magnitude < mismatch ? magnitude / mismatch : 1;
     count += 1;
   }
   return sum / count;
@@ -130,19 +85,50 @@ function refineShift(reference: PyramidLevel, target: PyramidLevel, shift: Point
   };
 }
 
+/** The best shift within about a pixel of `center`. */
+function alignLevel(reference: PyramidLevel, target: PyramidLevel, center: Point): Point {
+  let shift = searchShift(reference, target, center, 1);
+  for (let count = 0; count < REFINEMENT_COUNT; count++) {
+    shift = refineShift(reference, target, shift);
+  }
+  return shift;
+}
+
+/** As `computeCost`, for a shift between pixels. It is too slow for a search. */
+function computeExactCost(reference: PyramidLevel, target: PyramidLevel, shift: Point): number {
+  const { width, height, values, edgePoints } = reference;
+  let [sum, count] = [1, 1];
+  for (const { x, y, mismatch } of edgePoints) {
+    const targetX = x + shift.x;
+    const targetY = y + shift.y;
+    if (targetX < 0 || targetX >= width - 1 || targetY < 0 || targetY >= height - 1) continue;
+    const difference = values[y * width + x] - interpolateLevel(target, targetX, targetY);
+    sum += Math.min(1, Math.abs(difference) / mismatch);
+    count += 1;
+  }
+  return sum / count;
+}
+
 /**
  * The background at `point` in `reference` is at `point + shift` in `target`, an image of the same
  * size. The shift is 0 when `reference` has no texture.
  */
 export function alignImages(reference: ImagePyramid, target: ImagePyramid): Point {
   const radius = Math.round(MAX_SHIFT * Math.max(reference[0].width, reference[0].height));
-  let shift = searchShift(reference[0], target[0], { x: 0, y: 0 }, radius);
+  let searchedShift = searchShift(reference[0], target[0], NO_SHIFT, radius);
   for (let level = 1; level < reference.length; level++) {
-    const center = { x: Math.round(2 * shift.x), y: Math.round(2 * shift.y) };
-    shift = searchShift(reference[level], target[level], center, 1);
-    for (let count = 0; count < REFINEMENT_COUNT; count++) {
-      shift = refineShift(reference[level], target[level], shift);
-    }
+    const center = { x: Math.round(2 * searchedShift.x), y: Math.round(2 * searchedShift.y) };
+    searchedShift = alignLevel(reference[level], target[level], center);
   }
-  return shift;
+
+  // The smallest level of an open field shows only the horizon and yard lines, along which the
+  // search can slide by any distance. The grass in the two largest levels decides against it.
+  const last = reference.length - 1;
+  const nearShift = alignLevel(reference[last], target[last], NO_SHIFT);
+  return findMaxBy(
+    [nearShift, searchedShift],
+    ({ x, y }) =>
+      -computeExactCost(reference[last], target[last], { x, y }) -
+      computeExactCost(reference[last - 1], target[last - 1], { x: x / 2, y: y / 2 }),
+  );
 }

@@ -1,7 +1,8 @@
-import { alignImages, createPyramid, type ImagePyramid } from './alignImages';
+import { alignImages } from './alignImages';
 import type { CameraEstimate, FrameShift, Roll } from './Camera';
 import { estimateRoll } from './estimateRoll';
 import { readGrayFrame } from './GrayImage';
+import { createPyramid, type ImagePyramid } from './ImagePyramid';
 import type { MeasuredCamera } from '../../schemas/camera';
 import { computeDistance } from '../../utils/geometry';
 import { computeWeightedMean } from '../../utils/statistics';

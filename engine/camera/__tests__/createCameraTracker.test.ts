@@ -56,6 +56,18 @@ describe('motion', () => {
     expect(computeDistance(shifts[0], shifts[1])).toBeLessThan(1);
   });
 
+  test('of a shaking phone does not slide along the lines of an open field', async () => {
+    const getLevel = (x, y) =>
+      120 + 60 * Math.sin(y / 40) + 4 * Math.sin(x / 5 + 3 * Math.sin(y / 7 + x / 61));
+    const shift = { x: 5, y: 12 };
+    const frames = [
+      [0, drawField({ getLevel, rollDeg: 5 })],
+      [200, drawField({ getLevel, rollDeg: 5, shift })],
+    ];
+    const { shifts } = await estimateCamera(frames, { rollDeg: 5 });
+    expect(computeDistance(shifts[1], shift)).toBeLessThan(2);
+  });
+
   test.each([
     [0, 0],
     [60, 1],
