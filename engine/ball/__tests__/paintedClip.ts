@@ -133,7 +133,8 @@ export function createPaintedClip({
   });
   const frames = timestampsMs.map((tMs, frameIndex) => {
     const [plant, kicking] = [-0.33, kickingLegX].map((x) => createStandingSide(x, getShift(tMs)));
-    return { frameIndex, tMs, nose: plant.shoulder, plant, kicking };
+    const candidates = { knee: [], ankle: [] };
+    return { frameIndex, tMs, nose: plant.shoulder, plant, kicking, candidates };
   });
   const kick = { foot: 'right', eventsMs: { contact: CONTACT_MS }, frameSize: FRAME_SIZE, frames };
   const shifts = timestampsMs.map((tMs) => ({ tMs, ...getShift(tMs) }));

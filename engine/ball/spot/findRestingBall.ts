@@ -1,46 +1,75 @@
 import { clamp } from '../../../utils/clamp';
-import type { Point } from '../../../utils/geometry';
-import { findMaxBy } from '../../../utils/statistics';
-import { computeColorDistance, type AlignedImages } from '../alignedImages';
+import { computeDistance, type Point } from '../../../utils/geometry';
+import { computeMean, computeWeightedMean, findMaxBy } from '../../../utils/statistics';
+import { computeColorDistance, listCirclePoints, type AlignedImages } from '../alignedImages';
 import { BACKGROUND_MS, EARLIER_BACKGROUND_MS, listFlightTimesMs } from '../flightFrames';
 import type { FrameCache } from '../FrameCache';
 import { listSpotPatches, readSpotImages, type SpotPatch } from './spotPatches';
 import type { SpotView } from '../SpotView';
 
 const MIN_SCORE = 35;
+const MIN_BALL_CLOSED_CONTRAST = 30;
 const MAX_RADIUS_PX = 10;
 /** A pixel whose share of the ball's colour lies between these is on the ball's edge. */
-const EDGE_SHARES = { min: 0.3, max: 0.63 };
+const EDGE_SHARES = { min: 0.27, max: 0.6 };
+/** From a patch's centre. Laces and panels give a ball several colours. */
+const BALL_COLOR_POINTS = [{ x: 0, y: 0 }, ...listCirclePoints(2, 8)];
+/** A football can have a white stripe above its tip. */
+const STRIPE_COLOR = Uint8Array.of(200, 200, 200);
+/** The colour distance between two frames of the same background. */
+const COLOR_NOISE = 10;
+const SAME_BALL_PX = 5;
 
 function scorePatch({ weight, appearances: [first, second] }: SpotPatch): number {
   // The swinging leg can cover the ball, or touch it, in one of the two frames.
   return weight * Math.min(first.change, second.change, first.contrast + second.contrast);
 }
 
-/** How far the ball reaches from `center`, in steps of `step`. */
-function measureReach({ width, colors }: AlignedImages, center: Point, step: Point): number {
+/** A shadow can score as high as the ball, but it runs on to one side of the patch. */
+function rankPatch(patch: SpotPatch): number {
+  const closedContrasts = patch.appearances.map(({ closedContrast }) => closedContrast);
+  return scorePatch(patch) * clamp(Math.max(...closedContrasts) / MIN_BALL_CLOSED_CONTRAST, 0.5, 1);
+}
+
+/** From 0 to 1: whether a pixel is nearer in colour to the ball than to what the kick uncovers. */
+function measureCoverage({ width, colors }: AlignedImages, center: Point, pixel: Point): number {
   const [earlier, before, after] = colors;
-  const centerOffset = 4 * (Math.round(center.y) * width + Math.round(center.x));
+  const getOffset = ({ x, y }: Point): number => 4 * (y * width + x);
+  const offset = getOffset(pixel);
+  const ballShares = [before, earlier].map((image) => {
+    const change = computeColorDistance(image, offset, after, offset);
+    const ballDistances = BALL_COLOR_POINTS.map((point) =>
+      computeColorDistance(image, offset, image, getOffset(center) + getOffset(point)),
+    );
+    const stripeDistance = computeColorDistance(image, offset, STRIPE_COLOR, 0);
+    return change / (change + Math.min(stripeDistance, ...ballDistances) + COLOR_NOISE);
+  });
+  const { min, max } = EDGE_SHARES;
+  return clamp((Math.min(...ballShares) - min) / (max - min), 0, 1);
+}
+
+/** How far the ball reaches from `center`, in steps of `step`: the mean of three parallel lines. */
+function measureReach(images: AlignedImages, center: Point, step: Point): number {
   let reach = 0.5;
   let coverage = 1;
-  for (let count = 1; count < MAX_RADIUS_PX; count++) {
-    const offset = centerOffset + 4 * count * (step.y * width + step.x);
-    // A pixel is ball when it is nearer in colour to the centre than to what the kick uncovers.
-    const ballShares = [before, earlier].map((image) => {
-      const change = computeColorDistance(image, offset, after, offset);
-      return change / (change + computeColorDistance(image, offset, image, centerOffset) + 1);
-    });
-    coverage = Math.min(
-      coverage,
-      clamp(
-        (Math.min(...ballShares) - EDGE_SHARES.min) / (EDGE_SHARES.max - EDGE_SHARES.min),
-        0,
-        1,
-      ),
+  for (let count = 1; count < MAX_RADIUS_PX && coverage > 0; count++) {
+    const coverages = [-1, 0, 1].map((shift) =>
+      measureCoverage(images, center, {
+        x: center.x + count * step.x + shift * step.y,
+        y: center.y + count * step.y + shift * step.x,
+      }),
     );
+    coverage = Math.min(coverage, computeMean(coverages));
     reach += coverage;
   }
   return reach;
+}
+
+function locateBase(images: AlignedImages, patch: SpotPatch): Point {
+  const [leftPx, rightPx] = [-1, 1].map((x) => measureReach(images, patch, { x, y: 0 }));
+  const x = patch.x + (rightPx - leftPx) / 2;
+  const center = { x: Math.round(x), y: patch.y };
+  return { x, y: patch.y + measureReach(images, center, { x: 0, y: 1 }) };
 }
 
 /** Where the ball meets the ground or its tee, in the coordinates of `view`. Null when unseen. */
@@ -59,9 +88,16 @@ export async function findRestingBall(
   );
   if (patches.length === 0) return null;
 
-  const patch = findMaxBy(patches, scorePatch);
-  const [leftPx, rightPx] = [-1, 1].map((x) => measureReach(images, patch, { x, y: 0 }));
-  const center = { x: patch.x + (rightPx - leftPx) / 2, y: patch.y };
-  const base = { x: center.x, y: center.y + measureReach(images, center, { x: 0, y: 1 }) };
-  return view.convertFromPixel(images.convertToFrame(base), images.tMs);
+  // Several patches lie on one ball, and which scores best changes with the video's compression.
+  const bestPatch = findMaxBy(patches, rankPatch);
+  const ballPatches = patches.filter((patch) => computeDistance(patch, bestPatch) < SAME_BALL_PX);
+  const bases = ballPatches.map((patch) => locateBase(images, patch));
+  const weights = ballPatches.map((patch) => scorePatch(patch) ** 2);
+  const [x, y] = (['x', 'y'] as const).map((axis) =>
+    computeWeightedMean(
+      bases.map((base) => base[axis]),
+      weights,
+    ),
+  );
+  return view.convertFromPixel(images.convertToFrame({ x, y }), images.tMs);
 }
