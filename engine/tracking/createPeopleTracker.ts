@@ -75,6 +75,11 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
     return seenTracks.find((track) => isSamePerson(getLastSample(track).region, region));
   }
 
+  /** False also for a track that was joined to another in the current frame. */
+  function isUnseen(track: Track): boolean {
+    return tracks.includes(track) && !seenTracks.includes(track);
+  }
+
   function addSample(sample: PoseSample, possibleTracks: Track[]): void {
     const seenTrack = findSeenTrack(sample.region);
     if (seenTrack) {
@@ -82,8 +87,7 @@ export function createPeopleTracker(frameSize: Size): PeopleTracker {
       return;
     }
     const track =
-      possibleTracks.find((other) => !seenTracks.includes(other) && canContinue(other, sample)) ??
-      [];
+      possibleTracks.find((other) => isUnseen(other) && canContinue(other, sample)) ?? [];
     if (track.length === 0) {
       if (!isConfirmed(sample)) return;
       tracks.push(track);
