@@ -120,10 +120,10 @@ describe('a walker', () => {
   const timesMs = listTimesMs(0, 6000, 200);
 
   /** Upright, with a stride that lifts each side in turn. */
-  function createWalkingPose(tMs, x, widthPx) {
+  function createWalkingPose(tMs, x, trunkWidthPx, limbSpanPx = trunkWidthPx) {
     const createWalkingSide = (sign) =>
       createSide((joint) => ({
-        x: x + (sign * widthPx) / 2,
+        x: x + (sign * (['shoulder', 'hip'].includes(joint) ? trunkWidthPx : limbSpanPx)) / 2,
         y: (JOINT_YS[joint] ?? 830) + sign * 0.07 * ((tMs % 800) - 300),
         visibility: 1,
         heatmapPeak: 1,
@@ -133,7 +133,7 @@ describe('a walker', () => {
   }
 
   const listRecedingPoses = (tMs) => [createWalkingPose(tMs, 360, 70)];
-  const listCrossingPoses = (tMs) => [createWalkingPose(tMs, 0.28 * tMs, 10)];
+  const listCrossingPoses = (tMs) => [createWalkingPose(tMs, 0.28 * tMs, 10, 120)];
 
   test.each(['soccer', 'straight_on'])('is inferred once a second at most (%s)', async (style) => {
     const { modelCallTimesMs } = await playFrames(timesMs, listRecedingPoses, style);
