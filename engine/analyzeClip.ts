@@ -2,7 +2,8 @@ import { followBall } from './ball/followBall';
 import { createCamera } from './camera/createCamera';
 import { createCameraTracker } from './camera/createCameraTracker';
 import { hasPuntPosture } from './camera/hasPuntPosture';
-import { levelKick } from './camera/levelKick';
+import { convertKickToVideo, levelKick } from './camera/levelKick';
+import { correctKick } from './checks/correctKick';
 import { measureChecks } from './checks/measureChecks';
 import type { FrameSource } from './FrameSource';
 import { getFrameBudget, listSparseFrames } from './kick/framePlan';
@@ -17,7 +18,7 @@ import type { KickAnalysis } from '../schemas/analysis';
 import { throwIfCancelled } from '../utils/cancellation';
 
 /** The frames that follow the sparse pass when the first candidate is the kick. */
-const USUAL_REFINED_FRAME_COUNT = 20;
+const USUAL_REFINED_FRAME_COUNT = 24;
 const USUAL_BALL_FRAME_COUNT = 14;
 
 function isUnseenKick(error: unknown): boolean {
@@ -60,11 +61,12 @@ export async function analyzeClip(
     if (ball.isMissing) throw new ClipRefusedError('no_ball');
     if (ball.hasEmptyLaunchSpot) throw new ClipRefusedError('punt');
   }
-  const checks = measureChecks(steadyKick, ball);
+  const correctedKick = correctKick(steadyKick);
+  const checks = measureChecks(correctedKick, ball);
   throwIfCancelled(signal);
   const measurements = { foot: kick.foot, eventsMs: kick.eventsMs, ...checks };
   const frames = buildPoseFrames(
-    kick,
+    convertKickToVideo(correctedKick, camera),
     timestampsMs,
     listPhases(measurements, timestampsMs),
     camera.rollDeg,

@@ -1,38 +1,45 @@
-// Usage: npm run fit -- [template] [events] [form]
+// Usage: npm run fit -- [template] [events] [legs] [form]
 // Refits every fitted number from data/, and prints the accuracy on takes that were left out.
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { calibrateFormModel } from './calibrateFormModel';
 import { createRandom } from './createRandom';
-import type { Dataset } from './dataset/Dataset';
+import type { Dataset, KickMotion } from './dataset/Dataset';
 import { readDatasetPart, splitHeldOut } from './dataset/datasetFiles';
 import { createKickSimulator } from './examples/createKickSimulator';
 import { listEventExamples } from './examples/eventExamples';
-import { labelRenderedKick, type LabelledKick } from './examples/LabelledKick';
+import { labelRenderedKick, type LabelledKick, type LabelledRender } from './examples/LabelledKick';
 import { fitEventModel } from './fitEventModel';
 import { fitFormNetworks, LEFT_OUT_TAKES } from './fitFormNetworks';
+import { fitLegModel } from './fitLegModel';
 import { fitTemplate } from './fitTemplate';
+import { scoreLegs } from './scoreLegs';
 import { fitErrorFraction, listTrials, scoreCheck, scoreVerdicts, type Trial } from './scoreTrials';
+import { loadTrainingBackend } from './trainNetwork';
 import { CHECK_KEYS } from '../../schemas/terms';
 import { createRecord } from '../../utils/createRecord';
 import { roundTo } from '../../utils/statistics';
 
 const SEED = 1;
+const COPIES_PER_MOTION = { events: 2, form: 12 };
+const PROJECT_DIRECTORY = join(__dirname, '../..');
+const LEG_MODEL_PATH = 'engine/estimators/fitted/legModel.json';
 
 function writeJson(projectPath: string, value: unknown): void {
-  writeFileSync(join(__dirname, '../..', projectPath), `${JSON.stringify(value)}\n`);
+  writeFileSync(join(PROJECT_DIRECTORY, projectPath), `${JSON.stringify(value)}\n`);
   console.log(`Wrote ${projectPath}`);
 }
 
 function* simulateKicks(
-  { renderedKicks, motions }: Dataset,
-  maxCameraCount = Infinity,
+  renderedKicks: LabelledRender[],
+  motions: KickMotion[],
+  copiesPerMotion: number,
 ): Iterable<LabelledKick> {
   const simulateKick = createKickSimulator(renderedKicks, createRandom(SEED + 1));
   for (const motion of motions) {
-    for (const camera of motion.cameras.slice(0, maxCameraCount))
-      yield simulateKick(motion, camera);
+    for (let index = 0; index < copiesPerMotion; index++)
+      yield simulateKick(motion, motion.cameras[index % motion.cameras.length]);
   }
 }
 
@@ -42,8 +49,21 @@ function refitTemplate(dataset: Dataset): void {
 
 function refitEvents(dataset: Dataset): void {
   const random = createRandom(SEED);
-  const examples = listEventExamples(dataset, simulateKicks(dataset, 2), random);
+  const renderedKicks = dataset.renderedKicks.map((kick) => labelRenderedKick(kick));
+  const simulatedKicks = simulateKicks(renderedKicks, dataset.motions, COPIES_PER_MOTION.events);
+  const examples = listEventExamples(dataset, simulatedKicks, random);
   writeJson('engine/estimators/fitted/eventModel.json', fitEventModel(examples, random));
+}
+
+function refitLegs(dataset: Dataset): void {
+  const { fitted, heldOut } = splitHeldOut(dataset.renderedKicks);
+  const legModel = fitLegModel(fitted, createRandom(SEED));
+  writeJson(LEG_MODEL_PATH, legModel);
+  console.log(`Share of misplaced joints (${heldOut.length} unseen rendered kicks)`);
+  console.table({
+    poseModel: scoreLegs(heldOut.map((kick) => labelRenderedKick(kick))),
+    corrected: scoreLegs(heldOut.map((kick) => labelRenderedKick(kick, legModel))),
+  });
 }
 
 function printAccuracy(title: string, trials: Trial[], errorFraction: number): void {
@@ -54,10 +74,11 @@ function printAccuracy(title: string, trials: Trial[], errorFraction: number): v
 
 function refitForm(dataset: Dataset): void {
   const { fitted, heldOut } = splitHeldOut(dataset.renderedKicks);
+  const legModel = JSON.parse(readFileSync(join(PROJECT_DIRECTORY, LEG_MODEL_PATH), 'utf8'));
   const [fittedKicks, calibrationKicks] = [fitted, heldOut].map((kicks) =>
-    kicks.map(labelRenderedKick),
+    kicks.map((kick) => labelRenderedKick(kick, legModel)),
   );
-  const simulatedKicks = simulateKicks({ ...dataset, renderedKicks: fitted });
+  const simulatedKicks = simulateKicks(fittedKicks, dataset.motions, COPIES_PER_MOTION.form);
   const ensemble = fitFormNetworks(fittedKicks, simulatedKicks, createRandom(SEED));
   const model = calibrateFormModel(ensemble, calibrationKicks, fittedKicks);
   const trials = listTrials(model, calibrationKicks);
@@ -79,13 +100,14 @@ function refitForm(dataset: Dataset): void {
   printAccuracy('Unseen takes, each by one network alone', leftOutTrials, errorFraction);
 }
 
-const STAGES = { template: refitTemplate, events: refitEvents, form: refitForm };
+const STAGES = { template: refitTemplate, events: refitEvents, legs: refitLegs, form: refitForm };
 
-function runFit(stageNames: string[]): void {
+async function runFit(stageNames: string[]): Promise<void> {
   if (!stageNames.every((name) => name in STAGES)) {
     console.error(`Usage: npm run fit -- [${Object.keys(STAGES).join('] [')}]`);
     process.exit(2);
   }
+  await loadTrainingBackend();
   const dataset = {
     renderedKicks: splitHeldOut(readDatasetPart('renderedKicks')).fitted,
     renderedNonKicks: splitHeldOut(readDatasetPart('renderedNonKicks')).fitted,
@@ -98,4 +120,4 @@ function runFit(stageNames: string[]): void {
   }
 }
 
-runFit(process.argv.slice(2));
+void runFit(process.argv.slice(2));

@@ -5,6 +5,7 @@ import { perturbFormExample, type FormExample } from './examples/formExamples';
 import type { LabelledKick } from './examples/LabelledKick';
 import { computeAbsoluteErrorSlope, fitFeatureScaling, fitNetwork } from './fitNetwork';
 import { standardizeFeatures, type Ensemble } from '../../engine/estimators/Ensemble';
+import { SUMMARY_FEATURE_COUNT } from '../../engine/estimators/viewFeatures';
 
 /** Each network leaves out one take of each performer, so that they disagree on unseen motion. */
 export const LEFT_OUT_TAKES = [
@@ -13,8 +14,11 @@ export const LEFT_OUT_TAKES = [
   ['10_06', '74_03'],
   ['11_01', '74_06'],
 ];
-const HIDDEN_SIZES = [64, 64];
-const STEP_COUNT = 4500;
+const HIDDEN_SIZES = [96, 96];
+const STEP_COUNT = 11000;
+const WEIGHT_DECAY = 0.3;
+/** In leg lengths. Without it, a network relies on details that differ between copies of a video. */
+const FEATURE_NOISE = 0.035;
 const COPIES_PER_RENDERED_KICK = 6;
 /** The share of each batch. The other examples are simulated. */
 const RENDERED_SHARE = 0.2;
@@ -70,6 +74,9 @@ export function fitFormNetworks(
       {
         hiddenSizes: HIDDEN_SIZES,
         stepCount: STEP_COUNT,
+        weightDecay: WEIGHT_DECAY,
+        summaryFeatureCount: SUMMARY_FEATURE_COUNT,
+        featureNoises: scaling.featureDeviations.map((deviation) => FEATURE_NOISE / deviation),
         drawExample: () =>
           random.drawItem(random.drawBoolean(RENDERED_SHARE) ? keptRendered : keptSimulated),
         outputMeans: [

@@ -1,9 +1,14 @@
+import { tensor2d } from '@tensorflow/tfjs-core';
 import { Matrix } from 'ml-matrix';
 
 import type { Random } from './createRandom';
-import { trainNetwork, type Batch, type Layer } from './trainNetwork';
-import type { FeatureScaling, Network, Neuron } from '../../engine/estimators/Ensemble';
-import { SUMMARY_FEATURE_COUNT } from '../../engine/estimators/viewFeatures';
+import { trainNetwork, type Batch, type TrainedNeuron, type Training } from './trainNetwork';
+import {
+  standardizeFeatures,
+  type FeatureScaling,
+  type Network,
+  type Neuron,
+} from '../../engine/estimators/Ensemble';
 import { clamp } from '../../utils/clamp';
 
 export interface Example {
@@ -11,11 +16,14 @@ export interface Example {
   targets: number[];
 }
 
-interface NetworkProblem {
+interface NetworkProblem extends Pick<Training, 'stepCount' | 'weightDecay'> {
   hiddenSizes: number[];
-  stepCount: number;
   /** Its features are standardised. */
   drawExample(): Example;
+  /** This many features at the start are amplified, and never dropped out. */
+  summaryFeatureCount: number;
+  /** For each feature, the standard deviation of the noise that every draw adds to it. */
+  featureNoises?: number[];
   /** The typical value and spread of each output, in its own unit. */
   outputMeans: number[];
   outputDeviations: number[];
@@ -51,53 +59,63 @@ export function fitFeatureScaling(examples: Example[]): FeatureScaling {
   };
 }
 
-function quantizeLayer({ weights, biases }: Layer): Neuron[] {
-  return biases.getRow(0).map((bias, index) => {
-    const values = weights.getColumn(index);
-    const scale = roundSignificant(Math.max(...values.map(Math.abs)) / MAX_QUANTIZED_WEIGHT);
-    return {
-      weights: values.map((value) => Math.round(value / scale)),
-      scale,
-      bias: roundSignificant(bias),
-    };
-  });
+export function standardizeExample<Item extends Example>(
+  scaling: FeatureScaling,
+  example: Item,
+): Item {
+  return { ...example, features: standardizeFeatures(scaling, example.features) };
+}
+
+function quantizeNeuron({ weights, bias }: TrainedNeuron): Neuron {
+  const scale = roundSignificant(Math.max(...weights.map(Math.abs)) / MAX_QUANTIZED_WEIGHT);
+  return {
+    weights: weights.map((weight) => Math.round(weight / scale)),
+    scale,
+    bias: roundSignificant(bias),
+  };
 }
 
 export function fitNetwork(problem: NetworkProblem, random: Random): Network {
-  const { drawExample, outputMeans, outputDeviations } = problem;
-  const gains = drawExample().features.map((_, index) =>
-    index < SUMMARY_FEATURE_COUNT ? SUMMARY_FEATURE_GAIN : 1,
-  );
+  const { drawExample, summaryFeatureCount, featureNoises, outputMeans, outputDeviations } =
+    problem;
+  const featureCount = drawExample().features.length;
+  const convertOutput = (standardizedOutput: number, index: number): number =>
+    standardizedOutput * outputDeviations[index] + outputMeans[index];
+
+  function drawInput(feature: number, column: number): number {
+    if (column < summaryFeatureCount) return feature * SUMMARY_FEATURE_GAIN;
+    if (random.drawBoolean(DROPOUT_PROBABILITY)) return 0;
+    // Uniform noise takes a tenth of the time of normal noise.
+    const maxNoise = Math.sqrt(3) * (featureNoises?.[column] ?? 0);
+    return (feature + random.drawUniform(-maxNoise, maxNoise)) / (1 - DROPOUT_PROBABILITY);
+  }
 
   function drawBatch(): Batch {
     const examples = Array.from({ length: BATCH_SIZE }, drawExample);
-    const inputs = Matrix.zeros(BATCH_SIZE, gains.length);
+    const inputs = new Float32Array(BATCH_SIZE * featureCount);
     for (const [row, { features }] of examples.entries()) {
-      for (let column = 0; column < features.length; column++) {
-        if (column < SUMMARY_FEATURE_COUNT)
-          inputs.set(row, column, features[column] * SUMMARY_FEATURE_GAIN);
-        else if (!random.drawBoolean(DROPOUT_PROBABILITY))
-          inputs.set(row, column, features[column] / (1 - DROPOUT_PROBABILITY));
-      }
+      for (let column = 0; column < featureCount; column++)
+        inputs[row * featureCount + column] = drawInput(features[column], column);
     }
-    function computeLossGradient(standardizedOutputs: Matrix): Matrix {
-      const outputs = standardizedOutputs
-        .clone()
-        .mulRowVector(outputDeviations)
-        .addRowVector(outputMeans);
-      return new Matrix(
-        examples.map(({ targets }, row) => problem.computeLossSlopes(outputs.getRow(row), targets)),
-      );
-    }
-    return { inputs, computeLossGradient };
+    return {
+      inputs: tensor2d(inputs, [BATCH_SIZE, featureCount]),
+      computeLossGradient: (outputRows) =>
+        examples.map(({ targets }, row) =>
+          problem.computeLossSlopes(outputRows[row].map(convertOutput), targets),
+        ),
+    };
   }
 
-  const sizes = [gains.length, ...problem.hiddenSizes, outputMeans.length];
-  const layers = trainNetwork(sizes, problem.stepCount, drawBatch, random);
+  const sizes = [featureCount, ...problem.hiddenSizes, outputMeans.length];
+  const layers = trainNetwork({ ...problem, sizes, drawBatch }, random);
   // The engine applies no gain and no output scaling, so both are folded into the weights.
-  const outputLayer = layers[layers.length - 1];
-  layers[0].weights.mulColumnVector(gains);
-  outputLayer.weights.mulRowVector(outputDeviations);
-  outputLayer.biases.mulRowVector(outputDeviations).addRowVector(outputMeans);
-  return layers.map(quantizeLayer);
+  for (const { weights } of layers[0]) {
+    for (let column = 0; column < summaryFeatureCount; column++)
+      weights[column] *= SUMMARY_FEATURE_GAIN;
+  }
+  for (const [index, neuron] of layers[layers.length - 1].entries()) {
+    neuron.weights = neuron.weights.map((weight) => weight * outputDeviations[index]);
+    neuron.bias = convertOutput(neuron.bias, index);
+  }
+  return layers.map((neurons) => neurons.map(quantizeNeuron));
 }

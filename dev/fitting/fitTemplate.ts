@@ -34,7 +34,7 @@ const ARM_FEATURES = ['armReach', 'armHeight', 'wristSeparation'];
 const STRAIGHT_ON_ARM_SWING = 0.45;
 
 /** All of `items` together weigh `totalWeight` at each time. */
-function listObservations(
+function listWeightedPoses(
   items: { track: Track }[],
   totalWeight: number,
   foot: Foot = 'right',
@@ -109,18 +109,18 @@ export function fitTemplate({
   const selectKicks = (style: KickStyle): RenderedKick[] =>
     renderedKicks.filter(({ truth }) => truth.style === style);
   const soccer = fitKickDistributions([
-    ...listObservations(selectKicks('soccer'), 1),
-    ...listObservations(realKicks, REAL_KICK_WEIGHT),
+    ...listWeightedPoses(selectKicks('soccer'), 1),
+    ...listWeightedPoses(realKicks, REAL_KICK_WEIGHT),
   ]);
   const straightOn = fitKickDistributions([
-    ...listObservations(selectKicks('straight_on'), 1),
-    ...listObservations(selectKicks('soccer'), SOCCER_WEIGHT_IN_STRAIGHT_ON),
+    ...listWeightedPoses(selectKicks('straight_on'), 1),
+    ...listWeightedPoses(selectKicks('soccer'), SOCCER_WEIGHT_IN_STRAIGHT_ON),
   ]);
   // Kicks are part of it, with either foot: otherwise any vigorous pose would match a kick.
   const background = fitDistribution(
     FEET.flatMap((foot) => [
-      ...listObservations(renderedNonKicks, 1, foot),
-      ...listObservations([...realNonKicks, ...realKicks], REAL_BACKGROUND_WEIGHT, foot),
+      ...listWeightedPoses(renderedNonKicks, 1, foot),
+      ...listWeightedPoses([...realNonKicks, ...realKicks], REAL_BACKGROUND_WEIGHT, foot),
     ]),
   );
   const kicks = {

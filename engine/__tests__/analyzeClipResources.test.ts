@@ -1,6 +1,7 @@
 import { createScriptedClip, getKickPose } from './scriptedClip';
 import { CancelledError } from '../../utils/cancellation';
 import { analyzeClip } from '../analyzeClip';
+import { listSparseFrames } from '../kick/framePlan';
 
 // The ball reads an uncounted clip: it has a frame budget of its own, which its own tests hold.
 jest.mock('../ball/followBall', () => {
@@ -31,6 +32,15 @@ test.each([
   });
   await analyzeClip(poseEstimator, frameSource);
   expect(counts.decoded).toBeLessThanOrEqual(limit);
+});
+
+test('a straight-on kicker who stands still costs no frame beyond the sparse pass', async () => {
+  const { poseEstimator, frameSource, counts } = createScriptedClip({
+    listPoses: () => [getKickPose(1800)],
+  });
+  const analysis = analyzeClip(poseEstimator, frameSource, { style: 'straight_on' });
+  await expect(analysis).rejects.toMatchObject({ code: 'no_kick' });
+  expect(counts.decoded).toBe(listSparseFrames(frameSource.timestampsMs).length);
 });
 
 test.each([2000, 10_000])('at most two frames are alive in a trim of %i ms', async (durationMs) => {

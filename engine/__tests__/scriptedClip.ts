@@ -29,9 +29,11 @@ export function createLandmark(x, y, fields = {}) {
 
 /** Still before the sample's first frame and after its last. */
 export function getKickPose(tMs, { isArmWide = false } = {}) {
-  // The recorded joints have no arms: the left one swings out before contact, as in the clip.
+  // The recorded joints have no arms. As in the clip, both swing out before contact, and the left
+  // one crosses the body after it.
   const reachPx =
     (isArmWide ? 110 : 75) * computeGaussianWeight(tMs - TRUE_EVENTS_MS.drive_step, 130);
+  const crossingPx = 45 * computeGaussianWeight(tMs - TRUE_EVENTS_MS.contact - 280, 170);
   const row = JOINT_ROWS[findNearestIndex(TRUE_TIMES_MS, tMs)];
   const readCell = (columnName) => Number(row[COLUMN_NAMES.indexOf(columnName)]);
   const readLandmark = (name, offsetX = 0, offsetY = 0) =>
@@ -45,8 +47,8 @@ export function getKickPose(tMs, { isArmWide = false } = {}) {
   const nose = readLandmark('left_shoulder', 35, -40);
   return {
     nose,
-    left: readSide('left', -15 - reachPx, 100 - 0.7 * reachPx),
-    right: readSide('right', 15),
+    left: readSide('left', -15 - reachPx + crossingPx, 100 - 0.85 * reachPx - 0.7 * crossingPx),
+    right: readSide('right', 15 + 0.5 * reachPx),
   };
 }
 
@@ -70,6 +72,13 @@ export function swapLegs({ nose, left, right }) {
   const joinSide = (trunk, leg) =>
     createSide((joint) => (LEG_JOINTS.includes(joint) ? leg : trunk)[joint]);
   return { nose, left: joinSide(left, right), right: joinSide(right, left) };
+}
+
+/** The heatmaps peak at the landmarks, and at `pose.faintAnkle` if there is one. */
+export function addCandidates(pose) {
+  const { left, right, faintAnkle } = pose;
+  const ankle = [left.ankle, right.ankle, ...(faintAnkle ? [faintAnkle] : [])];
+  return { ...pose, candidates: { knee: [left.knee, right.knee], ankle } };
 }
 
 function getRegion({ left, right }) {
@@ -112,7 +121,9 @@ export function createScriptedClip({
       const pose = poses.find(
         (other) => computeDistance(getRegion(other).center, center) < sidePx / 4,
       );
-      return pose ? { pose, presence: 1, region: getRegion(pose) } : { presence: 0 };
+      return pose
+        ? { pose: addCandidates(pose), presence: 1, region: getRegion(pose) }
+        : { presence: 0 };
     },
   });
   return { frameSource, poseEstimator, counts };

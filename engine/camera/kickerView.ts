@@ -25,7 +25,7 @@ const MIN_OBLIQUE_STRIDE_WIDTH = 0.9;
 /** From behind at an angle the upswing measures about 0.4, and from the side about 1. */
 const MIN_SIDE_UPSWING_WIDTH = 0.65;
 /** A runner's stride stays under this template score. */
-const MIN_KICK_LIKE_SCORE = 3;
+const MIN_KICK_LIKE_SCORE = 4;
 const MAX_FRONT_SHOULDER_WIDTH = -0.15;
 
 function measureCues({ track, match: { contactMs } }: KickCandidate): ViewCues {

@@ -1,26 +1,25 @@
 import type { Camera } from './Camera';
-import type { TrackedFrame, TrackedKick } from '../kick/TrackedKick';
-import { createSide, type Landmark } from '../pose/Pose';
+import { mapFrameLandmarks, type TrackedFrame, type TrackedKick } from '../kick/TrackedKick';
 
 /** A kick whose landmarks are in the camera's steady frame. */
 export interface LevelKick extends TrackedKick {
   rollErrorDeg: number;
 }
 
-function levelFrame(frame: TrackedFrame, camera: Camera): TrackedFrame {
-  const convertLandmark = (landmark: Landmark): Landmark => ({
+function convertFrame(frame: TrackedFrame, convertPoint: Camera['convertToSteady']): TrackedFrame {
+  return mapFrameLandmarks(frame, (landmark) => ({
     ...landmark,
-    ...camera.convertToSteady(landmark, frame.tMs),
-  });
-  return {
-    ...frame,
-    nose: convertLandmark(frame.nose),
-    plant: createSide((joint) => convertLandmark(frame.plant[joint])),
-    kicking: createSide((joint) => convertLandmark(frame.kicking[joint])),
-  };
+    ...convertPoint(landmark, frame.tMs),
+  }));
 }
 
 export function levelKick(kick: TrackedKick, camera: Camera): LevelKick {
-  const frames = kick.frames.map((frame) => levelFrame(frame, camera));
+  const frames = kick.frames.map((frame) => convertFrame(frame, camera.convertToSteady));
   return { ...kick, frames, rollErrorDeg: camera.rollErrorDeg };
+}
+
+/** The inverse of `levelKick`. */
+export function convertKickToVideo(kick: LevelKick, camera: Camera): TrackedKick {
+  const frames = kick.frames.map((frame) => convertFrame(frame, camera.convertToVideo));
+  return { ...kick, frames };
 }

@@ -11,7 +11,7 @@ import type { LevelKick } from '../camera/levelKick';
 import { estimateForm } from '../estimators/estimateForm';
 import FORM_MODEL from '../estimators/fitted/formModel.json';
 import { createKickView } from '../estimators/kickView';
-import { computeViewFeatures } from '../estimators/viewFeatures';
+import { computeFormFeatures } from '../estimators/viewFeatures';
 
 /** Stored with each kick. Raise it in a release that changes the measured values. */
 const ENGINE_VERSION = 2;
@@ -25,7 +25,7 @@ export function measureChecks(
   ball: Pick<BallAnalysis, 'base' | 'isMissing'>,
 ): Checks {
   const view = createKickView(frames, { foot, contactMs: eventsMs.contact }, ball.base);
-  const estimates = estimateForm(FORM_MODEL, computeViewFeatures(view));
+  const estimates = estimateForm(FORM_MODEL, computeFormFeatures(view));
   const conditions = {
     isBallMissing: ball.isMissing,
     isNovel: estimates.novelty > FORM_MODEL.maxNovelty,

@@ -27,6 +27,19 @@ export interface KickView {
   ballBase: Point | null;
 }
 
+interface ViewOrigin {
+  foot: Foot;
+  contactMs: number;
+  timeScale?: number;
+}
+
+/** From the clip's time and image coordinates to those of a `KickView`. */
+export interface ViewConverter {
+  legLengthPx: number;
+  convertPoint(pixel: ViewPoint): ViewPoint;
+  convertFrame(pixelFrame: BodyFrame): BodyFrame;
+}
+
 /** Trunk, plant thigh and plant shank, as the pose model draws them, in leg lengths. */
 const STANCE_LENGTH = 1.4;
 const STANCE_WINDOW = { centerMs: 30, spreadMs: 170 };
@@ -70,9 +83,8 @@ function measureStanceLength(body: Body): number {
 }
 
 /** From 0, when the kicking ankle is drawn on the plant leg, to 1, when it is clear of it. */
-function measureFootSeparation({ plant, kicking }: Body, tMs: number, legLengthPx: number): number {
-  const measureDistance = (point: Point): number =>
-    computeDistance(point, kicking.ankle) / legLengthPx;
+function measureFootSeparation({ tMs, plant, kicking }: BodyFrame): number {
+  const measureDistance = (point: Point): number => computeDistance(point, kicking.ankle);
   const shankSeparations = (tMs > FOOT_PASSED_MS ? SHANK_FRACTIONS : []).map(
     (fraction) =>
       measureDistance(interpolatePoint(plant.ankle, plant.knee, fraction)) /
@@ -81,22 +93,21 @@ function measureFootSeparation({ plant, kicking }: Body, tMs: number, legLengthP
   return Math.min(1, measureDistance(plant.ankle) / DISTINCT_ANKLE_DISTANCE, ...shankSeparations);
 }
 
-/** `pixelFrames` and `ballBasePx` are in image coordinates. */
-export function createKickView(
+/** `pixelFrames` are in image coordinates. */
+export function createViewConverter(
   pixelFrames: BodyFrame[],
-  { foot, contactMs, timeScale = 1 }: { foot: Foot; contactMs: number; timeScale?: number },
-  ballBasePx: Point | null = null,
-): KickView {
-  const getTimeMs = ({ tMs }: BodyFrame): number => (tMs - contactMs) / timeScale;
+  { foot, contactMs, timeScale = 1 }: ViewOrigin,
+): ViewConverter {
+  const convertTime = (tMs: number): number => (tMs - contactMs) / timeScale;
   const stanceLengths = pixelFrames.map((frame) => ({
-    tMs: getTimeMs(frame),
+    tMs: convertTime(frame.tMs),
     value: measureStanceLength(frame),
     weight: 1,
   }));
   const legLengthPx = computeLocalMean(stanceLengths, STANCE_WINDOW) / STANCE_LENGTH;
   const [originX, originY] = (['x', 'y'] as const).map((axis) => {
     const positions = pixelFrames.map((frame) => ({
-      tMs: getTimeMs(frame),
+      tMs: convertTime(frame.tMs),
       value: frame.plant.ankle[axis],
       weight: getPointWeight(frame.plant.ankle),
     }));
@@ -104,19 +115,33 @@ export function createKickView(
   });
 
   const direction = foot === 'right' ? 1 : -1;
-  const convertPixel = ({ x, y }: Point): Point => ({
+  const convertPoint = ({ x, y, heatmapPeak }: ViewPoint): ViewPoint => ({
     x: (direction * (x - originX)) / legLengthPx,
     y: (originY - y) / legLengthPx,
+    heatmapPeak,
   });
-  const frames = pixelFrames.map((frame) => {
-    const footPeakFactor = measureFootSeparation(frame, getTimeMs(frame), legLengthPx) ** 2;
-    const { plant, kicking } = createBody((side, joint) => {
-      const pixel = frame[side][joint];
-      const { x, y } = convertPixel(pixel);
-      const isKickingFoot = side === 'kicking' && (joint === 'ankle' || joint === 'foot_index');
-      return { x, y, heatmapPeak: pixel.heatmapPeak * (isKickingFoot ? footPeakFactor : 1) };
-    });
-    return { tMs: getTimeMs(frame), plant, kicking };
-  });
-  return { frames, ballBase: ballBasePx && convertPixel(ballBasePx) };
+  function convertFrame(frame: BodyFrame): BodyFrame {
+    const { plant, kicking } = createBody((side, joint) => convertPoint(frame[side][joint]));
+    return { tMs: convertTime(frame.tMs), plant, kicking };
+  }
+  return { legLengthPx, convertPoint, convertFrame };
+}
+
+/** `pixelFrames` and `ballBasePx` are in image coordinates. */
+export function createKickView(
+  pixelFrames: BodyFrame[],
+  origin: ViewOrigin,
+  ballBasePx: Point | null = null,
+): KickView {
+  const { convertFrame, convertPoint } = createViewConverter(pixelFrames, origin);
+  const frames = pixelFrames.map(convertFrame);
+  for (const frame of frames) {
+    const footPeakFactor = measureFootSeparation(frame) ** 2;
+    frame.kicking.ankle.heatmapPeak *= footPeakFactor;
+    frame.kicking.foot_index.heatmapPeak *= footPeakFactor;
+  }
+  return {
+    frames,
+    ballBase: ballBasePx && convertPoint({ ...ballBasePx, heatmapPeak: 1 }),
+  };
 }

@@ -56,7 +56,7 @@ const MAX_RELIABILITY = 0.85;
 const GUESS_DENSITY = { above: 0.25, below: 1.15, spread: 0.075 };
 const NORMAL_DENSITY_SCALE = Math.sqrt(2 * Math.PI);
 
-function listObservations(frames: BodyFrame[], phase: SwingPhase): Observation[] {
+function listAnkleObservations(frames: BodyFrame[], phase: SwingPhase): Observation[] {
   const { midpoint, spread } = RELIABLE_HEATMAP_PEAK;
   const observations = frames.map(({ tMs, kicking: { ankle } }) => ({
     tMs: phase.timeDirection * tMs,
@@ -111,7 +111,7 @@ export function estimateSwingPeak(
     weight: getPointWeight(ankle),
   }));
   const startHeight = computeLocalMean(heights, CONTACT_WINDOW);
-  const observations = listObservations(frames, phase);
+  const observations = listAnkleObservations(frames, phase);
 
   const posteriors = PEAK_HEIGHTS.map(() => 0);
   for (const riseMs of phase.riseDurationsMs) {

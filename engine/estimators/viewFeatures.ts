@@ -33,7 +33,10 @@ const MIN_JOINT_HEIGHT = -0.3;
 const TYPICAL_BALL_BASE = { x: 0.4, y: -0.1 };
 const ORIGIN = { x: 0, y: 0 };
 
-/** `computeViewFeatures` starts with this many values that describe the whole kick. */
+/** Later, one kicker skips and another walks on, and the checks must not depend on which. */
+const PLANT_END_MS = 200;
+
+/** The features start with this many values that describe the whole kick. */
 export const SUMMARY_FEATURE_COUNT = 8;
 
 /** A heavy-tailed window, so that a joint seen in a nearby frame outweighs a guessed one. */
@@ -56,7 +59,7 @@ function sampleBody(frames: BodyFrame[], sampleMs: number): Body {
   });
 }
 
-function listBodyFeatures(body: Body): number[] {
+function listBodyFeatures(body: Body, includesPlantLeg: boolean): number[] {
   const { plant, kicking } = body;
   const [shoulders, hips] = [computeCenter(body, 'shoulder'), computeCenter(body, 'hip')];
   const features = [computeDistance(hips, shoulders)];
@@ -65,7 +68,8 @@ function listBodyFeatures(body: Body): number[] {
   addVector(hips, shoulders);
   addVector(plant.shoulder, kicking.shoulder);
   addVector(plant.hip, kicking.hip);
-  for (const { hip, knee, ankle, foot_index: toe } of [plant, kicking]) {
+  const legs = includesPlantLeg ? [plant, kicking] : [kicking];
+  for (const { hip, knee, ankle, foot_index: toe } of legs) {
     addVector(ORIGIN, ankle);
     addVector(hip, knee);
     addVector(knee, ankle);
@@ -89,7 +93,10 @@ function listPeakHeights(frames: BodyFrame[]): number[] {
   );
 }
 
-export function computeViewFeatures({ frames: allFrames, ballBase }: KickView): number[] {
+function computeViewFeatures(
+  { frames: allFrames, ballBase }: KickView,
+  plantLegEndMs: number,
+): number[] {
   const nearFrames = selectBetween(allFrames, FEATURE_START_MS, FEATURE_END_MS);
   const frames = nearFrames.length > 0 ? nearFrames : allFrames;
   const backswing = estimateSwingPeak(frames, BACKSWING);
@@ -107,6 +114,14 @@ export function computeViewFeatures({ frames: allFrames, ballBase }: KickView): 
     swingFrameCount,
   ].concat(
     listPeakHeights(frames),
-    ...SAMPLE_TIMES_MS.map((tMs) => listBodyFeatures(sampleBody(frames, tMs))),
+    ...SAMPLE_TIMES_MS.map((tMs) => listBodyFeatures(sampleBody(frames, tMs), tMs < plantLegEndMs)),
   );
+}
+
+export function computeEventFeatures(view: KickView): number[] {
+  return computeViewFeatures(view, Infinity);
+}
+
+export function computeFormFeatures(view: KickView): number[] {
+  return computeViewFeatures(view, PLANT_END_MS);
 }

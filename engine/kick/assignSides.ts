@@ -73,6 +73,7 @@ export function assignSides(track: Track, match: KickHypothesis): TrackedFrame[]
       nose: pose.nose,
       plant: createSide((joint) => (isSwapped(joint) ? kicking : plant)[joint]),
       kicking: createSide((joint) => (isSwapped(joint) ? plant : kicking)[joint]),
+      candidates: pose.candidates,
     };
   });
 }

@@ -1,12 +1,13 @@
 import type { KickCandidate } from './findCandidates';
 import { findEvents } from './findEvents';
-import { listWindowFrames, type FrameWindow } from './framePlan';
+import { listWindowFrames, MEASURING_WINDOWS, SCREENING_WINDOWS } from './framePlan';
 import { computeKickEvidence, SCORE_TEMPERATURE } from './kickEvidence';
 import { matchTemplate, type KickMatch } from './matchTemplate';
 import { FEET, type EventKey } from '../../schemas/terms';
 import { computeWeightedMean, findMaxBy } from '../../utils/statistics';
 import type { AnalyzeOptions } from '../KickEngine';
 import type { ClipReader } from '../tracking/ClipReader';
+import { measureFrame } from '../tracking/measureFrame';
 import { refineTrack } from '../tracking/refineTrack';
 
 export type KickerHints = Pick<AnalyzeOptions, 'expectedFoot' | 'style'>;
@@ -58,16 +59,37 @@ export function examineTrack(
   );
 }
 
-/** Infers the frames of `windows` around a candidate, then examines it. */
-export async function examineCandidate(
+/** The model sees every kick as right-footed, so that its errors are the same for both feet. */
+export function needsMirror({ foot }: KickMatch): boolean {
+  return foot === 'left';
+}
+
+/** Infers the few frames that tell most strides from a kick, then examines the candidate. */
+export async function screenCandidate(
   clip: ClipReader,
   candidate: KickCandidate,
-  windows: FrameWindow[],
   hints?: KickerHints,
 ): Promise<Examination> {
   const { track, match } = candidate;
-  const frameIndices = listWindowFrames(clip.timestampsMs, match, windows);
-  // The model sees every kick as right-footed, so that its errors are the same for both feet.
-  await refineTrack(clip, track, frameIndices, match.foot === 'left');
+  const frameIndices = listWindowFrames(clip.timestampsMs, match, SCREENING_WINDOWS);
+  await refineTrack(clip, track, frameIndices, needsMirror(match));
+  return examineTrack(candidate, hints);
+}
+
+/** Infers the frames that the events and checks are read from, then examines the candidate. */
+export async function measureCandidate(
+  clip: ClipReader,
+  candidate: KickCandidate,
+  hints?: KickerHints,
+): Promise<Examination> {
+  const { track, match } = candidate;
+  const isTracked = (index: number): boolean =>
+    track.some(({ frameIndex }) => frameIndex === index);
+  // A short budget goes first to the frames that the track lacks.
+  const frameIndices = listWindowFrames(clip.timestampsMs, match, MEASURING_WINDOWS)
+    .sort((a, b) => Number(isTracked(a)) - Number(isTracked(b)) || a - b)
+    .slice(0, clip.getRemainingCount())
+    .sort((a, b) => a - b);
+  await clip.readFrames(frameIndices, (frame) => measureFrame(track, frame, needsMirror(match)));
   return examineTrack(candidate, hints);
 }

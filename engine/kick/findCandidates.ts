@@ -1,6 +1,8 @@
 import { matchTemplate, type KickMatch } from './matchTemplate';
 import type { KickStyle } from '../../schemas/terms';
+import { selectBetween } from '../../utils/timeSeries';
 import { getLastSample, type Track } from '../tracking/Track';
+import { computeAnkleTravel } from '../tracking/trackMotion';
 
 export interface KickCandidate {
   track: Track;
@@ -14,9 +16,18 @@ const MIN_SEPARATION_MS = 200;
 export const MIN_KICK_INTERVAL_MS = 900;
 /** Running, marching, pitching and dancing stay under this soccer-style score. */
 const CERTAIN_SCORE = 13;
+/** In region sides, within `SWING_RADIUS_MS` of contact. */
+const MIN_SWING_TRAVEL = 0.06;
+const SWING_RADIUS_MS = 450;
 
 export function isCertain({ match }: KickCandidate): boolean {
   return match.style === 'soccer' && match.score >= CERTAIN_SCORE;
+}
+
+/** A person who stands still can fit the straight-on template better than a kick does. */
+export function isAtRest({ track, match: { contactMs } }: KickCandidate): boolean {
+  const samples = selectBetween(track, contactMs - SWING_RADIUS_MS, contactMs + SWING_RADIUS_MS);
+  return samples.every((sample) => computeAnkleTravel(samples[0], sample) < MIN_SWING_TRAVEL);
 }
 
 function isSameMovement(a: KickCandidate, b: KickCandidate): boolean {

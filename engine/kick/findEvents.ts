@@ -5,13 +5,11 @@ import { clamp } from '../../utils/clamp';
 import { estimateEvents, type EventEstimates } from '../estimators/estimateEvents';
 import EVENT_MODEL from '../estimators/fitted/eventModel.json';
 import { createKickView } from '../estimators/kickView';
-import { computeViewFeatures } from '../estimators/viewFeatures';
+import { computeEventFeatures } from '../estimators/viewFeatures';
 import type { Track } from '../tracking/Track';
 
-export interface KickEvents {
+export interface KickEvents extends Pick<EventEstimates, 'kickLogit' | 'slowMotionLogit'> {
   eventsMs: Record<EventKey, number>;
-  /** The log-odds that the legs make a kick with the hypothesis's foot. */
-  kickLogit: number;
 }
 
 /** The network is fitted to contact times that are no further off than this. */
@@ -24,7 +22,7 @@ export function findEvents(track: Track, hypothesis: KickHypothesis): KickEvents
   function estimateAround(contactMs: number): EventEstimates {
     const centered = { foot, timeScale, contactMs };
     const view = createKickView(assignSides(track, centered), centered);
-    const estimates = estimateEvents(EVENT_MODEL, computeViewFeatures(view));
+    const estimates = estimateEvents(EVENT_MODEL, computeEventFeatures(view));
     const correctionMs = clamp(estimates.contactMs, -MAX_CORRECTION_MS, MAX_CORRECTION_MS);
     return { ...estimates, contactMs: contactMs + correctionMs * timeScale };
   }
@@ -37,6 +35,7 @@ export function findEvents(track: Track, hypothesis: KickHypothesis): KickEvents
     Math.max(0, Math.round(estimates.contactMs - leadMs * timeScale));
   return {
     kickLogit: estimates.kickLogit,
+    slowMotionLogit: estimates.slowMotionLogit,
     eventsMs: {
       drive_step: getTimeMs(driveStepLeadMs),
       backswing: getTimeMs(backswingLeadMs),

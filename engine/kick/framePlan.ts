@@ -5,7 +5,7 @@ import type { Track } from '../tracking/Track';
 import { computeAnkleTravel } from '../tracking/trackMotion';
 
 /** Frames at a fixed interval, between two times from contact. */
-export interface FrameWindow {
+interface FrameWindow {
   startMs: number;
   endMs: number;
   intervalMs: number;
@@ -18,7 +18,7 @@ const DENSE_INTERVAL_MS = SPARSE_INTERVAL_MS / 6;
 
 /** Enough to tell most strides from a kick. */
 export const SCREENING_WINDOWS = [{ startMs: -150, endMs: 150, intervalMs: MEDIUM_INTERVAL_MS }];
-/** What the events and checks are measured on, the most important first. */
+/** What the events and checks are measured on. */
 export const MEASURING_WINDOWS = [
   { startMs: -235, endMs: 170, intervalMs: DENSE_INTERVAL_MS },
   { startMs: 170, endMs: 470, intervalMs: MEDIUM_INTERVAL_MS },

@@ -60,7 +60,7 @@ function computeLogDensity(values: number[], { means, spreads }: PoseDistributio
   return -Math.log(spreadProduct) - 2.5 * Math.log(tailProduct);
 }
 
-function listObservations(track: Track, foot: Foot): Observation[] {
+function listPoseObservations(track: Track, foot: Foot): Observation[] {
   return track.map((sample, index) => {
     const features = computePoseFeatures(sample, foot);
     const values = POSE_FEATURES.map((feature) => features[feature]);
@@ -98,7 +98,7 @@ function computeScore(
 /** Scores each foot, style, contact time and time scale of `search` against the poses of `track`. */
 export function matchTemplate(track: Track, search: MatchSearch): KickMatch[] {
   return FEET.flatMap((foot) => {
-    const observations = listObservations(track, foot);
+    const observations = listPoseObservations(track, foot);
     return search.timeScales.flatMap((timeScale) =>
       listTimesMs(search.startMs, search.endMs, search.stepMs * timeScale).flatMap((contactMs) =>
         KICK_STYLES.map((style) => {

@@ -18,10 +18,25 @@ export type SideJoint = (typeof SIDE_JOINTS)[number];
 
 export type BodySide = Record<SideJoint, Landmark>;
 
+export const CANDIDATE_JOINTS = ['knee', 'ankle'] as const;
+export type CandidateJoint = (typeof CANDIDATE_JOINTS)[number];
+export const MAX_CANDIDATE_COUNTS: Record<CandidateJoint, number> = { knee: 3, ankle: 4 };
+
+/** The highest peaks of a joint's heatmaps, whichever leg they belong to. */
+export type JointCandidates = Record<CandidateJoint, Landmark[]>;
+
 export interface Pose {
   nose: Landmark;
   left: BodySide;
   right: BodySide;
+  candidates: JointCandidates;
+}
+
+export function mapCandidates(
+  { knee, ankle }: JointCandidates,
+  mapLandmark: (landmark: Landmark) => Landmark,
+): JointCandidates {
+  return { knee: knee.map(mapLandmark), ankle: ankle.map(mapLandmark) };
 }
 
 export function listTrunkAndLegJoints({ left, right }: Pose): Landmark[] {

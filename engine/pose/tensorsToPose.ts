@@ -1,5 +1,12 @@
-import { createSide, type Landmark, type Pose, type SideJoint } from './Pose';
-import { refineWithHeatmap, type HeatmapPoint } from './refineWithHeatmap';
+import { findHeatmapPeaks, refineWithHeatmap, type HeatmapPoint } from './heatmap';
+import {
+  createSide,
+  MAX_CANDIDATE_COUNTS,
+  type CandidateJoint,
+  type Landmark,
+  type Pose,
+  type SideJoint,
+} from './Pose';
 import { createBodyRegion, projectToFrame, type Region } from './Region';
 import { computeSigmoid } from '../../utils/statistics';
 
@@ -53,6 +60,12 @@ export function convertTensorsToPose(
     };
   }
 
+  function listCandidates(joint: CandidateJoint): Landmark[] {
+    return findHeatmapPeaks(heatmap, LEFT_LANDMARK_INDICES[joint])
+      .slice(0, MAX_CANDIDATE_COUNTS[joint])
+      .map((peak) => ({ ...peak, ...projectToFrame(region, peak.x, peak.y), visibility: 1 }));
+  }
+
   // In a mirror, the body's left side looks like a right side.
   const [leftOffset, rightOffset] = region.isMirrored ? [1, 0] : [0, 1];
   return {
@@ -60,6 +73,7 @@ export function convertTensorsToPose(
       nose: readLandmark(NOSE_INDEX),
       left: createSide((joint) => readLandmark(LEFT_LANDMARK_INDICES[joint] + leftOffset)),
       right: createSide((joint) => readLandmark(LEFT_LANDMARK_INDICES[joint] + rightOffset)),
+      candidates: { knee: listCandidates('knee'), ankle: listCandidates('ankle') },
     },
     presence: presence[0],
     region: createBodyRegion(readPoint(HIP_CENTER_INDEX), readPoint(BODY_TOP_INDEX)),

@@ -12,7 +12,11 @@ import { SIDE_JOINTS, type Landmark, type Pose } from '../pose/Pose';
 /** Farther than this from every inferred frame, the kicker was not found. */
 const MAX_INTERPOLATION_MS = 210;
 
-function convertPoseToJoints(pose: Pose, frameSize: Size, isFound: boolean): PoseFrame['joints'] {
+function convertPoseToJoints(
+  pose: Omit<Pose, 'candidates'>,
+  frameSize: Size,
+  isFound: boolean,
+): PoseFrame['joints'] {
   const convertLandmark = (landmark: Landmark): Joint => ({
     x: roundTo(landmark.x / frameSize.width, 4),
     y: roundTo(landmark.y / frameSize.height, 4),

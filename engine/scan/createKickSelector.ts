@@ -6,6 +6,7 @@ import type { Size } from '../FrameSource';
 import { isSwingVisible } from '../kick/bodyVisibility';
 import {
   findCandidates,
+  isAtRest,
   isCertain,
   MIN_KICK_INTERVAL_MS,
   type KickCandidate,
@@ -13,7 +14,7 @@ import {
 import { computePoseFeatures } from '../kick/poseFeatures';
 import type { PeopleTracker } from '../tracking/createPeopleTracker';
 import { omitOutdatedSamples } from '../tracking/Track';
-import { computeAnkleTravel, isCrouching } from '../tracking/trackMotion';
+import { isCrouching } from '../tracking/trackMotion';
 
 interface SelectedKick extends ScannedKick {
   candidate: KickCandidate;
@@ -30,8 +31,6 @@ interface KickSelector {
 const STRIDE_MS = 450;
 /** In leg lengths. From behind, a straight-on kicker's feet are never this far apart. */
 const STRIDE_WIDTH = 1.1;
-/** In region sides. */
-const MIN_SWING_TRAVEL = 0.06;
 /** A walk scores about -3, and a soft kick on the lite model's poses can score under 1. */
 const MIN_CANDIDATE_SCORE = 0;
 /** For a straight-on kicker, whose walk fits their own template with a score of up to 2. */
@@ -62,15 +61,12 @@ function isNear({ match }: KickCandidate, others: KickCandidate[], rangeMs: numb
 /** A holder, a person at rest and a run across the frame can all fit the straight-on template. */
 function isOtherMovement({ track, match }: KickCandidate): boolean {
   const samples = selectBetween(track, match.contactMs - STRIDE_MS, match.contactMs + STRIDE_MS);
-  const isAtRest = samples.every(
-    (sample) => computeAnkleTravel(samples[0], sample) < MIN_SWING_TRAVEL,
-  );
   const isSidewaysRun =
     match.style === 'straight_on' &&
     samples.some(
       (sample) => computePoseFeatures(sample, match.foot).ankleSeparation > STRIDE_WIDTH,
     );
-  return isCrouching(samples) || isAtRest || isSidewaysRun;
+  return isCrouching(samples) || isAtRest({ track, match }) || isSidewaysRun;
 }
 
 /**

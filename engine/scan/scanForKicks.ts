@@ -5,9 +5,9 @@ import { isBallMissing } from '../ball/followBall';
 import { createCamera } from '../camera/createCamera';
 import type { FrameSource } from '../FrameSource';
 import { assignSides } from '../kick/assignSides';
-import { examineCandidate } from '../kick/examineCandidate';
+import { screenCandidate } from '../kick/examineCandidate';
 import { isCertain, type KickCandidate } from '../kick/findCandidates';
-import { listSparseFrames, SCREENING_WINDOWS } from '../kick/framePlan';
+import { listSparseFrames } from '../kick/framePlan';
 import { MIN_KICK_EVIDENCE } from '../kick/kickEvidence';
 import type { ScanOptions } from '../KickEngine';
 import type { PoseEstimator } from '../pose/createPoseEstimator';
@@ -28,7 +28,7 @@ async function confirmSwing(
 ): Promise<KickCandidate | null> {
   if (isCertain(candidate)) return candidate;
   if (candidate.match.score < MIN_EXAMINED_SCORE) return null;
-  const examination = await examineCandidate(clip, candidate, SCREENING_WINDOWS, { style });
+  const examination = await screenCandidate(clip, candidate, { style });
   return examination.evidence >= MIN_KICK_EVIDENCE ? examination : null;
 }
 

@@ -6,7 +6,7 @@ import { findBracket } from '../../utils/timeSeries';
 import { interpolatePoint } from '../pose/interpolation';
 import type { Region } from '../pose/Region';
 
-function getRegionAt(track: Track, tMs: number): Region {
+export function getRegionAt(track: Track, tMs: number): Region {
   const timesMs = track.map((sample) => sample.tMs);
   const { fromIndex, toIndex, fraction } = findBracket(timesMs, tMs);
   const [from, to] = [track[fromIndex].region, track[toIndex].region];
@@ -17,7 +17,7 @@ function getRegionAt(track: Track, tMs: number): Region {
   };
 }
 
-function putSample(track: Track, sample: PoseSample): void {
+export function putSample(track: Track, sample: PoseSample): void {
   const index = track.filter(({ frameIndex }) => frameIndex < sample.frameIndex).length;
   track.splice(index, track[index]?.frameIndex === sample.frameIndex ? 1 : 0, sample);
 }

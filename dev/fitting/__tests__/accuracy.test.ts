@@ -4,7 +4,9 @@ import { join } from 'node:path';
 
 import { scoreChecks } from '../../../domain/scoring/scoreChecks';
 import verdictMargin from '../../../domain/scoring/verdictMargin.json';
+import { correctKick } from '../../../engine/checks/correctKick';
 import { measureChecks } from '../../../engine/checks/measureChecks';
+import legModel from '../../../engine/estimators/fitted/legModel.json';
 import { assignSides } from '../../../engine/kick/assignSides';
 import { examineTrack } from '../../../engine/kick/examineCandidate';
 import { MIN_KICK_EVIDENCE } from '../../../engine/kick/kickEvidence';
@@ -12,6 +14,8 @@ import { CHECK_KEYS } from '../../../schemas/terms';
 import { createRecord } from '../../../utils/createRecord';
 import { computeMean } from '../../../utils/statistics';
 import { DATA_DIRECTORY, readDatasetPart, splitHeldOut } from '../dataset/datasetFiles';
+import { labelRenderedKick } from '../examples/LabelledKick';
+import { scoreLegs } from '../scoreLegs';
 import { scoreCheck, scoreVerdicts } from '../scoreTrials';
 
 /** As far from contact as the sparse pass often is. */
@@ -25,7 +29,7 @@ function analyzeTrack({ track: storedTrack, truth, ballBase = null }) {
     match: { contactMs: CONTACT_MS + CANDIDATE_OFFSET_MS, timeScale: 1 },
   });
   const kick = { foot: match.foot, eventsMs, frames: assignSides(track, match), rollErrorDeg: 0.4 };
-  const checks = measureChecks(kick, { base: ballBase, isMissing: false });
+  const checks = measureChecks(correctKick(kick), { base: ballBase, isMissing: false });
   const estimates = createRecord(CHECK_KEYS, (checkKey) => ({
     value: checks.measured[checkKey],
     error: checks.evidence[checkKey].expectedError,
@@ -38,7 +42,8 @@ function computeShare(items, isCounted) {
 }
 
 describe('held-out rendered kicks', () => {
-  const results = splitHeldOut(readDatasetPart('renderedKicks')).heldOut.map(analyzeTrack);
+  const { heldOut } = splitHeldOut(readDatasetPart('renderedKicks'));
+  const results = heldOut.map(analyzeTrack);
   const trials = results.filter(({ isAccepted }) => isAccepted);
 
   test.each([
@@ -60,6 +65,13 @@ describe('held-out rendered kicks', () => {
     const isNear = ({ eventsMs, truth }) =>
       Math.abs(eventsMs[eventKey] - CONTACT_MS - truth.eventsMs[eventKey]) <= 34;
     expect(computeShare(trials, isNear)).toBeGreaterThan(minShare);
+  });
+
+  test('have a third fewer misplaced kicking ankles once the legs are corrected', () => {
+    const [before, after] = [undefined, legModel].map(
+      (model) => scoreLegs(heldOut.map((kick) => labelRenderedKick(kick, model))).kickingAnkle,
+    );
+    expect(after / before).toBeLessThan(2 / 3);
   });
 
   describe.each([

@@ -2,6 +2,7 @@ import { runNetwork } from '../../../engine/estimators/Ensemble';
 import { computeMean } from '../../../utils/statistics';
 import { createRandom } from '../createRandom';
 import { computeAbsoluteErrorSlope, fitNetwork } from '../fitNetwork';
+import { loadTrainingBackend } from '../trainNetwork';
 
 const TARGET_MEAN = 50;
 const TARGET_DEVIATION = 10;
@@ -16,6 +17,8 @@ function fitProduct(stepCount) {
   const problem = {
     hiddenSizes: [12],
     stepCount,
+    weightDecay: 0.6,
+    summaryFeatureCount: 2,
     drawExample: () => drawExample(random),
     outputMeans: [TARGET_MEAN],
     outputDeviations: [TARGET_DEVIATION],
@@ -25,6 +28,8 @@ function fitProduct(stepCount) {
   };
   return fitNetwork(problem, random);
 }
+
+beforeAll(loadTrainingBackend);
 
 test('a fitted network, run by the engine, gives the product of two features in its own unit', () => {
   const [network, random] = [fitProduct(1500), createRandom(2)];

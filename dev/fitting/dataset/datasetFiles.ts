@@ -11,8 +11,16 @@ import {
   VIEW_SIDES,
   type Body,
 } from '../../../engine/estimators/kickView';
-import { createSide, SIDE_JOINTS, type Landmark } from '../../../engine/pose/Pose';
+import {
+  CANDIDATE_JOINTS,
+  createSide,
+  MAX_CANDIDATE_COUNTS,
+  SIDE_JOINTS,
+  type BodySide,
+  type Landmark,
+} from '../../../engine/pose/Pose';
 import type { PoseSample } from '../../../engine/tracking/Track';
+import { createRecord } from '../../../utils/createRecord';
 import { computeMidpoint, type Point } from '../../../utils/geometry';
 
 interface RowCodec<Item> {
@@ -23,35 +31,53 @@ interface RowCodec<Item> {
 
 export const DATA_DIRECTORY = join(__dirname, '../data');
 const HEATMAP_PEAK_STEP = 0.025;
-const SCENE_STEP_M = 0.004;
+const PIXEL_STEP = 2;
+const SCENE_STEP_M = 0.008;
+/** It also pads a row to `MAX_CANDIDATE_COUNTS`. */
+const NO_LANDMARK = { x: 0, y: 0, heatmapPeak: 0, visibility: 0 };
 
 function listBodyValues<Value>(body: Body<Value>): Value[] {
   return VIEW_SIDES.flatMap((side) => VIEW_JOINTS.map((joint) => body[side][joint]));
 }
 
-/** It keeps only what the template and the estimators read. */
+const STORED_JOINTS = SIDE_JOINTS.filter((joint) => joint !== 'heel');
+
+/** It leaves out the nose, the heels and the visibilities, which nothing fitted reads. */
 const SAMPLE_CODEC: RowCodec<PoseSample> = {
-  encodeRow({ tMs, region, pose: { nose, left, right } }) {
-    const joints = [left, right].flatMap((side) => SIDE_JOINTS.map((joint) => side[joint]));
-    const values = [nose, ...joints].flatMap(({ x, y, heatmapPeak }) => [
-      x,
-      y,
+  encodeRow({ tMs, region, pose: { left, right, candidates } }) {
+    const joints = [left, right].flatMap((side) => STORED_JOINTS.map((joint) => side[joint]));
+    const peaks = CANDIDATE_JOINTS.flatMap((joint) =>
+      Array.from(
+        { length: MAX_CANDIDATE_COUNTS[joint] },
+        (_, index) => candidates[joint][index] ?? NO_LANDMARK,
+      ),
+    );
+    const values = [...joints, ...peaks].flatMap(({ x, y, heatmapPeak }) => [
+      x / PIXEL_STEP,
+      y / PIXEL_STEP,
       heatmapPeak / HEATMAP_PEAK_STEP,
     ]);
     return [tMs, region.sidePx, ...values];
   },
   decodeRow(readValue, frameIndex) {
     const readLandmark = (): Landmark => ({
-      x: readValue(),
-      y: readValue(),
+      x: readValue() * PIXEL_STEP,
+      y: readValue() * PIXEL_STEP,
       heatmapPeak: readValue() * HEATMAP_PEAK_STEP,
       visibility: 1,
     });
+    const readSide = (): BodySide =>
+      createSide((joint) => (joint === 'heel' ? NO_LANDMARK : readLandmark()));
     const [tMs, sidePx] = [readValue(), readValue()];
     const pose = {
-      nose: readLandmark(),
-      left: createSide(readLandmark),
-      right: createSide(readLandmark),
+      nose: NO_LANDMARK,
+      left: readSide(),
+      right: readSide(),
+      candidates: createRecord(CANDIDATE_JOINTS, (joint) =>
+        Array.from({ length: MAX_CANDIDATE_COUNTS[joint] }, readLandmark).filter(
+          ({ heatmapPeak }) => heatmapPeak > 0,
+        ),
+      ),
     };
     const region = {
       center: computeMidpoint(pose.left.hip, pose.right.hip),
@@ -63,8 +89,9 @@ const SAMPLE_CODEC: RowCodec<PoseSample> = {
 };
 
 const IMAGE_BODY_CODEC: RowCodec<Body<Point>> = {
-  encodeRow: (body) => listBodyValues(body).flatMap(({ x, y }) => [x, y]),
-  decodeRow: (readValue) => createBody(() => ({ x: readValue(), y: readValue() })),
+  encodeRow: (body) => listBodyValues(body).flatMap(({ x, y }) => [x / PIXEL_STEP, y / PIXEL_STEP]),
+  decodeRow: (readValue) =>
+    createBody(() => ({ x: readValue() * PIXEL_STEP, y: readValue() * PIXEL_STEP })),
 };
 
 const SCENE_BODY_CODEC: RowCodec<Body<number[]>> = {

@@ -8,11 +8,15 @@ import {
   VIEW_SIDES,
   type Body,
 } from '../../../engine/estimators/kickView';
+import { MEASURING_WINDOWS } from '../../../engine/kick/framePlan';
 import type { PoseEstimator } from '../../../engine/pose/createPoseEstimator';
+import type { ClipFrame } from '../../../engine/tracking/ClipReader';
 import { followPerson } from '../../../engine/tracking/followPerson';
+import { measureFrame } from '../../../engine/tracking/measureFrame';
 import { getLastSample, getSteadySidePx, type Track } from '../../../engine/tracking/Track';
 import type { Point } from '../../../utils/geometry';
 import { findMaxBy } from '../../../utils/statistics';
+import { selectBetween } from '../../../utils/timeSeries';
 import { openNodeFrameSource } from '../../analysis/openNodeFrameSource';
 
 /** A square around the hips, from its top-left corner. Positions are at a focal length of 1. */
@@ -33,6 +37,7 @@ export interface BatchEntry {
 
 /** The engine's region as a fraction of a crop's side, until the pose model has fitted one. */
 const INITIAL_REGION_SIDE = 0.85;
+const SCREENING_FRAME_STEP = 3;
 
 /** The renderer lists the joints of the plant side, then those of the kicking side. */
 export function convertJointsToBody<Value>(joints: Value[]): Body<Value> {
@@ -69,6 +74,28 @@ export function createRenderedKick(
   };
 }
 
+/** As the engine does: it follows the person through some frames, then measures the swing's. */
+async function trackCrops(frames: ClipFrame[], cropSidePx: number): Promise<Track> {
+  const center = { x: cropSidePx / 2, y: cropSidePx / 2 };
+  const swingFrames = MEASURING_WINDOWS.flatMap(({ startMs, endMs }) =>
+    selectBetween(frames, startMs, endMs),
+  );
+  const track: Track = [];
+  for (const frame of frames) {
+    if (swingFrames.includes(frame) && frame.frameIndex % SCREENING_FRAME_STEP !== 0) continue;
+    const sample = await followPerson(frame, {
+      center,
+      sidePx:
+        track.length > 0 ? getSteadySidePx(track, frame.tMs) : INITIAL_REGION_SIDE * cropSidePx,
+      rotationRad: track.length > 0 ? getLastSample(track).region.rotationRad : 0,
+    });
+    if (sample) track.push(sample);
+  }
+  if (track.length === 0) return track;
+  for (const frame of swingFrames) await measureFrame(track, frame, false);
+  return track;
+}
+
 export async function trackBatch(
   poseEstimator: PoseEstimator,
   videoPath: string,
@@ -78,25 +105,15 @@ export async function trackBatch(
   );
   const frameSource = await openNodeFrameSource(videoPath);
   const { frameSize } = frameSource;
-  const center = { x: frameSize.width / 2, y: frameSize.height / 2 };
   const kicks: RenderedKick[] = [];
   let frameIndex = 0;
   for (const entry of entries) {
-    const track: Track = [];
+    const frames: ClipFrame[] = [];
     for (const { tMs } of entry.crops) {
-      const frame = {
-        frameIndex,
-        tMs,
-        ...poseEstimator(await frameSource.decodeFrame(frameIndex++), frameSize),
-      };
-      const sample = await followPerson(frame, {
-        center,
-        sidePx:
-          track.length > 0 ? getSteadySidePx(track, tMs) : INITIAL_REGION_SIDE * frameSize.width,
-        rotationRad: track.length > 0 ? getLastSample(track).region.rotationRad : 0,
-      });
-      if (sample) track.push(sample);
+      const estimator = poseEstimator(await frameSource.decodeFrame(frameIndex), frameSize);
+      frames.push({ frameIndex: frameIndex++, tMs, ...estimator });
     }
+    const track = await trackCrops(frames, frameSize.width);
     kicks.push(createRenderedKick(entry, track, frameSize.width));
   }
   frameSource.close();

@@ -1,4 +1,4 @@
-import { createSide, type BodySide, type Landmark } from '../../../engine/pose/Pose';
+import { createSide, mapCandidates, type BodySide, type Landmark } from '../../../engine/pose/Pose';
 import type { PoseSample } from '../../../engine/tracking/Track';
 import type { Point } from '../../../utils/geometry';
 
@@ -21,7 +21,12 @@ export function transformSample(
   );
   return {
     ...sample,
-    pose: { nose: transformLandmark(pose.nose), left, right },
+    pose: {
+      nose: transformLandmark(pose.nose),
+      left,
+      right,
+      candidates: mapCandidates(pose.candidates, transformLandmark),
+    },
     region: { ...region, sidePx: scale.y * region.sidePx },
   };
 }

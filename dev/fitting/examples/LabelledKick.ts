@@ -1,3 +1,4 @@
+import { correctLegs, type CorrectionStage } from '../../../engine/estimators/correctLegs';
 import type { BodyFrame } from '../../../engine/estimators/kickView';
 import { assignSides } from '../../../engine/kick/assignSides';
 import type { RenderedKick } from '../dataset/Dataset';
@@ -9,7 +10,19 @@ export interface LabelledKick extends Pick<RenderedKick, 'truth' | 'eyeM' | 'bal
   sourceTakes: string[];
 }
 
-export function labelRenderedKick({ truth, eyeM, ballBase, track }: RenderedKick): LabelledKick {
-  const frames = assignSides(track, { foot: 'right', contactMs: 0, timeScale: 1 });
-  return { truth, eyeM, ballBase, frames, sourceTakes: [truth.take] };
+export type LabelledRender = LabelledKick & Pick<RenderedKick, 'exactBodies'>;
+
+const TRUE_HYPOTHESIS = { foot: 'right', contactMs: 0, timeScale: 1 } as const;
+
+/** The events are read from the model's own legs, and the checks from those of `legModel`. */
+export function labelRenderedKick(
+  { track, ...kick }: RenderedKick,
+  legModel?: CorrectionStage[],
+): LabelledRender {
+  const frames = assignSides(track, TRUE_HYPOTHESIS);
+  return {
+    ...kick,
+    frames: legModel ? correctLegs(legModel, frames, TRUE_HYPOTHESIS) : frames,
+    sourceTakes: [kick.truth.take],
+  };
 }

@@ -1,19 +1,13 @@
 // Rendering and inferring a kick costs ten times as much as sampling its motion. So most fitted
 // kicks are exact joints, given the errors that the pose model made on a similar rendered kick.
-import { labelRenderedKick, type LabelledKick } from './LabelledKick';
+import type { LabelledKick, LabelledRender } from './LabelledKick';
 import { projectMotion } from './projectMotion';
 import { computeCenter, createBody, type Body } from '../../../engine/estimators/kickView';
 import { interpolatePoint } from '../../../engine/pose/interpolation';
 import { computeDistance, type Point } from '../../../utils/geometry';
-import { findMaxBy } from '../../../utils/statistics';
 import { findBracket } from '../../../utils/timeSeries';
 import type { Random } from '../createRandom';
-import {
-  PIXELS_PER_METER,
-  type CameraPose,
-  type KickMotion,
-  type RenderedKick,
-} from '../dataset/Dataset';
+import { PIXELS_PER_METER, type CameraPose, type KickMotion } from '../dataset/Dataset';
 
 type BodyPath = (tMs: number) => Body<Point>;
 
@@ -79,30 +73,35 @@ function transferLandmarks(landmarks: Body, from: Body<Point>, to: Body<Point>):
 }
 
 export function createKickSimulator(
-  renderedKicks: RenderedKick[],
+  renderedKicks: LabelledRender[],
   random: Random,
 ): (motion: KickMotion, camera: CameraPose) => LabelledKick {
   const references = renderedKicks.map((kick) => ({
     ...kick,
-    frames: labelRenderedKick(kick).frames,
     postures: describePostures(
       createBodyPath(
-        kick.track.map(({ tMs }) => tMs),
+        kick.frames.map(({ tMs }) => tMs),
         kick.exactBodies,
       ),
     ),
   }));
 
+  function drawSimilarKick(posture: number[], phaseIndex: number): LabelledRender {
+    let [nearest, minDistance] = [references[0], Infinity];
+    for (const reference of references) {
+      const distance = computeSquaredDistance(posture, reference.postures[phaseIndex]);
+      if (distance >= minDistance) continue;
+      const variedDistance = distance * random.drawUniform(1, MAX_DISTANCE_FACTOR);
+      if (variedDistance < minDistance) [nearest, minDistance] = [reference, variedDistance];
+    }
+    return nearest;
+  }
+
   return (motion, camera) => {
     const { bodies, ballBase } = projectMotion(motion, camera);
     const getBody = createBodyPath(motion.timesMs, bodies);
     const matches = describePostures(getBody).map((posture, phaseIndex) =>
-      findMaxBy(
-        references,
-        ({ postures }) =>
-          -computeSquaredDistance(posture, postures[phaseIndex]) *
-          random.drawUniform(1, MAX_DISTANCE_FACTOR),
-      ),
+      drawSimilarKick(posture, phaseIndex),
     );
     const frames = matches.flatMap((match, phaseIndex) =>
       match.frames.flatMap((frame, index) => {

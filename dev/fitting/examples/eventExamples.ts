@@ -1,8 +1,8 @@
 import type { LabelledKick } from './LabelledKick';
-import { dropFrames, perturbPoints } from './perturbKick';
+import { dropFrames, perturbPoints, resampleFrames } from './perturbKick';
 import { createKickView, type BodyFrame } from '../../../engine/estimators/kickView';
 import {
-  computeViewFeatures,
+  computeEventFeatures,
   FEATURE_END_MS,
   FEATURE_START_MS,
 } from '../../../engine/estimators/viewFeatures';
@@ -15,7 +15,14 @@ import type { Dataset, RealKick } from '../dataset/Dataset';
 import type { Example } from '../fitNetwork';
 
 /** Targets are in the order of `EVENT_OUTPUT_KEYS`. NaN is unknown. */
-const NON_KICK_TARGETS = [0, NaN, NaN, NaN];
+const NON_KICK_TARGETS = [0, NaN, NaN, NaN, NaN];
+const SLOW_MOTION_TARGETS = [NaN, 1, NaN, NaN, NaN];
+const SLOW_SWING_TARGETS = [NaN, 0, NaN, NaN, NaN];
+
+/** Half speed is the most like a kick, so it has the most examples. */
+const SLOW_MOTION_SCALES = [2, 2, 2, 2.5, 4, 4, 8];
+/** A beginner's or a child's swing can be this much slower than a fitted one. */
+const MAX_SLOW_SWING_SCALE = 1.3;
 
 // Standard deviations. Events are found before the frame is levelled, from the template's contact.
 const ROLL_DEG = 5;
@@ -57,7 +64,9 @@ export function listEventExamples(
       drawNormal(ROLL_DEG),
       random,
     );
-    return computeViewFeatures(createKickView(perturbed.frames, { foot, contactMs: 0, timeScale }));
+    return computeEventFeatures(
+      createKickView(perturbed.frames, { foot, contactMs: 0, timeScale }),
+    );
   }
 
   function createKickExample(
@@ -72,7 +81,7 @@ export function listEventExamples(
     ];
     return {
       features: computeFeatures(getFrames(originMs), 'right', originMs, timeScale),
-      targets: [1, ...timesMs.map((tMs) => -tMs / timeScale)],
+      targets: [1, 0, ...timesMs.map((tMs) => -tMs / timeScale)],
     };
   }
 
@@ -91,12 +100,26 @@ export function listEventExamples(
     };
   }
 
+  function createSlowedExample(frames: BodyFrame[], scale: number, targets: number[]): Example {
+    const originMs = scale * drawNormal(CONTACT_ERROR_MS);
+    const slowedFrames = resampleFrames(frames, (tMs) => (tMs + originMs) / scale);
+    return { features: computeFeatures(slowedFrames, 'right', 0, drawTimeScale()), targets };
+  }
+
+  function listTempoExamples(frames: BodyFrame[]): Example[] {
+    return [
+      createSlowedExample(frames, drawItem(SLOW_MOTION_SCALES), SLOW_MOTION_TARGETS),
+      createSlowedExample(frames, drawUniform(1, MAX_SLOW_SWING_SCALE), SLOW_SWING_TARGETS),
+    ];
+  }
+
   function listExamplesOfKick(kick: Omit<RealKick, 'name'>): Example[] {
     const [startMs, endMs] = drawItem(NON_KICK_RANGES_MS);
     return [
       ...repeatItems([kick], 3).map(createTrackedKickExample),
       createNonKickExample(kick.track, drawNormal(2 * CONTACT_ERROR_MS), 'left'),
       createNonKickExample(kick.track, drawUniform(startMs, endMs)),
+      ...listTempoExamples(assignSides(kick.track, { foot: 'right', contactMs: 0, timeScale: 1 })),
     ];
   }
 

@@ -2,7 +2,8 @@ import type { LabelledKick } from './LabelledKick';
 import { dropFrames, perturbPoints } from './perturbKick';
 import { FORM_KEYS, type FormKey } from '../../../engine/estimators/estimateForm';
 import { createKickView } from '../../../engine/estimators/kickView';
-import { computeViewFeatures } from '../../../engine/estimators/viewFeatures';
+import { computeFormFeatures } from '../../../engine/estimators/viewFeatures';
+import { clamp } from '../../../utils/clamp';
 import { DEGREES_PER_RADIAN } from '../../../utils/geometry';
 import type { Random } from '../createRandom';
 import type { Example } from '../fitNetwork';
@@ -12,7 +13,14 @@ export type FormExample = Example & Pick<LabelledKick, 'truth' | 'sourceTakes'>;
 // Standard deviations of what the earlier stages leave over, and of the kicker's tempo.
 const ROLL_ERROR_DEG = 0.5;
 const CONTACT_ERROR_MS = 12;
-const LOG_TEMPO_DEVIATION = 0.07;
+const LOG_TEMPO_DEVIATION = { kick: 0.06, phase: 0.1 };
+const PHASES_MS = [
+  [-Infinity, -130],
+  [-130, 0],
+  [0, 130],
+  [130, 260],
+  [260, Infinity],
+];
 
 const LOW_FRAME_RATE = { probability: 0.1, minIntervalMs: 50 };
 /** A phone's slow-motion mode can slow only the approach. */
@@ -33,19 +41,30 @@ export function createFormExample(kick: LabelledKick): FormExample {
   return {
     truth,
     sourceTakes,
-    features: computeViewFeatures(view),
+    features: computeFormFeatures(view),
     targets: listTargets(kick),
   };
 }
 
-export function perturbFormExample(kick: LabelledKick, random: Random): FormExample {
-  const { drawBoolean, drawNormal, drawUniform } = random;
-  const tempo = Math.exp(drawNormal(LOG_TEMPO_DEVIATION));
+/** Gives each phase its own tempo, so that no network learns the timing of the renderer's edits. */
+function drawTimeWarp({ drawBoolean, drawNormal, drawUniform }: Random): (tMs: number) => number {
+  const logTempo = drawNormal(LOG_TEMPO_DEVIATION.kick);
+  const phaseScales = PHASES_MS.map(() =>
+    Math.exp(logTempo + drawNormal(LOG_TEMPO_DEVIATION.phase)),
+  );
   const slowedUntilMs = drawBoolean(SLOW_MOTION_PROBABILITY) ? drawUniform(-250, -80) : -Infinity;
   const extraTimeScale = drawUniform(2, 5);
-  const warpTime = (tMs: number): number =>
-    tempo * tMs + extraTimeScale * Math.min(0, tMs - slowedUntilMs);
+  return (tMs) =>
+    PHASES_MS.reduce(
+      (sumMs, [startMs, endMs], index) =>
+        sumMs + phaseScales[index] * (clamp(tMs, startMs, endMs) - clamp(0, startMs, endMs)),
+      extraTimeScale * Math.min(0, tMs - slowedUntilMs),
+    );
+}
 
+export function perturbFormExample(kick: LabelledKick, random: Random): FormExample {
+  const { drawBoolean, drawNormal } = random;
+  const warpTime = drawTimeWarp(random);
   const { frames, ballBase } = perturbPoints(kick, drawNormal(ROLL_ERROR_DEG), random);
   const warpedFrames = frames.map((frame) => ({ ...frame, tMs: warpTime(frame.tMs) }));
   const minIntervalMs = drawBoolean(LOW_FRAME_RATE.probability) ? LOW_FRAME_RATE.minIntervalMs : 0;
@@ -58,7 +77,7 @@ export function perturbFormExample(kick: LabelledKick, random: Random): FormExam
   return {
     truth: kick.truth,
     sourceTakes: kick.sourceTakes,
-    features: computeViewFeatures(view),
+    features: computeFormFeatures(view),
     targets,
   };
 }

@@ -1,7 +1,15 @@
 // Random differences between the fitted kicks and real footage, so that no network relies on them.
-import { createBody, VIEW_JOINTS, type KickView } from '../../../engine/estimators/kickView';
+import {
+  createBody,
+  VIEW_JOINTS,
+  type BodyFrame,
+  type KickView,
+} from '../../../engine/estimators/kickView';
+import { interpolatePoint } from '../../../engine/pose/interpolation';
 import { createRecord } from '../../../utils/createRecord';
 import { DEGREES_PER_RADIAN, type Point } from '../../../utils/geometry';
+import { interpolate } from '../../../utils/statistics';
+import { findBracket } from '../../../utils/timeSeries';
 import type { Random } from '../createRandom';
 import { PIXELS_PER_METER } from '../dataset/Dataset';
 
@@ -79,5 +87,22 @@ export function dropFrames<Frame extends { tMs: number }>(
     if (tMs < nextMs || tMs > endMs || drawBoolean(LOST_FRAME_PROBABILITY)) return false;
     nextMs = tMs + minIntervalMs;
     return true;
+  });
+}
+
+/** Each frame keeps its time, and shows the body as it is at `getSourceMs` of that time. */
+export function resampleFrames(
+  frames: BodyFrame[],
+  getSourceMs: (tMs: number) => number,
+): BodyFrame[] {
+  const timesMs = frames.map(({ tMs }) => tMs);
+  return timesMs.map((tMs) => {
+    const { fromIndex, toIndex, fraction } = findBracket(timesMs, getSourceMs(tMs));
+    const body = createBody((side, joint) => {
+      const [from, to] = [frames[fromIndex][side][joint], frames[toIndex][side][joint]];
+      const heatmapPeak = interpolate(from.heatmapPeak, to.heatmapPeak, fraction);
+      return { ...interpolatePoint(from, to, fraction), heatmapPeak };
+    });
+    return { tMs, ...body };
   });
 }
