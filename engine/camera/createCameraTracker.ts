@@ -4,9 +4,10 @@ import { estimateRoll } from './estimateRoll';
 import { readGrayFrame } from './GrayImage';
 import { createPyramid, type ImagePyramid } from './ImagePyramid';
 import type { MeasuredCamera } from '../../schemas/camera';
-import { computeDistance } from '../../utils/geometry';
+import { computeDistance, type Point } from '../../utils/geometry';
 import { computeWeightedMean } from '../../utils/statistics';
 import type { DecodedFrame, Size } from '../FrameSource';
+import { interpolatePoint } from '../pose/interpolation';
 
 interface CameraTracker {
   /** Takes frames in any order, each within a fraction of a second of an earlier one. */
@@ -24,6 +25,8 @@ interface AlignedFrame extends FrameShift {
 const ALIGNMENT_SIDE_PX = 160;
 /** In pixels of the aligned image. Between two frames that differ by less, none is aligned. */
 const MAX_STILL_SHIFT_PX = 0.5;
+/** In the same pixels. With a greater error, a frame's two neighbours may be misaligned. */
+const MAX_INTERPOLATION_ERROR_PX = 1.5;
 
 export const ROLL_SIDE_PX = 640;
 const SENSOR_ROLL_ERROR_DEG = 0.4;
@@ -41,6 +44,11 @@ function isLit({ pyramid: [{ values }] }: AlignedFrame): boolean {
   return (
     values.filter((level) => level >= MIN_LIT_LEVEL).length >= MIN_LIT_FRACTION * values.length
   );
+}
+
+function computeInterpolationError([previous, frame, next]: FrameShift[]): number {
+  const fraction = (frame.tMs - previous.tMs) / (next.tMs - previous.tMs);
+  return computeDistance(frame, interpolatePoint(previous, next, fraction));
 }
 
 /** The frames show the same background, so their errors do not average out. */
@@ -70,6 +78,21 @@ export function createCameraTracker(
     );
   }
 
+  function locatePyramid(pyramid: ImagePyramid, reference: Omit<AlignedFrame, 'tMs'>): Point {
+    const shift = alignImages(reference.pyramid, pyramid);
+    return { x: reference.x + scale * shift.x, y: reference.y + scale * shift.y };
+  }
+
+  /** Aligns the frame at `index` with the one before it again, and moves all later frames too. */
+  function realignFrom(index: number): void {
+    const { x, y, pyramid } = alignedFrames[index];
+    const position = locatePyramid(pyramid, alignedFrames[index - 1]);
+    for (const frame of alignedFrames.slice(index)) {
+      frame.x += position.x - x;
+      frame.y += position.y - y;
+    }
+  }
+
   async function alignFrame(frame: DecodedFrame, tMs: number): Promise<void> {
     const index = alignedFrames.filter((other) => other.tMs < tMs).length;
     const [previous, next] = [alignedFrames[index - 1], alignedFrames[index]];
@@ -77,10 +100,13 @@ export function createCameraTracker(
     if (previous && next && computeDistance(previous, next) < MAX_STILL_SHIFT_PX * scale) return;
 
     const pyramid = createPyramid(await readGrayFrame(frame, frameSize, ALIGNMENT_SIDE_PX));
-    const reference = previous ?? next ?? { x: 0, y: 0, pyramid };
-    const shift = alignImages(reference.pyramid, pyramid);
-    const [x, y] = [reference.x + scale * shift.x, reference.y + scale * shift.y];
-    alignedFrames.splice(index, 0, { tMs, x, y, pyramid });
+    const position = locatePyramid(pyramid, previous ?? next ?? { x: 0, y: 0, pyramid });
+    alignedFrames.splice(index, 0, { ...position, tMs, pyramid });
+    if (!previous || !next) return;
+
+    // A fast pan is out of reach between two sparse frames, and within reach of those between them.
+    const errorPx = computeInterpolationError(alignedFrames.slice(index - 1, index + 2));
+    if (errorPx > MAX_INTERPOLATION_ERROR_PX * scale) realignFrom(index + 1);
   }
 
   return {

@@ -68,6 +68,15 @@ describe('motion', () => {
     expect(computeDistance(shifts[1], shift)).toBeLessThan(2);
   });
 
+  test('of a pan that is too fast for sparse frames is found in those between them', async () => {
+    const frames = [0, 200, 50, 100, 150].map((tMs) => [
+      tMs,
+      drawField({ shift: { x: -1.5 * tMs, y: 0 } }),
+    ]);
+    const { shifts } = await estimateCamera(frames, { rollDeg: 0 });
+    expect(computeDistance(shifts.at(-1), { x: -300, y: 0 })).toBeLessThan(2);
+  });
+
   test.each([
     [0, 0],
     [60, 1],
