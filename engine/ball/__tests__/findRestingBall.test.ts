@@ -26,3 +26,12 @@ test('the kicker’s shadow under a dull ball is not the ball', async () => {
   const shadow = { from: [-0.6, -0.14, 0], to: [0, -0.14, 0], radiusM: 0.08, color: SHADED_GRASS };
   expect(await measureBaseErrorPx([shadow, createBall([0, 0.11, 0], DULL_BROWN)])).toBeLessThan(8);
 });
+
+test('a ball that the kicker’s leg covers in both frames has no base', async () => {
+  const { kick, camera, frameSource } = createPaintedClip({
+    listShapes: (tMs) => (tMs < CONTACT_MS ? [createBall([0, 0.11, 0])] : []),
+    kickingLegX: 0,
+  });
+  const frameCache = createFrameCache(frameSource, camera);
+  expect(await findRestingBall(createSpotView(kick, camera), frameCache)).toBeNull();
+});

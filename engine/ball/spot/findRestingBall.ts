@@ -1,11 +1,18 @@
 import { clamp } from '../../../utils/clamp';
 import { computeDistance, type Point } from '../../../utils/geometry';
 import { computeMean, computeWeightedMean, findMaxBy } from '../../../utils/statistics';
-import { computeColorDistance, listCirclePoints, type AlignedImages } from '../alignedImages';
+import { computeColorDistance, listCirclePoints } from '../alignedImages';
 import { BACKGROUND_MS, EARLIER_BACKGROUND_MS, listFlightTimesMs } from '../flightFrames';
 import type { FrameCache } from '../FrameCache';
 import { listSpotPatches, readSpotImages, type SpotPatch } from './spotPatches';
 import type { SpotView } from '../SpotView';
+
+/** Two of the aligned images: one with the ball on its spot, and one after it has left. */
+interface SpotColors {
+  width: number;
+  before: Uint8Array;
+  after: Uint8Array;
+}
 
 const MIN_SCORE = 35;
 const MIN_BALL_CLOSED_CONTRAST = 30;
@@ -32,29 +39,30 @@ function rankPatch(patch: SpotPatch): number {
 }
 
 /** From 0 to 1: whether a pixel is nearer in colour to the ball than to what the kick uncovers. */
-function measureCoverage({ width, colors }: AlignedImages, center: Point, pixel: Point): number {
-  const [earlier, before, after] = colors;
+function measureCoverage(
+  { width, before, after }: SpotColors,
+  center: Point,
+  pixel: Point,
+): number {
   const getOffset = ({ x, y }: Point): number => 4 * (y * width + x);
   const offset = getOffset(pixel);
-  const ballShares = [before, earlier].map((image) => {
-    const change = computeColorDistance(image, offset, after, offset);
-    const ballDistances = BALL_COLOR_POINTS.map((point) =>
-      computeColorDistance(image, offset, image, getOffset(center) + getOffset(point)),
-    );
-    const stripeDistance = computeColorDistance(image, offset, STRIPE_COLOR, 0);
-    return change / (change + Math.min(stripeDistance, ...ballDistances) + COLOR_NOISE);
-  });
+  const change = computeColorDistance(before, offset, after, offset);
+  const ballDistances = BALL_COLOR_POINTS.map((point) =>
+    computeColorDistance(before, offset, before, getOffset(center) + getOffset(point)),
+  );
+  const stripeDistance = computeColorDistance(before, offset, STRIPE_COLOR, 0);
+  const ballShare = change / (change + Math.min(stripeDistance, ...ballDistances) + COLOR_NOISE);
   const { min, max } = EDGE_SHARES;
-  return clamp((Math.min(...ballShares) - min) / (max - min), 0, 1);
+  return clamp((ballShare - min) / (max - min), 0, 1);
 }
 
 /** How far the ball reaches from `center`, in steps of `step`: the mean of three parallel lines. */
-function measureReach(images: AlignedImages, center: Point, step: Point): number {
+function measureReach(colors: SpotColors, center: Point, step: Point): number {
   let reach = 0.5;
   let coverage = 1;
   for (let count = 1; count < MAX_RADIUS_PX && coverage > 0; count++) {
     const coverages = [-1, 0, 1].map((shift) =>
-      measureCoverage(images, center, {
+      measureCoverage(colors, center, {
         x: center.x + count * step.x + shift * step.y,
         y: center.y + count * step.y + shift * step.x,
       }),
@@ -65,11 +73,11 @@ function measureReach(images: AlignedImages, center: Point, step: Point): number
   return reach;
 }
 
-function locateBase(images: AlignedImages, patch: SpotPatch): Point {
-  const [leftPx, rightPx] = [-1, 1].map((x) => measureReach(images, patch, { x, y: 0 }));
+function locateBase(colors: SpotColors, patch: SpotPatch): Point {
+  const [leftPx, rightPx] = [-1, 1].map((x) => measureReach(colors, patch, { x, y: 0 }));
   const x = patch.x + (rightPx - leftPx) / 2;
   const center = { x: Math.round(x), y: patch.y };
-  return { x, y: patch.y + measureReach(images, center, { x: 0, y: 1 }) };
+  return { x, y: patch.y + measureReach(colors, center, { x: 0, y: 1 }) };
 }
 
 /** Where the ball meets the ground or its tee, in the coordinates of `view`. Null when unseen. */
@@ -81,17 +89,31 @@ export async function findRestingBall(
   const [afterMs] = listFlightTimesMs(frameCache.timestampsMs, contactMs);
   if (afterMs === undefined) return null;
   const timesMs = [contactMs + EARLIER_BACKGROUND_MS, contactMs + BACKGROUND_MS, afterMs];
-  const images = await readSpotImages(view, await frameCache.getFrames(timesMs));
+  const frames = await frameCache.getFrames(timesMs);
+  const images = await readSpotImages(view, frames);
   if (!images) return null;
   const patches = listSpotPatches(view, images, 2).filter(
     (patch) => scorePatch(patch) >= MIN_SCORE,
   );
   if (patches.length === 0) return null;
 
-  // Several patches lie on one ball, and which scores best changes with the video's compression.
   const bestPatch = findMaxBy(patches, rankPatch);
+  // A leg over the ball would pass for its edge. The later frame has less zoom or parallax.
+  const clearIndex = frames
+    .slice(0, -1)
+    .findLastIndex(
+      ({ tMs }) => !view.createKickerMask(tMs)(view.convertToPixel(bestPatch.position, tMs)),
+    );
+  if (clearIndex < 0) return null;
+  const colors = {
+    width: images.width,
+    before: images.colors[clearIndex],
+    after: images.colors[2],
+  };
+
+  // Several patches lie on one ball, and which scores best changes with the video's compression.
   const ballPatches = patches.filter((patch) => computeDistance(patch, bestPatch) < SAME_BALL_PX);
-  const bases = ballPatches.map((patch) => locateBase(images, patch));
+  const bases = ballPatches.map((patch) => locateBase(colors, patch));
   const weights = ballPatches.map((patch) => scorePatch(patch) ** 2);
   const [x, y] = (['x', 'y'] as const).map((axis) =>
     computeWeightedMean(
