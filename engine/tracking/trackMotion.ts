@@ -53,7 +53,7 @@ export function isCrouching(samples: PoseSample[]): boolean {
   return samples.every(isBentLow) && samples.every(isInPlace);
 }
 
-function isUprightInProfile({ pose: { left, right }, region }: PoseSample): boolean {
+export function isUprightInProfile({ pose: { left, right }, region }: PoseSample): boolean {
   return (
     Math.abs(region.rotationRad) < MAX_UPRIGHT_ROTATION_RAD &&
     Math.abs(left.shoulder.x - right.shoulder.x) < MAX_PROFILE_SHOULDER_WIDTH * region.sidePx

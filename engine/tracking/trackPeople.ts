@@ -19,18 +19,21 @@ const FLIGHT_END_MS = 3200;
 
 /** From contact. The checks read no later pose. */
 const LANDING_MS = 700;
-/** A later match of this score can be the kick that follows a practice swing. */
-const MIN_NEXT_KICK_SCORE = 3;
+/** A match of this score can be a kick. */
+const MIN_POSSIBLE_SCORE = 3;
+/** From contact. A trim that the scan or a practice proposes ends this late or later. */
+const MIN_PROPOSED_TAIL_MS = 2800;
 
 /** The track of a kicker who has landed by `tMs`, if the rest of the clip is only that flight. */
 function findLandedKicker(tracks: Track[], tMs: number, clipEndMs: number): Track | undefined {
   if (clipEndMs - tMs > FLIGHT_END_MS - LANDING_MS) return undefined;
   const [kick, ...others] = findCandidates(tracks);
-  if (!kick || !isCertain(kick)) return undefined;
+  if (!kick || kick.match.score < MIN_POSSIBLE_SCORE) return undefined;
   const { contactMs } = kick.match;
+  if (!isCertain(kick) && clipEndMs < contactMs + MIN_PROPOSED_TAIL_MS) return undefined;
   const hasNextKick = others.some(
     ({ match }) =>
-      match.score >= MIN_NEXT_KICK_SCORE && match.contactMs > contactMs + MIN_KICK_INTERVAL_MS,
+      match.score >= MIN_POSSIBLE_SCORE && match.contactMs > contactMs + MIN_KICK_INTERVAL_MS,
   );
   const isInFlight = tMs >= contactMs + LANDING_MS && clipEndMs <= contactMs + FLIGHT_END_MS;
   return isInFlight && !hasNextKick ? kick.track : undefined;

@@ -145,6 +145,11 @@ describe('a walker', () => {
     expect(modelCallTimesMs.filter((tMs) => tMs > 1600)).toEqual([]);
   });
 
+  test('never counts as kicking in profile', async () => {
+    const { updates } = await playFrames(listTimesMs(0, 2400, 200), listCrossingPoses);
+    expect(updates.map(({ activity }) => activity)).not.toContain('kicking');
+  });
+
   test('never counts as standing', async () => {
     const { updates } = await playFrames(timesMs, listRecedingPoses);
     expect(updates.filter(({ isStanding }) => isStanding)).toEqual([]);
