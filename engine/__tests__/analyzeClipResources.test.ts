@@ -1,5 +1,6 @@
-import { createScriptedClip, getKickPose } from './scriptedClip';
+import { createScriptedClip, getKickPose, TRUE_EVENTS_MS } from './scriptedClip';
 import { CancelledError } from '../../utils/cancellation';
+import { selectBetween } from '../../utils/timeSeries';
 import { analyzeClip } from '../analyzeClip';
 import { listSparseFrames } from '../kick/framePlan';
 
@@ -41,6 +42,15 @@ test('a straight-on kicker who stands still costs no frame beyond the sparse pas
   const analysis = analyzeClip(poseEstimator, frameSource, { style: 'straight_on' });
   await expect(analysis).rejects.toMatchObject({ code: 'no_kick' });
   expect(counts.decoded).toBe(listSparseFrames(frameSource.timestampsMs).length);
+});
+
+test('the flight of a proposed trim is inferred on every second sparse frame', async () => {
+  const { poseEstimator, frameSource } = createScriptedClip({
+    durationMs: TRUE_EVENTS_MS.contact + 3000,
+  });
+  const { frames } = await analyzeClip(poseEstimator, frameSource);
+  const inferredFrames = frames.filter(({ isInterpolated }) => !isInterpolated);
+  expect(selectBetween(inferredFrames, 2100, 3700)).toHaveLength(4);
 });
 
 test.each([2000, 10_000])('at most two frames are alive in a trim of %i ms', async (durationMs) => {
