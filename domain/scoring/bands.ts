@@ -13,7 +13,7 @@ export type KickerCategory = Pick<Answers, 'level' | 'style' | 'teeHeightIn'>;
 // For a ball on the ground. docs/scoring.md gives the basis of each figure.
 const SOCCER_STYLE_BANDS: Record<CheckKey, Band> = {
   plant_depth: { min: -3, max: 13 },
-  plant_knee_flex: { min: 23, max: 51 },
+  plant_knee_flex: { min: 23, max: 54 },
   hip_rotation: { min: 5, max: 22 },
   backswing_height: { min: 73, max: 109 },
   contact_trunk_lean: { min: -14, max: 4 },

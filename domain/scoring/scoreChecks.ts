@@ -28,12 +28,12 @@ const BAND_EDGE_SCORE = 85;
  * apart, and longer ones keep the score steady between copies of a video.
  */
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
-  plant_depth: 20,
-  plant_knee_flex: 18,
+  plant_depth: 18,
+  plant_knee_flex: 14,
   hip_rotation: 12,
   backswing_height: 22,
   contact_trunk_lean: 4,
-  follow_through_height: 16,
+  follow_through_height: 15,
 };
 
 /** Measurements without evidence have twice the error, so each miss costs half as much. */
