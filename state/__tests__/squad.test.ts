@@ -93,6 +93,20 @@ describe('when a recording moves to another kicker, its unsent kick', () => {
   });
 });
 
+test('a kick whose tracking failed follows its recording to a kicker without consent', async () => {
+  const app = await installSquad({ hasConsent: false });
+  app.services.engine.error = new Error('Inference failed.');
+  const { recording } = await app.analyzeKick();
+  app.services.engine.error = null;
+  const { id: kickerId, answers } = app.listKickers()[1];
+  await app.stores.recordings.getState().updateRecording(recording.id, { kickerId, answers });
+  await app.trackRecording(recording.id);
+  await waitUntilIdle();
+
+  expect(app.services.server.jobsById.size).toBe(0);
+  expect(app.listKicks()).toMatchObject([{ kickerId }]);
+});
+
 test('the waiting kick of a kicker who is not active is still sent', async () => {
   const app = await installSquad({ kicks: [{ ...KICK, status: 'uploading' }] });
   expect(app.listDoneKicks()).toHaveLength(1);

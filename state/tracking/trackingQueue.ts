@@ -5,6 +5,7 @@ import { isClearedToSend } from '../../domain/kicks/consent';
 import { selectKicker } from '../kickerStore';
 import { trackStoredKick, type TrackingResult } from './trackStoredKick';
 import type { TimeRange } from '../../domain/clips/clipLimits';
+import { assignKick } from '../../domain/kickers/assignKick';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
 import { upsertKick } from '../../domain/kicks/kickDays';
 import { findKick } from '../../domain/kicks/kickLists';
@@ -129,7 +130,10 @@ export function createTrackingQueue(
     if (!savedKick && countQueueCapacity(countInputs, draft.localDate) === 0) {
       return { status: 'daily_limit_reached' };
     }
-    const kick = savedKick ? retryFailedKick(savedKick) : transitionKick(draft, 'confirm_trim');
+    // The recording can have moved to another kicker since `savedKick` failed.
+    const kick = savedKick
+      ? assignKick(retryFailedKick(savedKick), { id: draft.kickerId, answers: draft.answers })
+      : transitionKick(draft, 'confirm_trim');
     await updateDay(kick.localDate, (day) => upsertKick(day, kick));
     return trackStoredKick(context, kick, options);
   }
