@@ -2,6 +2,7 @@ import type { BackupDay } from '../../schemas/backup';
 import type { Kick } from '../../schemas/kick';
 import type { KickDay } from '../../schemas/kickDay';
 import type { Kicker } from '../../schemas/kicker';
+import type { LocalDate } from '../../utils/localDate';
 import { isClearedToSend } from '../kicks/consent';
 import { upsertKick } from '../kicks/kickDays';
 import { failInterruptedKick, transitionKick } from '../kicks/kickStates';
@@ -39,6 +40,16 @@ function hasSameKick(day: KickDay, kick: Kick): boolean {
   return findKickAt(recordingKicks, getContactMs(kick)) !== undefined;
 }
 
+/** A restored kick counts against the daily limit through its row again. */
+function subtractScoredDates(deletedScoredDates: LocalDate[], restoredKicks: Kick[]): LocalDate[] {
+  const dates = [...deletedScoredDates];
+  for (const { scoredDate } of restoredKicks) {
+    const index = dates.findIndex((date) => date === scoredDate);
+    if (index >= 0) dates.splice(index, 1);
+  }
+  return dates;
+}
+
 /** Adds the rows that `day` lacks. A row that both have stays as it is, unless it is damaged. */
 export function mergeDay(day: KickDay, backupDay: BackupDay, kickers: readonly Kicker[]): KickDay {
   const newKicks = listNewRows(day.kicks, backupDay.kicks)
@@ -51,5 +62,6 @@ export function mergeDay(day: KickDay, backupDay: BackupDay, kickers: readonly K
     attempts: mergeRows(day.attempts, backupDay.attempts),
     damagedKicks: day.damagedKicks.filter(({ id }) => !newIds.has(id)),
     deletedKickIds: day.deletedKickIds.filter((id) => !newIds.has(id)),
+    deletedScoredDates: subtractScoredDates(day.deletedScoredDates, newKicks),
   };
 }

@@ -167,3 +167,13 @@ test('a kick that was deleted and analysed again is not restored beside itself',
   await restoreFile(app, file);
   expect(app.listKicks()).toHaveLength(1);
 });
+
+test('a kick that is scored, deleted and restored on one day counts once against its limit', async () => {
+  const app = await installApp();
+  await app.analyzeKick();
+  const file = await createBackupFile(app);
+  await app.analyzeKick();
+  await app.stores.kicks.getState().deleteAllKicks();
+  await restoreFile(app, file);
+  expect(app.countAnalysesLeft()).toBe(58);
+});
