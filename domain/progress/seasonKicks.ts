@@ -7,6 +7,7 @@ import type { CheckResult } from '../../schemas/result';
 import type { CheckKey, Foot, KickStyle, OutcomeResult } from '../../schemas/terms';
 import { addLocalDays, type LocalDate } from '../../utils/localDate';
 import { MAX_TRAVEL_DAY_COUNT } from '../kicks/kickDays';
+import { listDayEntries } from '../practice/entries';
 
 /** What the statistics read of a kick. An attempt without video lacks the optional fields. */
 export interface SeasonKick {
@@ -29,7 +30,7 @@ const MAX_SEASON_KICK_COUNT = 1500;
 export const listSeasonKicks = weakMapMemoize(
   (days: readonly KickDay[], today: LocalDate): SeasonKick[] => {
     const lastDate = addLocalDays(today, MAX_TRAVEL_DAY_COUNT);
-    return days.flatMap((day) => (day.date > lastDate ? [] : [...day.kicks, ...day.attempts]));
+    return days.flatMap((day) => (day.date > lastDate ? [] : listDayEntries(day)));
   },
 );
 
