@@ -1,9 +1,11 @@
 import { getCorrectiveDrillId } from './correctiveDrill';
 import { DRILLS } from './library';
 import { USUAL_CAUSES, type MissType } from './usualCauses';
-import { KICK_STYLES, type CheckKey, type KickStyle } from '../../schemas/terms';
+import { CHECK_KEYS, KICK_STYLES, type CheckKey, type KickStyle } from '../../schemas/terms';
 import { RESULT_LABELS } from '../kicks/outcomeWording';
+import { FAULTS } from '../observations/faults';
 import { ANGLE_LABELS, CHECK_LABELS } from '../scoring/checkWording';
+import { describeVerdict } from '../scoring/verdictWording';
 
 /** Links the app's own vocabulary to drills whose text may not contain it. */
 interface SearchTopic {
@@ -19,6 +21,13 @@ function createCheckTopic(checkKey: CheckKey, ...synonyms: string[]): SearchTopi
       KICK_STYLES.map((style) => getCorrectiveDrillId(checkKey, verdict, style)),
     ),
   };
+}
+
+function createVerdictTopics(checkKey: CheckKey): SearchTopic[] {
+  return (['low', 'high'] as const).map((verdict) => ({
+    phrases: [describeVerdict(checkKey, verdict)],
+    drillIds: KICK_STYLES.map((style) => getCorrectiveDrillId(checkKey, verdict, style)),
+  }));
 }
 
 /** The drills for `style` alone precede those for both styles. */
@@ -44,6 +53,9 @@ export const SEARCH_TOPICS: readonly SearchTopic[] = [
   { phrases: ['Approach time'], drillIds: ['go_on_the_catch', 'slow_to_quick'] },
   { phrases: ['Launch angle'], drillIds: ['bench_swings', 'no_step_kicks'] },
   { phrases: ['Ball speed'], drillIds: ['heel_to_pocket', 'band_knee_drive', 'slow_to_quick'] },
+
+  ...CHECK_KEYS.flatMap(createVerdictTopics),
+  ...FAULTS.map(({ title, drillIds }) => ({ phrases: [title], drillIds: Object.values(drillIds) })),
 
   { phrases: ['Soccer', 'Soccer style'], drillIds: listStyleDrillIds('soccer') },
   { phrases: ['Straight-on', 'Straight-on style'], drillIds: listStyleDrillIds('straight_on') },

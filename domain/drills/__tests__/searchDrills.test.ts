@@ -2,8 +2,10 @@ import { CHOICES } from '../../../components/questionnaire/questions';
 import { TEST_ANSWERS } from '../../../dev/testing/testAnswers';
 import { CHECK_KEYS, FEET, KICK_STYLES, MAIN_ISSUES } from '../../../schemas/terms';
 import { RESULT_LABELS } from '../../kicks/outcomeWording';
+import { FAULTS } from '../../observations/faults';
 import { generateWeeks } from '../../plan/generateWeeks';
 import { ANGLE_LABELS, CHECK_LABELS } from '../../scoring/checkWording';
+import { describeVerdict } from '../../scoring/verdictWording';
 import { getCorrectiveDrillId } from '../correctiveDrill';
 import { DRILLS } from '../library';
 import { searchDrills } from '../searchDrills';
@@ -73,6 +75,19 @@ test.each(CHECK_KEYS)('the label of %s lists its corrective drills first', (chec
   );
   const firstIds = searchIds(CHECK_LABELS[checkKey]).slice(0, expectedIds.size);
   expect(new Set(firstIds)).toEqual(expectedIds);
+});
+
+describe.each(CHECK_KEYS)('a fault in %s', (checkKey) => {
+  test.each(['low', 'high'])('finds its corrective drills by the wording of %s', (verdict) => {
+    const expectedIds = KICK_STYLES.map((style) => getCorrectiveDrillId(checkKey, verdict, style));
+    expect(searchIds(describeVerdict(checkKey, verdict))).toEqual(
+      expect.arrayContaining(expectedIds),
+    );
+  });
+});
+
+test.each(FAULTS)('the AI coach’s fault $title finds its drills', ({ title, drillIds }) => {
+  expect(searchIds(title)).toEqual(expect.arrayContaining(Object.values(drillIds)));
 });
 
 test.each(Object.values(ANGLE_LABELS))('the angle label %j finds drills', (label) => {
