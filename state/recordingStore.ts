@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { selectKicker, type KickerStore } from './kickerStore';
 import type { KickState } from './kickStore';
+import { searchRecordingKicks } from '../domain/kicks/recordingKicks';
 import {
   createRecordingPath,
   describeRecording,
@@ -11,7 +12,7 @@ import {
 } from '../repositories/recordingFiles';
 import { createRecordRepository } from '../repositories/recordRepository';
 import { SEGMENTS_DIRECTORY } from '../repositories/segmentFiles';
-import type { Filming } from '../schemas/kick';
+import { timestampSchema, type Filming } from '../schemas/kick';
 import { recordingSchema, type Recording } from '../schemas/recording';
 import type { Services } from '../services/Services';
 import type { ClipInfo } from '../services/video/VideoService';
@@ -105,7 +106,10 @@ export async function loadRecordingStore(
   ): Promise<Recording> {
     const kicker = selectKicker(kickers.getState());
     const defaults = await describeRecording(services, videoPath, clipInfo, kicker);
-    const recording = { ...defaults, ...filming };
+    // Kicks are looked up by their recording's date, so a recording takes that of its saved kicks.
+    const savedKick = searchRecordingKicks(kicks.getState().days, defaults.id).at(0);
+    const timestamp = savedKick && timestampSchema.parse(savedKick);
+    const recording = { ...defaults, ...timestamp, ...filming };
     await saveRecordings([recording, ...store.getState().recordings]);
     return recording;
   }
@@ -118,13 +122,7 @@ export async function loadRecordingStore(
       await store.getState().updateRecording(contentId, { kickerId, answers });
       return { ...savedRecording, kickerId, answers };
     }
-    // Kicks are looked up by their recording's date, so a video without a time keeps its first one.
-    const savedKick = kicks
-      .getState()
-      .days.flatMap((day) => day.kicks)
-      .find(({ recordingId }) => recordingId === contentId);
-    const creationTimeMs = savedKick ? Date.parse(savedKick.createdAt) : clipInfo.creationTimeMs;
-    const videoPath = createRecordingPath(services, uri, { contentId, creationTimeMs });
+    const videoPath = createRecordingPath(services, uri, clipInfo);
     await fileStore.moveFile(uri, videoPath);
     return addRecording(videoPath, clipInfo);
   }

@@ -19,6 +19,11 @@ export function listRecordingKicks(
   return day?.kicks.filter(({ recordingId }) => recordingId === recording.id) ?? [];
 }
 
+/** Reads every day, unlike `listRecordingKicks`, so it needs no date. */
+export function searchRecordingKicks(days: readonly KickDay[], recordingId: string): Kick[] {
+  return days.flatMap((day) => day.kicks.filter((kick) => kick.recordingId === recordingId));
+}
+
 /** In the time of the recording; NaN for a kick that is not tracked. */
 export function getContactMs({ trimStartMs, measurements }: Kick): number {
   return trimStartMs + (measurements?.eventsMs.contact ?? NaN);

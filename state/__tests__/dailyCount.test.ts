@@ -156,3 +156,14 @@ describe('the server’s count', () => {
     expect(app.countAnalysesLeft()).toBe(60);
   });
 });
+
+test('a video that is picked again after travel keeps the date of its kicks', async () => {
+  setTimeZone('America/New_York');
+  const app = await installApp({ now: `${TODAY}T21:00` });
+  app.services.video.contentId = app.services.createUuid();
+  const { recording } = await app.analyzeKick();
+  await app.stores.recordings.getState().removeRecording(recording.id);
+  setTimeZone('Europe/London');
+
+  expect((await app.importRecording()).localDate).toBe(TODAY);
+});

@@ -6,6 +6,7 @@ import { launchApp, waitUntilIdle } from './support/testApp';
 import { TEST_ANSWERS } from '../../dev/testing/testAnswers';
 import { listKicks } from '../../domain/kicks/kickLists';
 import { filterKickerDays } from '../../domain/kicks/ownership';
+import { listRecordingKicks } from '../../domain/kicks/recordingKicks';
 import { readPoseFile, readResultFile } from '../../repositories/kickFiles';
 import { migrateStorage } from '../../repositories/migration/migrateStorage';
 
@@ -95,14 +96,25 @@ test.each([
   expect(app.listDoneKicks()).toHaveLength(2);
 });
 
-test('does not count a kick twice that format 1 dated on another day than its recording', async () => {
+describe('a kick that format 1 dated on another day than its recording', () => {
   const recordingId = '56e6bb74-68f4-42ba-b880-61adeae30971';
   const text = sample.files[DONE_PATH].replace(DONE_RECORD.recordingId, recordingId);
-  const app = await launchSample(({ files }) => files.set(DONE_PATH, text));
+  const launchWithKick = () => launchSample(({ files }) => files.set(DONE_PATH, text));
 
-  expect(await app.trackRecording(recordingId, [{ startMs: 1000, endMs: 3000 }])).toEqual([
-    { status: 'duplicate', kickId: DONE_ID },
-  ]);
+  test('is not counted twice', async () => {
+    const app = await launchWithKick();
+
+    expect(await app.trackRecording(recordingId, [{ startMs: 1000, endMs: 3000 }])).toEqual([
+      { status: 'duplicate', kickId: DONE_ID },
+    ]);
+  });
+
+  test('is listed among the recording’s kicks', async () => {
+    const app = await launchWithKick();
+    const { days } = app.stores.kicks.getState();
+
+    expect(listRecordingKicks(days, app.listRecordings()[0])).toMatchObject([{ id: DONE_ID }]);
+  });
 });
 
 test('keeps a damaged kick’s text and files', async () => {

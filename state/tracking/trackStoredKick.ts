@@ -1,9 +1,9 @@
 import { reuseTappedUprights } from './flightEdits';
 import { ClipRefusedError, type ClipRefusalCode } from '../../domain/clips/clipRefusal';
 import { getFlightOptions } from '../../domain/flight/kickFlight';
-import { findKick, listKicks } from '../../domain/kicks/kickLists';
+import { findKick } from '../../domain/kicks/kickLists';
 import { applyAnalysis } from '../../domain/kicks/kickStates';
-import { findKickAt } from '../../domain/kicks/recordingKicks';
+import { findKickAt, searchRecordingKicks } from '../../domain/kicks/recordingKicks';
 import type { AnalyzeOptions } from '../../engine/KickEngine';
 import {
   attachKickFile,
@@ -69,9 +69,7 @@ async function trackClip(
 
   const { days, deleteKicks, updateKick } = kicks.getState();
   const contactMs = analysis.eventsMs.contact;
-  const recordingKicks = listKicks(days).filter(
-    ({ recordingId }) => recordingId === kick.recordingId,
-  );
+  const recordingKicks = searchRecordingKicks(days, kick.recordingId);
   const savedKick = findKickAt(recordingKicks, kick.trimStartMs + contactMs);
   if (savedKick) {
     await deleteKicks([kick.id]);
