@@ -58,3 +58,10 @@ export async function removeSegment(fileStore: FileStore, segmentId: string): Pr
   await fileStore.removePath(getSegmentVideoPath(segmentId));
   await fileStore.removePath(`${SEGMENTS_DIRECTORY}/${segmentId}`);
 }
+
+export async function removeKickerSegments(fileStore: FileStore, kickerId: string): Promise<void> {
+  for (const segmentId of await listSegmentIds(fileStore)) {
+    const filming = await readSegmentFilming(fileStore, segmentId);
+    if (filming.kickerId === kickerId) await removeSegment(fileStore, segmentId);
+  }
+}

@@ -11,7 +11,7 @@ import {
   RECORDINGS_DIRECTORY,
 } from '../repositories/recordingFiles';
 import { createRecordRepository } from '../repositories/recordRepository';
-import { SEGMENTS_DIRECTORY } from '../repositories/segmentFiles';
+import { removeKickerSegments, SEGMENTS_DIRECTORY } from '../repositories/segmentFiles';
 import { timestampSchema, type Filming } from '../schemas/kick';
 import { recordingSchema, type Recording } from '../schemas/recording';
 import type { Services } from '../services/Services';
@@ -30,6 +30,8 @@ export interface RecordingState {
   restoreRecording(recording: Recording, uri: string): Promise<void>;
   updateRecording(recordingId: string, changes: Partial<Recording>): Promise<void>;
   removeRecording(recordingId: string): Promise<void>;
+  /** Removes the kicker's uncut segments, which a launch would turn into recordings. */
+  removeKickerSegments(kickerId: string): Promise<void>;
   /** Also removes the files that could not be read, and a practice's uncut segments. */
   removeAllRecordings(): Promise<void>;
 }
@@ -82,6 +84,8 @@ export async function loadRecordingStore(
       await fileStore.removePath(recording.videoPath);
       await saveRecordings(get().recordings.filter(({ id }) => id !== recordingId));
     },
+
+    removeKickerSegments: (kickerId) => removeKickerSegments(fileStore, kickerId),
 
     async removeAllRecordings() {
       await fileStore.removePath(RECORDINGS_DIRECTORY);

@@ -35,9 +35,10 @@ export async function deleteAllAnalyses({ kicks, recordings, tracking }: Stores)
 export async function deleteKicker(stores: Stores, kicker: Kicker): Promise<void> {
   const { kickers, updateRoster } = stores.kickers.getState();
   const { waitForHistory, deleteKicks, updateDay } = stores.kicks.getState();
-  const { recordings, removeRecording } = stores.recordings.getState();
+  const { recordings, removeRecording, removeKickerSegments } = stores.recordings.getState();
   const isOwn = (row: { kickerId: string }): boolean => isOwnedBy(row, kicker, kickers);
 
+  await removeKickerSegments(kicker.id);
   for (const { id } of recordings.filter(isOwn)) await removeRecording(id);
   const days = await waitForHistory();
   await deleteKicks(

@@ -1,5 +1,9 @@
-import { getSegmentVideoPath } from '../../repositories/segmentFiles';
-import { deleteAllAnalyses, discardRecording, removeOldVideos } from '../removal';
+import {
+  createSegment,
+  getSegmentVideoPath,
+  listSegmentIds,
+} from '../../repositories/segmentFiles';
+import { deleteAllAnalyses, deleteKicker, discardRecording, removeOldVideos } from '../removal';
 import { createGate, installApp, RANGES, scriptKicks, waitUntilIdle } from './support/testApp';
 
 test('a recording survives a restart', async () => {
@@ -106,6 +110,20 @@ test('deleting all analyses removes the segment that a full disk left uncut', as
   await deleteAllAnalyses(stores);
 
   expect(services.fileStore.files.size).toBe(0);
+});
+
+test('deleting a kicker removes only their uncut segment', async () => {
+  const app = await installApp({ otherKickers: [{ name: 'Ben' }] });
+  const { fileStore } = app.services;
+  const filming = await app.importRecording();
+  const [firstKicker, secondKicker] = app.listKickers();
+  for (const { id } of app.listKickers()) {
+    await createSegment(fileStore, id, { ...filming, kickerId: id });
+    await fileStore.writeText(getSegmentVideoPath(id), 'video');
+  }
+  await deleteKicker(app.stores, secondKicker);
+
+  expect(await listSegmentIds(fileStore)).toEqual([firstKicker.id]);
 });
 
 describe('a video that is picked twice', () => {
