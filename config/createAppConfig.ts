@@ -30,7 +30,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
  */
 const MIN_ANDROID_SDK_VERSION = 29;
 
-/** Android's default of 6 MB holds about 3,000 kicks. This is a limit, not a reservation. */
+/** Android's default of 6 MB holds about 2,000 kicks. This is a limit, not a reservation. */
 const ASYNC_STORAGE_SIZE_MB = 512;
 
 export type BuildProperties = Parameters<typeof withBuildProperties>[1];
