@@ -57,11 +57,26 @@ async function writeNewRecord(
   }
 }
 
+function isJson(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A torn staged copy without an original is a first write that format 1 never committed. */
+async function readStagedText(fileStore: FileStore, stagedPath: string): Promise<string | null> {
+  const text = await fileStore.readText(stagedPath);
+  return text !== null && isJson(text) ? text : null;
+}
+
 /** Null without a record. Empty when the read fails, as on iOS for a file that is not valid UTF-8. */
 async function readKickText(fileStore: FileStore, kickId: string): Promise<string | null> {
   const [stagedPath, path] = listRecordPaths(kickId);
   try {
-    return (await fileStore.readText(path)) ?? (await fileStore.readText(stagedPath));
+    return (await fileStore.readText(path)) ?? (await readStagedText(fileStore, stagedPath));
   } catch {
     return '';
   }

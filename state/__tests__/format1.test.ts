@@ -155,6 +155,13 @@ test('reads a record that a crash left as its staged copy', async () => {
   expect(app.listDoneKicks()).toHaveLength(1);
 });
 
+test('lists no damaged kick for a first write that a crash left torn', async () => {
+  const app = await launchSample(({ files }) =>
+    files.set(`${WAITING_PATH}.staged`, '{"formatVersion":1,"rec').delete(WAITING_PATH),
+  );
+  expect(app.stores.kicks.getState().days.flatMap((day) => day.damagedKicks)).toEqual([]);
+});
+
 test('finishes a deletion that a crash interrupted', async () => {
   const app = await launchSample(({ files }) => files.delete(WAITING_PATH));
   expect(app.services.fileStore.listFiles(`kicks/${WAITING_ID}`)).toEqual([]);
