@@ -87,9 +87,9 @@ export async function followBall(
   let base: Point | null = null;
   try {
     const view = createSpotView(kick, camera);
-    const restingBase = await findRestingBall(view, frameCache);
-    base = restingBase && view.convertToSteady(restingBase);
-    const analysis = await analyzeFlight(view, frameCache, restingBase, options);
+    const restingBall = await findRestingBall(view, frameCache);
+    if (restingBall && !restingBall.isCovered) base = view.convertToSteady(restingBall.base);
+    const analysis = await analyzeFlight(view, frameCache, restingBall?.base ?? null, options);
     return { ...analysis, base: analysis.isMissing ? null : base };
   } catch (error) {
     throwIfCancelled(options.signal);

@@ -1,5 +1,6 @@
 import { CONTACT_MS, createBall, createPaintedClip, projectPoint, WHITE } from './paintedClip';
 import { computeDistance } from '../../../utils/geometry';
+import { followBall } from '../followBall';
 import { createFrameCache } from '../FrameCache';
 import { findRestingBall } from '../spot/findRestingBall';
 import { createSpotView } from '../SpotView';
@@ -13,7 +14,7 @@ async function measureBaseErrorPx(shapes) {
     listShapes: (tMs) => (tMs < CONTACT_MS ? shapes : []),
   });
   const view = createSpotView(kick, camera);
-  const base = await findRestingBall(view, createFrameCache(frameSource, camera));
+  const { base } = await findRestingBall(view, createFrameCache(frameSource, camera));
   return computeDistance(view.convertToSteady(base), projectPoint([0, 0, 0]));
 }
 
@@ -27,11 +28,10 @@ test('the kicker’s shadow under a dull ball is not the ball', async () => {
   expect(await measureBaseErrorPx([shadow, createBall([0, 0.11, 0], DULL_BROWN)])).toBeLessThan(8);
 });
 
-test('a ball that the kicker’s leg covers in both frames has no base', async () => {
+test('a ball that the kicker’s leg covers in both frames gives the checks no base', async () => {
   const { kick, camera, frameSource } = createPaintedClip({
     listShapes: (tMs) => (tMs < CONTACT_MS ? [createBall([0, 0.11, 0])] : []),
     kickingLegX: 0,
   });
-  const frameCache = createFrameCache(frameSource, camera);
-  expect(await findRestingBall(createSpotView(kick, camera), frameCache)).toBeNull();
+  expect((await followBall(kick, camera, frameSource)).base).toBeNull();
 });

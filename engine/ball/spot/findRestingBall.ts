@@ -7,6 +7,13 @@ import type { FrameCache } from '../FrameCache';
 import { listSpotPatches, readSpotImages, type SpotPatch } from './spotPatches';
 import type { SpotView } from '../SpotView';
 
+interface RestingBall {
+  /** Where the ball meets the ground or its tee, in the coordinates of the `SpotView`. */
+  base: Point;
+  /** True when a leg covers it in both frames. `base` can then be off by the ball's size. */
+  isCovered: boolean;
+}
+
 /** Two of the aligned images: one with the ball on its spot, and one after it has left. */
 interface SpotColors {
   width: number;
@@ -80,11 +87,11 @@ function locateBase(colors: SpotColors, patch: SpotPatch): Point {
   return { x, y: patch.y + measureReach(colors, center, { x: 0, y: 1 }) };
 }
 
-/** Where the ball meets the ground or its tee, in the coordinates of `view`. Null when unseen. */
+/** Null when the ball is unseen. */
 export async function findRestingBall(
   view: SpotView,
   frameCache: FrameCache,
-): Promise<Point | null> {
+): Promise<RestingBall | null> {
   const { contactMs } = view;
   const [afterMs] = listFlightTimesMs(frameCache.timestampsMs, contactMs);
   if (afterMs === undefined) return null;
@@ -104,10 +111,10 @@ export async function findRestingBall(
     .findLastIndex(
       ({ tMs }) => !view.createKickerMask(tMs)(view.convertToPixel(bestPatch.position, tMs)),
     );
-  if (clearIndex < 0) return null;
+  const isCovered = clearIndex < 0;
   const colors = {
     width: images.width,
-    before: images.colors[clearIndex],
+    before: images.colors[isCovered ? 1 : clearIndex],
     after: images.colors[2],
   };
 
@@ -121,5 +128,5 @@ export async function findRestingBall(
       weights,
     ),
   );
-  return view.convertFromPixel(images.convertToFrame({ x, y }), images.tMs);
+  return { base: view.convertFromPixel(images.convertToFrame({ x, y }), images.tMs), isCovered };
 }
