@@ -10,6 +10,8 @@ interface Requirement extends TimeRange {
   maxGapMs: number;
   /** The longest part in which the pose model may only guess one of the joints. */
   maxUnseenMs: number;
+  /** Under it a joint is a guess. The default is `MIN_SEEN_HEATMAP_PEAK`. */
+  minHeatmapPeak?: number;
   listJoints(body: Body): ViewPoint[];
 }
 
@@ -48,6 +50,8 @@ const REQUIREMENTS: Record<CheckKey, Requirement> = {
     endMs: 400,
     maxGapMs: 160,
     maxUnseenMs: 290,
+    // When the body hides the foot, a hand beside the hip gives a weak peak.
+    minHeatmapPeak: 0.5,
     listJoints: ({ kicking }) => [kicking.ankle],
   },
 };
@@ -95,8 +99,9 @@ export function findEvidenceGap(
   const windows = [CONTACT_WINDOW, requirement];
   if (windows.some((window) => measureLongestGapMs(frames, window) > window.maxGapMs))
     return 'frames_missing';
+  const { minHeatmapPeak = MIN_SEEN_HEATMAP_PEAK } = requirement;
   const seenFrames = frames.filter((frame) =>
-    requirement.listJoints(frame).every(({ heatmapPeak }) => heatmapPeak >= MIN_SEEN_HEATMAP_PEAK),
+    requirement.listJoints(frame).every(({ heatmapPeak }) => heatmapPeak >= minHeatmapPeak),
   );
   if (measureLongestGapMs(seenFrames, requirement) > requirement.maxUnseenMs)
     return 'joints_missing';

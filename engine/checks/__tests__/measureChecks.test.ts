@@ -189,6 +189,13 @@ describe('evidence', () => {
     });
   });
 
+  test('weak peaks of a hidden kicking ankle are no evidence for the follow-through', () => {
+    const kick = changeLandmarks(
+      (_, side, joint) => side === 'kicking' && joint === 'ankle' && { heatmapPeak: 0.45 },
+    );
+    expect(listGaps(measureKick(kick))).toEqual({ follow_through_height: 'joints_missing' });
+  });
+
   test('a contact time that falls in the follow-through is unlike the fitted kicks', () => {
     const eventsMs = { ...TRUE_EVENTS_MS, contact: TRUE_EVENTS_MS.contact + 150 };
     const { evidence } = measureKick({ ...createTrueKick(), eventsMs });
