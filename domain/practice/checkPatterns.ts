@@ -3,6 +3,7 @@ import {
   countFault,
   findFocusStep,
   areLastVerdictsWithin,
+  listFixedCheckKeys,
   MIN_FIXABLE_KICK_COUNT,
   PATTERN_KICK_COUNT,
   PATTERN_WINDOW_KICK_COUNT,
@@ -49,7 +50,12 @@ function chooseFault(kicks: readonly KickChecks[], checkKey: CheckKey): Fault {
   return rankDifference > 0 ? high : low;
 }
 
-function findCheckPattern(kicks: readonly KickChecks[], checkKey: CheckKey): CheckPattern {
+/** With `wasAnnouncedFixed`, a fix that lasted is reported however rare its fault was. */
+function findCheckPattern(
+  kicks: readonly KickChecks[],
+  checkKey: CheckKey,
+  wasAnnouncedFixed: boolean,
+): CheckPattern {
   const verdicts = kicks.flatMap(
     (checks) => checks.find((check) => check.checkKey === checkKey)?.verdict ?? [],
   );
@@ -57,17 +63,22 @@ function findCheckPattern(kicks: readonly KickChecks[], checkKey: CheckKey): Che
     verdicts.filter((other) => other === verdict).length;
   const clearKickCount = verdicts.length - countVerdict('unclear');
   const fault = chooseFault(kicks, checkKey);
+  const endsWithin = areLastVerdictsWithin(kicks, fault);
   const isRecurring =
-    findLastClusterIndex(kicks, fault) >= 0 || countVerdict('within') <= clearKickCount / 2;
+    (wasAnnouncedFixed && endsWithin) ||
+    findLastClusterIndex(kicks, fault) >= 0 ||
+    countVerdict('within') <= clearKickCount / 2;
   const clearVerdict = isRecurring ? fault.verdict : 'within';
   const verdict = clearKickCount === 0 ? 'unclear' : clearVerdict;
-  const isFixed = isFault(verdict) && areLastVerdictsWithin(kicks, fault);
+  const isFixed = isFault(verdict) && endsWithin;
   return { checkKey, verdicts, verdict, kickCount: countVerdict(verdict), clearKickCount, isFixed };
 }
 
 /** `kicks` is in time order. */
 export function listCheckPatterns(kicks: readonly KickChecks[]): CheckPattern[] {
-  return kicks.length === 0 ? [] : CHECK_KEYS.map((key) => findCheckPattern(kicks, key));
+  if (kicks.length === 0) return [];
+  const fixedCheckKeys = listFixedCheckKeys(kicks);
+  return CHECK_KEYS.map((key) => findCheckPattern(kicks, key, fixedCheckKeys.includes(key)));
 }
 
 /** Prefers the focus that the practice ended on, so that it agrees with what was spoken. */

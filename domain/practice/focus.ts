@@ -75,14 +75,26 @@ function advanceFocus(
   );
 }
 
-/** The step of the last of `kicks`, which are in time order. Undefined while there is no focus. */
-export function findFocusStep(kicks: readonly KickChecks[]): FocusStep | undefined {
+/** One step for each of `kicks`, which are in time order. Undefined while there is no focus. */
+function listFocusSteps(kicks: readonly KickChecks[]): (FocusStep | undefined)[] {
   let step: FocusStep | undefined;
   let hasHadFocus = false;
-  for (let kickCount = 1; kickCount <= kicks.length; kickCount += 1) {
+  return kicks.map((_, index) => {
     const focus = step?.change === 'fixed' ? undefined : step?.focus;
-    step = advanceFocus(focus, hasHadFocus, kicks.slice(0, kickCount));
+    step = advanceFocus(focus, hasHadFocus, kicks.slice(0, index + 1));
     hasHadFocus ||= step !== undefined;
-  }
-  return step;
+    return step;
+  });
+}
+
+/** The step of the last of `kicks`. */
+export function findFocusStep(kicks: readonly KickChecks[]): FocusStep | undefined {
+  return listFocusSteps(kicks).at(-1);
+}
+
+/** The checks whose focus ended as `fixed` on any of `kicks`. */
+export function listFixedCheckKeys(kicks: readonly KickChecks[]): CheckKey[] {
+  return listFocusSteps(kicks).flatMap((step) =>
+    step?.change === 'fixed' ? step.focus.checkKey : [],
+  );
 }

@@ -9,6 +9,8 @@ test.each([
   ['is the commoner side of two faults', 'LH.HL.H', { verdict: 'high', kickCount: 3 }],
   ['follows an overcorrection', 'LLLLLHHH', { verdict: 'high', kickCount: 3 }],
   ['is fixed by three good kicks', 'LLL...', { verdict: 'low', isFixed: true }],
+  ['is fixed when the feedback announced a fix', 'LL....', { verdict: 'low', isFixed: true }],
+  ['drops an announced fix that did not last', 'LL.....L', { verdict: 'within', isFixed: false }],
   ['is not fixed by unclear kicks', 'LLL.??', { verdict: 'low', isFixed: false }],
 ])('a check’s pattern %s', (_, plant, expected) => {
   expect(listCheckPatterns(createKickChecks(plant))[0]).toMatchObject(expected);
