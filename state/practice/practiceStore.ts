@@ -9,6 +9,8 @@ import { isStorageLow, recordSegments } from './recordSegments';
 import { recoverSegments } from './saveSegment';
 import { hasPracticeConsent } from '../../domain/kicks/consent';
 import { countQueueCapacity } from '../../domain/kicks/dailyCount';
+import { listUnfinishedKicks } from '../../domain/kicks/kickLists';
+import { needsTracking } from '../../domain/kicks/kickStates';
 import { describeStart } from '../../domain/practice/feedback';
 import { PAUSE_WORDING, type PauseReason } from '../../domain/practice/pauses';
 import type { Filming, KickSpot } from '../../schemas/kick';
@@ -106,12 +108,11 @@ export function createPracticeStores(
   }
 
   function isAtDailyLimit(): boolean {
+    const { days } = kicks.getState();
+    // A kick that is being tracked reserves an analysis, which its refusal would release.
+    if (listUnfinishedKicks(days).some(needsTracking)) return false;
     const today = toLocalDate(clock.getNow());
-    const inputs = {
-      days: kicks.getState().days,
-      serverUsage: uploads.getState().serverUsage,
-      today,
-    };
+    const inputs = { days, serverUsage: uploads.getState().serverUsage, today };
     return countQueueCapacity(inputs, today) === 0;
   }
 

@@ -157,6 +157,39 @@ test.each([true, false])('the daily limit stops the practice (online: %s)', asyn
   expect(app.listTemporaryPaths()).toEqual([]);
 });
 
+describe('with two analyses left and two movements queued', () => {
+  /** Resolves once the first is announced. The second stays in analysis until `gate` opens. */
+  async function analyzeFirstMovement() {
+    const app = await startPractice({ kicks: listEarlierKicks(58) });
+    const [firstGate, gate] = [createGate(), createGate()];
+    app.engine.gate = firstGate.promise;
+    await app.strikeKick();
+    await app.strikeKick();
+    app.engine.gate = gate.promise;
+    firstGate.open();
+    await waitUntilIdle();
+    return { app, gate };
+  }
+
+  test('a practice swing does not reach the daily limit', async () => {
+    const { app, gate } = await analyzeFirstMovement();
+    app.engine.error = new ClipRefusedError('no_ball');
+    gate.open();
+    await waitUntilIdle();
+    expect(app.getPauseReason()).toBeNull();
+  });
+
+  test('the daily limit is announced after the last kick’s feedback', async () => {
+    const { app, gate } = await analyzeFirstMovement();
+    gate.open();
+    await waitUntilIdle();
+    expect(app.speaker.spokenTexts.slice(-2)).toEqual([
+      expect.stringMatching(/^Kick 2\./),
+      'Practice paused. Daily limit reached.',
+    ]);
+  });
+});
+
 test('an hour needs no more temporary files or frames than six minutes', async () => {
   const app = await startPractice();
   const usages = [];
