@@ -15,6 +15,8 @@ interface ScoreboardViewModel {
   detail: string | null;
 }
 
+const REST_PHRASE: Phrase = { text: 'Time to stop', color: 'primary' };
+
 function listKickPhrases({ result, headline, direction, remark }: KickFeedback): Phrase[] {
   const missColor = result ? 'danger' : 'primary';
   const phrases: Phrase[] = [{ text: headline, color: result === 'good' ? 'success' : missColor }];
@@ -26,7 +28,7 @@ function listKickPhrases({ result, headline, direction, remark }: KickFeedback):
 }
 
 export function buildScoreboard(
-  { announcement, isMeasuring }: FeedbackState,
+  { announcement, isMeasuring, restAdvice }: FeedbackState,
   isPaused: boolean,
 ): ScoreboardViewModel {
   if (isPaused) return { phrases: [{ text: 'Paused', color: 'warning' }], detail: null };
@@ -37,7 +39,7 @@ export function buildScoreboard(
   switch (announcement.kind) {
     case 'kick':
       return {
-        phrases: listKickPhrases(announcement.feedback),
+        phrases: listKickPhrases(announcement.feedback).concat(restAdvice ? REST_PHRASE : []),
         detail: announcement.feedback.remark?.speech ?? null,
       };
     case 'unmeasured':

@@ -8,13 +8,13 @@ import { renderApp } from '../../../dev/testing/renderApp';
 const AGREE_LABEL = 'Parent or guardian: agree and start';
 let services;
 
-async function openPractice() {
-  await renderApp({ user: 'subscriber', hasConsent: true }, services);
+async function openPractice(scenario = {}) {
+  await renderApp({ user: 'subscriber', hasConsent: true, ...scenario }, services);
   await pressButton('Start practice');
 }
 
-async function startPractice() {
-  await openPractice();
+async function startPractice(scenario = {}) {
+  await openPractice(scenario);
   await pressButton('Start');
   await pressButton(AGREE_LABEL);
 }
@@ -72,6 +72,16 @@ test('a kick is shown without a touch', async () => {
   await strikeKick();
   expect(screen.getByText('Kick 1')).toBeVisible();
   expect(screen.getByText('1 kick saved')).toBeVisible();
+});
+
+test('the scoreboard suggests stopping at the safe count', async () => {
+  const attempts = Array(24).fill({
+    createdAt: '2027-01-07T09:00',
+    outcome: { result: 'good', distanceYd: 20, hash: 'middle' },
+  });
+  await startPractice({ now: '2027-01-07T16:00', answers: { level: 'youth' }, attempts });
+  await strikeKick();
+  expect(screen.getByText('Time to stop')).toBeVisible();
 });
 
 test.each(['End practice', 'Back'])('%s opens the summary', async (name) => {
