@@ -25,6 +25,7 @@ export function SpotButton({ spot, onSave }: SpotButtonProps): ReactElement {
       />
       <SpotSheet
         isVisible={isEditing}
+        title="Where are you kicking from?"
         spot={spot}
         onSave={onSave}
         onClose={() => setIsEditing(false)}

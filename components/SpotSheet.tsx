@@ -7,13 +7,20 @@ import { HASHES, type KickSpot } from '../schemas/kick';
 
 interface SpotSheetProps {
   isVisible: boolean;
+  title?: string;
   spot: KickSpot;
   /** Only Done saves. Every other way to close the sheet drops the change. */
   onSave: (spot: KickSpot) => void;
   onClose: () => void;
 }
 
-export function SpotSheet({ isVisible, spot, onSave, onClose }: SpotSheetProps): ReactElement {
+export function SpotSheet({
+  isVisible,
+  title = 'Where did you kick from?',
+  spot,
+  onSave,
+  onClose,
+}: SpotSheetProps): ReactElement {
   const [changes, setChanges] = useState<Partial<KickSpot>>({});
   const editedSpot = { ...spot, ...changes };
 
@@ -30,7 +37,7 @@ export function SpotSheet({ isVisible, spot, onSave, onClose }: SpotSheetProps):
   return (
     <Sheet
       isVisible={isVisible}
-      title="Where did you kick from?"
+      title={title}
       onClose={closeSheet}
       footer={<Button label="Done" icon="checkmark" onPress={saveSpot} />}
     >

@@ -67,6 +67,12 @@ test('set-up shows which way to tilt the phone', async () => {
   expect(screen.getByText('Tilt 4° left')).toBeVisible();
 });
 
+test('set-up asks for the spot of the next kicks', async () => {
+  await openPractice();
+  await pressButton(/Change distance and hash$/);
+  expect(screen.getByRole('heading', { name: 'Where are you kicking from?' })).toBeVisible();
+});
+
 test('a kick is shown without a touch', async () => {
   await startPractice();
   await strikeKick();
