@@ -71,7 +71,7 @@ export async function trackPeople(clip: ClipReader): Promise<TrackedPeople> {
   let isSkipped = false;
   await clip.readFrames(frameIndices, async (frame) => {
     // In the flight, every second pose is enough for the review's skeleton.
-    isSkipped = landedKicker !== undefined && !isSkipped;
+    isSkipped = landedKicker !== undefined && !isSkipped && frame.tMs < clipEndMs;
     if (!isSkipped) {
       samples = await tracker.trackFrame(
         frame,
