@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { findLastSpot } from '../../domain/kicks/spots';
-import { isFilmed, listDayEntries, type PracticeEntry } from '../../domain/practice/entries';
+import { isFilmed, type PracticeEntry } from '../../domain/practice/entries';
 import { findRestAdvice } from '../../domain/practice/restAdvice';
+import { listSeasonKicks } from '../../domain/progress/seasonKicks';
 import { useAppStore, useStoresWithServices } from '../../hooks/useAppContext';
 import { useFailureHandler } from '../../hooks/useFailureHandler';
 import { useKicker } from '../../hooks/useKicker';
@@ -33,7 +34,7 @@ export function useCharting(storedPracticeId: string | undefined): Charting {
   const today = useAppStore('device', (state) => state.today);
   const practiceId = storedPracticeId ?? today;
   const entries = usePracticeEntries(practiceId);
-  const [spot, setSpot] = useState(() => findLastSpot(days.flatMap((day) => listDayEntries(day))));
+  const [spot, setSpot] = useState(() => findLastSpot(listSeasonKicks(days, today)));
   const handleFailure = useFailureHandler(
     'That tap couldn’t be saved. Free up some space and try again.',
   );

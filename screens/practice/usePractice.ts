@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
 
 import { findLastSpot } from '../../domain/kicks/spots';
-import { useStoresWithServices } from '../../hooks/useAppContext';
-import { useKicks } from '../../hooks/useKicks';
+import { listSeasonKicks } from '../../domain/progress/seasonKicks';
+import { useAppStore, useStoresWithServices } from '../../hooks/useAppContext';
+import { useKickDays } from '../../hooks/useKicks';
 import { createPracticeStores, type PracticeStores } from '../../state/practice/practiceStore';
 
 /** A practice that lasts at most as long as the screen. Its kicks are analysed afterwards too. */
 export function usePractice(): PracticeStores {
   const context = useStoresWithServices();
-  const kicks = useKicks();
+  const today = useAppStore('device', (state) => state.today);
+  const kicks = listSeasonKicks(useKickDays(), today);
   const [stores] = useState(() => createPracticeStores(context, findLastSpot(kicks)));
   useEffect(() => () => void stores.practice.getState().endPractice(), [stores]);
   return stores;
