@@ -14,7 +14,7 @@ export type KickerCategory = Pick<Answers, 'level' | 'style' | 'teeHeightIn'>;
 const SOCCER_STYLE_BANDS: Record<CheckKey, Band> = {
   plant_depth: { min: -3, max: 13 },
   plant_knee_flex: { min: 23, max: 54 },
-  hip_rotation: { min: 5, max: 22 },
+  hip_rotation: { min: 3, max: 22 },
   backswing_height: { min: 73, max: 109 },
   contact_trunk_lean: { min: -14, max: 4 },
   follow_through_height: { min: 92, max: 180 },

@@ -30,7 +30,7 @@ const BAND_EDGE_SCORE = 85;
 const ZERO_SCORE_DISTANCES: Record<CheckKey, number> = {
   plant_depth: 18,
   plant_knee_flex: 14,
-  hip_rotation: 12,
+  hip_rotation: 9,
   backswing_height: 22,
   contact_trunk_lean: 4,
   follow_through_height: 15,
