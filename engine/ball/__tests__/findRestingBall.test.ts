@@ -31,7 +31,7 @@ test('the kicker’s shadow under a dull ball is not the ball', async () => {
 test('a ball that the kicker’s leg covers in both frames gives the checks no base', async () => {
   const { kick, camera, frameSource } = createPaintedClip({
     listShapes: (tMs) => (tMs < CONTACT_MS ? [createBall([0, 0.11, 0])] : []),
-    kickingLegX: 0,
+    getKickingLegX: () => 0,
   });
   expect((await followBall(kick, camera, frameSource)).base).toBeNull();
 });

@@ -170,8 +170,18 @@ describe.each([
     return judgeClip(kick, camera, frameSource);
   }
 
+  const YARD_LINE = { from: [-2, 0.11, 0], to: [2, 0.11, 0], radiusM: 0.06, color: WHITE };
+  const SHADOW = { ...RESTING_BALL, color: [25, 45, 20] };
+
   test.each([
     ['the spot is bare', {}],
+    [
+      'a shadow, a yard line and a leg pass over the spot in turn',
+      {
+        listShapes: (tMs) => showUntilContact(tMs < CONTACT_MS - 330 ? SHADOW : YARD_LINE)(tMs),
+        getKickingLegX: (tMs) => (tMs > CONTACT_MS - 200 ? 0 : -0.5),
+      },
+    ],
     ['the ball stays on its spot', { listShapes: () => [RESTING_BALL] }],
   ])('finds the ball missing when %s', async (__, script) => {
     expect(await judgeScript(script)).toBe(true);
@@ -182,17 +192,14 @@ describe.each([
 
   test.each([
     ['its flight is unseen', { listShapes: showUntilContact(RESTING_BALL) }],
-    [
-      'it is as dark as a shadow',
-      { listShapes: showUntilContact({ ...RESTING_BALL, color: [25, 45, 20] }) },
-    ],
+    ['it is as dark as a shadow', { listShapes: showUntilContact(SHADOW) }],
     ['the camera walks past it', { listShapes: listDriftingBall }],
     ['only its flight shows', { listShapes: listFlyingBall }],
     [
       'the camera pans fast',
       { getShift: (tMs) => ({ x: clamp(0.2 * (tMs - CONTACT_MS), -100, 100), y: 0 }) },
     ],
-    ['the kicker hides the spot', { kickingLegX: 0 }],
+    ['the kicker hides the spot', { getKickingLegX: () => 0 }],
     ['the picture is dark', { gain: 0.2 }],
     ['the clip ends at contact', { durationMs: CONTACT_MS + 20 }],
   ])('does not find the ball missing when %s', async (__, script) => {

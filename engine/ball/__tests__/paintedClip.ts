@@ -108,7 +108,7 @@ function createStandingSide(x, shift) {
 export function createPaintedClip({
   listShapes = (tMs) => [...listGoalRods(), createBall(locateKickedBall(tMs))],
   getShift = () => ({ x: 0, y: 0 }),
-  kickingLegX = -0.5,
+  getKickingLegX = () => -0.5,
   durationMs = 3500,
   channelOrder = 'RGBA',
   gain = 1,
@@ -132,7 +132,9 @@ export function createPaintedClip({
     close() {},
   });
   const frames = timestampsMs.map((tMs, frameIndex) => {
-    const [plant, kicking] = [-0.33, kickingLegX].map((x) => createStandingSide(x, getShift(tMs)));
+    const [plant, kicking] = [-0.33, getKickingLegX(tMs)].map((x) =>
+      createStandingSide(x, getShift(tMs)),
+    );
     const candidates = { knee: [], ankle: [] };
     return { frameIndex, tMs, nose: plant.shoulder, plant, kicking, candidates };
   });

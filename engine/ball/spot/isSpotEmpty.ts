@@ -59,15 +59,18 @@ function measureGround(image: PixelImage): Ground {
 
 /** How plainly a patch is a ball, from the frames in which the kicker does not cover it. */
 function scoreAppearances(appearances: PatchAppearance[], ground: Ground): number {
+  if (appearances.length === 0) return 0;
   const ballColored = appearances.filter(
     ({ color }) =>
       getRedness(color) > ground.redness + MIN_REDNESS_OVER_GROUND ||
       getBrightness(color) > ground.brightness * MIN_BRIGHTNESS_OVER_GROUND,
   );
   // It takes all three frames to tell a dark ball of the ground's hue from a passing shadow.
-  if (ballColored.length === 0 && appearances.length < BEFORE_TIMES_MS.length) return 0;
+  const mayBeShadow =
+    appearances.length < BEFORE_TIMES_MS.length && ballColored.length < appearances.length;
+  const contrasts = appearances.map(({ change, contrast }) => Math.min(change, contrast));
   return Math.max(
-    Math.min(...appearances.map(({ change, contrast }) => Math.min(change, contrast))),
+    mayBeShadow ? 0 : Math.min(...contrasts),
     // For a camera that walks or zooms, the ball is elsewhere in each frame.
     ...ballColored.map(({ change, closedContrast }) => Math.min(change, closedContrast)),
   );
