@@ -58,7 +58,8 @@ test('acceptance 6: scrubbing a scored kick into the backswing selects its chip 
   page,
 }) => {
   await launchApp(page, { user: 'subscriber' });
-  await openSampleClip(page);
+  // In the default clip, the knee bends along the camera's axis and looks straight throughout.
+  await openSampleClip(page, 'left_foot_kick');
   const startHandle = page.getByRole('slider', { name: 'Trim start' });
   const proposedStart = await startHandle.getAttribute('aria-valuenow');
   await dragHorizontally(startHandle, 25);
