@@ -20,7 +20,7 @@ function openWithMissingBall() {
 }
 
 test('the review opens with the instruction for the worst fault', async () => {
-  await openReview({ measured: { follow_through_height: 30, plant_knee_flex: 55 } });
+  await openReview({ measured: { follow_through_height: 30, plant_knee_flex: 62 } });
   expect(screen.getByRole('heading', { name: 'Finish higher' })).toBeVisible();
 });
 
@@ -48,15 +48,15 @@ test('an unclear check offers no drill', async () => {
 });
 
 test('a check opens its value, target and drill', async () => {
-  await openReview({ measured: { plant_knee_flex: 58 } });
+  await openReview({ measured: { plant_knee_flex: 65 } });
   await pressButton(/^Plant-knee bend/);
-  expect(screen.getByText('58°')).toBeVisible();
+  expect(screen.getByText('65°')).toBeVisible();
   expect(screen.getByText(/^Target: \d+–\d+°$/)).toBeVisible();
   expect(screen.getByRole('heading', { name: /Firm plant leg/i })).toBeVisible();
 });
 
 test('knee bend and lean show no degrees beside the camera’s angles', async () => {
-  await openReview({ measured: { plant_knee_flex: 58, contact_trunk_lean: 15 } });
+  await openReview({ measured: { plant_knee_flex: 65, contact_trunk_lean: 15 } });
   expect(getCheckRow(/^Plant-knee bend/)).toHaveTextContent(/^[^°]*Too bent[^°]*$/);
   expect(getCheckRow(/^Lean at contact/)).toHaveTextContent(/^[^°]*Falling away[^°]*$/);
 });
