@@ -59,7 +59,7 @@ test('acceptance 6: scrubbing a scored kick into the backswing selects its chip 
 }) => {
   await launchApp(page, { user: 'subscriber' });
   // In the default clip, the knee bends along the camera's axis and looks straight throughout.
-  await openSampleClip(page, 'left_foot_kick');
+  await openSampleClip(page, 'field_goal');
   const startHandle = page.getByRole('slider', { name: 'Trim start' });
   const proposedStart = await startHandle.getAttribute('aria-valuenow');
   await dragHorizontally(startHandle, 25);
@@ -74,7 +74,7 @@ test('acceptance 6: scrubbing a scored kick into the backswing selects its chip 
 
   await expect(backswingChip).toBeChecked();
   const kneeAngles = new Set();
-  for (let stepCount = 0; stepCount < 4; stepCount += 1) {
+  for (let stepCount = 0; stepCount < 6; stepCount += 1) {
     kneeAngles.add(await page.getByRole('group', { name: /^Kicking knee/ }).textContent());
     await pressButton(page, 'Previous frame');
   }
