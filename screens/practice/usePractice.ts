@@ -10,8 +10,10 @@ import { createPracticeStores, type PracticeStores } from '../../state/practice/
 export function usePractice(): PracticeStores {
   const context = useStoresWithServices();
   const today = useAppStore('device', (state) => state.today);
-  const kicks = listSeasonKicks(useKickDays(), today);
-  const [stores] = useState(() => createPracticeStores(context, findLastSpot(kicks)));
+  const days = useKickDays();
+  const [stores] = useState(() =>
+    createPracticeStores(context, findLastSpot(listSeasonKicks(days, today))),
+  );
   useEffect(() => () => void stores.practice.getState().endPractice(), [stores]);
   return stores;
 }
