@@ -1,6 +1,6 @@
 import type { Random } from './createRandom';
 import type { RenderedKick } from './dataset/Dataset';
-import { dropFrames } from './examples/perturbKick';
+import { drawMinIntervalMs, dropFrames } from './examples/perturbKick';
 import { fitFeatureScaling, fitNetwork, standardizeExample, type Example } from './fitNetwork';
 import {
   applyCorrectionStage,
@@ -34,17 +34,16 @@ const TARGET_SPREAD = 0.12;
 const CONTACT_ERROR_MS = 12;
 const LOG_TEMPO_DEVIATION = 0.1;
 const LOG_PEAK_DEVIATION = 0.15;
-const LOW_FRAME_RATE = { probability: 0.1, minIntervalMs: 50 };
 
 function perturbKick({ track, exactBodies }: RenderedKick, random: Random): PerturbedKick {
-  const { drawBoolean, drawNormal } = random;
+  const { drawNormal } = random;
   const hypothesis = {
     foot: 'right' as const,
     contactMs: drawNormal(CONTACT_ERROR_MS),
     timeScale: Math.exp(drawNormal(LOG_TEMPO_DEVIATION)),
   };
   const peakFactor = Math.exp(drawNormal(LOG_PEAK_DEVIATION));
-  const minIntervalMs = drawBoolean(LOW_FRAME_RATE.probability) ? LOW_FRAME_RATE.minIntervalMs : 0;
+  const minIntervalMs = drawMinIntervalMs(random);
   const frames = assignSides(dropFrames(track, minIntervalMs, random), hypothesis).map((frame) =>
     mapFrameLandmarks(frame, (landmark) => ({
       ...landmark,

@@ -1,5 +1,5 @@
 import type { LabelledKick } from './LabelledKick';
-import { dropFrames, perturbPoints } from './perturbKick';
+import { drawMinIntervalMs, dropFrames, perturbPoints } from './perturbKick';
 import { FORM_KEYS, type FormKey } from '../../../engine/estimators/estimateForm';
 import { createKickView } from '../../../engine/estimators/kickView';
 import { computeFormFeatures } from '../../../engine/estimators/viewFeatures';
@@ -22,7 +22,6 @@ const PHASES_MS = [
   [260, Infinity],
 ];
 
-const LOW_FRAME_RATE = { probability: 0.1, minIntervalMs: 50 };
 /** A phone's slow-motion mode can slow only the approach. */
 const SLOW_MOTION_PROBABILITY = 0.04;
 
@@ -63,11 +62,11 @@ function drawTimeWarp({ drawBoolean, drawNormal, drawUniform }: Random): (tMs: n
 }
 
 export function perturbFormExample(kick: LabelledKick, random: Random): FormExample {
-  const { drawBoolean, drawNormal } = random;
+  const { drawNormal } = random;
   const warpTime = drawTimeWarp(random);
   const { frames, ballBase } = perturbPoints(kick, drawNormal(ROLL_ERROR_DEG), random);
   const warpedFrames = frames.map((frame) => ({ ...frame, tMs: warpTime(frame.tMs) }));
-  const minIntervalMs = drawBoolean(LOW_FRAME_RATE.probability) ? LOW_FRAME_RATE.minIntervalMs : 0;
+  const minIntervalMs = drawMinIntervalMs(random);
   const view = createKickView(
     dropFrames(warpedFrames, minIntervalMs, random),
     { foot: 'right', contactMs: drawNormal(CONTACT_ERROR_MS) },

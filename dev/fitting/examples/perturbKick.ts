@@ -32,6 +32,7 @@ const PEAK_LOG_NOISE = { kick: 0.12, joint: 0.08 };
 
 const WRONG_BALL_PROBABILITY = 0.06;
 const UNSEEN_BALL_PROBABILITY = 0.25;
+const LOW_FRAME_RATE = { probability: 0.1, minIntervalMs: 50 };
 const LOST_FRAME_PROBABILITY = 0.03;
 const SHORT_CLIP_PROBABILITY = 0.15;
 
@@ -88,6 +89,11 @@ export function dropFrames<Frame extends { tMs: number }>(
     nextMs = tMs + minIntervalMs;
     return true;
   });
+}
+
+/** For `dropFrames`: 0, except for the few clips with a low frame rate. */
+export function drawMinIntervalMs({ drawBoolean }: Random): number {
+  return drawBoolean(LOW_FRAME_RATE.probability) ? LOW_FRAME_RATE.minIntervalMs : 0;
 }
 
 /** Each frame keeps its time, and shows the body as it is at `getSourceMs` of that time. */
