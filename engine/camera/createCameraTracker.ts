@@ -84,7 +84,7 @@ export function createCameraTracker(
   }
 
   /** Aligns the frame at `index` with the one before it again, and moves all later frames too. */
-  function realignFrom(index: number): void {
+  function realignFramesFrom(index: number): void {
     const { x, y, pyramid } = alignedFrames[index];
     const position = locatePyramid(pyramid, alignedFrames[index - 1]);
     for (const frame of alignedFrames.slice(index)) {
@@ -106,7 +106,7 @@ export function createCameraTracker(
 
     // A fast pan is out of reach between two sparse frames, and within reach of those between them.
     const errorPx = computeInterpolationError(alignedFrames.slice(index - 1, index + 2));
-    if (errorPx > MAX_INTERPOLATION_ERROR_PX * scale) realignFrom(index + 1);
+    if (errorPx > MAX_INTERPOLATION_ERROR_PX * scale) realignFramesFrom(index + 1);
   }
 
   return {

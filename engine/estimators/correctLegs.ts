@@ -1,4 +1,4 @@
-// In three of ten frames of a swing, the pose model draws the kicking leg on the other leg, an arm
+// In a quarter of a swing's frames, the pose model draws the kicking leg on the other leg, an arm
 // or the ground. Its heatmap mostly has a weaker peak at the true position too. A network chooses
 // among the peaks, from the time, the other joints and the frames around.
 import { computeProximity, listCandidateFeatures } from './candidateFeatures';
